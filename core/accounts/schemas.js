@@ -1,0 +1,51 @@
+/** What credentials, a profile and the settings of a user or a couple may hold. */
+import * as z from 'zod/mini';
+import { day, rule, text, timeOfDay, wholeNumber, zone } from '../fields.js';
+import { countCharacters } from '../text.js';
+
+export const email = text(254, { required: true }).check(
+  z.toLowerCase(),
+  rule((value) => z.regexes.html5Email.test(value), 'bad_email', 'must be an e-mail address'),
+);
+
+export const newPassword = text(128).check(
+  rule((value) => countCharacters(value) >= 8, 'too_short', 'must be at least 8 characters', {
+    min: 8,
+  }),
+);
+
+/** A password being tried, which is only ever right or wrong. */
+export const typedPassword = text(128).check(rule(Boolean, 'required', 'is required'));
+
+export const signUpSchema = z.object({ email, password: newPassword, timezone: z.optional(zone) });
+export const signInSchema = z.object({ email, password: typedPassword });
+export const resetSchema = z.object({
+  email,
+  code: text(64, { required: true }),
+  password: newPassword,
+});
+
+export const profileSchema = z.partial(
+  z.object({ displayName: text(20, { required: true }), isTracker: z.boolean(), timezone: zone }),
+);
+
+export const settingsSchema = z.object({
+  closingDay: wholeNumber(1, 28),
+  timezone: zone,
+  togetherSince: z.nullable(day),
+});
+
+export const preferencesSchema = z.object({
+  language: z.nullable(z.enum(['en', 'ja'])),
+  firstWeekday: wholeNumber(0, 6),
+  showCycleOnDates: z.boolean(),
+  dateReminder: z.boolean(),
+  dateReminderTime: timeOfDay,
+  periodNotice: z.boolean(),
+  periodNoticeTime: timeOfDay,
+  depositReminder: z.boolean(),
+  depositReminderTime: timeOfDay,
+  morningPrompt: z.boolean(),
+  morningPromptTime: timeOfDay,
+  noticeDetails: z.boolean(),
+});

@@ -1,0 +1,29 @@
+/** What a new date starts with. With no start of either sort, it is an idea. */
+
+/** These merge as one group, so that two edits never mix into times that neither chose. */
+export const WHEN_FIELDS = ['startsAt', 'endsAt', 'timezone', 'startDay', 'endDay', 'repeat'];
+
+export const EVENT_DEFAULTS = {
+  place: '',
+  memo: '',
+  startsAt: null,
+  endsAt: null,
+  timezone: null,
+  startDay: null,
+  endDay: null,
+  repeat: null,
+  emoji: '',
+  budget: null,
+  checklist: [],
+  anniversary: false,
+  cancelled: false,
+  rating: null,
+  memory: '',
+  // An occurrence with a record of its own names its series and the day that it stands in for.
+  seriesId: null,
+  occurrenceDay: null,
+  // Deleting one occurrence marks its record, so that two phones' deletes never overwrite each other.
+  skipped: false,
+  // The UID that an imported event had in its file.
+  sourceUid: null,
+};

@@ -1,0 +1,43 @@
+/** The choices in a daily log, and what a new log and a new tracker start with. */
+
+export const PERIOD_FLAGS = ['start', 'ongoing', 'none'];
+export const FLOWS = ['none', 'light', 'medium', 'heavy'];
+export const OVULATION_TESTS = ['negative', 'positive'];
+export const SYMPTOMS = [
+  'cramps',
+  'headache',
+  'backache',
+  'bloating',
+  'tenderBreasts',
+  'nausea',
+  'tiredness',
+  'spotting',
+];
+
+export const LOG_DEFAULTS = {
+  periodFlag: 'none',
+  flow: 'none',
+  mood: null,
+  basalTemp: null,
+  tempDisturbed: false,
+  symptoms: [],
+  ovulationTest: null,
+  note: '',
+  notePrivate: false,
+  // On a start: leave the cycle that it begins out of the average.
+  excludeCycle: false,
+  // On a start: she has said that the long cycle it begins was real.
+  longCycleKept: false,
+};
+
+export const TRACKING_DEFAULTS = {
+  shareNotes: true,
+  shareMood: true,
+  shareSymptoms: true,
+  shareTemperature: true,
+  // The couple that may read her earlier and imported logs, so that no later partner inherits this.
+  historySharedWith: null,
+  // Each is `{from, to, reason}`; `to` is null while it lasts.
+  pauses: [],
+  askedForPastStarts: false,
+};
