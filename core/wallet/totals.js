@@ -1,0 +1,24 @@
+/** The wallet's sums. Each takes live records, or rows that already add several of them up. */
+import { sumYen } from '../money.js';
+
+/** All deposits minus all expenses. */
+export const balanceOf = ({ deposits, expenses }) => sumYen(deposits) - sumYen(expenses);
+
+/** What a date cost: the expenses linked to it, whenever they were paid. */
+export const dateTotal = (expenses, eventId) =>
+  sumYen(expenses.filter(({ dateEventId }) => dateEventId === eventId));
+
+/**
+ * One `{[field]: value, amount}` for each value of a field, the largest first.
+ * Ties go by the value, so that every device and the server agree on the order.
+ */
+export function totalsBy(records, field) {
+  const groups = new Map();
+  for (const record of records) {
+    if (!groups.has(record[field])) groups.set(record[field], []);
+    groups.get(record[field]).push(record);
+  }
+  return [...groups]
+    .map(([value, group]) => ({ [field]: value, amount: sumYen(group) }))
+    .sort((a, b) => b.amount - a.amount || (a[field] < b[field] ? -1 : 1));
+}
