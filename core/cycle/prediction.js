@@ -1,0 +1,86 @@
+/** The next period, ovulation day and fertile window, estimated from the days between starts. */
+import { addDays } from '../days.js';
+import { meanDays, sum } from './averages.js';
+import { CYCLES_AVERAGED, averagedCycles, listCycles, periodMeasurer } from './cycles.js';
+
+export const USUAL_CYCLE_DAYS = 28;
+export const USUAL_LUTEAL_DAYS = 14;
+const USUAL_PERIOD_DAYS = 5;
+const CYCLES_AHEAD = 3;
+
+/** The average of some cycles, and how many days either side of it the next is likely to end. */
+export function expectedLength(cycles) {
+  const lengths = cycles.map((cycle) => cycle.length);
+  const avgCycleDays = meanDays(lengths, USUAL_CYCLE_DAYS);
+  const deviation = sum(lengths.map((length) => Math.abs(length - avgCycleDays)));
+  const margin = Math.max(1, Math.round((8 + 1.5 * deviation) / (lengths.length + 2)));
+  return { avgCycleDays, margin };
+}
+
+function expectedPeriodDays(logs, cycles) {
+  const measure = periodMeasurer(logs);
+  const lengths = [];
+  for (let index = cycles.length - 2; index >= 0 && lengths.length < CYCLES_AVERAGED; index--) {
+    // A start alone says nothing of how long the period lasted.
+    const length = cycles[index].ignored === 'paused' ? 1 : measure(cycles[index]);
+    if (length > 1) lengths.push(length);
+  }
+  // The latest period may still be going on, so it can lengthen the estimate but not shorten it.
+  const withoutLatest = meanDays(lengths, USUAL_PERIOD_DAYS);
+  const latest = measure(cycles.at(-1));
+  return latest > withoutLatest
+    ? meanDays([latest, ...lengths].slice(0, CYCLES_AVERAGED))
+    : withoutLatest;
+}
+
+/**
+ * The estimate, or null with no start yet, during a pause, or with no start since one.
+ * @param logs one user's live logs in any order; only period days matter
+ * @param pauses `{from, to}` stretches to leave out
+ */
+export function predictCycle(logs, pauses = []) {
+  const cycles = listCycles(logs, pauses);
+  const current = cycles.at(-1);
+  if (current?.ignored !== 'current') return null;
+  const averaged = averagedCycles(cycles);
+  const { avgCycleDays, margin } = expectedLength(averaged);
+  const nextPeriodStart = addDays(current.start, avgCycleDays);
+  const ovulationDay = addDays(nextPeriodStart, -USUAL_LUTEAL_DAYS);
+  return {
+    avgCycleDays,
+    nextPeriodStart,
+    ovulationDay,
+    fertileStart: addDays(ovulationDay, -5),
+    fertileEnd: addDays(ovulationDay, 1),
+    basedOnCycles: averaged.length,
+    likelyStart: addDays(nextPeriodStart, -margin),
+    likelyEnd: addDays(nextPeriodStart, margin),
+    periodDays: expectedPeriodDays(logs, cycles),
+  };
+}
+
+/** The start that a prediction counts from. */
+export const lastStartOf = (prediction) =>
+  addDays(prediction.nextPeriodStart, -prediction.avgCycleDays);
+
+/**
+ * The next three estimated periods, each with the fertile window before it, nearest first.
+ * Once `today` is past the likely range there is only the first, as an estimate never rolls forward.
+ */
+export function estimatedCycles(prediction, today) {
+  if (!prediction) return [];
+  const count = today > prediction.likelyEnd ? 1 : CYCLES_AHEAD;
+  return Array.from({ length: count }, (_, distance) => {
+    const later = (day, extra = 0) => addDays(day, distance * prediction.avgCycleDays + extra);
+    return {
+      distance,
+      periodStart: later(prediction.nextPeriodStart),
+      periodEnd: later(prediction.nextPeriodStart, prediction.periodDays - 1),
+      likelyStart: later(prediction.likelyStart),
+      likelyEnd: later(prediction.likelyEnd),
+      ovulationDay: later(prediction.ovulationDay),
+      fertileStart: later(prediction.fertileStart),
+      fertileEnd: later(prediction.fertileEnd),
+    };
+  });
+}
