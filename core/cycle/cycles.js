@@ -5,7 +5,7 @@ export const SHORTEST_CYCLE = 15;
 export const LONGEST_CYCLE = 60;
 export const CYCLES_AVERAGED = 6;
 // A period goes on across up to three days on which she logged no bleeding.
-const LONGEST_STEP_IN_PERIOD = 4;
+export const LONGEST_STEP_IN_PERIOD = 4;
 
 /** Whether a log, which may be missing, marks a period day. */
 export const isPeriodDay = (log) => Boolean(log) && log.periodFlag !== 'none';
@@ -20,15 +20,15 @@ const overlaps = (pause, start, nextStart) =>
 function reasonToIgnore(log, nextStart, length, pauses) {
   if (pauses.some((pause) => overlaps(pause, log.day, nextStart))) return 'paused';
   if (nextStart === null) return 'current';
+  if (log.excludeCycle) return 'excluded';
   if (length < SHORTEST_CYCLE) return 'short';
-  if (length > LONGEST_CYCLE) return 'long';
-  return log.excludeCycle ? 'excluded' : null;
+  return length > LONGEST_CYCLE ? 'long' : null;
 }
 
 /**
  * Every cycle, oldest first, as `{start, nextStart, length, ignored, kept}`. The last is still
  * running and has no `nextStart` or `length`. `ignored` is null for a cycle that an average may use,
- * or else 'paused', 'current', 'short', 'long' or 'excluded'.
+ * or else 'paused', 'current', 'excluded', 'short' or 'long'.
  */
 export function listCycles(logs, pauses = []) {
   const starts = logs.filter((log) => log.periodFlag === 'start').sort(byDay);
@@ -61,3 +61,7 @@ export function periodMeasurer(logs) {
     return last + 1;
   };
 }
+
+/** The logs that fall in a cycle. */
+export const logsInCycle = (logs, { start, nextStart }) =>
+  logs.filter(({ day }) => day >= start && (nextStart === null || day < nextStart));

@@ -1,0 +1,15 @@
+/** Stretches in which nothing is predicted: `{from, to, reason}`, with no `to` while one lasts. */
+
+/** The pause that is still going on, if any. */
+export const openPause = (pauses) => pauses.find((pause) => pause.to === null);
+
+/** The pauses without this one. */
+export const withoutPause = (pauses, { from, to }) =>
+  pauses.filter((pause) => pause.from !== from || pause.to !== to);
+
+/** The pauses with the open one ended. One that ends on the day it began never happened. */
+export const endPause = (pauses, to) =>
+  pauses.flatMap((pause) => {
+    if (pause.to !== null) return [pause];
+    return to > pause.from ? [{ ...pause, to }] : [];
+  });

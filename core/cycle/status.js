@@ -1,0 +1,48 @@
+/** Where a day stands in the cycle: the status line, and what the calendar draws. */
+import { addDays, daysBetween } from '../days.js';
+import { isPeriodDay } from './cycles.js';
+import { estimatedCycles, lastStartOf } from './prediction.js';
+
+function phaseOn(today, prediction, cycleDay, log) {
+  if (log ? isPeriodDay(log) : cycleDay <= prediction.periodDays) return 'period';
+  if (today > prediction.nextPeriodStart) return 'past';
+  if (today === prediction.ovulationDay) return 'ovulation';
+  if (today > prediction.fertileEnd) return 'luteal';
+  return today >= prediction.fertileStart ? 'fertile' : 'follicular';
+}
+
+/**
+ * `{cycleDay, phase, daysLeft}`; `daysLeft` is negative once the estimate has passed.
+ * @param log today's log, if there is one
+ */
+export function cycleStatus(prediction, today, log) {
+  // A partner in a zone further west can still be in the day before her start.
+  const cycleDay = Math.max(1, daysBetween(lastStartOf(prediction), today) + 1);
+  return {
+    cycleDay,
+    phase: phaseOn(today, prediction, cycleDay, log),
+    daysLeft: daysBetween(today, prediction.nextPeriodStart),
+  };
+}
+
+/**
+ * A function from a day to its estimate, or null: `{kind, distance, first, last}`. `kind` is
+ * 'predicted', 'ovulation' or 'fertile', and `first` and `last` bound the stretch that holds the day.
+ */
+export function estimateFinder(prediction, today) {
+  if (!prediction) return () => null;
+  const stretch = (kind, distance, first, last) => ({ kind, distance, first, last });
+  const restOfPeriod = addDays(lastStartOf(prediction), prediction.periodDays - 1);
+  const stretches = [
+    stretch('predicted', 0, addDays(today, 1), restOfPeriod),
+    ...estimatedCycles(prediction, today).flatMap((cycle) => [
+      stretch('predicted', cycle.distance, cycle.periodStart, cycle.periodEnd),
+      stretch('fertile', cycle.distance, cycle.fertileStart, cycle.fertileEnd),
+    ]),
+  ];
+  return (day) => {
+    const found = stretches.find(({ first, last }) => day >= first && day <= last);
+    if (found?.kind !== 'fertile') return found ?? null;
+    return day === addDays(found.last, -1) ? { ...found, kind: 'ovulation' } : found;
+  };
+}
