@@ -28,13 +28,15 @@ export function cycleStatus(prediction, today, log) {
 /**
  * A function from a day to its estimate, or null: `{kind, distance, first, last}`. `kind` is
  * 'predicted', 'ovulation' or 'fertile', and `first` and `last` bound the stretch that holds the day.
+ * @param log today's log, if there is one
  */
-export function estimateFinder(prediction, today) {
+export function estimateFinder(prediction, today, log) {
   if (!prediction) return () => null;
   const stretch = (kind, distance, first, last) => ({ kind, distance, first, last });
+  const firstUnlogged = log ? addDays(today, 1) : today;
   const restOfPeriod = addDays(lastStartOf(prediction), prediction.periodDays - 1);
   const stretches = [
-    stretch('predicted', 0, addDays(today, 1), restOfPeriod),
+    ...(log && !isPeriodDay(log) ? [] : [stretch('predicted', 0, firstUnlogged, restOfPeriod)]),
     ...estimatedCycles(prediction, today).flatMap((cycle) => [
       stretch('predicted', cycle.distance, cycle.periodStart, cycle.periodEnd),
       stretch('fertile', cycle.distance, cycle.fertileStart, cycle.fertileEnd),
