@@ -1,0 +1,25 @@
+/** Saving and deleting. Each call resolves once the write is on disk and on screen. */
+import { appStore } from '@/store';
+
+export { loadChecks } from '@/store/writes';
+
+/**
+ * Saves all the edits or none, sending only what changed: `{records, problems}`.
+ * @param edits each `{kind, id, values}`, with no id for a new record or a log. `updatedAt`
+ *   backdates a new record. `opened` is the record as its form first saw it, which lets the edit
+ *   bring it back if it was deleted meanwhile.
+ */
+export const saveRecords = (edits) => appStore.save(edits);
+
+/** Saves one record: `{record, problems}`. */
+export async function saveRecord(kind, id, values, { opened } = {}) {
+  const { records, problems } = await saveRecords([{ kind, id, values, opened }]);
+  return { record: records?.[0], problems };
+}
+
+export const savePreferences = (values) => saveRecord('preferences', null, values);
+export const saveCoupleSettings = (values) => saveRecord('settings', null, values);
+export const saveTracking = (values) => saveRecord('tracking', null, values);
+
+/** Deletes a record and resolves to its undo function. Both throw a Problem if storage is full. */
+export const deleteRecord = (kind, id) => appStore.remove(kind, id);
