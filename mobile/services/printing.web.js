@@ -1,0 +1,19 @@
+/** Prints a page from a hidden frame, since expo-print on the web prints the app itself. */
+
+let frame;
+
+/** Prints `body`, which is HTML whose text is already escaped, styled by `css`. */
+export async function printPage({ language, css, body }) {
+  frame?.remove();
+  frame = Object.assign(document.createElement('iframe'), { hidden: true });
+  document.body.append(frame);
+  const page = frame.contentWindow;
+  // A constructed sheet is not inline style, so the content policy allows it.
+  const sheet = new page.CSSStyleSheet();
+  sheet.replaceSync(css);
+  page.document.adoptedStyleSheets = [sheet];
+  page.document.documentElement.lang = language;
+  page.document.body.innerHTML = body;
+  page.addEventListener('afterprint', () => page.document.body.replaceChildren());
+  page.print();
+}
