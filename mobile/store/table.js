@@ -13,7 +13,11 @@ const INDEXES = {
     categoryId: (expense) => expense.categoryId,
   },
   events: { seriesId: (event) => event.seriesId },
-  logs: { userId: (log) => log.userId },
+  logs: {
+    userId: (log) => log.userId,
+    userMonth: (log) => `${log.userId}/${monthOf(log.day)}`,
+    periodOf: (log) => log.periodFlag !== 'none' && log.userId,
+  },
 };
 
 /** A set of records whose list keeps its identity until the set changes. */
