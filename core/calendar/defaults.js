@@ -1,5 +1,16 @@
 /** What a new date starts with. With no start of either sort, it is an idea. */
 
+/** The most characters of each text, items in a checklist, and days in one date. */
+export const EVENT_LIMITS = {
+  title: 40,
+  place: 80,
+  memo: 500,
+  memory: 500,
+  checklist: 30,
+  checklistItem: 60,
+  days: 366,
+};
+
 /** These merge as one group, so that two edits never mix into times that neither chose. */
 export const WHEN_FIELDS = ['startsAt', 'endsAt', 'timezone', 'startDay', 'endDay', 'repeat'];
 
@@ -20,6 +31,7 @@ export const EVENT_DEFAULTS = {
   rating: null,
   memory: '',
   // An occurrence with a record of its own names its series and the day that it stands in for.
+  // A series that continues another names that one, and no day.
   seriesId: null,
   occurrenceDay: null,
   // Deleting one occurrence marks its record, so that two phones' deletes never overwrite each other.

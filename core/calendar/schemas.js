@@ -1,10 +1,13 @@
 /** What a date may hold. */
 import * as z from 'zod/mini';
+import { daysBetween } from '../days.js';
 import { day, id, instant, text, wholeNumber, yen, zone } from '../fields.js';
 import { Problem } from '../problem.js';
-import { WHEN_FIELDS } from './defaults.js';
+import { EVENT_LIMITS, WHEN_FIELDS } from './defaults.js';
+import { checkRepeat } from './repeat.js';
+import { readRule, writeRule } from './rule.js';
 
-export const EVENT_LIMITS = { title: 40, place: 80, memo: 500, memory: 500, checklist: 30 };
+export { EVENT_LIMITS };
 
 export const eventSchema = z.object({
   title: text(EVENT_LIMITS.title, { required: true }),
@@ -19,7 +22,9 @@ export const eventSchema = z.object({
   emoji: text(1),
   budget: z.nullable(yen),
   checklist: z
-    .array(z.object({ text: text(60, { required: true }), done: z.boolean() }))
+    .array(
+      z.object({ text: text(EVENT_LIMITS.checklistItem, { required: true }), done: z.boolean() }),
+    )
     .check(z.maxLength(EVENT_LIMITS.checklist)),
   anniversary: z.boolean(),
   cancelled: z.boolean(),
@@ -37,6 +42,16 @@ function refuseIf(wrong, code, field, reason) {
   if (wrong) throw new Problem(code, `${field} ${reason}`, { field });
 }
 
+function checkLength(start, end, field) {
+  if (!end) return;
+  refuseIf(end < start, 'ends_before_start', field, 'is before the start');
+  const max = EVENT_LIMITS.days;
+  if (daysBetween(start, end) >= max) {
+    const message = `${field} makes the date longer than ${max} days`;
+    throw new Problem('date_too_long', message, { field, params: { max } });
+  }
+}
+
 /** Completes a write that touches a date's times into one whole, consistent group. */
 export function settleEvent(fields, { current, timezone }) {
   if (!WHEN_FIELDS.some((field) => field in fields)) return fields;
@@ -44,10 +59,10 @@ export function settleEvent(fields, { current, timezone }) {
   const { startsAt, endsAt, startDay, endDay, repeat, ...rest } = { ...current, ...fields };
   const when = { ...NO_WHEN };
   if (startsAt && !fields.startDay) {
-    refuseIf(endsAt && endsAt < startsAt, 'ends_before_start', 'endsAt', 'is before the start');
+    checkLength(startsAt, endsAt, 'endsAt');
     Object.assign(when, { startsAt, endsAt: endsAt ?? null, timezone: rest.timezone ?? timezone });
   } else if (startDay) {
-    refuseIf(endDay && endDay < startDay, 'ends_before_start', 'endDay', 'is before the start');
+    checkLength(startDay, endDay, 'endDay');
     Object.assign(when, { startDay, endDay: endDay ?? startDay });
   } else {
     refuseIf(
@@ -58,5 +73,9 @@ export function settleEvent(fields, { current, timezone }) {
     );
     return { ...fields, ...when };
   }
-  return { ...fields, ...when, repeat: repeat || null };
+  if (repeat) {
+    checkRepeat({ ...when, repeat });
+    when.repeat = writeRule(readRule(repeat));
+  }
+  return { ...fields, ...when };
 }

@@ -1,0 +1,136 @@
+/**
+ * The days on which a series falls, in its own zone.
+ *
+ * rrule walks from a series' first day and stops only on a match, so an old series is slow and a
+ * rule that never matches spins until the year 9999. It is therefore asked about one month or year
+ * at a time; whether that period takes part (INTERVAL, COUNT, UNTIL) is arithmetic.
+ */
+import * as rrule from 'rrule';
+import { LAST_DAY, addDays, addMonths, daysBetween, monthOf, weekdayOf } from '../days.js';
+import { WEEKDAY_CODES, checkClockParts, readRule, repeatProblem, untilDayOf } from './rule.js';
+import { ownDayOf } from './when.js';
+
+// Node finds the package's CommonJS build, and Metro its ES module.
+const { RRule } = Reflect.get(rrule, 'default') ?? rrule;
+
+// An interval that steps past rrule's last year, which ends its walk after one period.
+const ONE_PERIOD_ONLY = 120_000;
+// Weekdays and leap days fall together again after 28 years, or 40 across a century.
+const YEARS_TO_FIRST_MATCH = 40;
+
+const numbers = (list) => list?.split(',').map(Number);
+const yearOf = (day) => Number(day.slice(0, 4));
+const monthNumber = (day) => yearOf(day) * 12 + Number(day.slice(5, 7));
+
+/** The options that pick a period's days, with what RFC 5545 takes from the first day spelt out. */
+function patternOf({ FREQ, BYDAY, BYMONTHDAY, BYYEARDAY, BYWEEKNO, BYMONTH, WKST = 'MO' }, start) {
+  const free = !BYDAY && !BYMONTHDAY && !BYYEARDAY && !BYWEEKNO;
+  const ownWeekday = (FREQ === 'WEEKLY' || BYWEEKNO) && WEEKDAY_CODES[weekdayOf(start)];
+  const weekdays = BYDAY || (free && FREQ === 'DAILY' && WEEKDAY_CODES.join()) || ownWeekday;
+  const ownMonth = free && FREQ === 'YEARLY' ? start.slice(5, 7) : undefined;
+  return {
+    ...RRule.parseString(`WKST=${WKST}${weekdays ? `;BYDAY=${weekdays}` : ''}`),
+    freq: FREQ === 'YEARLY' ? RRule.YEARLY : RRule.MONTHLY,
+    interval: ONE_PERIOD_ONLY,
+    bymonth: numbers(BYMONTH ?? ownMonth),
+    bymonthday: numbers(free && !weekdays ? start.slice(8) : BYMONTHDAY),
+    byyearday: numbers(BYYEARDAY),
+    byweekno: numbers(BYWEEKNO),
+  };
+}
+
+function matchesFrom(periodStart, { pattern, parts }) {
+  const days = new RRule({ ...pattern, dtstart: new Date(`${periodStart}T00:00:00Z`) }, true)
+    .all()
+    .map((date) => date.toISOString().slice(0, 10));
+  const positions = numbers(parts.BYSETPOS);
+  if (!positions) return days;
+  return days.filter((_, at) => positions.includes(at + 1) || positions.includes(at - days.length));
+}
+
+function patternDaysIn(month, plan) {
+  const { parts, start, interval, pattern, years } = plan;
+  if (pattern.bymonth && !pattern.bymonth.includes(Number(month.slice(5)))) return [];
+  if (parts.FREQ === 'YEARLY') {
+    const year = yearOf(month);
+    if ((year - yearOf(start)) % interval !== 0) return [];
+    if (!years.has(year)) years.set(year, matchesFrom(`${year}-01-01`, plan));
+    return years.get(year).filter((day) => day.startsWith(month));
+  }
+  if (parts.FREQ === 'MONTHLY' && (monthNumber(month) - monthNumber(start)) % interval !== 0) {
+    return [];
+  }
+  const days = matchesFrom(`${month}-01`, plan);
+  if (parts.FREQ === 'MONTHLY' || interval === 1) return days;
+  const step = parts.FREQ === 'WEEKLY' ? 7 : 1;
+  return days.filter((day) => Math.floor(daysBetween(plan.origin, day) / step) % interval === 0);
+}
+
+function makePlan(series) {
+  const parts = readRule(series.repeat);
+  const start = ownDayOf(series);
+  const intoWeek = (weekdayOf(start) - WEEKDAY_CODES.indexOf(parts.WKST ?? 'MO') + 7) % 7;
+  return {
+    parts,
+    start,
+    origin: parts.FREQ === 'WEEKLY' ? addDays(start, -intoWeek) : start,
+    interval: Number(parts.INTERVAL ?? 1),
+    pattern: patternOf(parts, start),
+    last: untilDayOf(parts, series) ?? LAST_DAY,
+    years: new Map(),
+    // How far COUNT has been followed. The first day always counts as one.
+    counted: parts.COUNT && { month: monthOf(start), left: Number(parts.COUNT) - 1 },
+  };
+}
+
+const plans = new WeakMap();
+
+function planOf(series) {
+  if (!plans.has(series)) plans.set(series, makePlan(series));
+  return plans.get(series);
+}
+
+/** Follows COUNT as far as a month, and lowers `plan.last` if it runs out on the way. */
+function countThrough(month, plan) {
+  const { counted, start } = plan;
+  while (counted && counted.month <= month && counted.month <= monthOf(plan.last)) {
+    const days = patternDaysIn(counted.month, plan).filter((day) => day > start);
+    const final = days.length >= counted.left ? (days[counted.left - 1] ?? start) : LAST_DAY;
+    if (final < plan.last) plan.last = final;
+    counted.left -= days.length;
+    counted.month = addMonths(counted.month, 1);
+  }
+}
+
+/** The days of a month on which a series starts an occurrence. Its own first day is always one. */
+export function repeatDaysIn(series, month) {
+  const plan = planOf(series);
+  const { start } = plan;
+  countThrough(month, plan);
+  if (month < monthOf(start) || month > monthOf(plan.last)) return [];
+  const days = patternDaysIn(month, plan).filter((day) => day > start && day <= plan.last);
+  return start.startsWith(month) ? [start, ...days] : days;
+}
+
+/** The days of a month that fit a series' pattern, were it to have no beginning and no end. */
+export const fittingDaysIn = (series, month) => patternDaysIn(month, planOf(series));
+
+/**
+ * Refuses, with a Problem, a date whose `repeat` is malformed, is more frequent than daily or can
+ * never occur.
+ * @param event a date's times, zone and `repeat`
+ */
+export function checkRepeat(event) {
+  const plan = makePlan(event);
+  checkClockParts(plan.parts, event);
+  if (plan.last < plan.start) throw repeatProblem('repeat_ended', 'ends before the date starts');
+  for (
+    let ahead = 0;
+    Number(plan.parts.COUNT) !== 0 && ahead <= YEARS_TO_FIRST_MATCH * 12;
+    ahead += 1
+  ) {
+    const days = patternDaysIn(addMonths(monthOf(plan.start), ahead), plan);
+    if (days.some((day) => day >= plan.start)) return;
+  }
+  throw repeatProblem('repeat_never', 'can never occur');
+}
