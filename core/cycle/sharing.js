@@ -1,0 +1,71 @@
+/** What a partner may see of the tracker's logs and settings. Anything not named here is hidden. */
+import { isLive } from '../records/kinds.js';
+import { stampOf } from '../records/merge.js';
+import { LOG_DEFAULTS, TRACKING_DEFAULTS } from './defaults.js';
+
+const ALWAYS_SHARED = ['periodFlag', 'flow', 'ovulationTest', 'excludeCycle', 'longCycleKept'];
+
+/** The fields of a log that each sharing switch governs. */
+export const SHARING_SWITCHES = {
+  shareNotes: ['note'],
+  shareMood: ['mood'],
+  shareSymptoms: ['symptoms'],
+  shareTemperature: ['basalTemp', 'tempDisturbed'],
+};
+
+const SWITCHES = Object.keys(SHARING_SWITCHES);
+
+const pick = (record, fields) => Object.fromEntries(fields.map((field) => [field, record[field]]));
+
+const isFilled = (log) => (field) =>
+  JSON.stringify(log[field]) !== JSON.stringify(LOG_DEFAULTS[field]);
+
+// A copy is dated by its visible fields alone, so that it does not tell when a hidden one changed.
+const latestStamp = (kind, record, fields, otherwise) =>
+  fields
+    .map((field) => stampOf(kind, record, field))
+    .sort()
+    .pop() || otherwise;
+
+/**
+ * The partner's copy of a log, with hidden fields at their defaults.
+ * Null if the log is hidden, or if all that it holds is.
+ */
+export function logForPartner(log, tracking, coupleId) {
+  if (!isLive(log) || !coupleId) return null;
+  if (log.coupleId !== coupleId && tracking.historySharedWith !== coupleId) return null;
+  const shown = SWITCHES.filter((name) => tracking[name])
+    .flatMap((name) => SHARING_SWITCHES[name])
+    .filter((field) => field !== 'note' || !log.notePrivate)
+    .concat(ALWAYS_SHARED);
+  if (!shown.some(isFilled(log)) && Object.keys(LOG_DEFAULTS).some(isFilled(log))) return null;
+  return {
+    ...pick(log, ['id', 'userId', 'day']),
+    coupleId,
+    ...LOG_DEFAULTS,
+    ...pick(log, shown),
+    updatedAt: latestStamp('logs', log, shown, `${log.day}T00:00:00.000Z`),
+    stamps: {},
+  };
+}
+
+/**
+ * The partner's copy of the tracker's settings: the switches, and pauses without their reasons.
+ * @param couple `{id, linkedOn}`; earlier pauses are hidden with the rest of her history
+ */
+export function trackingForPartner(tracking, couple) {
+  const sharesHistory = tracking.historySharedWith === couple.id;
+  const since = sharesHistory ? '' : couple.linkedOn;
+  return {
+    ...pick(tracking, ['id', 'userId']),
+    coupleId: couple.id,
+    ...TRACKING_DEFAULTS,
+    ...pick(tracking, SWITCHES),
+    historySharedWith: sharesHistory ? couple.id : null,
+    pauses: tracking.pauses
+      .filter(({ to }) => !to || to >= since)
+      .map(({ from, to }) => ({ from: from < since ? since : from, to, reason: '' })),
+    updatedAt: `${couple.linkedOn}T00:00:00.000Z`,
+    stamps: {},
+  };
+}
