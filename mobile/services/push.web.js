@@ -1,0 +1,5 @@
+/** A browser cannot schedule a notice for later without a push vendor, so the app shows them itself. */
+
+export const systemPush = null;
+export const dismissDelivered = async () => {};
+export const onNoticeTap = () => () => {};
