@@ -1,0 +1,69 @@
+/** A day or a time chosen with the system's picker: a dialog on Android, a wheel in place on iOS. */
+import { dateToDay, dayToDate } from '@couple-wallet/core/days';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { useText } from '@/locales';
+import { PickerBox } from './PickerBox';
+import { useTheme } from './theme';
+
+const MODES = {
+  date: {
+    icon: 'calendar-outline',
+    toDate: dayToDate,
+    fromDate: dateToDay,
+    show: (day, text) => text.formatDay(day, 'weekdayYear'),
+  },
+  time: {
+    icon: 'time-outline',
+    // No clocks change on this day, so every time exists on it.
+    toDate: (time) => new Date(2001, 0, 10, ...time.split(':').map(Number)),
+    fromDate: (date) => date.toTimeString().slice(0, 5),
+    show: (time, text) => text.formatTime(time),
+  },
+};
+
+/** `mode` is 'date' or 'time'; values are 'YYYY-MM-DD' or 'HH:mm'. */
+export function ClockInput({ mode, label, value, onChange, min, max, error, children }) {
+  const text = useText();
+  const { scheme } = useTheme();
+  const [open, setOpen] = useState(false);
+  const { icon, toDate, fromDate, show } = MODES[mode];
+  const inPlace = Platform.OS === 'ios';
+  const start = value ?? [min, max, fromDate(new Date())].filter(Boolean).sort()[min ? 1 : 0];
+
+  const toggle = () => {
+    // A wheel reports only turns, so the value that it opens on must already be the field's.
+    if (inPlace && !value) onChange(start);
+    setOpen(!open);
+  };
+  const choose = (event, date) => {
+    setOpen(inPlace);
+    onChange(fromDate(date));
+  };
+  return (
+    <>
+      <PickerBox
+        {...{ label, icon, error, open }}
+        shown={value ? show(value, text) : undefined}
+        placeholder={text.t('common.choose')}
+        onPress={toggle}
+      >
+        {children}
+      </PickerBox>
+      {open && (
+        <DateTimePicker
+          mode={mode}
+          display={inPlace ? 'spinner' : 'default'}
+          value={toDate(start)}
+          minimumDate={min ? toDate(min) : undefined}
+          maximumDate={max ? toDate(max) : undefined}
+          locale={text.language}
+          themeVariant={scheme}
+          onValueChange={choose}
+          onDismiss={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

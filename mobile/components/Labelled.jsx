@@ -1,0 +1,53 @@
+/** What every form control shares: a label above, a hint or an error below, and the input's box. */
+import { View } from 'react-native';
+import { RADIUS, SIZE, SPACE } from '@/constants/layout';
+import { TYPE } from '@/constants/type';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+
+/** Puts a label, and a hint or an error, around any control. */
+export function Labelled({ label, hideLabel, hint, error, style, children }) {
+  const styles = useInputStyles();
+  return (
+    <View style={[styles.labelled, style]}>
+      {Boolean(label) && !hideLabel && <Text variant="label">{label}</Text>}
+      {children}
+      {Boolean(error) && (
+        <Text variant="small" tone="danger" role="alert" aria-live="polite">
+          {error}
+        </Text>
+      )}
+      {Boolean(hint) && !error && (
+        <Text variant="small" tone="muted">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** The box of an input (`box`, `invalid`) and the text in it (`input`). */
+export const useInputStyles = makeStyles((colors) => ({
+  labelled: { gap: SPACE.xs + 2 },
+  box: {
+    minHeight: SIZE.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.input,
+  },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  input: {
+    ...TYPE.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZE.control - 2,
+    paddingHorizontal: SPACE.lg,
+    borderWidth: 0,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.clear,
+    color: colors.text,
+  },
+}));

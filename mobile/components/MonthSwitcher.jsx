@@ -1,0 +1,53 @@
+/** A month's name between arrows to the months around it. */
+import { addMonths } from '@couple-wallet/core/days';
+import { StyleSheet, View } from 'react-native';
+import { SIZE, SPACE } from '@/constants/layout';
+import { useText } from '@/locales';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+/** Months are 'YYYY-MM'. With `onPressTitle` the name is a button, as for jumping to any month. */
+export function MonthSwitcher({ month, onChange, min, max, onPressTitle, style }) {
+  const { t, formatMonth } = useText();
+  const name = (
+    <Text variant="heading" center aria-live="polite" style={styles.name}>
+      {formatMonth(month)}
+    </Text>
+  );
+  const arrow = (step, label, icon, disabled) => (
+    <IconButton
+      {...{ label, icon, disabled }}
+      tone="link"
+      onPress={() => onChange(addMonths(month, step))}
+    />
+  );
+  return (
+    <View style={[styles.row, style]}>
+      {arrow(-1, t('common.previousMonth'), 'chevron-back', month <= min)}
+      {onPressTitle ? (
+        <Tappable onPress={onPressTitle} style={styles.title}>
+          {name}
+          <Icon name="caret-down" size={14} tone="muted" />
+        </Tappable>
+      ) : (
+        <View style={styles.title}>{name}</View>
+      )}
+      {arrow(1, t('common.nextMonth'), 'chevron-forward', month >= max)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  title: {
+    flex: 1,
+    minHeight: SIZE.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+  },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,45 @@
+/** On phones, the box that shows a chosen value and opens the system's picker for it. */
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/layout';
+import { Icon } from './Icon';
+import { useInputStyles } from './Labelled';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+/** `children` stand inside the box, after the icon. */
+export function PickerBox({ label, shown, placeholder, icon, error, open, onPress, children }) {
+  const shared = useInputStyles();
+  return (
+    <View style={[shared.box, Boolean(error) && shared.invalid]}>
+      <Tappable
+        label={label}
+        aria-valuetext={shown ?? placeholder}
+        aria-expanded={open}
+        style={styles.value}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
+      >
+        <Text tone={shown ? 'text' : 'muted'} style={styles.text}>
+          {shown ?? placeholder}
+        </Text>
+        <Icon name={icon} size={20} tone="muted" />
+      </Tappable>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+  },
+  text: { flex: 1 },
+});

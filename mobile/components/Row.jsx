@@ -1,0 +1,115 @@
+/** A list row: a title over a note at the left, a value over a detail at the right. */
+import { View } from 'react-native';
+import { RADIUS, SIZE, SPACE } from '@/constants/layout';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { makeStyles, useTheme } from './theme';
+
+/**
+ * @param tint blue, green, orange, purple or pink; grey if left out
+ * @param plain no ground and less height, for rows inside a Card
+ * @param icon an icon's name, or `emoji`, shown in a circle at the left
+ * @param trailing a control of its own at the right, outside the row's tap area
+ * @param children further lines under the note
+ */
+export function Row({
+  title,
+  titleTone,
+  titleStyle,
+  note,
+  value,
+  valueTone,
+  detail,
+  icon,
+  emoji,
+  tint,
+  plain,
+  chevron,
+  trailing,
+  onPress,
+  style,
+  children,
+  ...props
+}) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const Body = onPress ? Tappable : View;
+  const ground = !plain && { backgroundColor: colors.tints[tint] ?? colors.card };
+  return (
+    <View style={[styles.row, ground, style]}>
+      <Body style={[styles.body, plain && styles.plain]} {...(onPress && { onPress })} {...props}>
+        {Boolean(icon || emoji) && (
+          <View aria-hidden style={!plain && styles.badge}>
+            {emoji ? (
+              <Text allowFontScaling={false} style={styles.emoji}>
+                {emoji}
+              </Text>
+            ) : (
+              <Icon
+                name={icon}
+                size={20}
+                color={colors.inks[tint] ?? colors[titleTone ?? 'muted']}
+              />
+            )}
+          </View>
+        )}
+        <View style={styles.words}>
+          <Text variant={plain ? 'body' : 'strong'} tone={titleTone} style={titleStyle}>
+            {title}
+          </Text>
+          {Boolean(note) && (
+            <Text variant="small" tone="muted" numberOfLines={2}>
+              {note}
+            </Text>
+          )}
+          {children}
+        </View>
+        {Boolean(value || detail) && (
+          <View style={styles.figures}>
+            {Boolean(value) && (
+              <Text variant="strong" tone={valueTone} style={styles.figure}>
+                {value}
+              </Text>
+            )}
+            {Boolean(detail) && (
+              <Text variant="caption" tone="muted" style={styles.figure}>
+                {detail}
+              </Text>
+            )}
+          </View>
+        )}
+        {chevron && <Icon name="chevron-forward" size={18} tone="muted" />}
+      </Body>
+      {trailing && <View style={!plain && styles.trailing}>{trailing}</View>}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.row },
+  body: {
+    flex: 1,
+    minHeight: SIZE.row,
+    paddingHorizontal: SPACE.md + 2,
+    paddingVertical: SPACE.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    borderRadius: RADIUS.row,
+  },
+  plain: { minHeight: SIZE.target, paddingHorizontal: 0, paddingVertical: SPACE.xs },
+  badge: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.background,
+  },
+  emoji: { fontSize: 20, lineHeight: 26 },
+  words: { flex: 1, gap: 2 },
+  figures: { maxWidth: '50%', gap: 2 },
+  figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+  trailing: { paddingRight: SPACE.sm },
+}));

@@ -1,0 +1,26 @@
+/** Text in the app's type scale and colours. */
+import { Text as NativeText } from 'react-native';
+import { TYPE } from '@/constants/type';
+import { makeStyles, useTheme } from './theme';
+
+// Large type needs less help from the system's text size, and would not fit a line with all of it.
+const MOST_SCALE = { figure: 1.3, title: 1.5, subtitle: 1.6 };
+
+/**
+ * @param variant a key of TYPE
+ * @param tone the name of a palette colour: text, muted, link, positive, danger, warning…
+ * @param color any other colour from the palette
+ */
+export function Text({ variant = 'body', tone = 'text', color, center, style, ...props }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MOST_SCALE[variant]}
+      style={[styles[variant], { color: color ?? colors[tone] }, center && styles.center, style]}
+      {...props}
+    />
+  );
+}
+
+const useStyles = makeStyles(() => ({ ...TYPE, center: { textAlign: 'center' } }));

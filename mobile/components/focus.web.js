@@ -1,0 +1,15 @@
+/** Where the keyboard's focus goes as sheets open and close, in a browser. */
+import { useEffect, useState } from 'react';
+
+/** Props that put a view out of reach of the keyboard and screen readers while a sheet covers it. */
+export const coveredProps = (covered) => ({ inert: covered, 'aria-hidden': covered });
+
+/** Moves focus into a sheet when it comes on top, and back to what opened it when it leaves. */
+export function useSheetFocus(ref, onTop, leaving) {
+  const [opener] = useState(() => document.activeElement);
+  useEffect(() => {
+    const sheet = ref.current;
+    if (onTop && !sheet.contains(document.activeElement)) sheet.focus({ preventScroll: true });
+    if (leaving) opener?.focus({ preventScroll: true });
+  }, [ref, onTop, leaving, opener]);
+}

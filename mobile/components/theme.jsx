@@ -1,0 +1,33 @@
+/** The colours in force, following the device's scheme, and styles made from them. */
+import { createContext, use } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { PALETTES, POSTER_COLORS } from '@/constants/palette';
+
+const themesFor = (scheme) => ({
+  plain: { scheme, colors: PALETTES[scheme] },
+  poster: { scheme, colors: { ...PALETTES[scheme], ...POSTER_COLORS[scheme] } },
+});
+const THEMES = { light: themesFor('light'), dark: themesFor('dark') };
+
+const ThemeContext = createContext(THEMES.light.plain);
+
+/** Colours what is inside. `look` is 'plain', or 'poster' for the yellow screens. */
+export function ThemeProvider({ look = 'plain', children }) {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return <ThemeContext value={THEMES[scheme][look]}>{children}</ThemeContext>;
+}
+
+/** `{scheme: 'light' | 'dark', colors}` */
+export const useTheme = () => use(ThemeContext);
+
+/** Turns `(colors) => styles` into a hook. Each theme's sheet is made once. */
+export function makeStyles(describe) {
+  const sheets = new Map();
+  const sheetFor = (colors) => {
+    if (!sheets.has(colors)) sheets.set(colors, StyleSheet.create(describe(colors)));
+    return sheets.get(colors);
+  };
+  return function useStyles() {
+    return sheetFor(useTheme().colors);
+  };
+}

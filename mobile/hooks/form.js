@@ -1,0 +1,86 @@
+/** The state of any form: what was typed, its errors, and one submit at a time. */
+import { useRef, useState } from 'react';
+import { feelOutcome } from '@/components/haptics';
+import { useText } from '@/locales';
+
+/** Whether two form values hold the same. */
+export const sameValue = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
+async function attempt(work) {
+  try {
+    return (await work()) ?? {};
+  } catch (error) {
+    if (error.name !== 'Problem') console.error(error);
+    return { problems: [error] };
+  }
+}
+
+/**
+ * @param initial the values by field name, or a function that gives them; read once
+ * @param onSubmit gets the values. It refuses by throwing a Problem or returning `{problems}`, and
+ *   stops without a message by returning `{cancelled: true}`.
+ * @param onDone gets what `onSubmit` returned, after it succeeded
+ * @param fieldFor the field that shows a Problem, by its `field` or `code`, where names differ
+ * @returns `{values, errors, error, dirty, busy, field(name), set(changes), submit(), reset()}`.
+ *   Spread `field(name)` on a control; `error` is about the whole form.
+ */
+export function useForm({ initial, onSubmit, onDone, fieldFor = {} }) {
+  const { t, problemText } = useText();
+  const [opened, setOpened] = useState(initial);
+  const [values, setValues] = useState(opened);
+  const [problems, setProblems] = useState([]);
+  const [busy, setBusy] = useState(false);
+  const submitting = useRef(false);
+
+  const placeOf = ({ code, field }) =>
+    [fieldFor[code], fieldFor[field], field].find((name) => name in values);
+
+  function set(changes) {
+    setValues((current) => ({ ...current, ...changes }));
+    setProblems((current) => current.filter((problem) => !(placeOf(problem) in changes)));
+  }
+
+  async function submit() {
+    if (submitting.current) return;
+    submitting.current = true;
+    setBusy(true);
+    const result = await attempt(() => onSubmit(values));
+    const refusals = result.problems ?? [];
+    submitting.current = false;
+    setBusy(false);
+    setProblems(refusals);
+    if (result.cancelled) return;
+    feelOutcome(refusals.length === 0);
+    if (refusals.length > 0) return;
+    setOpened(values);
+    onDone?.(result);
+  }
+
+  function reset(fresh = opened) {
+    setOpened(fresh);
+    setValues(fresh);
+    setProblems([]);
+  }
+
+  const errors = {};
+  for (const problem of problems.filter(placeOf)) errors[placeOf(problem)] ??= problemText(problem);
+  const general = problems.find((problem) => !placeOf(problem));
+  const marked = problems.length > 0 ? t('common.checkFields') : undefined;
+
+  return {
+    values,
+    errors,
+    error: general ? problemText(general) : marked,
+    generalError: general && problemText(general),
+    dirty: !sameValue(values, opened),
+    busy,
+    field: (name) => ({
+      value: values[name],
+      error: errors[name],
+      onChange: (value) => set({ [name]: value }),
+    }),
+    set,
+    submit,
+    reset,
+  };
+}

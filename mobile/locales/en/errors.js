@@ -1,0 +1,32 @@
+/** The wording of each Problem code. It stands under its field, so it does not name the field. */
+export default {
+  required: 'This is required.',
+  too_long: 'Use {{max}} characters or fewer.',
+  too_short: 'Use at least {{min}} characters.',
+  too_many: 'There can be {{max}} at most.',
+  bad_text: 'This has a character that cannot be saved.',
+  bad_value: 'This value cannot be used.',
+  bad_email: 'Enter an e-mail address, like name@example.com.',
+  bad_day: 'Choose a day between 1900 and 2999.',
+  bad_time: 'Choose a time.',
+  bad_zone: 'Choose a time zone from the list.',
+  not_a_number: 'Enter a number.',
+  number_range: 'Enter a whole number from {{min}} to {{max}}.',
+  amount_range: 'Enter a whole amount from ¥1 to ¥9,999,999.',
+  temperature_range: 'Enter a temperature from 35.00 to 42.00 °C.',
+  too_far_ahead: 'Choose a day no more than a year ahead.',
+  ends_before_start: 'The end cannot be before the start.',
+
+  expired: 'Code expired. Ask your partner for a new one.',
+  invalid: 'Invalid code. Check it and try again.',
+  used: 'This code was already used. Ask your partner for a new one.',
+  full: 'This couple is already full.',
+  couple_changed: 'It belongs to a couple that you are no longer in.',
+
+  storage_full: 'This device is out of storage. Free some space and try again.',
+  bad_address: 'Enter the server’s address, like wallet.example.com.',
+  insecure_address: 'This address is not encrypted. Use one that begins with https://.',
+  unreachable: "Can't connect. Check your connection and try again.",
+  timeout: 'The server took too long to answer. Please try again.',
+  unknown: 'Something went wrong. Please try again.',
+};

@@ -1,0 +1,12 @@
+/** The Home tab. */
+export default {
+  greeting: 'Hi, {{name}}',
+  couple: '{{first}} and {{second}}',
+  balance: 'Shared balance',
+  balancePending: 'Adding up your records…',
+  deposits: 'Paid in this month',
+  spending: 'Spent this month',
+  addExpense: 'Add expense',
+  addDeposit: 'Add deposit',
+  logToday: 'Log today',
+};

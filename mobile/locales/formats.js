@@ -1,0 +1,59 @@
+/** Days, times and months in a reader's language. Intl formatters are slow to make, so each is kept. */
+import { dayToDate, firstDayOf } from '@couple-wallet/core/days';
+
+const DAY_STYLES = {
+  short: { month: 'short', day: 'numeric' }, // Mar 26, 3月26日
+  year: { year: 'numeric', month: 'short', day: 'numeric' }, // Mar 26, 2027
+  weekday: { weekday: 'short', month: 'short', day: 'numeric' }, // Fri, Mar 26
+  weekdayYear: { weekday: 'short', year: 'numeric', month: 'short', day: 'numeric' },
+  spoken: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
+  numeric: { month: 'numeric', day: 'numeric' }, // 3/26
+};
+const MONTH_STYLES = {
+  year: { year: 'numeric', month: 'long' }, // March 2027, 2027年3月
+  long: { month: 'long' },
+  short: { month: 'short' },
+};
+const WEEKDAY_STYLES = Object.fromEntries(
+  ['narrow', 'short', 'long'].map((weekday) => [weekday, { weekday }]),
+);
+const TIME_STYLE = { hour: 'numeric', minute: '2-digit' };
+const A_SUNDAY = Date.UTC(2023, 0, 1);
+const DAY_MS = 86_400_000;
+
+/** The formatters for one language. */
+export function formatsFor(language) {
+  const formatters = new Map();
+  // A kept formatter keeps its zone when the device's changes, so it only ever sees UTC.
+  const format = (style, ms) => {
+    if (!formatters.has(style)) {
+      formatters.set(style, new Intl.DateTimeFormat(language, { ...style, timeZone: 'UTC' }));
+    }
+    return formatters.get(style).format(ms);
+  };
+  const formatDay = (day, style = 'short') => format(DAY_STYLES[style], Date.parse(day));
+  return {
+    /** `style` is short, year, weekday, weekdayYear, spoken or numeric. */
+    formatDay,
+    /** 'Mar 7–13', 'Mar 28 – Apr 2', '3月7日〜13日' */
+    formatDayRange(from, to) {
+      const [start, end] = [from, to].map(dayToDate);
+      const style = start.getFullYear() === end.getFullYear() ? 'short' : 'year';
+      const first = formatDay(from, style);
+      if (from === to) return first;
+      const sameMonth = style === 'short' && start.getMonth() === end.getMonth();
+      if (language === 'ja') {
+        return `${first}〜${sameMonth ? `${end.getDate()}日` : formatDay(to, style)}`;
+      }
+      return sameMonth ? `${first}–${end.getDate()}` : `${first} – ${formatDay(to, style)}`;
+    },
+    /** `style` is year, long or short. */
+    formatMonth: (month, style = 'year') =>
+      format(MONTH_STYLES[style], Date.parse(firstDayOf(month))),
+    /** 0 is Sunday. `style` is narrow, short or long. */
+    formatWeekday: (weekday, style = 'short') =>
+      format(WEEKDAY_STYLES[style], A_SUNDAY + weekday * DAY_MS),
+    /** 'HH:mm' as '7:00 PM' or '19:00'. */
+    formatTime: (time) => format(TIME_STYLE, Date.parse(`2023-01-01T${time}Z`)),
+  };
+}

@@ -1,0 +1,4 @@
+/** The Japanese wording: one file for each feature, whose name starts its keys. */
+export { default as common } from './common';
+export { default as errors } from './errors';
+export { default as home } from './home';

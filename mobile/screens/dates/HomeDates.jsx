@@ -1,0 +1,5 @@
+/** What Home shows of dates. */
+
+export default function HomeDates() {
+  return null;
+}

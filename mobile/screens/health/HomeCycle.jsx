@@ -1,0 +1,5 @@
+/** What Home shows of health. */
+
+export default function HomeCycle() {
+  return null;
+}

@@ -1,0 +1,7 @@
+/**
+ * Every sheet by the name that `openSheet` takes. Each file's default export gets the props given
+ * there and `close(result)`, and renders a `<Sheet>`.
+ */
+export const SHEETS = {
+  confirm: () => import('./shell/ConfirmSheet'),
+};

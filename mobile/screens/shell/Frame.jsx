@@ -1,0 +1,47 @@
+/** What surrounds every screen: colours, safe areas, the sheets over it and the toasts over those. */
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { coveredProps } from '@/components/focus';
+import { ThemeProvider, makeStyles, useTheme } from '@/components/theme';
+import { topOf, useSheetStore } from '@/hooks/sheets';
+import { useText } from '@/locales';
+import { Toasts } from './Toasts';
+import { dressWindow } from './window';
+import { SheetStack } from './views';
+
+function Layers({ children }) {
+  const styles = useStyles();
+  const theme = useTheme();
+  const { language } = useText();
+  const anySheet = useSheetStore(({ sheets }) => sheets.length > 0);
+  const covered = useSheetStore(({ sheets }) => Boolean(topOf(sheets)));
+  useEffect(() => dressWindow(theme, language), [theme, language]);
+  return (
+    <View style={styles.window}>
+      <StatusBar style="auto" />
+      <View style={styles.page} {...coveredProps(covered)}>
+        <ErrorBoundary>{children}</ErrorBoundary>
+      </View>
+      {anySheet && <SheetStack />}
+      <Toasts />
+    </View>
+  );
+}
+
+export function Frame({ children }) {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ThemeProvider>
+        <Layers>{children}</Layers>
+      </ThemeProvider>
+    </SafeAreaProvider>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  window: { flex: 1, backgroundColor: colors.background },
+  page: { flex: 1, justifyContent: 'center' },
+}));

@@ -1,0 +1,44 @@
+/** Sheets under the phone presets: stacking, Android's Back, and the guard on typed text. */
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { confirm, openSheet } from '@/hooks/sheets';
+import { renderScreen } from '@/testing/renderScreen';
+
+const QUESTION = { title: 'Delete this date?', choices: [{ value: 'all', label: 'All of them' }] };
+
+async function ask(open) {
+  let answer;
+  await act(async () => {
+    answer = open();
+  });
+  await screen.findByText(QUESTION.title, {}, { timeout: 20_000 });
+  return { answer };
+}
+
+test('a question resolves with the chosen value and leaves', async () => {
+  await renderScreen(null);
+  const { answer } = await ask(() => confirm(QUESTION));
+  await fireEvent.press(screen.getByRole('button', { name: 'All of them' }));
+  expect(await answer).toBe('all');
+  await waitFor(() => expect(screen.queryByText(QUESTION.title)).toBeNull());
+});
+
+test('Back asks before it drops unsaved text, and closes only the top sheet', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBack = () => act(async () => listen.mock.lastCall[1]());
+  await renderScreen(null);
+  await ask(() => openSheet('confirm', QUESTION, { unsaved: true }));
+
+  await pressBack();
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  expect(screen.queryByText(QUESTION.title)).toBeNull();
+
+  await pressBack();
+  expect(await screen.findByText(QUESTION.title)).toBeOnTheScreen();
+
+  await pressBack();
+  await fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+  await waitFor(() =>
+    expect(screen.queryByText(QUESTION.title, { includeHiddenElements: true })).toBeNull(),
+  );
+});

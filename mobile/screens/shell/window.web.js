@@ -1,0 +1,9 @@
+/** The page around the app. */
+import './page.css';
+
+/** Tells the browser the language and the colour of the focus ring. */
+export function dressWindow({ colors }, language) {
+  const page = document.documentElement;
+  page.lang = language;
+  page.style.setProperty('--focus', colors.accent);
+}
