@@ -1,0 +1,46 @@
+/** Daily logs as a CSV file that Excel opens rightly and that imports back unchanged. */
+import Papa from 'papaparse';
+import { byDay } from '../cycle/cycles.js';
+import { LOG_DEFAULTS } from '../cycle/defaults.js';
+
+const COLUMNS = ['day', ...Object.keys(LOG_DEFAULTS)];
+// Without this mark, Excel reads the file in the computer's own code page.
+const BYTE_ORDER_MARK = '\ufeff';
+// Apostrophes already in front count too, so that taking one off always gives back the note.
+const LIKE_A_FORMULA = /^'*(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
+// Control characters make a file look binary, so they are spelt as Excel spells them: _x001B_.
+const TO_SPELL_OUT = /[^\t\n\r -\uffff]|_(?=x[\dA-F]{4})/g;
+const SPELT_OUT = /_x([\dA-F]{4})_/g;
+
+const spellOut = (character) =>
+  `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`;
+
+function noteToCell(note) {
+  const text = note.replace(TO_SPELL_OUT, spellOut);
+  return LIKE_A_FORMULA.test(text) ? `'${text}` : text;
+}
+
+/** The note that an exported cell stands for. */
+export function cellToNote(cell) {
+  const text = cell.startsWith("'") && LIKE_A_FORMULA.test(cell) ? cell.slice(1) : cell;
+  return text.replace(SPELT_OUT, (_, code) => String.fromCharCode(parseInt(code, 16)));
+}
+
+function toRow(log) {
+  const whole = { ...LOG_DEFAULTS, ...log };
+  const cells = {
+    ...whole,
+    basalTemp: whole.basalTemp?.toFixed(2),
+    symptoms: whole.symptoms.join(' '),
+    note: noteToCell(whole.note),
+  };
+  return COLUMNS.map((column) => cells[column]);
+}
+
+/** The file for these logs, oldest first. */
+export function writeLogCsv(logs) {
+  const rows = [COLUMNS, ...[...logs].sort(byDay).map(toRow)];
+  // Excel in some countries splits on semicolons, which would start a new cell inside a note.
+  const quotes = (cell) => /[;\t]/.test(cell);
+  return `${BYTE_ORDER_MARK}${Papa.unparse(rows, { quotes })}\r\n`;
+}
