@@ -136,6 +136,14 @@ export function seriesOf(events, { seriesId, occurrenceDay }) {
   return indexOf(events).series.find(owns) ?? null;
 }
 
+/** Every part of a series that "this and the following" has split, the latest first. */
+export const partsOf = (events, seriesId) =>
+  indexOf(events).series.filter((series) => familyOf(series) === seriesId);
+
+/** Whether a date is stored, as opposed to computed from its series. */
+export const hasRecord = (events, { seriesId, occurrenceDay }) =>
+  !seriesId || Boolean(indexOf(events).standIns.get(seriesId)?.has(occurrenceDay));
+
 /** The occurrence of a series on a day as it now stands: its record, or else the computed one. */
 export const currentOccurrence = (events, series, day) =>
   indexOf(events).standIns.get(familyOf(series))?.get(day) ?? computedOn(series, day);

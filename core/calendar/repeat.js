@@ -134,3 +134,10 @@ export function checkRepeat(event) {
   }
   throw repeatProblem('repeat_never', 'can never occur');
 }
+
+/** The last day on which a series may start an occurrence, by UNTIL or COUNT; null if endless. */
+export function finalDayOf(series) {
+  const plan = planOf(series);
+  countThrough(monthOf(LAST_DAY), plan);
+  return plan.last === LAST_DAY ? null : plan.last;
+}

@@ -1,0 +1,118 @@
+/**
+ * The writes behind each change to a date. A plan is `{saves, deletes}`: the edits for the write
+ * path, and the ids of events to delete.
+ *
+ * `calendar` is `{events, expensesOf(id)}`. A `change` is `{details, times?, repeat?}`: the changed
+ * plain fields, the new times and zone if any changed, and the new repeat choice if it changed.
+ */
+import { derivedId } from '../records/ids.js';
+import { contentOf } from '../records/kinds.js';
+import { createdAtOf } from '../records/merge.js';
+import { ruleFor } from './choices.js';
+import { hasRecord, partsOf, seriesOf, unlived } from './occurrences.js';
+import { isIdea, ownDayOf } from './when.js';
+
+/** One edit of an event record. */
+export const saveEvent = (id, values) => ({ kind: 'events', id, values });
+
+/** The edit that links an expense to a date, or with null unlinks it. */
+export const linkExpense = (expense, dateEventId) => ({
+  kind: 'expenses',
+  id: expense.id,
+  values: { dateEventId },
+});
+
+/**
+ * The edit, if one is needed, that gives an occurrence its own record.
+ * The copy is dated at the series' creation, so it loses to every real edit from either phone.
+ */
+export function ownRecord(events, occurrence) {
+  if (hasRecord(events, occurrence)) return [];
+  const [updatedAt] = partsOf(events, occurrence.seriesId).map(createdAtOf).sort();
+  return [{ ...saveEvent(occurrence.id, contentOf(occurrence)), updatedAt }];
+}
+
+/** A date's expenses. A series' first occurrence also has those linked to the series itself. */
+export function costsOf({ events, expensesOf }, date) {
+  const series = seriesOf(events, date);
+  const isFirst = series && ownDayOf(series) === date.occurrenceDay;
+  const inherited = isFirst ? expensesOf(series.id) : [];
+  return inherited.length > 0 ? [...inherited, ...expensesOf(date.id)] : expensesOf(date.id);
+}
+
+/** Whether a date holds an expense or a memory, which no change to a series may take away. */
+export const hasHistory = (calendar, date) =>
+  Boolean(date.rating || date.memory) || costsOf(calendar, date).length > 0;
+
+/** The plan for a new date or idea. */
+export function addDate({ details, times, repeat }) {
+  const repeats = repeat && repeat.kind !== 'none' && !isIdea(times);
+  const values = { ...details, ...times, repeat: repeats ? ruleFor(repeat, times) : null };
+  return { saves: [saveEvent(null, values)], deletes: [] };
+}
+
+/** The fields that a duplicate of a date starts with. */
+export function detailsOf(date) {
+  const { title, place, memo, emoji, budget, anniversary } = date;
+  return { title, place, memo, emoji, budget, anniversary, checklist: unlived(date).checklist };
+}
+
+function startRepeating(calendar, date, values, choice) {
+  const edited = { ...date, ...values };
+  const repeat = ruleFor(choice, edited);
+  const lived = hasHistory(calendar, date) || edited.checklist.some((item) => item.done);
+  if (!lived && !date.seriesId) return [saveEvent(date.id, { ...values, repeat })];
+  // The record becomes the first occurrence of a new series, so its expenses stay linked to it.
+  const day = ownDayOf(edited);
+  const seriesId = derivedId('repeat', date.id, day);
+  const fresh = { repeat, seriesId: null, occurrenceDay: null, sourceUid: null, cancelled: false };
+  return [
+    saveEvent(seriesId, { ...contentOf(edited), ...unlived(edited), ...fresh }),
+    saveEvent(date.id, { ...values, seriesId, occurrenceDay: day }),
+  ];
+}
+
+/** The plan that changes a single date, or one occurrence of a series. */
+export function editOne(calendar, date, { details, times, repeat }) {
+  const values = { ...details, ...times };
+  const begins = repeat && repeat.kind !== 'none' && !seriesOf(calendar.events, date);
+  const saves = begins
+    ? startRepeating(calendar, date, values, repeat)
+    : [...ownRecord(calendar.events, date), saveEvent(date.id, values)];
+  return { saves, deletes: [] };
+}
+
+/** The plan that links some expenses to a date and unlinks others. */
+export function relink({ events }, date, { link, unlink }) {
+  const saves = [
+    ...(link.length > 0 ? ownRecord(events, date) : []),
+    ...link.map((expense) => linkExpense(expense, date.id)),
+    ...unlink.map((expense) => linkExpense(expense, null)),
+  ];
+  return { saves, deletes: [] };
+}
+
+/** The plan that deletes a single date, or skips one occurrence. Its expenses stay, unlinked. */
+export function removeOne(calendar, date) {
+  if (!seriesOf(calendar.events, date)) return { saves: [], deletes: [date.id] };
+  const { saves } = editOne(calendar, date, { details: { skipped: true } });
+  const unlinked = costsOf(calendar, date).map((expense) => linkExpense(expense, null));
+  return { saves: [...saves, ...unlinked], deletes: [] };
+}
+
+/**
+ * The edits that put back what `saves` is about to change in records that exist by then.
+ * @param read gives the present record for a kind and an id
+ */
+export function inverseOf(saves, read) {
+  const created = new Map();
+  return saves.flatMap(({ kind, id, values }) => {
+    const before = read(kind, id) ?? created.get(id);
+    if (!before) {
+      created.set(id, values);
+      return [];
+    }
+    const fields = Object.keys(values).map((field) => [field, before[field]]);
+    return [{ kind, id, values: Object.fromEntries(fields) }];
+  });
+}

@@ -1,0 +1,42 @@
+/** A year of dates in figures. */
+import { addMonths, makeDay } from '../days.js';
+import { sumYen } from '../money.js';
+import { dayIn } from '../zones.js';
+import { costsOf } from './edits.js';
+import { occurrencesBetween } from './occurrences.js';
+import { rankPlaces } from './search.js';
+import { hasEnded, isOn, spanOf } from './when.js';
+
+const FAVOURITES = 5;
+
+/** The dates that began in a year and have ended. */
+export function datesOfYear(events, year, { now, zone }) {
+  const [first, last] = [makeDay(year, 1, 1), makeDay(year, 12, 31)];
+  const today = dayIn(now, zone);
+  return occurrencesBetween(events, first, last < today ? last : today, zone).filter(
+    (date) => isOn(date) && spanOf(date, zone).first >= first && hasEnded(date, now, zone),
+  );
+}
+
+/**
+ * `{count, total, average, months, places, best}` for a year's dates. A date's whole cost counts in
+ * the month that it began, and the average is over the dates that have expenses.
+ */
+export function reviewYear(calendar, dates, year, zone) {
+  const costs = dates
+    .map((date) => ({ day: spanOf(date, zone).first, amount: sumYen(costsOf(calendar, date)) }))
+    .filter(({ amount }) => amount > 0);
+  const total = sumYen(costs);
+  const rated = dates.filter((date) => date.rating).reverse();
+  return {
+    count: dates.length,
+    total,
+    average: costs.length > 0 ? Math.round(total / costs.length) : 0,
+    months: Array.from({ length: 12 }, (_, index) => {
+      const month = addMonths(`${year}-01`, index);
+      return { month, amount: sumYen(costs.filter(({ day }) => day.startsWith(month))) };
+    }),
+    places: rankPlaces(dates).slice(0, FAVOURITES),
+    best: rated.sort((a, b) => b.rating - a.rating)[0] ?? null,
+  };
+}

@@ -1,0 +1,126 @@
+/** Finding dates by their words, and the places that the couple has been to. */
+import { addDays } from '../days.js';
+import { foldForSearch } from '../text.js';
+import { dayIn } from '../zones.js';
+import { currentOccurrence, familyOf, indexOf, occurrencesBetween } from './occurrences.js';
+import { comingDates, pastDates } from './timeline.js';
+import { isIdea, isOn, ownDayOf } from './when.js';
+
+const texts = new WeakMap();
+const places = new WeakMap();
+const sortedLists = new WeakMap();
+
+function textOf(event) {
+  if (!texts.has(event)) {
+    texts.set(
+      event,
+      foldForSearch(`${event.title}\n${event.place}\n${event.memo}\n${event.memory}`),
+    );
+  }
+  return texts.get(event);
+}
+
+/** A date's place, spelt so that two spellings of one place are equal. */
+export function placeKeyOf(event) {
+  if (!places.has(event)) places.set(event, foldForSearch(event.place).trim());
+  return places.get(event);
+}
+
+const startOf = (event) => event.startDay ?? event.startsAt;
+const latestFirst = (a, b) => (startOf(a) < startOf(b) ? 1 : -1);
+
+/** Single dates and occurrence records, the latest first. */
+function storedDates(events) {
+  if (!sortedLists.has(events)) {
+    const dates = events.filter((event) => !event.repeat && !event.skipped && !isIdea(event));
+    sortedLists.set(events, dates.sort(latestFirst));
+  }
+  return sortedLists.get(events);
+}
+
+/** Does a search's one-time work ahead of the first keystroke. */
+export const prepareSearch = (events) => storedDates(events).forEach(textOf);
+
+/** A series stands in results as its next occurrence, or as its last if it has ended. */
+function representative(events, series, clock) {
+  const records = [...(indexOf(events).standIns.get(familyOf(series))?.values() ?? [])];
+  const own = [series, ...records.filter((record) => record.skipped)];
+  const [date] = comingDates(own, { ...clock, limit: 1 });
+  const found = date ?? pastDates(own, { ...clock, limit: 1 })[0];
+  return currentOccurrence(events, series, found?.occurrenceDay ?? ownDayOf(series));
+}
+
+/**
+ * The ideas, then the dates from latest to earliest, whose title, place, memo or memory holds every
+ * word of the query. Case, width and hiragana against katakana make no difference.
+ */
+export function searchDates(events, query, { now, zone, limit }) {
+  const words = foldForSearch(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return [];
+  const matches = (event) => words.every((word) => textOf(event).includes(word));
+  const { series, ideas } = indexOf(events);
+  const found = new Set(
+    series
+      .filter(matches)
+      .map((each) => representative(events, each, { now, zone }))
+      .filter((date) => !date.skipped && !isIdea(date)),
+  );
+  let wanted = limit;
+  for (const date of storedDates(events)) {
+    if (!matches(date)) continue;
+    found.add(date);
+    wanted -= 1;
+    if (wanted === 0) break;
+  }
+  const dates = [...found].sort(latestFirst);
+  return [...ideas.filter(matches), ...dates].slice(0, limit);
+}
+
+/** The places of some dates as `{place, visits}`, the most visited first, in their first spelling. */
+export function rankPlaces(dates) {
+  const ranked = new Map();
+  for (const date of dates) {
+    const key = placeKeyOf(date);
+    if (!key) continue;
+    if (!ranked.has(key)) ranked.set(key, { key, place: date.place.trim(), visits: 0 });
+    ranked.get(key).visits += 1;
+  }
+  return [...ranked.values()].sort((a, b) => b.visits - a.visits);
+}
+
+/** Every place of a date or series that began before today, ranked. */
+export const visitedPlaces = (events, today) =>
+  rankPlaces(
+    [...storedDates(events), ...indexOf(events).series].filter(
+      (date) => isOn(date) && startOf(date) < today,
+    ),
+  );
+
+/** The few visited places that hold what is typed, leaving out one typed in full. */
+export function suggestPlaces(visited, typed, limit) {
+  const wanted = foldForSearch(typed).trim();
+  return visited
+    .filter(({ key, place }) => key.includes(wanted) && place !== typed.trim())
+    .slice(0, limit)
+    .map(({ place }) => place);
+}
+
+/** The latest visit to a date's place that began before it and before now, or null. */
+export function lastTimeHere(events, date, { now, zone }) {
+  const key = placeKeyOf(date);
+  if (!key) return null;
+  const today = dayIn(now, zone);
+  const before = isIdea(date) || ownDayOf(date) > today ? today : ownDayOf(date);
+  const isVisit = (other) =>
+    placeKeyOf(other) === key && isOn(other) && other.id !== date.id && ownDayOf(other) < before;
+  const stored = storedDates(events).find(isVisit);
+  const series = indexOf(events).series.filter((each) => placeKeyOf(each) === key);
+  if (series.length === 0) return stored ?? null;
+  const since = stored ? ownDayOf(stored) : series.map(ownDayOf).sort()[0];
+  // A month at a time, so that an old weekly series is not expanded back to its beginning.
+  for (let to = before; to >= since; to = addDays(to, -31)) {
+    const visit = occurrencesBetween(events, addDays(to, -30), to, zone).reverse().find(isVisit);
+    if (visit) return visit;
+  }
+  return stored ?? null;
+}
