@@ -1,0 +1,34 @@
+/** Reading the calendar: its occurrences in this device's zone, and what they cost. */
+import { costsOf } from '@couple-wallet/core/calendar/edits';
+import { occurrencesBetween } from '@couple-wallet/core/calendar/occurrences';
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { useDeviceZone, useNow, useToday } from '@/hooks/clock';
+import { readState, useAppState, useRecords } from '@/hooks/records';
+
+const calendarIn = ({ tables }) => ({
+  events: tables.events.all(),
+  expensesOf: (id) => tables.expenses.by('dateEventId', id),
+});
+
+/** `{events, expensesOf}`, as the calendar's rules take it, for code outside rendering. */
+export const readCalendar = () => calendarIn(readState());
+
+/** A figure, or a flat list, worked out from the calendar. It renders again only when that changes. */
+export const useFromCalendar = (select) =>
+  useAppState(useShallow((state) => select(calendarIn(state))));
+
+/** A date's expenses, in no order. */
+export const useCosts = (date) => useFromCalendar((calendar) => costsOf(calendar, date));
+
+/** `{events, now, today, zone}`, the same object until one of them changes. */
+export function useCalendarView() {
+  const [events, now, today, zone] = [useRecords('events'), useNow(), useToday(), useDeviceZone()];
+  return useMemo(() => ({ events, now, today, zone }), [events, now, today, zone]);
+}
+
+/** The occurrences that touch these days, earliest first. */
+export function useOccurrences(from, to) {
+  const [events, zone] = [useRecords('events'), useDeviceZone()];
+  return useMemo(() => occurrencesBetween(events, from, to, zone), [events, from, to, zone]);
+}

@@ -1,0 +1,55 @@
+/** What an expense's form needs in order to link it to a date. */
+import { ownRecord } from '@couple-wallet/core/calendar/edits';
+import { findOccurrence } from '@couple-wallet/core/calendar/occurrences';
+import { isOn, spanOf, touches } from '@couple-wallet/core/calendar/when';
+import { addDays, daysBetween } from '@couple-wallet/core/days';
+import { useMemo } from 'react';
+import { useDeviceZone } from '@/hooks/clock';
+import { readRecords, useRecords } from '@/hooks/records';
+import { useOccurrences } from './calendar';
+
+// A bill comes soon after a date, but a hotel can be paid months before a trip.
+const DAYS_BEFORE = 14;
+const DAYS_AFTER = 120;
+const REPEAT_DAYS = 7;
+
+const isRoutine = (date) => date.seriesId && !date.anniversary;
+
+/**
+ * The dates that an expense paid on `day` could link to, as `{id, title, emoji, day, sameDay}`.
+ * Those on its day come first, then the nearest.
+ * @param linkedId the date that it links to now, which is always listed
+ * @param linkedDay that date's day, needed if it is an occurrence with no record yet
+ */
+export function useLinkableDates(day, linkedId, linkedDay = day) {
+  const [events, zone] = [useRecords('events'), useDeviceZone()];
+  const nearby = useOccurrences(addDays(day, -DAYS_BEFORE), addDays(day, DAYS_AFTER));
+  return useMemo(() => {
+    const toOption = (date) => {
+      const first = date.startsAt || date.startDay ? spanOf(date, zone).first : null;
+      const sameDay = Boolean(first) && touches(date, day, day, zone);
+      return { id: date.id, title: date.title, emoji: date.emoji, day: first, sameDay };
+    };
+    const week = [addDays(day, -REPEAT_DAYS), addDays(day, REPEAT_DAYS)];
+    const options = nearby
+      .filter((date) => isOn(date) && (!isRoutine(date) || touches(date, ...week, zone)))
+      .map(toOption);
+    const isListed = !linkedId || options.some(({ id }) => id === linkedId);
+    const linked = !isListed && findOccurrence(events, linkedId, linkedDay);
+    if (linked) options.push({ ...toOption(linked), id: linkedId });
+    const distance = (option) =>
+      option.sameDay ? -1 : Math.abs(daysBetween(day, option.day ?? day));
+    return options.sort((a, b) => distance(a) - distance(b));
+  }, [events, nearby, day, linkedId, linkedDay, zone]);
+}
+
+/**
+ * The edits to save together with, and before, an expense that links to a date. They give an
+ * occurrence its own record; for any other date, or none, there are none.
+ * @param day the date's day, as listed
+ */
+export function editsToLink(dateEventId, day) {
+  const events = readRecords('events');
+  const date = dateEventId && day && findOccurrence(events, dateEventId, day);
+  return date && date.id === dateEventId ? ownRecord(events, date) : [];
+}
