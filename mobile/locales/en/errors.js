@@ -16,6 +16,11 @@ export default {
   temperature_range: 'Enter a temperature from 35.00 to 42.00 °C.',
   too_far_ahead: 'Choose a day no more than a year ahead.',
   ends_before_start: 'The end cannot be before the start.',
+  date_too_long: 'A date can last {{max}} days at most.',
+  bad_repeat: 'This repeat cannot be used ({{part}}).',
+  repeat_too_frequent: 'A date cannot repeat more often than daily.',
+  repeat_never: 'This repeat can never occur.',
+  repeat_ended: 'The repeat cannot end before the date starts.',
 
   expired: 'Code expired. Ask your partner for a new one.',
   invalid: 'Invalid code. Check it and try again.',

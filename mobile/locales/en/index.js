@@ -1,4 +1,5 @@
 /** The English wording: one file for each feature, whose name starts its keys. */
 export { default as common } from './common';
+export { default as dates } from './dates';
 export { default as errors } from './errors';
 export { default as home } from './home';

@@ -16,6 +16,11 @@ export default {
   temperature_range: '35.00〜42.00℃の範囲で入力してください。',
   too_far_ahead: '1年先までの日付を選んでください。',
   ends_before_start: '終了は開始より後にしてください。',
+  date_too_long: '予定の長さは{{max}}日までです。',
+  bad_repeat: 'この繰り返しは使えません（{{part}}）。',
+  repeat_too_frequent: '1日に2回以上の繰り返しは使えません。',
+  repeat_never: 'この繰り返しに当てはまる日がありません。',
+  repeat_ended: '繰り返しの終了日は、予定の開始日以降にしてください。',
 
   expired: 'コードの有効期限が切れています。新しいコードをもらってください。',
   invalid: 'コードが正しくありません。もう一度確認してください。',
