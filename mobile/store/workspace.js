@@ -1,6 +1,7 @@
 /** One signed-in user's data on this device: the replica and the queue, shown and kept on disk. */
 import { addMonths, dateToDay, monthOf } from '@couple-wallet/core/days';
 import { KINDS } from '@couple-wallet/core/records/kinds';
+import { balanceOf } from '@couple-wallet/core/wallet/totals';
 import { loadAll, loadRecent, saveCache } from './cache.js';
 import { createQueue } from './queue.js';
 import { Replica } from './replica.js';
@@ -97,7 +98,8 @@ export class Workspace {
         ({ kind, coupleId }) => KINDS[kind].owner === 'user' || coupleId === this.coupleId,
       ),
     );
-    const total = (kind) => replica.tables[kind].total + this.#unread[kind];
+    const sums = (kind) => [{ amount: replica.tables[kind].total }, { amount: this.#unread[kind] }];
+    const balance = balanceOf({ deposits: sums('deposits'), expenses: sums('expenses') });
     this.#show({
       me: position.me,
       prediction: position.prediction,
@@ -106,7 +108,7 @@ export class Workspace {
       unsent: writes.length,
       complete: this.#isLoaded && position.whole,
       download,
-      balance: position.whole ? total('deposits') - total('expenses') : (download?.balance ?? null),
+      balance: position.whole ? balance : (download?.balance ?? null),
     });
   }
 
