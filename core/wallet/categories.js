@@ -13,3 +13,11 @@ export const DEFAULT_CATEGORIES = [
 
 /** The id of one of a couple's default categories. */
 export const defaultCategoryId = (coupleId, key) => derivedId('category', coupleId, key);
+
+/** The key of a default category that still has its first name; otherwise undefined. */
+export const defaultKeyOf = ({ id, coupleId, name }) =>
+  DEFAULT_CATEGORIES.find(({ key }) => key === name && id === defaultCategoryId(coupleId, key))
+    ?.key;
+
+/** Whether this is "other", which takes late expenses of deleted categories and so must stay. */
+export const isFallbackCategory = ({ id, coupleId }) => id === defaultCategoryId(coupleId, 'other');

@@ -4,4 +4,6 @@
  */
 export const SHEETS = {
   confirm: () => import('./shell/ConfirmSheet'),
+  entry: () => import('./wallet/EntrySheet'),
+  report: () => import('./wallet/ReportSheet'),
 };

@@ -3,3 +3,5 @@ export { default as common } from './common';
 export { default as dates } from './dates';
 export { default as errors } from './errors';
 export { default as home } from './home';
+export { default as reminders } from './reminders';
+export { default as wallet } from './wallet';

@@ -1,0 +1,50 @@
+/** The couple's categories as a reader sees them: in order, in their language, each with a colour. */
+import { defaultKeyOf } from '@couple-wallet/core/wallet/categories';
+import { useTheme } from '@/components/theme';
+import { useRecords } from '@/hooks/records';
+import { useText } from '@/locales';
+
+// Green is kept for deposits, and the sixth is grey.
+const TINTS = ['orange', 'blue', 'purple', 'blue', 'pink', undefined];
+
+/** A category's name, translated while it is a default that was never renamed. */
+export function categoryLabel(category, t) {
+  const key = defaultKeyOf(category);
+  return key ? t(`wallet.defaultCategories.${key}`) : category.name;
+}
+
+function describe(records, t, colors) {
+  const all = [...records]
+    .sort((a, b) => a.sortOrder - b.sortOrder || (a.id < b.id ? -1 : 1))
+    .map((category, index) => ({
+      ...category,
+      label: categoryLabel(category, t),
+      tint: TINTS[index % TINTS.length],
+      color: colors.chart[index % colors.chart.length],
+    }));
+  const byId = new Map(all.map((category) => [category.id, category]));
+  // An unsent expense can name a category that the partner deleted; the server moves it to "other".
+  const gone = {
+    label: t('wallet.defaultCategories.other'),
+    icon: 'pricetag',
+    color: colors.muted,
+  };
+  return {
+    all,
+    active: all.filter(({ archived }) => !archived),
+    find: (id) => byId.get(id) ?? gone,
+  };
+}
+
+// Every row of a list asks, so they share one answer.
+let last = {};
+function describeOnce(records, t, colors) {
+  if (records !== last.records || t !== last.t || colors !== last.colors) {
+    last = { records, t, colors, categories: describe(records, t, colors) };
+  }
+  return last.categories;
+}
+
+/** `{all, active, find(id)}`; each category is its record with `label`, `tint` and `color`. */
+export const useCategories = () =>
+  describeOnce(useRecords('categories'), useText().t, useTheme().colors);

@@ -1,0 +1,20 @@
+/** Lets the system wake the closed app now and then, which is how it learns of the partner's changes. */
+import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+
+const TASK = 'refresh-reminders';
+const MINUTES_APART = 60;
+
+/** Says what a wake-up does. It must be called as the bundle loads, since no screen is mounted. */
+export function defineRefresh(work) {
+  defineTask(TASK, () =>
+    work().then(
+      () => BackgroundTaskResult.Success,
+      () => BackgroundTaskResult.Failed,
+    ),
+  );
+}
+
+export const enableRefresh = () => registerTaskAsync(TASK, { minimumInterval: MINUTES_APART });
+
+export const disableRefresh = () => unregisterTaskAsync(TASK);

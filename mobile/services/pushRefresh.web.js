@@ -1,0 +1,5 @@
+/** A closed browser tab is never woken. */
+
+export const defineRefresh = () => {};
+export const enableRefresh = async () => {};
+export const disableRefresh = async () => {};
