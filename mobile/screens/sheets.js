@@ -3,6 +3,8 @@
  * there and `close(result)`, and renders a `<Sheet>`.
  */
 export const SHEETS = {
+  dateImport: () => import('./transfer/DateImportSheet'),
+  healthImport: () => import('./transfer/HealthImportSheet'),
   confirm: () => import('./shell/ConfirmSheet'),
   entry: () => import('./wallet/EntrySheet'),
   report: () => import('./wallet/ReportSheet'),

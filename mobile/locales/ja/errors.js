@@ -28,6 +28,24 @@ export default {
   full: 'すでにふたりで連携済みです。',
   couple_changed: '連携を解除する前の記録です。',
 
+  export_failed: 'ファイルを保存できませんでした。もう一度お試しください。',
+  export_too_early: '記録を読み込み中です。少し待ってからお試しください。',
+  file_unopened: 'ファイルを開けませんでした。もう一度選んでください。',
+  file_empty: 'ファイルが空です。',
+  file_too_large:
+    'ファイルが{{limit}}を超えています。分割するか、期間を短くして書き出してください。',
+  file_too_long: '記録が{{max}}件を超えています。分割して取り込んでください。',
+  file_too_complex: 'ファイルが複雑すぎて読み込めません。分割して取り込んでください。',
+  file_damaged: 'ファイルが壊れているか、途中で切れています。書き出し直してください。',
+  file_open_quote: '{{row}}行目の引用符（"）が閉じられていません。直してからお試しください。',
+  file_locked: 'パスワード付きのzipです。展開して中のファイルを選んでください。',
+  file_in_zip: 'このzipはそのままでは読めません。展開して中のファイルを選んでください。',
+  file_workbook: '表計算ソフトのブックです。CSV形式で保存してから選んでください。',
+  file_not_health: 'Appleヘルスケア・Clue・Flo・dripから書き出したファイルではありません。',
+  file_no_columns:
+    '見出し行が見つかりません。「日付」と「基礎体温」、「生理開始日」などの列名を付けてください。',
+  file_not_calendar: 'カレンダーのファイルではありません。.icsファイルを選んでください。',
+  import_busy: 'ほかの取り込みを処理中です。1分ほど待ってからお試しください。',
   storage_full: '端末の空き容量が足りません。空きを増やして、もう一度お試しください。',
   bad_address: 'wallet.example.com の形式でサーバーのアドレスを入力してください。',
   insecure_address:

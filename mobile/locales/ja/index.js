@@ -5,3 +5,4 @@ export { default as errors } from './errors';
 export { default as home } from './home';
 export { default as reminders } from './reminders';
 export { default as wallet } from './wallet';
+export { default as transfer } from './transfer';
