@@ -3,7 +3,7 @@ import { StepError, attempt, say, script } from './support/commands.js';
 import { installDependencies } from './support/install.js';
 import { PARTS } from './test/parts.js';
 
-const covers = (part, path) => path === part.folder || path.startsWith(`${part.folder}/`);
+const covers = (part, path) => path.startsWith(`${part.name}/`);
 
 /** The parts that the arguments name, each with the paths that it is limited to. */
 function choose(wanted) {
@@ -13,24 +13,20 @@ function choose(wanted) {
     throw new StepError(`"${unknown}" is neither a test's path nor a part: ${names}.`);
   }
   return PARTS.flatMap((part) => {
-    if (wanted.length === 0 || wanted.includes(part.name)) return { part, paths: [part.folder] };
+    if (wanted.length === 0 || wanted.includes(part.name)) return { part, paths: [part.name] };
     const paths = wanted.filter((word) => covers(part, word));
     return paths.length > 0 ? { part, paths } : [];
   });
 }
 
 async function runPart({ part, paths }) {
-  if (part.skip) return { part, outcome: `skipped: ${part.skip}` };
   say(part.title);
   const started = Date.now();
-  let failed = false;
-  for (const { command, ...options } of await part.steps(paths)) {
-    const { ok, output } = await attempt(command, { show: !part.quiet, ...options });
-    if (!ok) console.error(output);
-    failed ||= !ok;
-  }
+  const { command, ...options } = await part.prepare(paths);
+  const { ok, output } = await attempt(command, { show: !part.quiet, ...options });
+  if (!ok) console.error(output);
   const seconds = Math.round((Date.now() - started) / 1000);
-  return { part, failed, outcome: `${failed ? 'FAILED' : 'passed'} in ${seconds} s` };
+  return { ok, summary: `${part.name.padEnd(9)}${ok ? 'passed' : 'FAILED'} in ${seconds} s` };
 }
 
 await script(async () => {
@@ -43,7 +39,6 @@ await script(async () => {
     results.push(await runPart(choice));
   }
 
-  console.log();
-  for (const { part, outcome } of results) console.log(`${part.name.padEnd(10)}${outcome}`);
-  if (results.some(({ failed }) => failed)) process.exitCode = 1;
+  console.log(`\n${results.map(({ summary }) => summary).join('\n')}`);
+  if (!results.every(({ ok }) => ok)) process.exitCode = 1;
 });
