@@ -34,7 +34,7 @@ export function Button({
   const { colors } = useTheme();
   return (
     <Tappable
-      label={spokenLabel ?? required(label)}
+      label={spokenLabel ?? (icon ? label : undefined)}
       aria-busy={busy}
       onPress={busy ? undefined : onPress}
       style={[styles.button, small && styles.small, styles[variant], style]}
@@ -43,7 +43,7 @@ export function Button({
       {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
       {icon && !busy && <Icon name={icon} size={small ? 18 : 20} tone={tone} />}
       <Text variant={small ? 'label' : 'strong'} tone={tone} center style={styles.label}>
-        {label}
+        {required(label)}
       </Text>
     </Tappable>
   );

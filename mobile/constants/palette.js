@@ -147,6 +147,8 @@ export const POSTER_COLORS = {
     input: '#FFFFFF',
     inputBorder: '#111111',
     divider: '#111111',
+    accent: '#111111',
+    chosen: ARTWORK.aqua,
   },
   dark: {
     background: '#1D1A08',
@@ -160,6 +162,8 @@ export const POSTER_COLORS = {
     input: '#2E2A12',
     inputBorder: '#A39C6B',
     divider: '#A39C6B',
+    accent: ARTWORK.yellow,
+    onAccent: '#111111',
   },
 };
 

@@ -1,20 +1,16 @@
-/** Moving between tabs from anywhere, also from outside React. */
-import { createNavigationContainerRef } from '@react-navigation/native';
+/** Which tab is showing, and moving between tabs from anywhere, also from outside React. */
+import { create } from 'zustand';
 
-export const navigationRef = createNavigationContainerRef();
+export const TABS = ['Home', 'Wallet', 'Dates', 'Health', 'Settings'];
 
-let waiting = null;
+/** `tab` follows the navigator; `move` is one that the navigator has yet to make. */
+export const useTabStore = create(() => ({ tab: 'Home', move: null }));
 
 /**
- * Shows a tab: Home, Wallet, Dates, Health or Settings. Its screen gets `route.params`.
+ * Shows one of TABS, whose screen gets `route.params`.
  * A call made before the tabs are up, as by a reminder that starts the app, waits for them.
  */
-export function goToTab(name, params) {
-  waiting = navigationRef.isReady() ? null : [name, params];
-  if (!waiting) navigationRef.navigate(name, params);
-}
+export const goToTab = (tab, params) => useTabStore.setState({ tab, move: { tab, params } });
 
-/** Makes the move that was waiting for the tabs. */
-export function resumeNavigation() {
-  if (waiting) goToTab(...waiting);
-}
+/** Notes where the navigator now is. */
+export const arriveAt = (tab) => useTabStore.setState({ tab, move: null });

@@ -8,4 +8,5 @@ export const SHEETS = {
   confirm: () => import('./shell/ConfirmSheet'),
   entry: () => import('./wallet/EntrySheet'),
   report: () => import('./wallet/ReportSheet'),
+  server: () => import('./auth/ServerSheet'),
 };

@@ -2,9 +2,10 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, render } from '@testing-library/react-native';
 import { closeAllSheets, openSheet } from '@/hooks/sheets';
+import { clearToasts } from '@/hooks/toasts';
 import { setLanguage } from '@/locales';
 import { Frame } from '@/screens/shell/Frame';
-import { SHEET_VIEWS, SheetStack } from '@/screens/shell/views';
+import { SHEET_VIEWS, SheetStack, Toasts } from '@/screens/shell/views';
 import { signInOffline, startSignedOut } from '@/store/testing/signInOffline';
 
 export const COUPLE_ID = 'c0000000-0000-4000-8000-000000000000';
@@ -33,7 +34,9 @@ export const AS_BEN = { user: BEN, partner: AKI, couple };
  */
 export async function renderScreen(screen, { me = AS_AKI, language = 'en', ...held } = {}) {
   await (me ? signInOffline({ me, ...held }) : startSignedOut());
+  await Toasts.preload();
   closeAllSheets();
+  clearToasts();
   setLanguage(language);
   return render(
     <Frame>

@@ -10,6 +10,7 @@ export default {
   close: 'Close',
   continue: 'Continue',
   copied: 'Copied',
+  notCopied: 'It could not be copied. Select it and copy it by hand.',
   copy: 'Copy',
   delete: 'Delete',
   deleted: 'Deleted',
@@ -46,6 +47,7 @@ export default {
   storageFull: 'This device is out of storage. Free some space so that changes can be kept on it.',
   downloading: 'Fetching your earlier records…',
   refused: '{{record}} was not saved. {{reason}}',
+  refusedDelete: '{{record}} was not deleted. {{reason}}',
   reopen: 'Reopen',
   recordNames: {
     categories: 'The category “{{name}}”',

@@ -22,6 +22,7 @@ export default {
   repeat_never: 'This repeat can never occur.',
   repeat_ended: 'The repeat cannot end before the date starts.',
 
+  code_length: 'An invite code has 6 characters.',
   expired: 'Code expired. Ask your partner for a new one.',
   invalid: 'Invalid code. Check it and try again.',
   used: 'This code was already used. Ask your partner for a new one.',

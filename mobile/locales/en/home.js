@@ -3,7 +3,6 @@ export default {
   greeting: 'Hi, {{name}}',
   couple: '{{first}} and {{second}}',
   balance: 'Shared balance',
-  balancePending: 'Adding up your records…',
   deposits: 'Paid in this month',
   spending: 'Spent this month',
   addExpense: 'Add expense',

@@ -10,6 +10,7 @@ export default {
   close: '閉じる',
   continue: '次へ',
   copied: 'コピーしました',
+  notCopied: 'コピーできませんでした。文字を選択してコピーしてください。',
   copy: 'コピー',
   delete: '削除',
   deleted: '削除しました',
@@ -46,6 +47,7 @@ export default {
   storageFull: '端末の空き容量が足りません。変更を保存できるよう、空きを増やしてください。',
   downloading: '過去の記録を取得しています…',
   refused: '{{record}}を保存できませんでした。{{reason}}',
+  refusedDelete: '{{record}}を削除できませんでした。{{reason}}',
   reopen: '開き直す',
   recordNames: {
     categories: 'カテゴリ「{{name}}」',

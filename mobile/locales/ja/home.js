@@ -3,7 +3,6 @@ export default {
   greeting: 'こんにちは、{{name}}さん',
   couple: '{{first}}と{{second}}',
   balance: 'ふたりの残高',
-  balancePending: '記録を集計しています…',
   deposits: '今月の入金',
   spending: '今月の支出',
   addExpense: '支出を追加',

@@ -1,4 +1,5 @@
 /** The Japanese wording: one file for each feature, whose name starts its keys. */
+export { default as auth } from './auth';
 export { default as common } from './common';
 export { default as dates } from './dates';
 export { default as errors } from './errors';
@@ -6,3 +7,4 @@ export { default as home } from './home';
 export { default as reminders } from './reminders';
 export { default as wallet } from './wallet';
 export { default as transfer } from './transfer';
+export { default as link } from './link';

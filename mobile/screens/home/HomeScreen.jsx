@@ -1,8 +1,32 @@
-/** The Home tab. */
+/** The Home tab: the money at a glance, the three usual actions, and what is coming. */
+import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { Screen } from '@/components/Screen';
+import { useAccount } from '@/hooks/account';
 import { useText } from '@/locales';
+import HomeDates from '../dates/HomeDates';
+import HomeCycle from '../health/HomeCycle';
+import { BalanceCard } from './BalanceCard';
+import { CoupleBadge } from './CoupleBadge';
+import { QuickActions } from './QuickActions';
+
+const CARDS = [HomeDates, HomeCycle];
 
 export default function HomeScreen() {
   const { t } = useText();
-  return <Screen title={t('common.tabs.Home')} />;
+  const { user, partner } = useAccount();
+  const name = user?.displayName;
+  return (
+    <Screen
+      title={name ? t('home.greeting', { name }) : t('common.tabs.Home')}
+      actions={<CoupleBadge names={[name, partner?.displayName]} />}
+    >
+      <BalanceCard />
+      <QuickActions tracks={user?.isTracker} />
+      {CARDS.map((HomeCard, place) => (
+        <ErrorBoundary key={place}>
+          <HomeCard />
+        </ErrorBoundary>
+      ))}
+    </Screen>
+  );
 }

@@ -1,8 +1,9 @@
-/** The app's page: clear of the status bar, and a centred column on a wide screen. */
+/** The app's page: clear of the status bar, under the banners, and a centred column on a wide screen. */
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '@/components/theme';
 import { SIZE } from '@/constants/layout';
+import { Banners } from './Banners';
 
 export function Column({ children }) {
   const styles = useStyles();
@@ -10,6 +11,7 @@ export function Column({ children }) {
   return (
     <View style={styles.backdrop}>
       <View role="main" style={[styles.column, { paddingTop: top }]}>
+        <Banners />
         {children}
       </View>
     </View>

@@ -7,15 +7,16 @@ import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { coveredProps } from '@/components/focus';
 import { ThemeProvider, makeStyles, useTheme } from '@/components/theme';
 import { topOf, useSheetStore } from '@/hooks/sheets';
+import { useToast } from '@/hooks/toasts';
 import { useText } from '@/locales';
-import { Toasts } from './Toasts';
+import { SheetStack, Toasts } from './views';
 import { dressWindow } from './window';
-import { SheetStack } from './views';
 
 function Layers({ children }) {
   const styles = useStyles();
   const theme = useTheme();
   const { language } = useText();
+  const toast = useToast();
   const anySheet = useSheetStore(({ sheets }) => sheets.length > 0);
   const covered = useSheetStore(({ sheets }) => Boolean(topOf(sheets)));
   useEffect(() => dressWindow(theme, language), [theme, language]);
@@ -26,7 +27,7 @@ function Layers({ children }) {
         <ErrorBoundary>{children}</ErrorBoundary>
       </View>
       {anySheet && <SheetStack />}
-      <Toasts />
+      {toast && <Toasts toast={toast} />}
     </View>
   );
 }

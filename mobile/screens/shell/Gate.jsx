@@ -1,14 +1,32 @@
-/** Picks the screen for where the user stands: signed out, new, waiting to link, or linked. */
-import { useEffect } from 'react';
+/** Shows the tabs to a linked couple, and the way in to everyone else. */
+import { useEffect, useLayoutEffect } from 'react';
 import { useAccount, useSessionStatus } from '@/hooks/account';
 import { usePreferences } from '@/hooks/records';
+import { useRecoveryCode } from '@/hooks/recoveryCode';
+import { useRefusalToasts } from '@/hooks/refusals';
+import { closeAllSheets } from '@/hooks/sheets';
+import { clearToasts } from '@/hooks/toasts';
 import { setLanguage } from '@/locales';
 import { Tabs } from './Tabs';
+import { Entrance } from './views';
+import { revealWindow } from './window';
 
 export function Gate() {
   const status = useSessionStatus();
-  const { linked } = useAccount();
+  const { user, linked } = useAccount();
+  const recoveryCode = useRecoveryCode();
   const { language } = usePreferences();
-  useEffect(() => setLanguage(language), [language]);
-  return status === 'signedIn' && linked ? <Tabs /> : null;
+  const started = status !== 'starting';
+
+  useRefusalToasts();
+  useLayoutEffect(() => setLanguage(language), [language]);
+  // A sheet or a toast must not show one user's or couple's records to the next.
+  useEffect(() => closeAllSheets, [user?.id, linked]);
+  useEffect(() => clearToasts, [user?.id]);
+  useEffect(() => {
+    if (started) revealWindow();
+  }, [started]);
+
+  if (!started) return null;
+  return status === 'signedIn' && linked && !recoveryCode ? <Tabs /> : <Entrance />;
 }

@@ -1,10 +1,12 @@
 /** The bar of five tabs. */
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { makeStyles } from '@/components/theme';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
+import { TABS, goToTab } from '@/hooks/navigation';
 import { useText } from '@/locales';
 
 const ICONS = {
@@ -15,27 +17,24 @@ const ICONS = {
   Settings: 'settings',
 };
 
-export function TabBar({ state, navigation, insets }) {
+export function TabBar({ current }) {
   const styles = useStyles();
   const { t } = useText();
-  const press = ({ key, name }) => {
-    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-    navigation.navigate(name);
-  };
+  const { bottom } = useSafeAreaInsets();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => {
-        const active = index === state.index;
+    <View role="tablist" style={[styles.bar, { paddingBottom: bottom }]}>
+      {TABS.map((tab) => {
+        const active = tab === current;
         const tone = active ? 'accent' : 'muted';
-        const label = t(`common.tabs.${route.name}`);
-        const icon = ICONS[route.name];
+        const label = t(`common.tabs.${tab}`);
+        const icon = ICONS[tab];
         return (
           <Tappable
-            key={route.key}
+            key={tab}
             role="tab"
             label={label}
             aria-selected={active}
-            onPress={() => press(route)}
+            onPress={() => goToTab(tab)}
             style={styles.tab}
           >
             <View style={[styles.pill, active && styles.active]}>

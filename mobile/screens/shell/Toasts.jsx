@@ -1,5 +1,6 @@
 /** Where toasts appear, and how they look. */
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { Button, IconButton } from '@/components/Button';
@@ -7,19 +8,27 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { makeStyles } from '@/components/theme';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
+import { dismissToast } from '@/hooks/toasts';
 import { useText } from '@/locales';
 
-const ICONS = { success: 'checkmark-circle', error: 'alert-circle', info: 'notifications' };
+const ICONS = { success: 'checkmark-circle', error: 'alert-circle', info: 'information-circle' };
 
-function Message({ text, tone, action, hide }) {
+const SHORT_MS = 2500;
+const LONG_MS = 8000;
+
+const needsAnswer = ({ action, stay, tone }) => Boolean(action) || stay || tone === 'error';
+
+function Message({ toast }) {
+  const { text, tone, action } = toast;
   const styles = useStyles();
   const { t } = useText();
+  const hide = () => dismissToast(toast);
   const act = () => {
     hide();
     action.onPress();
   };
   return (
-    <View role="alert" style={[styles.toast, !action && tone !== 'error' && styles.passive]}>
+    <View role="alert" style={[styles.toast, !needsAnswer(toast) && styles.passive]}>
       <Icon name={ICONS[tone]} size={20} tone="onInverse" />
       <Text variant="small" tone="onInverse" style={styles.text}>
         {text}
@@ -27,7 +36,7 @@ function Message({ text, tone, action, hide }) {
       {action && (
         <Button label={action.label} variant="text" tone="inverseLink" small onPress={act} />
       )}
-      {(action || tone === 'error') && (
+      {needsAnswer(toast) && (
         <IconButton
           label={t('common.dismiss')}
           icon="close"
@@ -41,14 +50,19 @@ function Message({ text, tone, action, hide }) {
   );
 }
 
-// A hidden toast is only moved off screen, where its buttons could still take the focus.
-const LOOKS = {
-  message: ({ isVisible, text1, props, hide }) =>
-    isVisible && <Message text={text1} hide={hide} {...props} />,
-};
+const LOOKS = { message: ({ isVisible, props }) => isVisible && <Message toast={props} /> };
 
-export function Toasts() {
+export default function Toasts({ toast }) {
   const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    Toast.show({
+      props: toast,
+      autoHide: !toast.stay,
+      visibilityTime: needsAnswer(toast) ? LONG_MS : SHORT_MS,
+      onHide: () => dismissToast(toast),
+    });
+    AccessibilityInfo.announceForAccessibility(toast.text);
+  }, [toast]);
   return <Toast config={LOOKS} type="message" topOffset={top + SPACE.sm} />;
 }
 

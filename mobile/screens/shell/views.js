@@ -1,4 +1,4 @@
-/** The parts of the app whose code loads after Home is up, and the loading of it. */
+/** The parts of the app whose code loads after the first screen is up, and the loading of it. */
 import { lazyView } from '@/components/lazyView';
 import { loadChecks } from '@/hooks/writes';
 import { SHEETS } from '../sheets';
@@ -7,8 +7,6 @@ export const SHEET_VIEWS = Object.fromEntries(
   Object.entries(SHEETS).map(([name, load]) => [name, lazyView(load)]),
 );
 
-export const SheetStack = lazyView(() => import('./SheetStack'), null);
-
 export const TAB_VIEWS = {
   Wallet: lazyView(() => import('../wallet/WalletScreen')),
   Dates: lazyView(() => import('../dates/DatesScreen')),
@@ -16,14 +14,27 @@ export const TAB_VIEWS = {
   Settings: lazyView(() => import('../settings/SettingsScreen')),
 };
 
+export const TabNavigator = lazyView(() => import('./TabNavigator'));
+export const SheetStack = lazyView(() => import('./SheetStack'), null);
+export const Toasts = lazyView(() => import('./Toasts'), null);
+export const Entrance = lazyView(() => import('../auth/Entrance'), null);
+
+// Long enough for the first screen to be drawn and the rest of the cache to be read.
+const HEAD_START_MS = 150;
+
 const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 /** Loads all of it, one part at a time, so that taps are instant and everything opens offline. */
 export async function preloadViews() {
-  const views = [SheetStack, ...Object.values(TAB_VIEWS), ...Object.values(SHEET_VIEWS)];
-  for (const load of [loadChecks, ...views.map((view) => view.preload)]) {
-    await pause(0);
+  const { entry, log, date, confirm, ...otherSheets } = SHEET_VIEWS;
+  const views = [
+    ...[TabNavigator, ...Object.values(TAB_VIEWS), SheetStack, Toasts, entry, log, date, confirm],
+    ...[...Object.values(otherSheets), Entrance],
+  ];
+  await pause(HEAD_START_MS);
+  for (const load of [loadChecks, ...views.map((view) => view?.preload)]) {
     // A part that fails here is tried again, with a message, when it is needed.
-    await load().catch(() => {});
+    await load?.().catch(() => {});
+    await pause(0);
   }
 }

@@ -1,7 +1,13 @@
-/** The phone's window behind the app, which shows while the keyboard or the screen turns. */
+/** The phone's window: the splash screen over the app, and the ground behind it. */
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 
-/** Gives the window the theme's ground. */
+preventAutoHideAsync();
+
+/** Takes the splash screen away. */
+export const revealWindow = () => hide();
+
+/** Gives the window the theme's ground, which shows while the keyboard moves. */
 export function dressWindow({ colors }) {
   setBackgroundColorAsync(colors.background);
 }

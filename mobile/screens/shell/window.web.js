@@ -7,3 +7,6 @@ export function dressWindow({ colors }, language) {
   page.lang = language;
   page.style.setProperty('--focus', colors.accent);
 }
+
+/** A page has no splash screen to take away. */
+export function revealWindow() {}

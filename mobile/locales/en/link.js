@@ -1,0 +1,32 @@
+/** Profile setup, and linking with the partner. */
+export default {
+  profileTitle: 'Tell us about you',
+  displayName: 'Display name',
+  displayNameHint: 'What your partner will see. Up to 20 characters.',
+  tracks: 'Will you track a menstrual cycle?',
+  tracksHint: 'One of you can, or neither. You can change this later.',
+  tracksYes: 'Yes, I will',
+  tracksNo: 'No',
+  signOut: 'Sign out',
+
+  title: 'Link with your partner',
+  text: 'One of you creates a code, and the other enters it.',
+  way: 'How to link',
+  give: 'Invite partner',
+  take: 'Enter code',
+  create: 'Create code',
+  createAgain: 'Make a new code',
+  yourCode: 'Your invite code',
+  expiresIn: 'Expires in {{left}}',
+  ranOut: 'Your last code has expired.',
+  waiting: 'Waiting for partner',
+  share: 'Share code',
+  message: 'Link with me in Couple Shared Wallet. My invite code, good for 24 hours: {{code}}',
+  inviteCode: 'Invite code',
+  inviteCodeHint: 'The 6 characters on your partner’s screen.',
+  join: 'Link',
+  roleLost:
+    '{{name}} already tracks a cycle, and a couple has one tracker, so you joined as the supporting partner. Your own logs are kept.',
+  health: 'My health log',
+  account: 'My account',
+};

@@ -1,0 +1,32 @@
+/** Profile setup, and linking with the partner. */
+export default {
+  profileTitle: 'プロフィールの設定',
+  displayName: '表示名',
+  displayNameHint: 'パートナーに表示される名前です（20文字まで）。',
+  tracks: '生理周期を記録しますか？',
+  tracksHint: '記録できるのはどちらかひとりです。あとから変更できます。',
+  tracksYes: '記録する',
+  tracksNo: '記録しない',
+  signOut: 'ログアウト',
+
+  title: 'パートナーと連携',
+  text: 'ひとりがコードを作り、もうひとりが入力します。',
+  way: '連携の方法',
+  give: '招待する',
+  take: 'コードを入力',
+  create: 'コードを作成',
+  createAgain: 'コードを作り直す',
+  yourCode: 'あなたの招待コード',
+  expiresIn: '有効期限まで {{left}}',
+  ranOut: '前回のコードは有効期限が切れました。',
+  waiting: 'パートナーを待っています',
+  share: 'コードを送る',
+  message: '「ふたりの共有財布」で連携しよう。招待コード（24時間有効）：{{code}}',
+  inviteCode: '招待コード',
+  inviteCodeHint: 'パートナーの画面に表示されている6文字です。',
+  join: '連携する',
+  roleLost:
+    '周期を記録できるのはひとりだけです。{{name}}さんが記録するため、あなたはサポート側になりました。これまでの記録は残っています。',
+  health: '自分の体調記録',
+  account: 'アカウント',
+};

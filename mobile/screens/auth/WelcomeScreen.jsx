@@ -1,0 +1,45 @@
+/** Welcome and sign-in. */
+import { signInSchema } from '@couple-wallet/core/accounts/schemas';
+import { useRef } from 'react';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Stack } from '@/components/Stack';
+import { signIn, useSessionExpired } from '@/hooks/account';
+import { useForm } from '@/hooks/form';
+import { useText } from '@/locales';
+import { WalletPicture } from './Pictures';
+import { Poster } from './Poster';
+import { ServerLine } from './ServerLine';
+import { EmailField, PasswordField, Submit, checkedBy } from './parts';
+
+export function WelcomeScreen({ email, go }) {
+  const { t } = useText();
+  const expired = useSessionExpired();
+  const password = useRef(null);
+  const form = useForm({
+    initial: { email, password: '' },
+    onSubmit: checkedBy(signInSchema, signIn),
+  });
+  return (
+    <Poster picture={<WalletPicture />} title={t('common.appName')} text={t('auth.tagline')}>
+      {expired && <Notice text={t('auth.sessionEnded')} />}
+      <ServerLine />
+      <EmailField form={form} next={password} />
+      <PasswordField form={form} ref={password} />
+      <Stack>
+        <Submit form={form} label={t('auth.signIn')} />
+        <Button
+          label={t('auth.signUp')}
+          variant="secondary"
+          onPress={() => go('signUp', form.values.email)}
+        />
+        <Button
+          label={t('auth.forgot')}
+          variant="text"
+          small
+          onPress={() => go('reset', form.values.email)}
+        />
+      </Stack>
+    </Poster>
+  );
+}

@@ -1,0 +1,61 @@
+/** Making an invite code, and waiting for the partner to enter it. */
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useTheme } from '@/components/theme';
+import { createInvite, useAccount } from '@/hooks/account';
+import { useForm } from '@/hooks/form';
+import { useCountdown } from '@/hooks/countdown';
+import { shareText } from '@/hooks/sharing';
+import { useText } from '@/locales';
+import { CodeCard } from '../auth/CodeCard';
+import { Submit } from '../auth/parts';
+
+export function GiveCode() {
+  const { t } = useText();
+  const { colors } = useTheme();
+  const invite = useAccount().couple?.invite;
+  const left = useCountdown(invite?.expiresAt);
+  const request = useForm({ initial: {}, onSubmit: createInvite });
+
+  if (!left) {
+    return (
+      <>
+        {invite && <Notice tone="warning" text={t('link.ranOut')} />}
+        <Submit form={request} label={t('link.create')} />
+      </>
+    );
+  }
+  return (
+    <Stack>
+      <CodeCard testID="invite-code" label={t('link.yourCode')} code={invite.code}>
+        <Text variant="small" tone="muted" center role="timer" style={styles.clock}>
+          {t('link.expiresIn', { left })}
+        </Text>
+        <Stack row gap="sm" role="status" style={styles.waiting}>
+          <ActivityIndicator aria-hidden color={colors.text} />
+          <Text variant="label">{t('link.waiting')}</Text>
+        </Stack>
+      </CodeCard>
+      <Button
+        label={t('link.share')}
+        icon="share-outline"
+        onPress={() => shareText(t('link.message', { code: invite.code }))}
+      />
+      {Boolean(request.error) && <Notice tone="error" text={request.error} />}
+      <Button
+        label={t('link.createAgain')}
+        variant="secondary"
+        busy={request.busy}
+        onPress={request.submit}
+      />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  clock: { fontVariant: ['tabular-nums'] },
+  waiting: { justifyContent: 'center' },
+});

@@ -1,0 +1,50 @@
+/** Entering the partner's invite code. */
+import { INVITE_LENGTH, readInviteCode } from '@couple-wallet/core/accounts/inviteCode';
+import { Problem } from '@couple-wallet/core/problem';
+import { StyleSheet } from 'react-native';
+import { Field } from '@/components/Field';
+import { joinCouple, readAccount } from '@/hooks/account';
+import { useForm } from '@/hooks/form';
+import { showToast } from '@/hooks/toasts';
+import { getText, useText } from '@/locales';
+import { Submit } from '../auth/parts';
+
+const ABOUT_THE_CODE = { expired: 'code', invalid: 'code', used: 'code', full: 'code' };
+
+async function join({ code: typed }) {
+  const code = readInviteCode(typed);
+  // A slip of the finger should not count among the wrong tries that the server allows.
+  if (code.length !== INVITE_LENGTH) {
+    throw new Problem('code_length', 'code must have six characters', { field: 'code' });
+  }
+  const tracked = readAccount().user.isTracker;
+  const { user, partner } = await joinCouple(code);
+  if (tracked && !user.isTracker) {
+    const text = getText().t('link.roleLost', { name: partner.displayName });
+    showToast(text, { tone: 'info', stay: true });
+  }
+}
+
+export function TakeCode() {
+  const { t } = useText();
+  const form = useForm({ initial: { code: '' }, onSubmit: join, fieldFor: ABOUT_THE_CODE });
+  return (
+    <>
+      <Field
+        label={t('link.inviteCode')}
+        hint={t('link.inviteCodeHint')}
+        large
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmit={form.submit}
+        inputStyle={styles.code}
+        {...form.field('code')}
+      />
+      <Submit form={form} label={t('link.join')} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ code: { textAlign: 'center', letterSpacing: 6 } });
