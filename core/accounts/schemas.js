@@ -24,6 +24,14 @@ export const resetSchema = z.object({
   code: text(64, { required: true }),
   password: newPassword,
 });
+export const passwordChangeSchema = z.object({ password: typedPassword, newPassword });
+
+export const joinSchema = z.object({ code: text(64, { required: true }) });
+
+export const deviceSchema = z.object({
+  token: text(500, { required: true }),
+  platform: z.enum(['ios', 'android', 'web']),
+});
 
 export const profileSchema = z.partial(
   z.object({ displayName: text(20, { required: true }), isTracker: z.boolean(), timezone: zone }),

@@ -1,0 +1,51 @@
+/** Mails a reset code through the operator's own SMTP server. */
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { createTransport } from 'nodemailer';
+import { loggable } from '../http/errors.js';
+import { issueResetCode } from './writes.js';
+
+const CODE_LIFE_MS = 3_600_000;
+const TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
+
+const message = (code) => ({
+  subject: 'Reset your password / パスワードの再設定',
+  text: [
+    code,
+    'Enter this code in Couple Shared Wallet within an hour to choose a new password. ' +
+      'If you did not ask for it, ignore this mail: your password stays as it is.',
+    '1時間以内にこのコードをアプリに入力して、新しいパスワードを設定してください。' +
+      '心当たりがない場合は、このメールを破棄してください。パスワードは変更されません。',
+  ].join('\n\n'),
+});
+
+/**
+ * Returns `mailCode(email)`, or undefined if no SMTP server is set.
+ * It does all its work after the reply, whose timing therefore says nothing of the account.
+ */
+export function createResetMail(app, context) {
+  const { smtpUrl, mailFrom } = context.settings;
+  if (!smtpUrl) return undefined;
+  const transport = createTransport({ url: smtpUrl, ...TIMEOUTS });
+  const { username, hostname } = new URL(smtpUrl);
+  const login = decodeURIComponent(username);
+  const from = mailFrom ?? (login.includes('@') ? login : `no-reply@${hostname}`);
+  const sending = new Set();
+
+  async function send(address) {
+    await nextTurn();
+    const code = await issueResetCode(context, address, CODE_LIFE_MS);
+    if (code) await transport.sendMail({ from, to: { address }, ...message(code) });
+  }
+
+  app.addHook('onClose', async () => {
+    await Promise.all(sending);
+    transport.close();
+  });
+
+  return (email) => {
+    const job = send(email)
+      .catch((error) => app.log.error({ cause: loggable(error) }, 'A reset code was not mailed'))
+      .finally(() => sending.delete(job));
+    sending.add(job);
+  };
+}

@@ -1,0 +1,84 @@
+/** PostgreSQL, which several server processes can share, and the wake-ups between them. */
+import { randomUUID } from 'node:crypto';
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+const CHANNEL = 'wallet_wakeups';
+const RECONNECT_MS = 500;
+const DEADLOCK = '40P01';
+const MOST_TRIES = 3;
+
+// Sums and counts of whole yen are far below 2^53.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+// Whoever is using a connection that breaks gets the error from their query.
+const ignore = () => {};
+
+/** Keeps one connection listening, and makes a new one whenever it is lost. */
+function relay(config, onMessage) {
+  let client;
+  let retry;
+  let stopped = false;
+  async function start() {
+    client = new pg.Client({ ...config, application_name: 'couple-wallet listener' });
+    client.on('error', ignore);
+    client.on('notification', ({ payload }) => onMessage(payload));
+    client.once('end', () => {
+      if (!stopped) retry = setTimeout(start, RECONNECT_MS);
+    });
+    const attempt = client;
+    try {
+      await attempt.connect();
+      await attempt.query(`listen ${CHANNEL}`);
+    } catch {
+      await attempt.end();
+    }
+  }
+  async function stop() {
+    stopped = true;
+    clearTimeout(retry);
+    await client?.end();
+  }
+  return { start, stop };
+}
+
+/** Opens the database at a URL. */
+export function openPostgres(url, wakeups) {
+  const config = { connectionString: url, connectionTimeoutMillis: 5000, keepAlive: true, types };
+  const pool = new pg.Pool({ ...config, application_name: 'couple-wallet' });
+  pool.on('error', ignore);
+  pool.on('connect', (client) => client.on('error', ignore));
+  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+
+  const self = randomUUID();
+  const listener = relay(config, (payload) => {
+    const [sender, ...userIds] = payload.split(' ');
+    if (sender !== self) wakeups.wake(userIds);
+  });
+
+  async function transact(work, tries = 1) {
+    try {
+      return await db.transaction().execute(work);
+    } catch (error) {
+      if (error.code === DEADLOCK && tries < MOST_TRIES) return transact(work, tries + 1);
+      throw error;
+    }
+  }
+
+  return {
+    writer: db,
+    reader: db,
+    transact,
+    listen: listener.start,
+    // Sent after the commit, because inside it NOTIFY makes all commits queue on one lock.
+    announce(userIds) {
+      pool.query('select pg_notify($1, $2)', [CHANNEL, [self, ...userIds].join(' ')]).catch(ignore);
+    },
+    async close() {
+      await listener.stop();
+      await db.destroy();
+    },
+  };
+}

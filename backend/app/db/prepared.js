@@ -1,0 +1,31 @@
+/** Queries that run on every request, compiled once: building one costs more than running it. */
+import { SqliteAdapter } from 'kysely';
+
+class Slot {
+  constructor(name) {
+    this.name = name;
+  }
+}
+
+const slots = new Proxy({}, { get: (_, name) => new Slot(name) });
+
+/** Whether a Kysely instance or transaction talks to SQLite. */
+export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
+
+/**
+ * Turns `build(db, $)`, where `$.name` stands for a value, into `(db, values) => rows`.
+ * `build` must make the same query each time it is given the same sort of database.
+ */
+export function prepared(build) {
+  const byDialect = new Map();
+  return async (db, values) => {
+    const dialect = isSqlite(db);
+    if (!byDialect.has(dialect)) byDialect.set(dialect, build(db, slots).compile());
+    const query = byDialect.get(dialect);
+    const parameters = query.parameters.map((value) =>
+      value instanceof Slot ? values[value.name] : value,
+    );
+    const { rows } = await db.executeQuery({ ...query, parameters });
+    return rows;
+  };
+}

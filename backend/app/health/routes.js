@@ -1,0 +1,16 @@
+/** Daily logs, the tracker's settings and the prediction. */
+import { sendJson } from '../http/headers.js';
+import * as replies from '../http/replies.js';
+import { addRecordRoutes } from '../sync/recordRoutes.js';
+
+export async function healthRoutes(app, context) {
+  for (const kind of ['logs', 'tracking']) addRecordRoutes(app, context, kind);
+
+  const schema = {
+    summary: "The tracker's next period, as an estimate",
+    returns: replies.prediction,
+  };
+  app.get('/prediction', { schema }, async ({ member }, reply) =>
+    sendJson(reply, `{"prediction":${member.prediction}}`),
+  );
+}

@@ -1,0 +1,52 @@
+/** Whose log a write means, and what follows from it: the prediction and the partner's copy. */
+import { predictCycle } from '@couple-wallet/core/cycle/prediction';
+import { Problem } from '@couple-wallet/core/problem';
+import { logId } from '@couple-wallet/core/records/ids';
+import { recordIn } from '../sync/rows.js';
+import { copyEverything, copyLogs, trackingOf } from './copies.js';
+
+/** The refusal of a write to what only the partner may write. */
+export const partnersRecord = () => new Problem('forbidden', 'Only its owner can change this');
+
+/** The id of the log that a write means. A save finds it by its day. */
+export function idOfLog({ user, partner }, { id, action = 'save', fields = {} }) {
+  if (action !== 'save') return id;
+  const { day, userId = user.id } = fields;
+  if (userId !== user.id) throw partnersRecord();
+  if (!day) return id;
+  const own = logId(user.id, day);
+  if (id && id !== own && partner && id === logId(partner.id, day)) throw partnersRecord();
+  return own;
+}
+
+export const logRules = {
+  // Deleting an earlier log and undoing that must not make it one of this couple's.
+  settle(ledger, member, { record, row }) {
+    const wasHistory = row && recordIn(row).coupleId !== record.coupleId;
+    return wasHistory ? { record: { ...record, coupleId: null } } : undefined;
+  },
+};
+
+async function savePrediction(ledger, { user, partner }) {
+  const { pauses } = await trackingOf(ledger, user.id);
+  const periodRows = await ledger.select(user.id, (rows) =>
+    rows.where('periodDay', 'is not', null),
+  );
+  const prediction = JSON.stringify(predictCycle(periodRows.map(recordIn), pauses));
+  await ledger.tx.updateTable('users').set({ prediction }).where('id', '=', user.id).execute();
+  if (partner) ledger.wake(partner.id);
+}
+
+/** Follows a transaction's writes, each `{before, row}`, once they have all been made. */
+export async function followHealthWrites(ledger, member, writes) {
+  const changed = (kind) => writes.filter(({ before, row }) => row.kind === kind && row !== before);
+  const logs = changed('logs');
+  const trackingChanged = changed('tracking').length > 0;
+  if (trackingChanged || logs.some(({ before, row }) => before?.periodDay || row.periodDay)) {
+    await savePrediction(ledger, member);
+  }
+  if (!member.partner || !member.user.isTracker) return;
+  if (trackingChanged) return copyEverything(ledger, member);
+  const rows = logs.map(({ row }) => row);
+  if (rows.length > 0) await copyLogs(ledger, member, rows);
+}

@@ -1,0 +1,52 @@
+/** Finds who is calling. Every route needs a session unless its config says `public`. */
+import { id, rule } from '@couple-wallet/core/fields';
+import { Problem } from '@couple-wallet/core/problem';
+import * as z from 'zod/mini';
+import { digest } from '../auth/secrets.js';
+import { memberBySession } from '../couples/reads.js';
+
+/** The headers that any write may carry. */
+export const writeHeaders = z.looseObject({
+  'idempotency-key': z.optional(
+    z.string().check(
+      rule((key) => key.length <= 200, 'too_long', 'must be at most 200 characters', {
+        max: 200,
+      }),
+    ),
+  ),
+  'couple-id': z.optional(z.union([z.literal('none'), id])),
+  'restored-author': z.optional(id),
+});
+
+/** Who is writing and under what terms, from a request that was checked by `writeHeaders`. */
+export const writerOf = ({ member, headers }) => ({
+  userId: member.user.id,
+  key: headers['idempotency-key'],
+  coupleId: headers['couple-id'],
+  author: headers['restored-author'],
+});
+
+/** The refusal for a session that has ended, or never was. */
+export const signedOut = () => new Problem('unauthorized', 'Sign in again');
+
+/** Gives each request its `member` (see couples/reads.js) and `sessionHash`. */
+export function requireSessions(app, { database }) {
+  app.decorateRequest('member', null);
+  app.decorateRequest('sessionHash', '');
+  app.decorateRequest('wakeupsBeforeRead', 0);
+  app.addHook('onRequest', async (request) => {
+    if (request.is404 || request.routeOptions.config.public) return;
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (!token) throw signedOut();
+    request.sessionHash = digest(token);
+    request.wakeupsBeforeRead = database.wakeups.count;
+    request.member = await memberBySession(database.db, request.sessionHash);
+    if (!request.member) throw signedOut();
+  });
+}
+
+/** Whose account a guess is aimed at, and where it comes from. */
+export const callerOf = ({ member, body, ip }) => ({
+  account: member?.user.email ?? body.email,
+  address: ip,
+});

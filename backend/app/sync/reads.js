@@ -1,0 +1,63 @@
+/** Reads of records. They touch only the reader's own feed and their couple's. */
+import { Problem } from '@couple-wallet/core/problem';
+import { prepared } from '../db/prepared.js';
+import { notFound } from '../http/errors.js';
+import { feedOf, rowsByKey } from './ledger.js';
+import { holdsLive, recordIn } from './rows.js';
+
+const rowsAfter = prepared((db, $) =>
+  db
+    .selectFrom('records')
+    .select(['id', 'sortKey', 'body'])
+    .where('feed', '=', $.feed)
+    .where('kind', '=', $.kind)
+    .where(({ eb, refTuple, tuple }) => eb(refTuple('sortKey', 'id'), '>', tuple($.sortKey, $.id)))
+    .orderBy('sortKey')
+    .orderBy('id')
+    .limit($.limit),
+);
+
+/** The couple's feed, or a refusal for someone who is not in a couple of two. */
+export function coupleFeed(member) {
+  if (!member.coupleId) throw new Problem('not_linked', 'Link with your partner first');
+  return member.coupleId;
+}
+
+/** A query for the live records of a kind in a feed. */
+export const liveRows = (db, feed, kind) =>
+  db
+    .selectFrom('records')
+    .where('feed', '=', feed)
+    .where('kind', '=', kind)
+    .where('sortKey', 'is not', null);
+
+/** The member's own records of a kind, or their couple's, tombstones included, in no order. */
+export async function readAll(db, member, kind) {
+  const rows = await db
+    .selectFrom('records')
+    .select('body')
+    .where('feed', '=', feedOf(member, kind) ?? coupleFeed(member))
+    .where('kind', '=', kind)
+    .where('copied', '=', 0)
+    .execute();
+  return rows.map(recordIn);
+}
+
+/** One live record that the member may read, as JSON text. */
+export async function readOne(db, member, kind, id) {
+  const [row] = await rowsByKey(db, { feed: feedOf(member, kind), kind, id });
+  if (!holdsLive(row)) throw notFound();
+  return row.body;
+}
+
+/** A page of the live records that the member may read: `{bodies, next}`, each as JSON text. */
+export async function readPage(db, member, kind, { limit, after = '_' }) {
+  const feed = feedOf(member, kind) ?? coupleFeed(member);
+  const [sortKey, id] = after.split('_');
+  const rows = await rowsAfter(db, { feed, kind, sortKey, id, limit: limit + 1 });
+  const last = rows.length > limit && rows[limit - 1];
+  return {
+    bodies: rows.slice(0, limit).map(({ body }) => body),
+    next: last ? `${last.sortKey}_${last.id}` : null,
+  };
+}
