@@ -1,4 +1,4 @@
-/** Random ids. `randomUUID` is missing on plain HTTP, so they are built from random bytes. */
+/** Random ids on phones, where Hermes has no `crypto`. */
 import { getRandomBytes } from 'expo-crypto';
 import { v4 } from 'uuid';
 
