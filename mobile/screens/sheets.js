@@ -9,4 +9,12 @@ export const SHEETS = {
   entry: () => import('./wallet/EntrySheet'),
   report: () => import('./wallet/ReportSheet'),
   server: () => import('./auth/ServerSheet'),
+  categories: () => import('./settings/CategoriesSheet'),
+  category: () => import('./settings/CategorySheet'),
+  displayName: () => import('./settings/DisplayNameSheet'),
+  zone: () => import('./settings/ZoneSheet'),
+  upcomingReminders: () => import('./settings/UpcomingRemindersSheet'),
+  password: () => import('./settings/PasswordSheet'),
+  unlink: () => import('./settings/UnlinkSheet'),
+  deleteAccount: () => import('./settings/DeleteAccountSheet'),
 };

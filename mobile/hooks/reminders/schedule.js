@@ -97,7 +97,7 @@ let registered = null;
 function registerOnServer({ owner, token }) {
   if (registered === owner || readState().trouble) return;
   registered = owner;
-  callServer({ method: 'POST', url: '/devices', data: { token, platform: Platform.OS } }).catch(
+  callServer({ method: 'PUT', url: '/me/device', data: { token, platform: Platform.OS } }).catch(
     (problem) => (registered = problem.refused ? owner : null),
   );
 }

@@ -2,22 +2,35 @@
 import { parseYen } from '@couple-wallet/core/money';
 import { useState } from 'react';
 import { useAccount } from '@/hooks/account';
+import { editsToLink } from '@/hooks/dates/linking';
 import { useRecordForm } from '@/hooks/recordForm';
 import { readRecord } from '@/hooks/records';
-import { saveRecord } from '@/hooks/writes';
+import { saveRecords } from '@/hooks/writes';
 import { useWalletToday } from './months';
 
 // Text that is no amount becomes 0, whose refusal says which amounts are taken.
-const toRecord = ({ kind, amount, ...fields }) => ({ ...fields, amount: parseYen(amount) || 0 });
+const toRecord = ({ kind, dateDay, amount, ...fields }) => ({
+  ...fields,
+  amount: parseYen(amount) || 0,
+});
 
 /**
  * What useRecordForm returns. `values.kind` is 'expenses' or 'deposits'; a new entry can change it
  * and keep what was typed.
+ * @param dateDay the day of the date that `draft` links to, which may have no record yet
  */
-export function useEntryForm({ kind, id, draft, onSaved }) {
+export function useEntryForm({ kind, id, draft, dateDay, onSaved }) {
   const { user } = useAccount();
   const today = useWalletToday();
   const [opened] = useState(() => readRecord(kind, id));
+
+  async function save(fields, values) {
+    const link = values.kind === 'expenses' ? editsToLink(fields.dateEventId, values.dateDay) : [];
+    const entry = { kind: values.kind, id, values: fields, opened };
+    const { records, problems } = await saveRecords([...link, entry]);
+    return { record: records?.at(-1), problems };
+  }
+
   return useRecordForm({
     kind,
     id,
@@ -29,9 +42,10 @@ export function useEntryForm({ kind, id, draft, onSaved }) {
       amount: String(amount ?? ''),
       categoryId,
       dateEventId,
+      dateDay,
     }),
     toRecord,
-    save: (fields, values) => saveRecord(values.kind, id, fields, { opened }),
+    save,
     onSaved,
   });
 }

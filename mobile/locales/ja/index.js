@@ -5,6 +5,7 @@ export { default as dates } from './dates';
 export { default as errors } from './errors';
 export { default as home } from './home';
 export { default as reminders } from './reminders';
+export { default as settings } from './settings';
 export { default as wallet } from './wallet';
 export { default as transfer } from './transfer';
 export { default as link } from './link';

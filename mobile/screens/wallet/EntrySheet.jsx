@@ -17,6 +17,7 @@ import { useMembers } from '@/hooks/wallet/members';
 import { useWalletToday } from '@/hooks/wallet/months';
 import { deleteRecord } from '@/hooks/writes';
 import { useText } from '@/locales';
+import { DateLinkField, DateOffers } from './DateLink';
 
 // More chips than this would push the rest of the form out of sight.
 const MOST_CHIPS = 9;
@@ -39,11 +40,11 @@ function CategoryField(field) {
   );
 }
 
-export default function EntrySheet({ kind: firstKind = 'expenses', id, draft, close }) {
+export default function EntrySheet({ kind: firstKind = 'expenses', id, draft, dateDay, close }) {
   const { t } = useText();
   const today = useWalletToday();
   const members = useMembers();
-  const form = useEntryForm({ kind: firstKind, id, draft, onSaved });
+  const form = useEntryForm({ kind: firstKind, id, draft, dateDay, onSaved });
   const { kind } = form.values;
 
   function onSaved(record) {
@@ -101,8 +102,10 @@ export default function EntrySheet({ kind: firstKind = 'expenses', id, draft, cl
         {...form.field('amount')}
       />
       {kind === 'expenses' && <CategoryField {...form.field('categoryId')} />}
+      {kind === 'expenses' && <DateOffers form={form} />}
       <DayField label={t('wallet.day')} max={addMonthsToDay(today, 12)} {...form.field('on')} />
       <Field label={t('wallet.note')} onSubmit={form.submit} {...form.field('note')} />
+      {kind === 'expenses' && <DateLinkField form={form} />}
     </Sheet>
   );
 }

@@ -1,0 +1,70 @@
+/** Taking one's data out, and the ways to leave. Settings shows them, and so does Link. */
+import { ActivityIndicator } from 'react-native';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { useTheme } from '@/components/theme';
+import { signOut, useAccount } from '@/hooks/account';
+import { readState } from '@/hooks/records';
+import { useTask } from '@/hooks/settings/task';
+import { confirm, openSheet } from '@/hooks/sheets';
+import { exportAccount } from '@/hooks/transfer/exports';
+import { t, useText } from '@/locales';
+
+/** A row of a settings card. `busy` adds a spinner. */
+export function ActionRow({ busy, ...row }) {
+  const { colors } = useTheme();
+  const spinner = busy && <ActivityIndicator aria-hidden color={colors.accent} />;
+  return <Row plain aria-busy={busy} trailing={spinner} {...row} />;
+}
+
+/** Signs out, asking first if that would lose writes that have not reached the server. */
+export async function askAndSignOut() {
+  const { unsent } = readState();
+  const sure =
+    unsent === 0 ||
+    (await confirm({
+      title: t('settings.signOut.unsentTitle'),
+      text: t('settings.signOut.unsent', { count: unsent }),
+      confirmLabel: t('settings.signOut.anyway'),
+      danger: true,
+    }));
+  if (sure) await signOut();
+}
+
+export function AccountActions() {
+  const { t } = useText();
+  const { user, linked } = useAccount();
+  const exporting = useTask(exportAccount);
+  const leaving = useTask(askAndSignOut);
+  return (
+    <Card>
+      <ActionRow
+        icon="download-outline"
+        title={t('settings.export')}
+        busy={exporting.busy}
+        onPress={exporting.run}
+      />
+      <ActionRow
+        icon="log-out-outline"
+        title={t('settings.signOut.title')}
+        note={user?.email}
+        label={t('settings.signOut.title')}
+        onPress={leaving.run}
+      />
+      {linked && (
+        <ActionRow
+          icon="unlink-outline"
+          title={t('settings.unlink.title')}
+          titleTone="danger"
+          onPress={() => openSheet('unlink')}
+        />
+      )}
+      <ActionRow
+        icon="trash-outline"
+        title={t('settings.deleteAccount.title')}
+        titleTone="danger"
+        onPress={() => openSheet('deleteAccount')}
+      />
+    </Card>
+  );
+}

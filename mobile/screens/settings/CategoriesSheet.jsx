@@ -1,0 +1,58 @@
+/** The couple's categories: those in use, then the archived. */
+import { Button } from '@/components/Button';
+import { Row } from '@/components/Row';
+import { SectionHeading } from '@/components/Screen';
+import { Sheet } from '@/components/Sheet';
+import { Stack } from '@/components/Stack';
+import { setArchived } from '@/hooks/settings/categories';
+import { openSheet } from '@/hooks/sheets';
+import { useCategories } from '@/hooks/wallet/categories';
+import { useText } from '@/locales';
+
+function CategoryList({ categories }) {
+  const { t } = useText();
+  return (
+    <Stack gap="sm">
+      {categories.map(({ id, label, icon, tint, archived }) => {
+        const step = archived ? 'restore' : 'archive';
+        return (
+          <Row
+            key={id}
+            {...{ icon, tint }}
+            title={label}
+            onPress={() => openSheet('category', { id })}
+            trailing={
+              <Button
+                label={t(`settings.categories.${step}`)}
+                spokenLabel={t(`settings.categories.${step}Named`, { name: label })}
+                variant="text"
+                small
+                onPress={() => setArchived(id, !archived)}
+              />
+            }
+          />
+        );
+      })}
+    </Stack>
+  );
+}
+
+export default function CategoriesSheet() {
+  const { t } = useText();
+  const { all, active } = useCategories();
+  const archived = all.filter((category) => category.archived);
+  const add = (
+    <Button label={t('settings.categories.add')} icon="add" onPress={() => openSheet('category')} />
+  );
+  return (
+    <Sheet title={t('settings.categories.title')} full footer={add}>
+      <CategoryList categories={active} />
+      {archived.length > 0 && (
+        <>
+          <SectionHeading title={t('settings.categories.archived')} />
+          <CategoryList categories={archived} />
+        </>
+      )}
+    </Sheet>
+  );
+}
