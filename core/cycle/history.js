@@ -33,7 +33,7 @@ export function summarizeCycles(cycles, measure) {
 
 /**
  * What the rule would have said for each averaged cycle from the cycles before it, or null if there
- * are none: `{estimates: [{start, estimated, daysLate, inRange}], meanError, inRange}`.
+ * are none: `{estimates: [{cycle, estimated, daysLate, inRange}], meanError, inRange}`.
  */
 export function reviewEstimates(cycles) {
   const usable = cycles.filter((cycle) => !cycle.ignored).slice(-2 * CYCLES_AVERAGED);
@@ -42,7 +42,7 @@ export function reviewEstimates(cycles) {
     const { avgCycleDays, margin } = expectedLength(before);
     const daysLate = cycle.length - avgCycleDays;
     return {
-      start: cycle.start,
+      cycle,
       estimated: addDays(cycle.start, avgCycleDays),
       daysLate,
       inRange: Math.abs(daysLate) <= margin,

@@ -2,12 +2,17 @@
 import { addDays, daysBetween, eachDay } from '../days.js';
 import { Problem } from '../problem.js';
 import { LONGEST_STEP_IN_PERIOD, SHORTEST_CYCLE, byDay, isPeriodDay } from './cycles.js';
+import { LOG_DEFAULTS } from './defaults.js';
 
 export const LONGEST_MARKED_PERIOD = 30;
 
 const NOT_A_PERIOD_DAY = { periodFlag: 'none', flow: 'none' };
 
 const between = (logs, from, to) => logs.filter(({ day }) => day >= from && day <= to).sort(byDay);
+
+/** Whether a log holds nothing. */
+export const isBlank = (log) =>
+  Object.entries(LOG_DEFAULTS).every(([field, blank]) => String(log[field]) === String(blank));
 
 /** Whether bleeding on this day would carry on a period that is already logged. */
 export const continuesPeriod = (day, logs) =>
@@ -88,6 +93,7 @@ export function checkPeriod({ first, last }, today) {
   const refuse = (code, reason, params) => [
     new Problem(code, `last ${reason}`, { field: 'last', params }),
   ];
+  if (!first) return [new Problem('required', 'first is required', { field: 'first' })];
   const ahead = [...checkNotAhead('first', first, today), ...checkNotAhead('last', last, today)];
   if (ahead.length > 0) return ahead;
   if (last < first) return refuse('ends_before_start', 'is before first');
@@ -95,4 +101,16 @@ export function checkPeriod({ first, last }, today) {
   return daysBetween(first, last) < max
     ? []
     : refuse('period_too_long', `must be within ${max} days of first`, { max });
+}
+
+/** What is wrong with remembered starts, given as days by field name, as a list of Problems. */
+export function checkStarts(daysByField, logs, today) {
+  const known = [...logs];
+  return Object.entries(daysByField).flatMap(([field, day]) => {
+    if (!day) return [];
+    const tooClose = nearbyStart({ first: day }, known);
+    known.push(startOn(day));
+    if (!tooClose) return checkNotAhead(field, day, today);
+    return [new Problem('starts_too_close', `${field} is within 14 days of a start`, { field })];
+  });
 }

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
   checkPeriod,
+  checkStarts,
   flagForFlow,
   flowForFlag,
   handOverStart,
@@ -82,4 +83,12 @@ test('a period cannot lie ahead, run backwards or last over 30 days', () => {
   assert.deepEqual(codes('2027-06-08', '2027-06-07'), ['ends_before_start']);
   assert.deepEqual(codes('2027-05-01', '2027-05-31'), ['period_too_long']);
   assert.deepEqual(codes('2027-05-01', '2027-05-30'), []);
+});
+
+test('remembered starts may be blank, but not ahead or within 14 days of another', () => {
+  const days = { a: '2027-05-04', b: null, c: '2027-05-10', d: '2027-05-25', e: '2027-07-01' };
+  assert.deepEqual(
+    checkStarts(days, june, '2027-06-10').map(({ field, code }) => `${field} ${code}`),
+    ['c starts_too_close', 'd starts_too_close', 'e day_ahead'],
+  );
 });

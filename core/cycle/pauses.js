@@ -1,4 +1,6 @@
 /** Stretches in which nothing is predicted: `{from, to, reason}`, with no `to` while one lasts. */
+import { Problem } from '../problem.js';
+import { checkNotAhead } from './logging.js';
 
 /** The pause that is still going on, if any. */
 export const openPause = (pauses) => pauses.find((pause) => pause.to === null);
@@ -13,3 +15,9 @@ export const endPause = (pauses, to) =>
     if (pause.to !== null) return [pause];
     return to > pause.from ? [{ ...pause, to }] : [];
   });
+
+/** What is wrong with the day on which a pause is to begin, or the open one to end, as Problems. */
+export const checkPauseDay = (day, pauses, today) =>
+  day < openPause(pauses)?.from
+    ? [new Problem('ends_before_start', 'day is before the pause began', { field: 'day' })]
+    : checkNotAhead('day', day, today);

@@ -17,6 +17,16 @@ export function expectedLength(cycles) {
   return { avgCycleDays, margin };
 }
 
+/** `{ovulationDay, fertileStart, fertileEnd}`, counted back from a period's start. */
+export function fertileDaysBefore(periodStart) {
+  const ovulationDay = addDays(periodStart, -USUAL_LUTEAL_DAYS);
+  return {
+    ovulationDay,
+    fertileStart: addDays(ovulationDay, -5),
+    fertileEnd: addDays(ovulationDay, 1),
+  };
+}
+
 function expectedPeriodDays(logs, cycles) {
   const measure = periodMeasurer(logs);
   const lengths = [];
@@ -45,13 +55,10 @@ export function predictCycle(logs, pauses = []) {
   const averaged = averagedCycles(cycles);
   const { avgCycleDays, margin } = expectedLength(averaged);
   const nextPeriodStart = addDays(current.start, avgCycleDays);
-  const ovulationDay = addDays(nextPeriodStart, -USUAL_LUTEAL_DAYS);
   return {
     avgCycleDays,
     nextPeriodStart,
-    ovulationDay,
-    fertileStart: addDays(ovulationDay, -5),
-    fertileEnd: addDays(ovulationDay, 1),
+    ...fertileDaysBefore(nextPeriodStart),
     basedOnCycles: averaged.length,
     likelyStart: addDays(nextPeriodStart, -margin),
     likelyEnd: addDays(nextPeriodStart, margin),
@@ -78,9 +85,7 @@ export function estimatedCycles(prediction, today) {
       periodEnd: later(prediction.nextPeriodStart, prediction.periodDays - 1),
       likelyStart: later(prediction.likelyStart),
       likelyEnd: later(prediction.likelyEnd),
-      ovulationDay: later(prediction.ovulationDay),
-      fertileStart: later(prediction.fertileStart),
-      fertileEnd: later(prediction.fertileEnd),
+      ...fertileDaysBefore(later(prediction.nextPeriodStart)),
     };
   });
 }

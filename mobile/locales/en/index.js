@@ -1,8 +1,10 @@
 /** The English wording: one file for each feature, whose name starts its keys. */
 export { default as auth } from './auth';
 export { default as common } from './common';
+export { default as cycles } from './cycles';
 export { default as dates } from './dates';
 export { default as errors } from './errors';
+export { default as health } from './health';
 export { default as home } from './home';
 export { default as reminders } from './reminders';
 export { default as settings } from './settings';

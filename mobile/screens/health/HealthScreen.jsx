@@ -1,8 +1,154 @@
-/** The Health tab. */
+/** The Health tab: the tracker's own records, or hers read-only for the partner. */
+import { cycleStatus } from '@couple-wallet/core/cycle/status';
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/Button';
+import { EmptyState, Loading } from '@/components/EmptyState';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { Segmented } from '@/components/Segmented';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { updateProfile, useAccount } from '@/hooks/account';
+import { useHealthView, useLogOn } from '@/hooks/health/view';
+import { useAppState } from '@/hooks/records';
+import { openSheet } from '@/hooks/sheets';
+import { useComplete } from '@/hooks/sync';
+import { showProblem } from '@/hooks/toasts';
 import { useText } from '@/locales';
+import { CycleCalendar } from './CycleCalendar';
+import { ForgottenPeriod } from './ForgottenPeriod';
+import { HealthMenu } from './HealthMenu';
+import { PeriodButton } from './PeriodButton';
+import { StatusCard } from './StatusCard';
+import { TemperatureSection } from './TemperatureSection';
 
-export default function HealthScreen() {
+function Records({ mode, onPreview }) {
   const { t } = useText();
-  return <Screen title={t('common.tabs.Health')} />;
+  const view = useHealthView(mode);
+  const { today, prediction, editable } = view;
+  const todaysLog = useLogOn(view, today);
+  const status = prediction && cycleStatus(prediction, today, todaysLog);
+  return (
+    <>
+      <StatusCard view={view} status={status} />
+      {editable && (
+        <Stack row wrap gap="sm">
+          <Button
+            small
+            label={t(todaysLog ? 'health.editToday' : 'health.logToday')}
+            icon={todaysLog ? 'checkmark' : 'add'}
+            onPress={() => openSheet('log', { day: today })}
+            style={styles.action}
+          />
+          <PeriodButton
+            small
+            today={today}
+            logs={view.periodLogs}
+            inPeriod={status?.phase === 'period'}
+            style={styles.action}
+          />
+        </Stack>
+      )}
+      {editable && <ForgottenPeriod view={view} />}
+      <CycleCalendar view={view} todaysLog={todaysLog} />
+      <TemperatureSection view={view} />
+      <HealthMenu view={view} onPreview={onPreview} />
+    </>
+  );
 }
+
+/** For a couple in which neither tracks a cycle. */
+function NoTracker({ hasOwnLogs }) {
+  const { t } = useText();
+  const [busy, setBusy] = useState(false);
+  async function track() {
+    setBusy(true);
+    await updateProfile({ isTracker: true }).catch(showProblem);
+    setBusy(false);
+  }
+  const action = { label: t('health.noTracker.action'), busy, onPress: track };
+  return hasOwnLogs ? (
+    <Notice text={t('health.noTracker.ownLogs')} actions={[action]} />
+  ) : (
+    <EmptyState
+      icon="flower"
+      tint="pink"
+      title={t('health.noTracker.title')}
+      text={t('health.noTracker.text')}
+      action={{ ...action, variant: 'primary' }}
+    />
+  );
+}
+
+function Content({ scrollToTop }) {
+  const { t } = useText();
+  const { user, partner, tracker, linked } = useAccount();
+  const hasOwnLogs = useAppState(({ tables }) => tables.logs.by('userId', user?.id).length > 0);
+  const [chosen, setChosen] = useState(null);
+  const name = partner?.displayName;
+
+  if (!tracker) {
+    return (
+      <>
+        <NoTracker hasOwnLogs={hasOwnLogs} />
+        {hasOwnLogs && <Records mode="own" />}
+      </>
+    );
+  }
+  if (tracker === partner) {
+    const mode = hasOwnLogs && chosen === 'own' ? 'own' : 'partner';
+    const options = [
+      { value: 'partner', label: t('health.partner.cycle', { name }) },
+      { value: 'own', label: t('health.ownLogs') },
+    ];
+    return (
+      <>
+        {hasOwnLogs ? (
+          <Segmented
+            label={t('health.whose')}
+            options={options}
+            value={mode}
+            onChange={setChosen}
+          />
+        ) : (
+          <Text variant="label" tone="muted">
+            {options[0].label}
+          </Text>
+        )}
+        <Records key={mode} mode={mode} />
+      </>
+    );
+  }
+  const previewing = linked && chosen === 'preview';
+  function preview() {
+    setChosen('preview');
+    scrollToTop();
+  }
+  return (
+    <>
+      {previewing && (
+        <Notice
+          icon="eye"
+          title={t('health.sharing.previewing', { name })}
+          actions={[{ label: t('health.sharing.endPreview'), onPress: () => setChosen(null) }]}
+        />
+      )}
+      <Records mode={previewing ? 'preview' : 'own'} onPreview={preview} />
+    </>
+  );
+}
+
+/** `leading` is a back button, when there is no partner and so no tab bar. */
+export default function HealthScreen({ leading }) {
+  const { t } = useText();
+  const complete = useComplete();
+  const scroll = useRef(null);
+  return (
+    <Screen title={t('common.tabs.Health')} leading={leading} scrollRef={scroll}>
+      {complete ? <Content scrollToTop={() => scroll.current?.scrollTo({ y: 0 })} /> : <Loading />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, maxWidth: '100%' } });

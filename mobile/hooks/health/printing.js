@@ -1,0 +1,2 @@
+/** Printing, for screens. */
+export { printPage } from '@/services/printing';

@@ -1,0 +1,161 @@
+/** Every cycle as a bar, newest first, under the averages and the patterns. */
+import { LONGEST_CYCLE, periodMeasurer } from '@couple-wallet/core/cycle/cycles';
+import { summarizeCycles } from '@couple-wallet/core/cycle/history';
+import { addDays, daysBetween } from '@couple-wallet/core/days';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { SectionHeading } from '@/components/Screen';
+import { Sheet } from '@/components/Sheet';
+import { Stack } from '@/components/Stack';
+import { SwitchMark } from '@/components/SwitchMark';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import { makeStyles } from '@/components/theme';
+import { RADIUS, SIZE } from '@/constants/layout';
+import { changeLogs } from '@/hooks/health/logging';
+import { useHealthView } from '@/hooks/health/view';
+import { openSheet } from '@/hooks/sheets';
+import { showProblem } from '@/hooks/toasts';
+import { useText } from '@/locales';
+import { Facts } from './Facts';
+import { Patterns } from './Patterns';
+import { cycleName, spreadFacts } from './wording';
+
+const PAGE = 12;
+
+function CycleBar({ view: { today, editable }, cycle, days, periodDays, scale }) {
+  const styles = useStyles();
+  const words = useText();
+  const { t } = words;
+  const { start, ignored } = cycle;
+  const name = cycleName(words, cycle, today);
+  const details = [
+    t(cycle.length ? 'common.days' : 'cycles.history.soFar', { count: days }),
+    periodDays > 1 && t('cycles.history.periodDays', { count: periodDays }),
+    cycle.length && ignored && t(`cycles.ignored.${ignored}`),
+  ];
+  const replacing = { first: start, last: addDays(start, periodDays - 1) };
+  const faint = cycle.length && ignored;
+  return (
+    <Stack row gap="xs">
+      <Stack grow gap="xs" accessible>
+        <Text variant="label">{name}</Text>
+        <View
+          style={[
+            styles.bar,
+            faint && styles.faint,
+            { width: `${100 * Math.min(1, days / scale)}%` },
+          ]}
+        >
+          <View
+            style={[styles.period, { width: `${(100 * periodDays) / Math.min(days, scale)}%` }]}
+          />
+        </View>
+        <Text variant="caption" tone="muted">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      </Stack>
+      {editable && (
+        <>
+          <IconButton
+            label={t('cycles.history.edit', { name })}
+            icon="create-outline"
+            size={20}
+            tone="link"
+            onPress={() => openSheet('period', { replacing })}
+          />
+          <View style={styles.switch}>
+            {(!ignored || ignored === 'excluded') && (
+              <Tappable
+                role="switch"
+                label={t('cycles.history.count', { name })}
+                aria-checked={!ignored}
+                onPress={() =>
+                  changeLogs([{ day: start, excludeCycle: !ignored }]).catch(showProblem)
+                }
+                style={styles.target}
+              >
+                <View aria-hidden style={styles.mark}>
+                  <SwitchMark on={!ignored} />
+                </View>
+              </Tappable>
+            )}
+          </View>
+        </>
+      )}
+    </Stack>
+  );
+}
+
+export default function HistorySheet({ mode }) {
+  const words = useText();
+  const { t } = words;
+  const view = useHealthView(mode);
+  const { periodLogs, today, editable } = view;
+  const cycles = view.cycles ?? [];
+  const [count, setCount] = useState(PAGE);
+  const measure = useMemo(() => periodMeasurer(periodLogs), [periodLogs]);
+  const summary = summarizeCycles(cycles, measure);
+  const bars = cycles
+    .slice(-count)
+    .reverse()
+    .map((cycle) => ({
+      cycle,
+      days: cycle.length ?? Math.max(1, daysBetween(cycle.start, today) + 1),
+      periodDays: measure(cycle),
+    }));
+  const scale = Math.max(
+    30,
+    ...bars.map(({ days }) => days).filter((days) => days <= LONGEST_CYCLE),
+  );
+  return (
+    <Sheet title={t('cycles.history.title')} full>
+      <Card tint="purple">
+        {summary.cycle && <Facts facts={spreadFacts(words, summary)} />}
+        <Text variant="caption" tone="muted">
+          {summary.cycle
+            ? t('cycles.history.over', { count: summary.cycle.count })
+            : t('cycles.history.noAverage')}
+        </Text>
+      </Card>
+      {view.cycles && <Patterns view={view} />}
+      <SectionHeading
+        title={t('cycles.history.cycles')}
+        action={
+          editable && (
+            <Text variant="caption" tone="muted">
+              {t('cycles.history.counted')}
+            </Text>
+          )
+        }
+      />
+      {bars.map((bar) => (
+        <CycleBar key={bar.cycle.start} view={view} scale={scale} {...bar} />
+      ))}
+      {count < cycles.length && (
+        <Button
+          small
+          variant="secondary"
+          label={t('cycles.history.more')}
+          onPress={() => setCount(count + PAGE)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: {
+    height: 10,
+    borderRadius: RADIUS.pill,
+    overflow: 'hidden',
+    backgroundColor: colors.divider,
+  },
+  faint: { opacity: 0.45 },
+  period: { height: '100%', borderRadius: RADIUS.pill, backgroundColor: colors.cycle.period },
+  switch: { minWidth: 52 },
+  target: { minHeight: SIZE.target, justifyContent: 'center', alignItems: 'flex-end' },
+  mark: { pointerEvents: 'none' },
+}));

@@ -1,0 +1,129 @@
+/** "How this is estimated": the rule in her own numbers, the cycles behind it, and how it has fared. */
+import { recentCycles } from '@couple-wallet/core/cycle/cycles';
+import { reviewEstimates } from '@couple-wallet/core/cycle/history';
+import { lastStartOf } from '@couple-wallet/core/cycle/prediction';
+import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Row';
+import { SectionHeading } from '@/components/Screen';
+import { Sheet } from '@/components/Sheet';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useTemperatureEstimate } from '@/hooks/health/temperature';
+import { useHealthView } from '@/hooks/health/view';
+import { useText } from '@/locales';
+import { cycleName, dayName, formatTemperature } from './wording';
+
+function Part({ title, text, children }) {
+  return (
+    <Stack gap="xs">
+      <SectionHeading title={title} />
+      {Boolean(text) && <Text variant="small">{text}</Text>}
+      {children}
+    </Stack>
+  );
+}
+
+function Rule({ view: { prediction, today } }) {
+  const words = useText();
+  const { t, formatDayRange } = words;
+  const count = prediction.basedOnCycles;
+  const figures = {
+    count,
+    start: dayName(words, lastStartOf(prediction), today),
+    average: prediction.avgCycleDays,
+    next: dayName(words, prediction.nextPeriodStart, today),
+  };
+  const likely = {
+    range: formatDayRange(prediction.likelyStart, prediction.likelyEnd),
+    days: prediction.periodDays,
+  };
+  return (
+    <>
+      <Part
+        title={t('health.nextPeriod')}
+        text={t(count > 0 ? 'cycles.method.average' : 'cycles.method.assumed', figures)}
+      >
+        <Text variant="small">{t('cycles.method.likely', likely)}</Text>
+      </Part>
+      <Part title={t('health.marks.fertile')} text={t('cycles.method.fertile')} />
+    </>
+  );
+}
+
+function Temperature({ view }) {
+  const words = useText();
+  const { t } = words;
+  const estimate = useTemperatureEstimate(view);
+  if (!estimate) {
+    return (
+      view.editable && (
+        <Part title={t('health.fields.temperature')} text={t('cycles.method.noShift')} />
+      )
+    );
+  }
+  const text = t(
+    estimate.basedOnCycles > 0 ? 'cycles.method.shiftOwn' : 'cycles.method.shiftUsual',
+    {
+      rise: dayName(words, estimate.shift.riseDay, view.today),
+      line: formatTemperature(estimate.shift.coverLine),
+      days: estimate.lutealDays,
+      next: dayName(words, estimate.nextPeriodStart, view.today),
+    },
+  );
+  return <Part title={t('health.fields.temperature')} text={text} />;
+}
+
+function Cycles({ view: { cycles, today } }) {
+  const words = useText();
+  const { t } = words;
+  const review = reviewEstimates(cycles);
+  const ignored = recentCycles(cycles).filter((cycle) => cycle.ignored && cycle.length);
+  const outcome = ({ estimated, daysLate }) =>
+    t(`cycles.method.${['early', 'onTime', 'late'][Math.sign(daysLate) + 1]}`, {
+      day: dayName(words, estimated, today),
+      count: Math.abs(daysLate),
+    });
+  const row = (cycle, note) => (
+    <Row
+      key={cycle.start}
+      plain
+      title={cycleName(words, cycle, today)}
+      note={note}
+      value={t('common.days', { count: cycle.length })}
+    />
+  );
+  return (
+    <>
+      {review && (
+        <Part
+          title={t('cycles.method.used')}
+          text={t('cycles.method.review', {
+            error: review.meanError.toFixed(1),
+            inRange: review.inRange,
+            total: review.estimates.length,
+          })}
+        >
+          {review.estimates.map((estimate) => row(estimate.cycle, outcome(estimate))).reverse()}
+        </Part>
+      )}
+      {ignored.length > 0 && (
+        <Part title={t('cycles.method.ignored')}>
+          {ignored.map((cycle) => row(cycle, t(`cycles.ignored.${cycle.ignored}`))).reverse()}
+        </Part>
+      )}
+    </>
+  );
+}
+
+export default function MethodSheet({ mode }) {
+  const { t } = useText();
+  const view = useHealthView(mode);
+  return (
+    <Sheet title={t('cycles.method.title')}>
+      <Notice title={t('health.estimateLabel')} text={t('cycles.method.caution')} />
+      {view.prediction && <Rule view={view} />}
+      <Temperature view={view} />
+      {view.cycles && <Cycles view={view} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,113 @@
+/** Begins or ends a pause in predictions, and lists the earlier ones. */
+import { checkPauseDay, endPause, openPause, withoutPause } from '@couple-wallet/core/cycle/pauses';
+import { useState } from 'react';
+import { IconButton } from '@/components/Button';
+import { Chip, ChipRow } from '@/components/Chip';
+import { DayField } from '@/components/DayField';
+import { Field } from '@/components/Field';
+import { Row } from '@/components/Row';
+import { SectionHeading } from '@/components/Screen';
+import { Sheet } from '@/components/Sheet';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useAccount } from '@/hooks/account';
+import { useToday } from '@/hooks/clock';
+import { useForm } from '@/hooks/form';
+import { changeTracking } from '@/hooks/health/tracking';
+import { useTracking } from '@/hooks/records';
+import { showUndo } from '@/hooks/toasts';
+import { saveTracking } from '@/hooks/writes';
+import { useText } from '@/locales';
+
+const REASONS = ['pregnancy', 'pill', 'breastfeeding'];
+
+function EarlierPauses({ pauses }) {
+  const { t, formatDay } = useText();
+  const ended = pauses.filter(({ to }) => to !== null).reverse();
+  if (ended.length === 0) return null;
+  async function remove(pause) {
+    if (!(await changeTracking({ pauses: withoutPause(pauses, pause) }))) return;
+    showUndo(t('common.deleted'), () => changeTracking({ pauses }));
+  }
+  return (
+    <Stack gap="xs">
+      <SectionHeading title={t('health.pause.earlier')} />
+      {ended.map((pause) => {
+        const range = t('health.span', {
+          first: formatDay(pause.from, 'year'),
+          last: formatDay(pause.to, 'year'),
+        });
+        return (
+          <Row
+            key={range}
+            plain
+            title={range}
+            note={pause.reason}
+            trailing={
+              <IconButton
+                label={t('health.pause.remove', { range })}
+                icon="trash-outline"
+                size={20}
+                tone="muted"
+                onPress={() => remove(pause)}
+              />
+            }
+          />
+        );
+      })}
+    </Stack>
+  );
+}
+
+export default function PauseSheet({ close }) {
+  const { t } = useText();
+  const today = useToday();
+  const { pauses } = useTracking(useAccount().user?.id);
+  // Read once, so that the sheet keeps its face while it slides away after saving.
+  const [open] = useState(() => openPause(pauses));
+  const form = useForm({
+    initial: { day: today, reason: '' },
+    fieldFor: { too_long: 'reason' },
+    onSubmit({ day, reason }) {
+      const problems = checkPauseDay(day, pauses, today);
+      if (problems.length > 0) return { problems };
+      const begun = [...endPause(pauses, day), { from: day, to: null, reason }];
+      return saveTracking({ pauses: open ? endPause(pauses, day) : begun });
+    },
+    onDone: () => close(),
+  });
+  const key = open ? 'health.pause.ending' : 'health.pause.beginning';
+  return (
+    <Sheet
+      title={t(open ? 'health.pause.resume' : 'health.pause.title')}
+      form={form}
+      saveLabel={t(`${key}.save`)}
+    >
+      <Text variant="small" tone="muted">
+        {t(`${key}.text`)}
+      </Text>
+      <DayField
+        {...form.field('day')}
+        label={t(`${key}.day`)}
+        hint={open?.reason}
+        min={open?.from}
+        max={today}
+      />
+      {!open && (
+        <Stack gap="xs">
+          <Field
+            {...form.field('reason')}
+            label={t('health.pause.reason')}
+            hint={t('health.pause.reasonHint')}
+          />
+          <ChipRow>
+            {REASONS.map((name) => t(`health.pause.reasons.${name}`)).map((reason) => (
+              <Chip key={reason} label={reason} onPress={() => form.set({ reason })} />
+            ))}
+          </ChipRow>
+        </Stack>
+      )}
+      <EarlierPauses pauses={pauses} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,23 @@
+/** One tap that marks today as a period's start, or as another day of it. */
+import { isPeriodDay } from '@couple-wallet/core/cycle/cycles';
+import { addDays } from '@couple-wallet/core/days';
+import { Button } from '@/components/Button';
+import { markDay } from '@/hooks/health/logging';
+import { useText } from '@/locales';
+
+/** Shows nothing once today is marked. `logs` need only be her recent period days. */
+export function PeriodButton({ today, logs, inPeriod, ...look }) {
+  const { t } = useText();
+  const marked = (day) => isPeriodDay(logs.find((log) => log.day === day));
+  if (marked(today)) return null;
+  const periodFlag = inPeriod || marked(addDays(today, -1)) ? 'ongoing' : 'start';
+  return (
+    <Button
+      label={t(`health.mark.${periodFlag}`)}
+      icon="water"
+      variant="secondary"
+      onPress={() => markDay(today, periodFlag)}
+      {...look}
+    />
+  );
+}

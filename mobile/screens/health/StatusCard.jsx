@@ -1,0 +1,146 @@
+/** The top of the Health tab: where today stands, the estimates, or why there are none. */
+import { openPause } from '@couple-wallet/core/cycle/pauses';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Icon } from '@/components/Icon';
+import { Stack } from '@/components/Stack';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import { makeStyles, useTheme } from '@/components/theme';
+import { RADIUS, SIZE, SPACE } from '@/constants/layout';
+import { useTemperatureEstimate } from '@/hooks/health/temperature';
+import { changeTracking } from '@/hooks/health/tracking';
+import { openSheet } from '@/hooks/sheets';
+import { useText } from '@/locales';
+import { CycleRing } from './CycleRing';
+import { Facts } from './Facts';
+import { dayName, headline } from './wording';
+
+function TemperatureEstimate({ view }) {
+  const words = useText();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const estimate = useTemperatureEstimate(view);
+  if (!estimate) return null;
+  const key = estimate.nextPeriodStart < view.today ? 'past' : 'ahead';
+  return (
+    <Stack row gap="sm">
+      <Icon name="thermometer-outline" size={18} color={colors.cycle.temperature} />
+      <Text variant="small" style={styles.grow}>
+        {words.t(`health.fromTemperature.${key}`, {
+          day: dayName(words, estimate.nextPeriodStart, view.today),
+        })}
+      </Text>
+    </Stack>
+  );
+}
+
+function Estimates({ view, status }) {
+  const styles = useStyles();
+  const words = useText();
+  const { t, formatDayRange } = words;
+  const { prediction, today, mode } = view;
+  return (
+    <Card tint="pink" style={styles.card}>
+      <Stack row>
+        <CycleRing prediction={prediction} cycleDay={status.cycleDay} />
+        <Stack grow gap="xs">
+          <Text variant="subtitle">{headline(words, status.daysLeft)}</Text>
+          <Text variant="small" tone="muted">
+            {t('health.status', {
+              day: status.cycleDay,
+              phase: t(`health.phases.${status.phase}`),
+            })}
+          </Text>
+        </Stack>
+      </Stack>
+      <Stack style={styles.panel}>
+        <Facts
+          facts={[
+            {
+              name: t(status.daysLeft < 0 ? 'health.wasExpected' : 'health.nextPeriod'),
+              value: dayName(words, prediction.nextPeriodStart, today),
+              detail: t('health.likely', {
+                range: formatDayRange(prediction.likelyStart, prediction.likelyEnd),
+              }),
+            },
+            {
+              name: t('health.marks.ovulation'),
+              value: dayName(words, prediction.ovulationDay, today),
+            },
+            {
+              name: t('health.marks.fertile'),
+              value: formatDayRange(prediction.fertileStart, prediction.fertileEnd),
+            },
+          ]}
+        />
+        <TemperatureEstimate view={view} />
+      </Stack>
+      <Tappable onPress={() => openSheet('cycleMethod', { mode })} style={styles.method}>
+        <Text variant="caption" tone="muted">
+          {t('health.estimateLabel')}
+        </Text>
+        <Text variant="label" tone="link">
+          {t('cycles.method.title')}
+        </Text>
+      </Tappable>
+    </Card>
+  );
+}
+
+function NoEstimate({ view: { editable, owner, tracking, cycles, today } }) {
+  const words = useText();
+  const { t } = words;
+  const name = owner.displayName;
+  const pause = openPause(tracking.pauses);
+  if (pause) {
+    return (
+      <Card tint="purple">
+        <EmptyState
+          icon="pause"
+          tint="purple"
+          title={t('health.pause.paused')}
+          text={editable && t('health.pause.since', { day: dayName(words, pause.from, today) })}
+          action={
+            editable && { label: t('health.pause.resume'), onPress: () => openSheet('cyclePause') }
+          }
+        />
+      </Card>
+    );
+  }
+  const isNew = editable && cycles.length === 0 && !tracking.askedForPastStarts;
+  return (
+    <Card tint="pink">
+      <EmptyState
+        icon="flower"
+        tint="pink"
+        title={editable ? t('health.noStart') : t('health.partner.noStart', { name })}
+        text={isNew && t('health.starts.question')}
+      />
+      {isNew && (
+        <Stack gap="xs">
+          <Button small label={t('health.starts.add')} onPress={() => openSheet('pastStarts')} />
+          <Button
+            small
+            variant="text"
+            label={t('common.skip')}
+            onPress={() => changeTracking({ askedForPastStarts: true })}
+          />
+        </Stack>
+      )}
+    </Card>
+  );
+}
+
+/** `status` is from `cycleStatus`, or null without a prediction. */
+export function StatusCard({ view, status }) {
+  return status ? <Estimates view={view} status={status} /> : <NoEstimate view={view} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: { gap: SPACE.md, padding: SPACE.md, paddingBottom: SPACE.sm },
+  panel: { padding: SPACE.md, borderRadius: RADIUS.row, backgroundColor: colors.background },
+  grow: { flex: 1 },
+  method: { minHeight: SIZE.target, paddingHorizontal: SPACE.xs, gap: 2 },
+}));

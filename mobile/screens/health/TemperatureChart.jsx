@@ -1,0 +1,138 @@
+/** Draws the temperature line over period and fertile bands. */
+import { memo, useCallback, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LineChart } from 'react-native-chart-kit/v2';
+import Svg, { G, Line, Rect } from 'react-native-svg';
+import { useTheme } from '@/components/theme';
+import { SIZE } from '@/constants/layout';
+import { FONTS } from '@/constants/type';
+import { useText } from '@/locales';
+
+const formatYLabel = (degrees) => degrees.toFixed(1);
+
+/** Stretches of days on which a field keeps one value: `{value, first, last}` by index. */
+function stretchesOf(days, field) {
+  const stretches = [];
+  days.forEach(({ [field]: value }, index) => {
+    if (value === null) return;
+    if (value === days[index - 1]?.[field]) stretches.at(-1).last = index;
+    else stretches.push({ value, first: index, last: index });
+  });
+  return stretches;
+}
+
+/** The scale's ends, in steps of 0.2 °C so that every label is exact to one decimal. */
+function domainOf(days) {
+  const values = days.flatMap(({ reading, coverLine }) => [reading, coverLine]).filter(Boolean);
+  const lowest = Math.floor(Math.min(36.2, ...values) * 5 - 0.1) / 5;
+  return [lowest, Math.ceil(Math.max(36.8, ...values) * 5 + 0.1) / 5];
+}
+
+// The library has only horizontal bands and full-width lines, so these go under its clear plot.
+function Underlay({ days, plot, domain: [lowest, highest], width }) {
+  const { cycle } = useTheme().colors;
+  const step = plot.width / (days.length - 1);
+  const span = ({ first, last }) => {
+    const x = plot.x + Math.max(0, first - 0.5) * step;
+    return { x, width: plot.x + Math.min(days.length - 1, last + 0.5) * step - x };
+  };
+  const edges = {
+    period: { y: plot.y + plot.height - 4, height: 4 },
+    fertile: { y: plot.y, height: 2 },
+  };
+  return (
+    <Svg aria-hidden width={width} height={SIZE.chart} style={StyleSheet.absoluteFill}>
+      {stretchesOf(days, 'band').map((band) => (
+        <G key={band.first}>
+          <Rect {...span(band)} y={plot.y} height={plot.height} fill={cycle[`${band.value}Soft`]} />
+          <Rect {...span(band)} {...edges[band.value]} fill={cycle[band.value]} />
+        </G>
+      ))}
+      {stretchesOf(days, 'coverLine').map((line) => {
+        const { x, width: length } = span(line);
+        const y = plot.y + (plot.height * (highest - line.value)) / (highest - lowest);
+        return (
+          <Line
+            key={line.first}
+            x1={x}
+            x2={x + length}
+            y1={y}
+            y2={y}
+            stroke={cycle.coverLine}
+            strokeWidth={1.5}
+          />
+        );
+      })}
+    </Svg>
+  );
+}
+
+/** `days` are from `chartDays`, and `onChoose` gets the day that was tapped. */
+function TemperatureChart({ days, width, description, chosenIndex, onChoose }) {
+  const { colors } = useTheme();
+  const { formatDay } = useText();
+  const [plot, setPlot] = useState(null);
+  const notePlot = useCallback(({ rects }) => {
+    const found = rects.find(({ id }) => id === 'plot');
+    setPlot((old) => (JSON.stringify(old) === JSON.stringify(found) ? old : found));
+  }, []);
+  const chart = useMemo(
+    () => ({
+      data: days.map(({ day, reading, disturbed }) => ({
+        day,
+        counted: disturbed ? null : reading,
+        disturbed: disturbed ? reading : null,
+      })),
+      yDomain: domainOf(days),
+      series: [
+        {
+          yKey: 'counted',
+          color: colors.cycle.temperature,
+          strokeWidth: 1.5,
+          dot: { radius: 2, fill: 'series', strokeWidth: 0 },
+        },
+        {
+          yKey: 'disturbed',
+          color: colors.muted,
+          strokeOpacity: 0,
+          dot: { radius: 3, fill: colors.background, stroke: 'series', strokeWidth: 1.5 },
+        },
+      ],
+      theme: {
+        background: colors.clear,
+        plotBackground: colors.clear,
+        grid: colors.divider,
+        mutedText: colors.muted,
+        typography: { fontFamily: FONTS.regular.fontFamily, axisLabelSize: 11 },
+      },
+      crosshair: { color: colors.muted },
+      activeDot: { radius: 5, fill: 'series', stroke: colors.background, strokeWidth: 2 },
+      interaction: { mode: 'tap', onSelect: ({ index }) => onChoose(days[index].day) },
+      formatXLabel: (day) => formatDay(day, 'numeric'),
+    }),
+    [days, colors, formatDay, onChoose],
+  );
+  return (
+    <View>
+      {plot && <Underlay days={days} plot={plot} domain={chart.yDomain} width={width} />}
+      <LineChart
+        {...chart}
+        xKey="day"
+        width={width}
+        height={SIZE.chart}
+        legend={false}
+        decimation={false}
+        labelStrategy="skip"
+        labelMinGap={20}
+        showHorizontalGridLines
+        formatYLabel={formatYLabel}
+        selectedIndex={chosenIndex}
+        onLayoutDebug={notePlot}
+        accessibilityLabel={description}
+        testID="temperature-chart"
+      />
+    </View>
+  );
+}
+
+export default memo(TemperatureChart);
