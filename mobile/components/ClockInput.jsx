@@ -23,6 +23,11 @@ const MODES = {
   },
 };
 
+function within(value, min, max) {
+  if (value < min) return min;
+  return value > max ? max : value;
+}
+
 /** `mode` is 'date' or 'time'; values are 'YYYY-MM-DD' or 'HH:mm'. */
 export function ClockInput({ mode, label, value, onChange, min, max, error, children }) {
   const text = useText();
@@ -30,7 +35,7 @@ export function ClockInput({ mode, label, value, onChange, min, max, error, chil
   const [open, setOpen] = useState(false);
   const { icon, toDate, fromDate, show } = MODES[mode];
   const inPlace = Platform.OS === 'ios';
-  const start = value ?? [min, max, fromDate(new Date())].filter(Boolean).sort()[min ? 1 : 0];
+  const start = value ?? within(fromDate(new Date()), min, max);
 
   const toggle = () => {
     // A wheel reports only turns, so the value that it opens on must already be the field's.

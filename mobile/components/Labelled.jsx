@@ -2,7 +2,7 @@
 import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { TYPE } from '@/constants/type';
-import { Text } from './Text';
+import { Message, Text } from './Text';
 import { makeStyles } from './theme';
 
 /** Puts a label, and a hint or an error, around any control. */
@@ -13,9 +13,9 @@ export function Labelled({ label, hideLabel, hint, error, style, children }) {
       {Boolean(label) && !hideLabel && <Text variant="label">{label}</Text>}
       {children}
       {Boolean(error) && (
-        <Text variant="small" tone="danger" role="alert" aria-live="polite">
-          {error}
-        </Text>
+        <View accessible role="alert" aria-live="polite">
+          <Message text={error} tone="danger" />
+        </View>
       )}
       {Boolean(hint) && !error && (
         <Text variant="small" tone="muted">

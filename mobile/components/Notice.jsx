@@ -4,7 +4,7 @@ import { RADIUS, SPACE } from '@/constants/layout';
 import { useText } from '@/locales';
 import { Button, IconButton } from './Button';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Message, Text } from './Text';
 import { makeStyles, useTheme } from './theme';
 
 const TONES = {
@@ -32,7 +32,7 @@ export function Notice({ tone = 'info', title, text, actions, onDismiss, childre
       <Icon name={look.icon ?? TONES[tone].icon} size={20} color={colors.inks[tint]} />
       <View style={styles.words}>
         {Boolean(title) && <Text variant="label">{title}</Text>}
-        {Boolean(text) && <Text variant="small">{text}</Text>}
+        {Boolean(text) && <Message text={text} />}
         {children}
         {actions?.length > 0 && (
           <View style={styles.actions}>

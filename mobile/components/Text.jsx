@@ -23,4 +23,21 @@ export function Text({ variant = 'body', tone = 'text', color, center, style, ..
   );
 }
 
+/** A short message. If it has a second line, of advice, the first is its headline. */
+export function Message({ text, tone }) {
+  const [first, ...advice] = text.split('\n');
+  return (
+    <>
+      <Text variant={advice.length > 0 ? 'label' : 'small'} tone={tone}>
+        {first}
+      </Text>
+      {advice.length > 0 && (
+        <Text variant="small" tone={tone}>
+          {advice.join('\n')}
+        </Text>
+      )}
+    </>
+  );
+}
+
 const useStyles = makeStyles(() => ({ ...TYPE, center: { textAlign: 'center' } }));

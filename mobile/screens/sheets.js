@@ -16,6 +16,7 @@ export const SHEETS = {
   doctorSummary: () => import('./health/SummarySheet'),
   entry: () => import('./wallet/EntrySheet'),
   report: () => import('./wallet/ReportSheet'),
+  ownAccount: () => import('./link/OwnAccountSheet'),
   server: () => import('./auth/ServerSheet'),
   categories: () => import('./settings/CategoriesSheet'),
   category: () => import('./settings/CategorySheet'),

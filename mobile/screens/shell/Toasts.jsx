@@ -18,7 +18,7 @@ const LONG_MS = 8000;
 
 const needsAnswer = ({ action, stay, tone }) => Boolean(action) || stay || tone === 'error';
 
-function Message({ toast }) {
+function ToastCard({ toast }) {
   const { text, tone, action } = toast;
   const styles = useStyles();
   const { t } = useText();
@@ -50,7 +50,7 @@ function Message({ toast }) {
   );
 }
 
-const LOOKS = { message: ({ isVisible, props }) => isVisible && <Message toast={props} /> };
+const LOOKS = { message: ({ isVisible, props }) => isVisible && <ToastCard toast={props} /> };
 
 export default function Toasts({ toast }) {
   const { top } = useSafeAreaInsets();
