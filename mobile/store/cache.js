@@ -16,7 +16,9 @@ const sameSummary = (a, b) => String(a) === String(b);
 function readManifest(json) {
   try {
     const manifest = JSON.parse(json);
-    return manifest.format === FORMAT && manifest.chunks ? manifest : null;
+    return manifest.format === FORMAT && manifest.chunks && manifest.position.me.user
+      ? manifest
+      : null;
   } catch {
     return null;
   }
@@ -80,7 +82,10 @@ export async function loadAll(disk) {
 export function saveCache(disk, snapshot, { afresh }) {
   return disk.update(MANIFEST, (json) => {
     const { replica, position } = snapshot();
-    const stored = afresh ? null : readManifest(json)?.chunks;
+    const manifest = afresh ? null : readManifest(json);
+    // Revisions count per couple, so another couple's chunks could have the same summaries.
+    const sameCouple = manifest?.position.me.couple?.id === position.me.couple?.id;
+    const stored = sameCouple ? manifest?.chunks : null;
     const chunks = {};
     const put = new Map();
     for (const [name, chunk] of replica.chunks) {

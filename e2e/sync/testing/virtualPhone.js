@@ -36,6 +36,8 @@ export class VirtualPhone {
   clockError = 0;
   refusals = [];
   calls = [];
+  /** Every state that a screen could have shown. */
+  states = [];
   #inFlight = new Set();
 
   /** With `polling`, the phone runs its own loop; without, it reads only on `sync()`. */
@@ -71,6 +73,7 @@ export class VirtualPhone {
       defaultServer: this.server,
     });
     this.store.onRefusal((refusal) => this.refusals.push(refusal));
+    this.store.state.subscribe((state) => this.states.push(state));
     await this.store.start();
     return this;
   }
