@@ -1,4 +1,4 @@
-/** On phones, the box that shows a chosen value and opens the system's picker for it. */
+/** A box like a field's, which shows a chosen value and opens a picker for it. */
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { Icon } from './Icon';
@@ -13,7 +13,7 @@ export function PickerBox({ label, shown, placeholder, icon, error, open, onPres
     <View style={[shared.box, Boolean(error) && shared.invalid]}>
       <Tappable
         label={label}
-        aria-valuetext={shown ?? placeholder}
+        accessibilityValue={{ text: shown ?? placeholder }}
         aria-expanded={open}
         style={styles.value}
         onPress={() => {

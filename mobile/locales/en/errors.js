@@ -19,8 +19,6 @@ export default {
   starts_too_close: 'This is within 14 days of another start. Enter one day for each period.',
   too_far_ahead: 'Choose a day no more than a year ahead.',
   category_exists: 'There is already a category with this name.',
-  category_in_use: 'An expense uses this category. Archive it instead.',
-  category_fixed: 'This category cannot be deleted.',
   ends_before_start: 'The end cannot be before the start.',
   date_too_long: 'A date can last {{max}} days at most.',
   bad_repeat: 'This repeat cannot be used ({{part}}).',

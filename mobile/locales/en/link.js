@@ -11,9 +11,8 @@ export default {
 
   title: 'Link with your partner',
   text: 'One of you creates a code, and the other enters it.',
-  way: 'How to link',
-  give: 'Invite partner',
   take: 'Enter code',
+  takeTitle: 'Enter your partner’s code',
   create: 'Create code',
   createAgain: 'Make a new code',
   yourCode: 'Your invite code',

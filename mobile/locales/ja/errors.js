@@ -19,8 +19,6 @@ export default {
   starts_too_close: 'ほかの開始日から14日以内です。1回の生理につき1日を入力してください。',
   too_far_ahead: '1年先までの日付を選んでください。',
   category_exists: '同じ名前のカテゴリがすでにあります。',
-  category_in_use: 'このカテゴリは支出で使われています。アーカイブしてください。',
-  category_fixed: 'このカテゴリは削除できません。',
   ends_before_start: '終了は開始より後にしてください。',
   date_too_long: '予定の長さは{{max}}日までです。',
   bad_repeat: 'この繰り返しは使えません（{{part}}）。',

@@ -11,9 +11,8 @@ export default {
 
   title: 'パートナーと連携',
   text: 'ひとりがコードを作り、もうひとりが入力します。',
-  way: '連携の方法',
-  give: '招待する',
   take: 'コードを入力',
+  takeTitle: '招待コードの入力',
   create: 'コードを作成',
   createAgain: 'コードを作り直す',
   yourCode: 'あなたの招待コード',

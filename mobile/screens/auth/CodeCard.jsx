@@ -3,7 +3,6 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { makeStyles } from '@/components/theme';
 import { RADIUS, SPACE } from '@/constants/layout';
-import { FONTS } from '@/constants/type';
 
 export function CodeCard({ label, code, long, testID, children }) {
   const styles = useStyles();
@@ -14,10 +13,10 @@ export function CodeCard({ label, code, long, testID, children }) {
       </Text>
       <Text
         testID={testID}
-        variant={long ? 'subtitle' : 'figure'}
+        variant={long ? 'heading' : 'figure'}
         center
         selectable
-        style={long ? styles.long : styles.short}
+        style={!long && styles.spaced}
       >
         {code}
       </Text>
@@ -33,6 +32,5 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: 1.5,
     borderColor: colors.buttonOutline,
   },
-  long: { ...FONTS.bold, letterSpacing: 1 },
-  short: { letterSpacing: 6 },
+  spaced: { letterSpacing: 6 },
 }));

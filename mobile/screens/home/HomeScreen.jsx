@@ -5,11 +5,12 @@ import { useAccount } from '@/hooks/account';
 import { useText } from '@/locales';
 import HomeDates from '../dates/HomeDates';
 import HomeCycle from '../health/HomeCycle';
+import DueReminders from '../settings/DueReminders';
 import { BalanceCard } from './BalanceCard';
 import { CoupleBadge } from './CoupleBadge';
 import { QuickActions } from './QuickActions';
 
-const CARDS = [HomeDates, HomeCycle];
+const CARDS = [DueReminders, HomeDates, HomeCycle];
 
 export default function HomeScreen() {
   const { t } = useText();

@@ -5,6 +5,7 @@ import { Notice } from '@/components/Notice';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useTheme } from '@/components/theme';
+import { SPACE } from '@/constants/layout';
 import { createInvite, useAccount } from '@/hooks/account';
 import { useForm } from '@/hooks/form';
 import { useCountdown } from '@/hooks/countdown';
@@ -38,18 +39,21 @@ export function GiveCode() {
           <ActivityIndicator aria-hidden color={colors.text} />
           <Text variant="label">{t('link.waiting')}</Text>
         </Stack>
+        <Button
+          label={t('link.createAgain')}
+          variant="text"
+          icon="refresh"
+          small
+          busy={request.busy}
+          onPress={request.submit}
+          style={styles.again}
+        />
       </CodeCard>
+      {Boolean(request.error) && <Notice tone="error" text={request.error} />}
       <Button
         label={t('link.share')}
         icon="share-outline"
         onPress={() => shareText(t('link.message', { code: invite.code }))}
-      />
-      {Boolean(request.error) && <Notice tone="error" text={request.error} />}
-      <Button
-        label={t('link.createAgain')}
-        variant="secondary"
-        busy={request.busy}
-        onPress={request.submit}
       />
     </Stack>
   );
@@ -57,5 +61,6 @@ export function GiveCode() {
 
 const styles = StyleSheet.create({
   clock: { fontVariant: ['tabular-nums'] },
+  again: { marginBottom: -SPACE.md },
   waiting: { justifyContent: 'center' },
 });

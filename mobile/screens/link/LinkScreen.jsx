@@ -1,7 +1,7 @@
 /** Linking with the partner by an invite code. Without one, it still leads to one's own things. */
 import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
-import { Segmented } from '@/components/Segmented';
 import { Stack } from '@/components/Stack';
 import { openSheet } from '@/hooks/sheets';
 import { useText } from '@/locales';
@@ -14,11 +14,11 @@ import { TakeCode } from './TakeCode';
 
 export function LinkScreen() {
   const { t } = useText();
-  const [way, setWay] = useState('give');
-  const [inHealth, setInHealth] = useState(false);
-  const leaveHealth = useCallback(() => setInHealth(false), []);
+  const [page, setPage] = useState(null);
+  const back = useCallback(() => setPage(null), []);
 
-  if (inHealth) return <OwnHealth onBack={leaveHealth} />;
+  if (page === 'health') return <OwnHealth onBack={back} />;
+  if (page === 'take') return <TakeCode onBack={back} />;
   return (
     <Poster
       picture={<LinkPicture />}
@@ -26,23 +26,17 @@ export function LinkScreen() {
       text={t('link.text')}
       banners={<Banners />}
     >
-      <Segmented
-        label={t('link.way')}
-        options={[
-          { value: 'give', label: t('link.give') },
-          { value: 'take', label: t('link.take') },
-        ]}
-        value={way}
-        onChange={setWay}
-      />
-      {way === 'give' ? <GiveCode /> : <TakeCode />}
-      <Stack row wrap gap="sm" style={{ justifyContent: 'center' }}>
+      <Stack>
+        <GiveCode />
+        <Button label={t('link.take')} variant="secondary" onPress={() => setPage('take')} />
+      </Stack>
+      <Stack row wrap gap="sm" style={styles.links}>
         <Button
           label={t('link.health')}
           icon="heart-outline"
           variant="text"
           small
-          onPress={() => setInHealth(true)}
+          onPress={() => setPage('health')}
         />
         <Button
           label={t('link.account')}
@@ -55,3 +49,5 @@ export function LinkScreen() {
     </Poster>
   );
 }
+
+const styles = StyleSheet.create({ links: { justifyContent: 'center' } });

@@ -3,10 +3,12 @@ import { INVITE_LENGTH, readInviteCode } from '@couple-wallet/core/accounts/invi
 import { Problem } from '@couple-wallet/core/problem';
 import { StyleSheet } from 'react-native';
 import { Field } from '@/components/Field';
-import { joinCouple, readAccount } from '@/hooks/account';
+import { joinCouple } from '@/hooks/account';
 import { useForm } from '@/hooks/form';
 import { showToast } from '@/hooks/toasts';
 import { getText, useText } from '@/locales';
+import { LinkPicture } from '../auth/Pictures';
+import { Poster } from '../auth/Poster';
 import { Submit } from '../auth/parts';
 
 const ABOUT_THE_CODE = { expired: 'code', invalid: 'code', used: 'code', full: 'code' };
@@ -17,23 +19,23 @@ async function join({ code: typed }) {
   if (code.length !== INVITE_LENGTH) {
     throw new Problem('code_length', 'code must have six characters', { field: 'code' });
   }
-  const tracked = readAccount().user.isTracker;
-  const { user, partner } = await joinCouple(code);
-  if (tracked && !user.isTracker) {
+  const { trackerTaken, partner } = await joinCouple(code);
+  if (trackerTaken) {
     const text = getText().t('link.roleLost', { name: partner.displayName });
     showToast(text, { tone: 'info', stay: true });
   }
 }
 
-export function TakeCode() {
+export function TakeCode({ onBack }) {
   const { t } = useText();
   const form = useForm({ initial: { code: '' }, onSubmit: join, fieldFor: ABOUT_THE_CODE });
   return (
-    <>
+    <Poster picture={<LinkPicture />} title={t('link.takeTitle')} onBack={onBack}>
       <Field
         label={t('link.inviteCode')}
         hint={t('link.inviteCodeHint')}
         large
+        autoFocus
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
@@ -43,7 +45,7 @@ export function TakeCode() {
         {...form.field('code')}
       />
       <Submit form={form} label={t('link.join')} />
-    </>
+    </Poster>
   );
 }
 

@@ -27,7 +27,7 @@ function Layers({ children }) {
         <ErrorBoundary>{children}</ErrorBoundary>
       </View>
       {anySheet && <SheetStack />}
-      {toast && <Toasts toast={toast} />}
+      {toast && <Toasts toast={toast} overSheet={covered} />}
     </View>
   );
 }
@@ -43,6 +43,6 @@ export function Frame({ children }) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  window: { flex: 1, backgroundColor: colors.background },
+  window: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
   page: { flex: 1, justifyContent: 'center' },
 }));

@@ -52,18 +52,31 @@ function ToastCard({ toast }) {
 
 const LOOKS = { message: ({ isVisible, props }) => isVisible && <ToastCard toast={props} /> };
 
-export default function Toasts({ toast }) {
-  const { top } = useSafeAreaInsets();
+const ABOVE_ADD_BUTTON = SIZE.tabBar + SIZE.addButton + SPACE.xl;
+
+/** A toast keeps clear of the banners and the add button, and over a sheet of its form. */
+export default function Toasts({ toast, overSheet }) {
+  const { top, bottom } = useSafeAreaInsets();
   useEffect(() => {
     Toast.show({
       props: toast,
+      position: overSheet ? 'top' : 'bottom',
       autoHide: !toast.stay,
       visibilityTime: needsAnswer(toast) ? LONG_MS : SHORT_MS,
       onHide: () => dismissToast(toast),
     });
+  }, [toast, overSheet]);
+  useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.text);
   }, [toast]);
-  return <Toast config={LOOKS} type="message" topOffset={top + SPACE.sm} />;
+  return (
+    <Toast
+      config={LOOKS}
+      type="message"
+      topOffset={top + SPACE.sm}
+      bottomOffset={bottom + ABOVE_ADD_BUTTON}
+    />
+  );
 }
 
 const useStyles = makeStyles((colors) => ({

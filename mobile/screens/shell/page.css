@@ -3,6 +3,11 @@ body {
   -webkit-font-smoothing: antialiased;
 }
 
+[role='heading'],
+[role='main'] h1 + div {
+  text-wrap: balance;
+}
+
 html:lang(ja) {
   line-break: strict;
   word-break: auto-phrase;

@@ -1,0 +1,140 @@
+/** What surrounds the screens: sheets, banners, toasts, the keyboard and the start-up budget. */
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { after, before, test } from 'node:test';
+import { gzipSync } from 'node:zlib';
+import { WEB_DIR } from '../../scripts/web/build.js';
+import { startWorld } from '../testing/world.js';
+
+let world;
+before(async () => (world = await startWorld({ now: '2027-03-10T03:00:00Z' })));
+after(() => world.close());
+
+async function openHome(t, options) {
+  const couple = await world.linkCouple();
+  const phone = await world.openPhone(t, { user: couple.a, ...options });
+  const { page } = phone;
+  await page.getByTestId('balance').getByText('¥0').waitFor();
+  return {
+    ...couple,
+    ...phone,
+    sheet: page.getByRole('dialog'),
+    amount: page.getByLabel('Amount'),
+    button: (name) => page.getByRole('button', { name, exact: true }),
+  };
+}
+
+const hasFocus = (locator) => locator.and(locator.page().locator(':focus')).waitFor();
+
+test('a sheet owns the keyboard, asks before losing text, and gives the focus back', async (t) => {
+  const { page, sheet, amount, button, sees, checkAccess } = await openHome(t, {
+    viewport: { width: 1280, height: 800 },
+    hasTouch: false,
+    colorScheme: 'dark',
+  });
+  await button('Add expense').focus();
+  await page.keyboard.press('Enter');
+  await hasFocus(amount);
+  await page.keyboard.type('1200');
+  for (let step = 0; step < 25; step += 1) {
+    await page.keyboard.press('Tab');
+    const outside = await page.locator('#root :focus:not([role=dialog] *)').count();
+    assert.equal(outside, 0);
+  }
+
+  await page.keyboard.press('Escape');
+  await sees('Discard your changes?');
+  await checkAccess();
+  await page.keyboard.press('Escape');
+  await button('Keep editing').waitFor({ state: 'detached' });
+  assert.equal(await amount.inputValue(), '1200');
+
+  await page.mouse.click(20, 20);
+  await button('Discard').click();
+  await sheet.waitFor({ state: 'detached' });
+  await hasFocus(button('Add expense'));
+});
+
+test('a sheet closes on a long drag and stays on a short one', async (t) => {
+  const { page, sheet, button } = await openHome(t, { reducedMotion: 'no-preference' });
+  await button('Add deposit').click();
+  const title = sheet.getByRole('heading');
+  async function drag(distance) {
+    await title.hover();
+    const { x, y } = await title.boundingBox();
+    await page.mouse.move(x + 50, y + 10);
+    await page.mouse.down();
+    await page.mouse.move(x + 50, y + 10 + distance, { steps: Math.abs(distance) / 2 });
+    await page.mouse.up();
+  }
+  await drag(30);
+  await button('Save').hover();
+  await drag(160);
+  await sheet.waitFor({ state: 'detached' });
+});
+
+test('Save stays in view on a screen that the keyboard has made short', async (t) => {
+  const { page, button } = await openHome(t, { viewport: { width: 320, height: 300 } });
+  await button('Add expense').click();
+  await button('Save').waitFor();
+  await page.waitForFunction(() => {
+    const { top, bottom } = document.querySelector('[role=dialog]').getBoundingClientRect();
+    return top >= 0 && bottom <= window.innerHeight;
+  });
+  const { y, height } = await button('Save').boundingBox();
+  assert.ok(y > 0 && y + height <= 300);
+});
+
+test('a write that the server refuses is named, and what was typed reopens', async (t) => {
+  const { page, b, amount, button, sees, seesNo } = await openHome(t);
+  await page.route('**/deposits', (route) => route.abort());
+  await button('Add deposit').click();
+  await amount.fill('30000');
+  await page.getByLabel('Day', { exact: true }).fill('2028-03-10');
+  await page.getByLabel('Note').fill('For next spring');
+  await button('Save').click();
+  await sees('Offline – changes will sync.');
+
+  // By the server's clock, that day is now more than a year ahead.
+  world.clock.set('2027-03-01T03:00:00Z');
+  await page.unroute('**/deposits');
+  await sees('The deposit of ¥30,000 was not saved. Choose a day no more than a year ahead.');
+  await seesNo('Offline – changes will sync.');
+  await button('Reopen').click();
+  assert.equal(await page.getByLabel('Note').inputValue(), 'For next spring');
+
+  await page.getByLabel('Day', { exact: true }).fill('2027-03-01');
+  await Promise.all([page.waitForResponse('**/deposits'), button('Save').click()]);
+  assert.deepEqual(await b.get('/balance'), { balance: 30000 });
+});
+
+test('the language follows the device until one is chosen', async (t) => {
+  const { a, page, sees } = await openHome(t, { locale: 'ja-JP' });
+  await sees('ふたりの残高');
+  assert.equal(await page.locator('html').getAttribute('lang'), 'ja');
+  await a.patch(`/preferences/${a.id}`, { language: 'en' });
+  await sees('Shared balance');
+});
+
+test('Home fills from the cache and 300 KB of script, with no server and no fonts', async (t) => {
+  const { a, b } = await world.linkCouple();
+  await b.post('/deposits', { amount: 25500, on: '2027-03-01' });
+  const { page, sees } = await world.openPhone(t, { user: a });
+  await sees('¥25,500');
+  // Lets the cache's delayed write start.
+  await page.clock.runFor(1000);
+
+  const html = readFileSync(path.join(WEB_DIR, 'index.html'), 'utf8');
+  const namedByPage = ({ pathname }) => pathname === '/' || html.includes(`"${pathname}"`);
+  await page.route(
+    (url) => !namedByPage(url),
+    () => {},
+  );
+  await page.reload({ waitUntil: 'commit' });
+  await page.getByTestId('balance').getByText('¥25,500').waitFor();
+
+  const scripts = html.match(/\/_expo\/[^"]+\.js/g).map((file) => path.join(WEB_DIR, file));
+  const weight = scripts.reduce((sum, file) => sum + gzipSync(readFileSync(file)).length, 0);
+  assert.ok(weight <= 300_000, `${weight} bytes`);
+});
