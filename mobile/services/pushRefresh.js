@@ -1,5 +1,11 @@
 /** Lets the system wake the closed app now and then, which is how it learns of the partner's changes. */
-import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
+import {
+  BackgroundTaskResult,
+  BackgroundTaskStatus,
+  getStatusAsync,
+  registerTaskAsync,
+  unregisterTaskAsync,
+} from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
 const TASK = 'refresh-reminders';
@@ -15,6 +21,13 @@ export function defineRefresh(work) {
   );
 }
 
-export const enableRefresh = () => registerTaskAsync(TASK, { minimumInterval: MINUTES_APART });
+// Expo Go has no background tasks, and the user can forbid them.
+const isAvailable = async () => (await getStatusAsync()) === BackgroundTaskStatus.Available;
 
-export const disableRefresh = () => unregisterTaskAsync(TASK);
+export async function enableRefresh() {
+  if (await isAvailable()) await registerTaskAsync(TASK, { minimumInterval: MINUTES_APART });
+}
+
+export async function disableRefresh() {
+  if (await isAvailable()) await unregisterTaskAsync(TASK);
+}
