@@ -69,10 +69,16 @@ function runsOf(numbers) {
   return runs;
 }
 
+/** The days that had a sign in two cycles or more, and at least half as often as its commonest. */
+function usualDaysOf(counts) {
+  const enough = Math.max(2, Math.max(...counts) / 2);
+  return runsOf(counts.flatMap((count, index) => (count >= enough ? [index + 1] : [])));
+}
+
 /**
  * On which days of the averaged cycles each symptom, and 'lowMood', fell; null before three cycles.
  * Gives `{cycles, days, signs: [{sign, counts, usualDays}]}`: `counts[0]` is how many cycles had it
- * on day 1, and `usualDays` are the runs of days on which at least half did.
+ * on day 1, and `usualDays` are the runs of days on which it tends to fall.
  */
 export function findPatterns(cycles, logs) {
   const averaged = averagedCycles(cycles);
@@ -86,12 +92,6 @@ export function findPatterns(cycles, logs) {
   }
   const signs = [...tally]
     .filter(([, counts]) => counts.some(Boolean))
-    .map(([sign, counts]) => ({
-      sign,
-      counts,
-      usualDays: runsOf(
-        counts.flatMap((count, index) => (count * 2 >= averaged.length ? [index + 1] : [])),
-      ),
-    }));
+    .map(([sign, counts]) => ({ sign, counts, usualDays: usualDaysOf(counts) }));
   return { cycles: averaged.length, days, signs };
 }

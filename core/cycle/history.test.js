@@ -37,7 +37,7 @@ test('each past estimate is made only from the cycles before it', () => {
   assert.deepEqual([meanError, inRange], [2, 2]);
 });
 
-test('patterns wait for three cycles, then name the days seen in at least half', () => {
+test('patterns wait for three cycles, then name the days on which a sign came back', () => {
   const starts = cyclesOf([28, 28, 28]);
   const on = (cycle, cycleDay, fields) => logOn(addDays(starts[cycle].day, cycleDay - 1), fields);
   const logs = [

@@ -6,7 +6,12 @@ import { LOG_DEFAULTS } from './defaults.js';
 
 export const LONGEST_MARKED_PERIOD = 30;
 
-const NOT_A_PERIOD_DAY = { periodFlag: 'none', flow: 'none' };
+const NOT_A_PERIOD_DAY = {
+  periodFlag: 'none',
+  flow: 'none',
+  excludeCycle: false,
+  longCycleKept: false,
+};
 
 const between = (logs, from, to) => logs.filter(({ day }) => day >= from && day <= to).sort(byDay);
 

@@ -5,7 +5,7 @@ export default {
   nextPeriod: '次の生理',
   wasExpected: '予定日（経過）',
   likely: '目安 {{range}}',
-  ringDay: '周期',
+  ringDay: '日目',
   cycleDay: '{{day}}日目',
   status: '周期{{day}}日目 · {{phase}}',
   comma: '、',
@@ -19,10 +19,18 @@ export default {
   headline: {
     today: '今日ごろ生理の予定',
     tomorrow: '明日ごろ生理の予定',
-    ahead: '生理まであと約{{count}}日',
+    ahead: '生理まで\nあと約{{count}}日',
     past_one: '予定日から{{count}}日経過',
     past_other: '予定日から{{count}}日経過',
   },
+  brief: {
+    today: '今日ごろ',
+    tomorrow: '明日ごろ',
+    ahead: 'あと約{{count}}日',
+    past_one: '予定日から{{count}}日経過',
+    past_other: '予定日から{{count}}日経過',
+  },
+  predictedShort: '生理予定',
   phases: {
     period: '生理中',
     follicular: '卵胞期',

@@ -22,21 +22,16 @@ const MARK_SIZE = 34;
 const Day = memo(function Day({ day, isToday, outside, logged, kind, ...mark }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const plain = outside ? colors.muted : colors.text;
+  const plain = colors[(isToday && 'link') || (outside && 'muted') || 'text'];
   const color = kind === 'period' ? colors.cycle.onPeriod : plain;
   return (
     <View style={styles.day}>
       {kind && <DayMark kind={kind} size={MARK_SIZE} {...mark} />}
-      {isToday && kind !== 'period' && <View style={styles.today} />}
-      <Text
-        variant={isToday ? 'label' : 'small'}
-        color={isToday && kind !== 'period' ? colors.onInverse : color}
-        maxFontSizeMultiplier={1.3}
-        style={isToday && kind === 'period' && styles.underlined}
-      >
+      <Text variant={isToday ? 'heading' : 'small'} color={color} maxFontSizeMultiplier={1.3}>
         {Number(day.slice(8))}
       </Text>
       {logged && kind !== 'period' && <View style={styles.logged} />}
+      {isToday && <View style={styles.today} />}
     </View>
   );
 });
@@ -103,20 +98,21 @@ export function CycleCalendar({ view, todaysLog }) {
 
 const useStyles = makeStyles((colors) => ({
   day: { height: SIZE.target + 2, alignItems: 'center', justifyContent: 'center' },
+  // A bar, since a filled circle means a recorded period.
   today: {
     position: 'absolute',
-    width: 26,
-    height: 26,
+    bottom: 1,
+    width: 20,
+    height: 3,
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.inverse,
+    backgroundColor: colors.link,
   },
-  underlined: { textDecorationLine: 'underline' },
   logged: {
     position: 'absolute',
-    bottom: 0,
-    width: 4,
-    height: 4,
-    borderRadius: 2,
+    bottom: 10,
+    width: 3,
+    height: 3,
+    borderRadius: RADIUS.pill,
     backgroundColor: colors.muted,
   },
 }));

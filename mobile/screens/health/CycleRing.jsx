@@ -49,11 +49,11 @@ export function CycleRing({ prediction, cycleDay }) {
           strokeWidth={3}
         />
       </Svg>
-      <Text variant="caption" tone="muted" allowFontScaling={false}>
-        {t('health.ringDay')}
-      </Text>
       <Text variant="title" allowFontScaling={false} style={styles.number}>
         {cycleDay}
+      </Text>
+      <Text variant="caption" tone="muted" allowFontScaling={false}>
+        {t('health.ringDay')}
       </Text>
     </View>
   );
@@ -61,5 +61,5 @@ export function CycleRing({ prediction, cycleDay }) {
 
 const styles = StyleSheet.create({
   ring: { width: SIDE, height: SIDE, alignItems: 'center', justifyContent: 'center' },
-  number: { lineHeight: 30 },
+  number: { lineHeight: 28 },
 });

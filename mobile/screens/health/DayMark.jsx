@@ -36,7 +36,7 @@ export function Legend() {
             <DayMark kind={kind} size={15} />
           </View>
           <Text variant="caption" tone="muted">
-            {t(`health.marks.${kind}`)}
+            {t(kind === 'predicted' ? 'health.predictedShort' : `health.marks.${kind}`)}
           </Text>
         </Stack>
       ))}

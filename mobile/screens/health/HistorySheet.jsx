@@ -1,5 +1,5 @@
 /** Every cycle as a bar, newest first, under the averages and the patterns. */
-import { LONGEST_CYCLE, periodMeasurer } from '@couple-wallet/core/cycle/cycles';
+import { CYCLES_AVERAGED, LONGEST_CYCLE, periodMeasurer } from '@couple-wallet/core/cycle/cycles';
 import { summarizeCycles } from '@couple-wallet/core/cycle/history';
 import { addDays, daysBetween } from '@couple-wallet/core/days';
 import { useMemo, useState } from 'react';
@@ -95,7 +95,7 @@ export default function HistorySheet({ mode }) {
   const view = useHealthView(mode);
   const { periodLogs, today, editable } = view;
   const cycles = view.cycles ?? [];
-  const [count, setCount] = useState(PAGE);
+  const [count, setCount] = useState(CYCLES_AVERAGED + 1);
   const measure = useMemo(() => periodMeasurer(periodLogs), [periodLogs]);
   const summary = summarizeCycles(cycles, measure);
   const bars = cycles
@@ -120,7 +120,6 @@ export default function HistorySheet({ mode }) {
             : t('cycles.history.noAverage')}
         </Text>
       </Card>
-      {view.cycles && <Patterns view={view} />}
       <SectionHeading
         title={t('cycles.history.cycles')}
         action={
@@ -142,6 +141,7 @@ export default function HistorySheet({ mode }) {
           onPress={() => setCount(count + PAGE)}
         />
       )}
+      {view.cycles && <Patterns view={view} />}
     </Sheet>
   );
 }

@@ -41,7 +41,7 @@ function CycleCard({ tracker, own }) {
         icon="flower"
         tint="pink"
         title={own ? t('health.nextPeriod') : t('health.partner.nextPeriod', { name })}
-        note={status ? headline(words, status.daysLeft) : waiting}
+        note={status ? headline(words, status.daysLeft, 'brief') : waiting}
         value={prediction && dayName(words, prediction.nextPeriodStart, today)}
         onPress={() => goToTab('Health')}
       />

@@ -1,7 +1,7 @@
 /** The form for one day's log. A usual morning needs only its first two fields. */
-import { byDay, isPeriodDay } from '@couple-wallet/core/cycle/cycles';
+import { byDay } from '@couple-wallet/core/cycle/cycles';
 import { FLOWS, OVULATION_TESTS, SYMPTOMS } from '@couple-wallet/core/cycle/defaults';
-import { continuesPeriod } from '@couple-wallet/core/cycle/logging';
+import { continuesPeriod, nearbyStart } from '@couple-wallet/core/cycle/logging';
 import { hasTemperature } from '@couple-wallet/core/cycle/temperature';
 import { addDays } from '@couple-wallet/core/days';
 import { useEffect, useRef } from 'react';
@@ -97,7 +97,9 @@ export function LogEditor({ view, day, log, draft, title, close }) {
   const options = (group, names) =>
     names.map((value) => ({ value, label: t(`health.${group}.${value}`) }));
   const lacksStart =
-    values.periodFlag === 'ongoing' && !isPeriodDay(log) && !continuesPeriod(day, periodLogs);
+    values.periodFlag === 'ongoing' &&
+    !continuesPeriod(day, periodLogs) &&
+    !nearbyStart({ first: day }, periodLogs);
   const shared = linked && user.isTracker;
   return (
     <Sheet

@@ -1,5 +1,6 @@
 /** The logs of the month on show, newest first. */
 import { byDay, isPeriodDay } from '@couple-wallet/core/cycle/cycles';
+import { isBlank } from '@couple-wallet/core/cycle/logging';
 import { hasTemperature } from '@couple-wallet/core/cycle/temperature';
 import { monthOf } from '@couple-wallet/core/days';
 import { memo, useState } from 'react';
@@ -9,24 +10,21 @@ import { SectionHeading } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { openSheet } from '@/hooks/sheets';
 import { useText } from '@/locales';
-import { formatTemperature, logLines } from './wording';
+import { formatTemperature, logSummary } from './wording';
 
 const SHOWN_AT_FIRST = 3;
 
 const LogRow = memo(function LogRow({ log, mode }) {
   const words = useText();
   const { t, formatDay } = words;
-  const lines = logLines(words, log);
-  const summary = lines.filter(({ name }) => !['temperature', 'mood', 'note'].includes(name));
-  const mood = lines.find(({ name }) => name === 'mood')?.text;
   return (
     <Row
       tint={isPeriodDay(log) ? 'pink' : 'blue'}
       icon={isPeriodDay(log) ? 'water' : 'sunny'}
       title={formatDay(log.day, 'weekday')}
-      note={lines.length > 0 ? summary.map(({ text }) => text).join(' · ') : t('health.logs.blank')}
+      note={isBlank(log) ? t('health.logs.blank') : logSummary(words, log)}
       value={hasTemperature(log) && formatTemperature(log.basalTemp)}
-      detail={mood && t('health.logs.mood', { mood })}
+      detail={log.mood && t('health.logs.mood', { mood: t(`health.moods.${log.mood}`) })}
       onPress={() => openSheet('log', { day: log.day, mode })}
     >
       {Boolean(log.note) && (

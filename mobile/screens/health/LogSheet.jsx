@@ -28,7 +28,7 @@ function DayDetails({ view, day, log, title }) {
           text={t('health.estimateLabel')}
         />
       )}
-      {lines.map(({ name, text }) => (
+      {lines.map(([name, text]) => (
         <Stack key={name} gap="xs" accessible>
           <Text variant="label" tone="muted">
             {t(`health.fields.${name}`)}

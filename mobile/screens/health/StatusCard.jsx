@@ -1,5 +1,6 @@
 /** The top of the Health tab: where today stands, the estimates, or why there are none. */
 import { openPause } from '@couple-wallet/core/cycle/pauses';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -16,6 +17,9 @@ import { useText } from '@/locales';
 import { CycleRing } from './CycleRing';
 import { Facts } from './Facts';
 import { dayName, headline } from './wording';
+
+// With less room than this beside the ring, as with large text, the headline goes under it.
+const HEADLINE_WIDTH = 140;
 
 function TemperatureEstimate({ view }) {
   const words = useText();
@@ -41,11 +45,15 @@ function Estimates({ view, status }) {
   const words = useText();
   const { t, formatDayRange } = words;
   const { prediction, today, mode } = view;
+  const { fontScale } = useWindowDimensions();
   return (
     <Card tint="pink" style={styles.card}>
-      <Stack row>
+      <Stack row wrap>
         <CycleRing prediction={prediction} cycleDay={status.cycleDay} />
-        <Stack grow gap="xs">
+        <Stack
+          gap="xs"
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: HEADLINE_WIDTH * fontScale }}
+        >
           <Text variant="subtitle">{headline(words, status.daysLeft)}</Text>
           <Text variant="small" tone="muted">
             {t('health.status', {

@@ -10,7 +10,7 @@ import { makeStyles } from '@/components/theme';
 import { SIZE } from '@/constants/layout';
 import { stretchOf, useLogsAround } from '@/hooks/health/view';
 import { useText } from '@/locales';
-import { formatTemperature } from './wording';
+import { formatTemperature, readingText } from './wording';
 
 const TemperatureChart = lazyView(() => import('./TemperatureChart'), null);
 
@@ -40,12 +40,12 @@ function describeChart({ t, formatDay }, measured) {
 }
 
 function Readout({ day, reading, disturbed, coverLine }) {
-  const { t, formatDay } = useText();
-  const temperature = reading === null ? t('health.chart.noReading') : formatTemperature(reading);
+  const words = useText();
+  const { t, formatDay } = words;
   return (
     <Stack row wrap gap="sm" aria-live="polite">
       <Text variant="strong">
-        {disturbed ? t('health.disturbedReading', { temperature }) : temperature}
+        {reading === null ? t('health.chart.noReading') : readingText(words, reading, disturbed)}
       </Text>
       <Text variant="small" tone="muted">
         {formatDay(day, 'weekday')}

@@ -9,15 +9,10 @@ export const formatTemperature = (degrees) => `${degrees.toFixed(2)} °C`;
 export const dayName = ({ formatDay }, day, today) =>
   formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'year');
 
-/** The plain line about the next period. */
-export function headline({ t }, daysLeft) {
-  if (daysLeft < 0) return t('health.headline.past', { count: -daysLeft });
-  return t(
-    ['health.headline.today', 'health.headline.tomorrow'][daysLeft] ?? 'health.headline.ahead',
-    {
-      count: daysLeft,
-    },
-  );
+/** The plain line about the next period. `length` is 'headline', or 'brief' under a title. */
+export function headline({ t }, daysLeft, length = 'headline') {
+  const when = daysLeft < 0 ? 'past' : (['today', 'tomorrow'][daysLeft] ?? 'ahead');
+  return t(`health.${length}.${when}`, { count: Math.abs(daysLeft) });
 }
 
 /** The days that a cycle covers. */
@@ -32,27 +27,42 @@ export function cycleName(words, { start, nextStart }, today) {
 
 export const listOf = ({ t }, items) => items.join(t('health.comma'));
 
-/** What a log holds, as `{name, text}` lines in the form's order. */
+/** A reading, marked if it was disturbed. */
+export function readingText({ t }, degrees, disturbed) {
+  const temperature = formatTemperature(degrees);
+  return disturbed ? t('health.disturbedReading', { temperature }) : temperature;
+}
+
+const symptomsText = (words, { symptoms }) =>
+  listOf(
+    words,
+    symptoms.map((symptom) => words.t(`health.signs.${symptom}`)),
+  );
+
+/** What a log holds, as `[field, text]` pairs. */
 export function logLines(words, log) {
   const { t } = words;
-  const temperature = hasTemperature(log) && formatTemperature(log.basalTemp);
-  const lines = {
-    period: isPeriodDay(log) && t(`health.periodDay.${log.periodFlag}`),
-    flow: log.flow !== 'none' && t(`health.flowOf.${log.flow}`),
-    temperature:
-      temperature && log.tempDisturbed
-        ? t('health.disturbedReading', { temperature })
-        : temperature,
+  return Object.entries({
+    period: isPeriodDay(log) && t(`health.flags.${log.periodFlag}`),
+    flow: log.flow !== 'none' && t(`health.flows.${log.flow}`),
+    temperature: hasTemperature(log) && readingText(words, log.basalTemp, log.tempDisturbed),
     mood: log.mood && t(`health.moods.${log.mood}`),
-    symptoms: listOf(
-      words,
-      log.symptoms.map((symptom) => t(`health.signs.${symptom}`)),
-    ),
-    test: log.ovulationTest && t(`health.testOf.${log.ovulationTest}`),
+    symptoms: symptomsText(words, log),
+    test: log.ovulationTest && t(`health.tests.${log.ovulationTest}`),
     note: log.note,
-  };
-  return Object.entries(lines).flatMap(([name, text]) => (text ? [{ name, text }] : []));
+  }).filter(([, text]) => text);
 }
+
+/** A log's period, flow, symptoms and test in one line. */
+export const logSummary = (words, log) =>
+  [
+    isPeriodDay(log) && words.t(`health.periodDay.${log.periodFlag}`),
+    log.flow !== 'none' && words.t(`health.flowOf.${log.flow}`),
+    symptomsText(words, log),
+    log.ovulationTest && words.t(`health.testOf.${log.ovulationTest}`),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
 /** The cycle days on which a symptom is usual. */
 export function usualDaysText(words, usualDays) {
