@@ -15,6 +15,7 @@ import { requireSessions } from './http/session.js';
 import { limitRequests } from './http/throttle.js';
 import { settingsRoutes } from './settings/routes.js';
 import { syncRoutes } from './sync/routes.js';
+import { transferRoutes } from './transfer/routes.js';
 import { scheduleUpkeep } from './upkeep.js';
 import { walletRoutes } from './wallet/routes.js';
 import { webApp } from './web/webApp.js';
@@ -28,6 +29,7 @@ const FEATURES = [
   healthRoutes,
   settingsRoutes,
   syncRoutes,
+  transferRoutes,
 ];
 
 /** Gives the app `closing`, a signal that fires as it begins to shut down. */

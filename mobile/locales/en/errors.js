@@ -68,6 +68,7 @@ export default {
   file_not_health: 'This is not an export from Apple Health, Clue, Flo or drip.',
   file_no_columns: 'No header was found. Name the columns, like Date and Flow, or Period start.',
   file_not_calendar: 'This is not a calendar file. Choose one that ends in .ics.',
+  import_stopped: 'The import was stopped, and nothing was saved. Please try again.',
   import_busy: 'Other imports are running. Try again in a minute.',
   storage_full: 'This device is out of storage. Free some space and try again.',
   bad_address: 'Enter the server’s address, like wallet.example.com.',

@@ -1,0 +1,34 @@
+/** Tells what an upload is from its first bytes, and reads it from its open file. */
+import { createReadStream, readSync } from 'node:fs';
+import { DecodeStream, decodeBuffer } from 'encoding-sniffer';
+
+/** How many bytes `shapeOf` wants to see. */
+export const HEAD_BYTES = 1024;
+
+// Calendars, JSON and XML are UTF-8 unless a byte-order mark, which fits in four bytes, says not.
+const UNICODE = { defaultEncoding: 'UTF-8', maxBytes: 4 };
+
+/** The text of a calendar or a JSON file. */
+export const decodeUnicode = (bytes) => decodeBuffer(bytes, UNICODE);
+
+/** A stream that does the same. */
+export const unicodeDecoder = () => new DecodeStream(UNICODE);
+
+/** 'zip', 'workbook' (the old .xls), 'xml', 'json' or 'text'. */
+export function shapeOf(head) {
+  const magic = head.toString('hex', 0, 4);
+  if (magic === '504b0304' || magic === '504b0506') return 'zip';
+  if (magic === 'd0cf11e0') return 'workbook';
+  const text = decodeUnicode(head.subarray(0, HEAD_BYTES));
+  if (/^\s*<[?!A-Za-z]/.test(text)) return 'xml';
+  return /^\s*(\{|\[\s*[{[\]])/.test(text) ? 'json' : 'text';
+}
+
+/** All of an upload's bytes. */
+export function bytesOf({ fd, size }) {
+  const bytes = Buffer.allocUnsafe(size);
+  return bytes.subarray(0, readSync(fd, bytes, 0, size, 0));
+}
+
+/** An upload as a stream. */
+export const streamOf = ({ fd }) => createReadStream(null, { fd, start: 0, autoClose: false });

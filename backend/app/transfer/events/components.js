@@ -1,0 +1,85 @@
+/**
+ * Splits a calendar into components and reads their properties one at a time. The library's own
+ * parser gives up on a whole file at its first faulty line, and keeps every attendee in memory.
+ */
+import { OWN_PROPERTIES } from '@couple-wallet/core/transfer/calendarFile';
+import ICAL from 'ical.js';
+import { decodeUnicode } from '../content.js';
+import { Skip, refusal, refuseIfTooMany } from '../refusals.js';
+
+const MOST_DEPTH = 10;
+const TEXTS = [
+  'uid',
+  'summary',
+  'location',
+  'description',
+  'tzid',
+  ...Object.values(OWN_PROPERTIES),
+];
+const KEPT = new Set([
+  ...TEXTS,
+  ...['dtstart', 'dtend', 'duration', 'rrule', 'rdate', 'exrule', 'exdate', 'recurrence-id'],
+  ...['status', 'sequence', 'tzoffsetfrom', 'tzoffsetto', 'x-microsoft-cdo-alldayevent'],
+]);
+const TOP_LEVEL = ['vevent', 'vtodo', 'vjournal', 'vtimezone'];
+
+// Only text is converted, so that a date in a slightly wrong form reaches us as it was written.
+const { icalendar } = ICAL.design;
+const TEXT_ONLY = {
+  param: icalendar.param,
+  value: { text: icalendar.value.text },
+  property: Object.fromEntries(TEXTS.map((name) => [name, { defaultType: 'text' }])),
+};
+
+// Lines are joined as bytes, since some calendars fold in the middle of a character.
+const unfold = (bytes) =>
+  Buffer.from(bytes.toString('latin1').replace(/\r?\n[ \t]/g, ''), 'latin1');
+
+function* linesOf(bytes) {
+  const text = decodeUnicode(unfold(bytes));
+  for (const [line] of text.matchAll(/[^\r\n]+(?:(?:\r\n?|\n)[ \t][^\r\n]*)*/g)) {
+    yield line.replace(/(?:\r\n?|\n)[ \t]/g, '').trimStart();
+  }
+}
+
+/** The events, tasks and zones in a file, each as `{name, lines, children}`. */
+export function componentsIn(bytes) {
+  const found = [];
+  let open = [];
+  let isCalendar = false;
+  for (const line of linesOf(bytes)) {
+    const key = /^[\w-]{1,40}/.exec(line)?.[0].toLowerCase();
+    if (key === 'begin') {
+      const component = { name: line.slice(6, 40).trim().toLowerCase(), lines: [], children: [] };
+      isCalendar ||= component.name === 'vcalendar';
+      if (TOP_LEVEL.includes(component.name) && open.length > 0) {
+        // This also closes a component whose END line is missing.
+        open = open.slice(0, 1);
+        found.push(component);
+      } else if (open.at(-1)?.name === 'vtimezone') open.at(-1).children.push(component);
+      if (open.push(component) > MOST_DEPTH) throw refusal('file_too_complex');
+      refuseIfTooMany(found.length / 2);
+    } else if (key === 'end') {
+      open = /^end:vcalendar/i.test(line) ? [] : open.slice(0, -1);
+    } else if (KEPT.has(key)) open.at(-1)?.lines.push([key, line]);
+  }
+  if (!isCalendar) throw refusal('file_not_calendar');
+  if (open.length > 0) throw refusal('file_damaged', { detail: 'END:VCALENDAR is missing' });
+  return found;
+}
+
+function parseLine([, line]) {
+  try {
+    const [, params, , value] = ICAL.parse.property(line, TEXT_ONLY);
+    return { params, value };
+  } catch {
+    throw new Skip('bad_record');
+  }
+}
+
+/** Every property of a name, as `{params, value}`. */
+export const propertiesOf = ({ lines }, name) =>
+  lines.filter(([key]) => key === name).map(parseLine);
+
+/** The trimmed value of the first property of a name; '' if there is none. */
+export const valueOf = (component, name) => propertiesOf(component, name)[0]?.value.trim() ?? '';

@@ -1,0 +1,70 @@
+/** Decides which of a file's events are written, given those that the couple already has. */
+import { readRule, untilDayOf } from '@couple-wallet/core/calendar/rule';
+import { occurrenceId } from '@couple-wallet/core/records/ids';
+import { isLive } from '@couple-wallet/core/records/kinds';
+import { isTicked } from '@couple-wallet/core/transfer/ticks';
+import { exportedIdOf } from '@couple-wallet/core/transfer/uids';
+import { skippedAt } from '../refusals.js';
+
+function statusOf(record) {
+  if (!record) return 'new';
+  return isLive(record) && !record.skipped ? 'present' : 'deleted';
+}
+
+/**
+ * Gives each entry its `id` here and its `status`: 'new', 'present' or 'deleted'.
+ * @param held the couple's event records by id, tombstones included
+ */
+export const matchEntries = (entries, held) =>
+  entries.map((entry) => {
+    const ownId = exportedIdOf(entry.uid);
+    const id = held.has(ownId) ? ownId : entry.importedId;
+    // The later parts of a split series keep their occurrences under the first part's id.
+    const family = (entry.fields.repeat && held.get(id)?.seriesId) || id;
+    return { ...entry, id, family, status: statusOf(held.get(id)) };
+  });
+
+const writesOf = ({ id, family, uid, importedId, fields, occurrences }) => [
+  { id, fields: { ...fields, skipped: false, ...(id === importedId && { sourceUid: uid }) } },
+  ...occurrences.map((occurrence) => ({
+    id: occurrenceId(family, occurrence.occurrenceDay),
+    fields: { ...occurrence, seriesId: family },
+  })),
+];
+
+/**
+ * `{writes, added, unchanged, skipped}`. An event that was deleted here comes back only if ticked.
+ * @param pick the packed ticks, or undefined for every new event
+ */
+export function planEvents(matched, pick) {
+  const wanted = ({ status }, position) =>
+    status !== 'present' && (pick === undefined ? status === 'new' : isTicked(pick, position));
+  const chosen = matched.filter(wanted);
+  return {
+    writes: chosen.flatMap(writesOf),
+    added: chosen.length,
+    unchanged: matched.filter(({ status }) => status === 'present').length,
+    skipped: matched
+      .filter((entry, position) => entry.status === 'deleted' && !wanted(entry, position))
+      .map(({ fields: { title } }) => skippedAt({ title }, 'deleted_before')),
+  };
+}
+
+/** What a preview tells of an entry. */
+export function describeEntry({ fields, status, shortened }, today) {
+  const { title, place, startsAt, endsAt, startDay, endDay, cancelled, repeat } = fields;
+  const lastDay = repeat && untilDayOf(readRule(repeat), fields);
+  const repeats = { repeats: Boolean(repeat), repeatEnded: Boolean(lastDay) && lastDay < today };
+  return {
+    title,
+    place,
+    startsAt,
+    endsAt,
+    startDay,
+    endDay,
+    cancelled,
+    ...repeats,
+    status,
+    shortened,
+  };
+}

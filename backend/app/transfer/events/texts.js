@@ -1,0 +1,31 @@
+/** Fits an event's title, place and description into a date's fields. */
+import { EVENT_LIMITS } from '@couple-wallet/core/calendar/defaults';
+import { shorten } from '@couple-wallet/core/text';
+import { OWN_PROPERTIES } from '@couple-wallet/core/transfer/calendarFile';
+import { Skip } from '../refusals.js';
+import { valueOf } from './components.js';
+
+// Far more than any field holds, so that a huge description is never split into characters.
+const MOST_UNITS_READ = EVENT_LIMITS.memo * 16;
+const UNDECODED = /\ufffd/;
+const NO_TITLE = '—';
+
+const textOf = (component, name) =>
+  valueOf(component, name).slice(0, MOST_UNITS_READ).replaceAll('\0', '').toWellFormed().trim();
+
+/**
+ * `{texts, shortened}`, where `shortened` names the fields that were cut. A cut title is kept whole
+ * at the top of the memo.
+ * @param series lends its title to an occurrence that has none
+ */
+export function readTexts(component, series) {
+  const title = textOf(component, 'summary').replace(/\s*\n\s*/g, ' ') || series?.title || NO_TITLE;
+  const place = textOf(component, 'location');
+  if (UNDECODED.test(title + place)) throw new Skip('not_utf8');
+  const whole = { title, place, memo: textOf(component, 'description') };
+  if (shorten(title, EVENT_LIMITS.title) !== title) whole.memo = `${title}\n\n${whole.memo}`.trim();
+
+  const texts = { emoji: shorten(textOf(component, OWN_PROPERTIES.emoji), 1) };
+  for (const field in whole) texts[field] = shorten(whole[field], EVENT_LIMITS[field]);
+  return { texts, shortened: Object.keys(whole).filter((field) => texts[field] !== whole[field]) };
+}

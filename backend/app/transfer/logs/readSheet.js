@@ -1,0 +1,88 @@
+/** Reads a spreadsheet with a row for each day or for each period. drip's export is one of them. */
+import { addDays } from '@couple-wallet/core/days';
+import Encoding from 'encoding-japanese';
+import { Skip, quote, refuseIfTooMany } from '../refusals.js';
+import { CELL_READERS } from './sheetColumns.js';
+import { findDayOrder, readingsOf } from './sheetDays.js';
+import { findTable } from './sheetTable.js';
+
+const NOTHING = /^\s*(?:[-‐–—―ー]*|#?n\/?a|null|nan|undefined)\s*$/i;
+const PERIOD_ROLES = ['start', 'end', 'length'];
+
+function filledCells(columns, cells) {
+  const ownExport = columns.some(({ role }) => role === 'periodFlag');
+  return columns
+    .map((column, index) => ({ column, text: cells[index] ?? '' }))
+    .filter(({ column: { role }, text }) => {
+      if (role === 'note') return (ownExport ? text : text.trim()) !== '';
+      if (role === 'ovulationTest' && text.trim() === '-') return false;
+      return role && !NOTHING.test(text.slice(0, 100));
+    });
+}
+
+function dayOf(text, order) {
+  if (text === undefined) throw new Skip('no_day');
+  const day = readingsOf(text)[order];
+  if (!day) throw new Skip('bad_day', { value: quote(text.trim()) });
+  return day;
+}
+
+function addPeriod(book, { start, end, length = '' }, order) {
+  const first = dayOf(start, order);
+  const days = parseInt(length.normalize('NFKC').slice(0, 3), 10) || 1;
+  book.addRange(first, end ? dayOf(end, order) : addDays(first, days - 1), { bleeding: true });
+  book.add(first, { periodFlag: 'start' });
+  return first;
+}
+
+function addCells(book, day, filled, byRole, row) {
+  for (const { column, text } of filled.filter(({ column }) => CELL_READERS[column.role])) {
+    const value = column.role === 'note' ? text : text.trim();
+    book.skipped.attempt({ row }, () => {
+      const facts = CELL_READERS[column.role](value, byRole, column);
+      if (!facts) throw new Skip('bad_value', { column: quote(column.name), value: quote(value) });
+      book.add(day, facts);
+    });
+  }
+}
+
+/** Adds a sheet's rows to the book. `order` says how to read a date like 1/2/2026. */
+export function readSheet(bytes, book, order) {
+  const text = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
+  const { columns, onlyDates, eachRow } = findTable(text);
+  const roles = columns.map(({ role }) => role);
+  const rowPerDay = roles.includes('date');
+
+  const dates = new Map();
+  const dateColumns = rowPerDay ? ['date'] : ['start', 'end'];
+  eachRow((cells, row) => {
+    for (const cell of dateColumns.map((role) => cells[roles.indexOf(role)])) {
+      if (cell && !dates.has(cell)) dates.set(cell, { row, text: cell.trim() });
+    }
+    refuseIfTooMany(dates.size / dateColumns.length);
+  });
+  const dayOrder = order ?? findDayOrder([...dates.values()], book.today);
+
+  eachRow((cells, row) =>
+    book.skipped.attempt({ row }, () => {
+      if (cells.slice(columns.length).some((cell) => cell.trim() !== '')) {
+        throw new Skip('extra_cells');
+      }
+      const filled = filledCells(columns, cells);
+      const byRole = Object.fromEntries(filled.toReversed().map((f) => [f.column.role, f.text]));
+      if (!rowPerDay) {
+        const rest = filled.filter(({ column }) => !PERIOD_ROLES.includes(column.role));
+        return addCells(book, addPeriod(book, byRole, dayOrder), rest, byRole, row);
+      }
+      const day = dayOf(byRole.date, dayOrder);
+      // A calendar that was ruled ahead and left blank is no mistake.
+      if (filled.length > 1) book.checkDay(day);
+      if (onlyDates) book.add(day, { bleeding: true });
+      return addCells(book, day, filled, byRole, row);
+    }),
+  );
+
+  const source = roles.includes('dripFlow') ? 'drip' : 'sheet';
+  const unread = columns.filter(({ name, role }) => name && !role).map(({ name }) => quote(name));
+  return { source, ignoredColumns: source === 'drip' ? [] : unread };
+}

@@ -1,0 +1,132 @@
+/** Imports and exports over HTTP, on each database. */
+import assert from 'node:assert/strict';
+import { after, before, describe, test } from 'node:test';
+import { packTicks } from '@couple-wallet/core/transfer/ticks';
+import { ENGINES } from '../../testing/databases.js';
+import { startServer } from '../../testing/startServer.js';
+import { TODAY, calendar, event } from './testing/files.js';
+
+const send = (user, path, text) => user.post(path, Buffer.from(text));
+const counts = ({ added, unchanged, skipped }) => [added, unchanged, ...skipped.map((s) => s.code)];
+const items = async (user, path) => (await user.get(path)).items;
+
+const HISTORY = [
+  'date,flow,temperature,note',
+  '2027-01-01,heavy,36.4,from the file',
+  '2027-01-29,light,,',
+  '2027-02-26,medium,36.5,',
+].join('\n');
+
+const DATES = calendar(
+  event('UID:picnic', 'SUMMARY:Picnic', 'DTSTART:20270703'),
+  event(
+    'UID:run',
+    'SUMMARY:Run',
+    'DTSTART:20270701',
+    'RRULE:FREQ=WEEKLY;COUNT=3',
+    'EXDATE:20270708',
+  ),
+);
+const JULY = '/events?from=2027-07-01&to=2027-07-31';
+const july = async (user) => (await items(user, JULY)).map((one) => `${one.startDay} ${one.title}`);
+
+for (const engine of ENGINES) {
+  describe(`on ${engine}`, () => {
+    let server;
+    before(async () => {
+      server = await startServer({
+        engine,
+        now: `${TODAY}T03:00:00Z`,
+        settings: { rateLimit: false },
+      });
+    });
+    after(() => server.close());
+
+    test('a preview saves nothing, and the same file imported twice adds nothing', async () => {
+      const { a } = await server.linkCouple();
+      const preview = await send(a, '/logs/import?preview=1', HISTORY);
+      assert.deepEqual(preview.found.starts, ['2027-01-01', '2027-01-29', '2027-02-26']);
+      assert.deepEqual(await items(a, '/logs'), []);
+      assert.deepEqual(counts(await send(a, '/logs/import', preview.csv)), [3, 0]);
+      assert.deepEqual(counts(await send(a, '/logs/import', HISTORY)), [0, 3]);
+      assert.deepEqual(counts(await send(a, '/logs/import', await a.get('/logs/export'))), [0, 3]);
+    });
+
+    test('imported logs are hidden from the partner until she shares them', async () => {
+      const { a, b } = await server.linkCouple();
+      await a.post('/logs', { day: '2027-01-01', mood: 3 });
+      assert.deepEqual(counts(await send(a, '/logs/import', HISTORY)), [2, 1, 'already_logged']);
+      assert.deepEqual(
+        (await items(b, '/logs')).map(({ day, note }) => day + note),
+        ['2027-01-01'],
+      );
+      assert.equal((await b.get('/prediction')).prediction.nextPeriodStart, '2027-03-26');
+
+      await send(a, '/logs/import?share=1', HISTORY);
+      assert.deepEqual((await items(b, '/logs')).map(({ flow }) => flow).sort(), [
+        'heavy',
+        'light',
+        'medium',
+      ]);
+      assert.doesNotMatch(await b.get('/logs/export'), /2027/);
+    });
+
+    test('an import never overwrites what she typed, cleared, or has yet to send', async () => {
+      const a = await server.signUp({ isTracker: true });
+      const typedOffline = new Date(server.clock.now() - 3_600_000).toISOString();
+      await a.post('/logs', { day: '2027-01-01', basalTemp: 36.9, note: '' });
+      await a.post('/logs', { day: '2027-02-27', periodFlag: 'start' });
+      await a.delete(`/logs/${(await a.post('/logs', { day: '2027-01-29', mood: 1 })).id}`);
+
+      const result = await send(a, '/logs/import', HISTORY);
+      assert.deepEqual(counts(result), [2, 0, 'already_logged', 'deleted_before']);
+      await a.post('/logs', { day: '2027-02-26', basalTemp: 37, updatedAt: typedOffline });
+      const logs = (await items(a, '/logs')).map((log) => [
+        log.day,
+        log.periodFlag,
+        log.basalTemp,
+        log.note,
+      ]);
+      assert.deepEqual(logs.sort(), [
+        ['2027-01-01', 'start', 36.9, ''],
+        ['2027-02-26', 'ongoing', 37, ''],
+        ['2027-02-27', 'start', null, ''],
+      ]);
+      assert.equal((await send(a, '/logs/import?restore=1', HISTORY)).added, 1);
+    });
+
+    test('only ticked events come in, and neither partner can add them twice', async () => {
+      const { a, b } = await server.linkCouple();
+      const { events } = await send(a, '/events/import?preview=1', DATES);
+      assert.deepEqual(await july(a), []);
+      const pick = packTicks(events.map(({ title }) => title === 'Run'));
+      assert.deepEqual(counts(await send(a, `/events/import?pick=${pick}`, DATES)), [1, 0]);
+      assert.deepEqual(await july(b), ['2027-07-01 Run', '2027-07-15 Run']);
+
+      const both = await Promise.all([a, b].map((user) => send(user, '/events/import', DATES)));
+      assert.equal(both[0].added + both[1].added, 1);
+      assert.equal((await july(a)).length, 3);
+    });
+
+    test('our own export adds nothing here, and everything to another couple', async () => {
+      const [{ a }, other] = [await server.linkCouple(), await server.linkCouple()];
+      await send(a, '/events/import', DATES);
+      await a.post('/events', { title: 'Typed', startDay: '2027-07-20' });
+      const file = await a.get('/events/export');
+      assert.deepEqual(counts(await send(a, '/events/import', file)), [0, 3]);
+      assert.deepEqual(counts(await send(other.a, '/events/import', file)), [3, 0]);
+      assert.deepEqual(await july(other.a), await july(a));
+    });
+
+    test('an event that was deleted since comes back only when ticked', async () => {
+      const { a } = await server.linkCouple();
+      await send(a, '/events/import', DATES);
+      await a.delete(
+        `/events/${(await items(a, JULY)).find(({ title }) => title === 'Picnic').id}`,
+      );
+      assert.deepEqual(counts(await send(a, '/events/import', DATES)), [0, 1, 'deleted_before']);
+      assert.deepEqual(counts(await send(a, '/events/import?pick=f', DATES)), [1, 1]);
+      assert.ok((await july(a)).includes('2027-07-03 Picnic'));
+    });
+  });
+}
