@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { expoOptions, run, say, tool } from '../support/commands.js';
 import { filesUnder, fingerprint, inProject, isStamped, sourceFiles } from '../support/project.js';
+import { makeInstallable } from './installable.js';
 
 export const WEB_DIR = inProject('mobile/dist');
 
@@ -33,6 +34,7 @@ async function buildInto(folder) {
     failure: 'The web app could not be built.',
   });
   await rm(path.join(folder, 'metadata.json'));
+  await makeInstallable(folder);
   const files = filesUnder(folder).filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(files.map((file) => precompress(path.join(folder, file))));
 }

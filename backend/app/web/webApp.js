@@ -3,7 +3,7 @@ import fastifyStatic from '@fastify/static';
 
 // Everything in these folders has its content's hash in its name.
 const HASHED_FOLDERS = ['_expo', 'assets'];
-const NAMED_FILES = ['index.html', 'favicon.ico', 'manifest.json', 'offline.js', 'worker.js'];
+const NAMED_FILES = ['manifest.json', 'offline.js', 'worker.js'];
 
 const ROUTE = { config: { public: true, web: true }, schema: { hide: true }, compress: false };
 const FOR_GOOD = { immutable: true, maxAge: '1y' };
@@ -17,6 +17,7 @@ export async function webApp(app, { root }) {
     app.get(url, ROUTE, (request, reply) => reply.sendFile(fileOf(request.params), caching));
 
   serve('/', () => 'index.html', EVERY_TIME);
+  serve('/icons/:file', ({ file }) => `icons/${file}`, EVERY_TIME);
   for (const file of NAMED_FILES) serve(`/${file}`, () => file, EVERY_TIME);
   for (const folder of HASHED_FOLDERS) {
     serve(`/${folder}/*`, (params) => `${folder}/${params['*']}`, FOR_GOOD);
