@@ -1,0 +1,142 @@
+/** Brings a backup back. All is prepared on a copy, which takes the database's place in one step. */
+import { existsSync } from 'node:fs';
+import { chmod, copyFile, rename } from 'node:fs/promises';
+import path from 'node:path';
+import { Problem } from '@couple-wallet/core/problem';
+import Database from 'better-sqlite3';
+import { sql } from 'kysely';
+import { openDatabase } from '../app/db/openDatabase.js';
+import { datedCopy, saveDatedCopy } from './automatic.js';
+import { carryOver, revokeAccess } from './carryOver.js';
+import { claimDataFolder, databaseFile } from './dataFolder.js';
+import { SUFFIXES, flushToDisk, removeDatabase, snapshotPostgres, using } from './snapshot.js';
+import { copyTables } from './tables.js';
+
+// A full disk or a refused permission can be put right, so only these let a restore go on without.
+const UNREADABLE = /^(SQLITE_CORRUPT|SQLITE_NOTADB|newer_database)/;
+
+function damageIn(file) {
+  const backup = new Database(file);
+  try {
+    const verdict = backup.pragma('integrity_check(1)', { simple: true });
+    if (verdict !== 'ok') return verdict;
+    // A changed byte inside a record leaves the file's own structure whole.
+    const broken = backup
+      .prepare(
+        'select 1 from records, kysely_migration where not json_valid(body) and body is not null',
+      )
+      .get();
+    return broken && 'a record cannot be read';
+  } catch (error) {
+    return error.message;
+  } finally {
+    backup.close();
+  }
+}
+
+/** Copies a backup file to `copy`, and refuses one that is not whole. */
+export async function copyBackupFile(file, copy) {
+  if (!existsSync(file)) throw new Problem('no_backup', `There is no file ${file}.`);
+  // A data folder that was copied by hand has its latest writes in the second file.
+  for (const suffix of ['', '-wal'].filter((each) => existsSync(file + each))) {
+    await copyFile(file + suffix, copy + suffix);
+    await chmod(copy + suffix, 0o600);
+  }
+  const damage = damageIn(copy);
+  if (damage) {
+    throw new Problem(
+      'bad_backup',
+      `${file} is damaged, or is not a backup of this app (${damage}). Nothing was changed.`,
+    );
+  }
+}
+
+const prepare = (copy, replaced) =>
+  using(openDatabase({ file: copy }), async (restored) => {
+    await revokeAccess(restored);
+    return replaced && carryOver(restored, replaced.db);
+  });
+
+async function moveAside(file, target) {
+  for (const suffix of SUFFIXES) {
+    if (existsSync(file + suffix)) await rename(file + suffix, target + suffix);
+  }
+}
+
+/** The database to be replaced, opened, or else `unreadable` with the reason. */
+async function openReplaced(dataDir, time) {
+  const file = databaseFile(dataDir);
+  if (!existsSync(file)) return { unreadable: 'there was no database to replace' };
+  try {
+    await saveDatedCopy(dataDir, time, 'before-restore');
+    return {
+      replaced: await openDatabase({ file }),
+      keptAs: datedCopy(dataDir, time, 'before-restore'),
+    };
+  } catch (error) {
+    if (!UNREADABLE.test(error.code)) throw error;
+    const state = error.code === 'newer_database' ? 'from a newer release' : 'damaged';
+    return {
+      unreadable: `the replaced database is ${state}`,
+      keptAs: datedCopy(dataDir, time, 'unreadable'),
+    };
+  }
+}
+
+async function replaceSqlite(dataDir, copy) {
+  const file = databaseFile(dataDir);
+  const { replaced, unreadable, keptAs } = await openReplaced(dataDir, Date.now());
+  const carried = await prepare(copy, replaced).finally(() => replaced?.close());
+  await flushToDisk(copy);
+  if (unreadable && keptAs) await moveAside(file, keptAs);
+  // A log left from the old database would be replayed into the new one.
+  await removeDatabase(file, SUFFIXES.slice(1));
+  await rename(copy, file);
+  return { carried, unreadable, keptAs };
+}
+
+async function refuseIfServed(db) {
+  const { rows } = await sql`
+    select 1 from pg_stat_activity
+    where datname = current_database() and application_name = 'couple-wallet listener'`.execute(db);
+  // Every process that has the database open listens, this one included.
+  if (rows.length > 1) {
+    throw new Problem(
+      'in_use',
+      'A server is still running on this database. Stop every one first.',
+    );
+  }
+}
+
+async function replacePostgres(dataDir, copy, replaced) {
+  await refuseIfServed(replaced.db);
+  const keptAs = datedCopy(dataDir, Date.now(), 'before-restore');
+  await snapshotPostgres(replaced.db, keptAs);
+  const carried = await prepare(copy, replaced);
+  await refuseIfServed(replaced.db);
+  await using(openDatabase({ file: copy }), ({ db }) =>
+    replaced.transact((tx) => copyTables(db, tx)),
+  );
+  return { carried, keptAs };
+}
+
+/**
+ * Replaces the data with a backup, which `fetchBackup(file)` writes to a file.
+ * @param postgres the opened database to replace, unless it is the SQLite one in `dataDir`
+ * @returns `{carried, keptAs}`: what `carryOver` counted, and where the replaced data now is.
+ *   If nothing could be carried over, `unreadable` says why.
+ */
+export async function restoreBackup({ dataDir, postgres }, fetchBackup) {
+  const release = claimDataFolder(dataDir);
+  const copy = path.join(dataDir, 'restoring.db');
+  try {
+    await removeDatabase(copy);
+    await fetchBackup(copy);
+    return await (postgres
+      ? replacePostgres(dataDir, copy, postgres)
+      : replaceSqlite(dataDir, copy));
+  } finally {
+    await removeDatabase(copy);
+    release();
+  }
+}

@@ -1,0 +1,4 @@
+/** `npm start`: sets up what is missing, then serves. `npm start -- backup` runs that command. */
+import { inReadyCheckout } from './support/checkout.js';
+
+await inReadyCheckout(() => import('../backend/cli/couple-wallet.js'));
