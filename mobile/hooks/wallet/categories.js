@@ -4,8 +4,17 @@ import { useTheme } from '@/components/theme';
 import { useRecords } from '@/hooks/records';
 import { useText } from '@/locales';
 
-// Green is kept for deposits, and the sixth is grey.
-const TINTS = ['orange', 'blue', 'purple', 'blue', 'pink', undefined];
+// A row's tint with the place of its nearest chart colour. Green rows are kept for deposits.
+const LOOKS = [
+  ['orange', 6],
+  ['blue', 0],
+  ['purple', 5],
+  ['blue', 2],
+  ['pink', 3],
+  [undefined, 7],
+  ['orange', 1],
+  ['blue', 4],
+];
 
 /** A category's name, translated while it is a default that was never renamed. */
 export function categoryLabel(category, t) {
@@ -16,12 +25,10 @@ export function categoryLabel(category, t) {
 function describe(records, t, colors) {
   const all = [...records]
     .sort((a, b) => a.sortOrder - b.sortOrder || (a.id < b.id ? -1 : 1))
-    .map((category, index) => ({
-      ...category,
-      label: categoryLabel(category, t),
-      tint: TINTS[index % TINTS.length],
-      color: colors.chart[index % colors.chart.length],
-    }));
+    .map((category, index) => {
+      const [tint, place] = LOOKS[index % LOOKS.length];
+      return { ...category, label: categoryLabel(category, t), tint, color: colors.chart[place] };
+    });
   const byId = new Map(all.map((category) => [category.id, category]));
   // An unsent expense can name a category that the partner deleted; the server moves it to "other".
   const gone = {

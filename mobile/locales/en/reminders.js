@@ -14,7 +14,7 @@ export default {
     name: 'Period notice',
     when: "Three days before your partner's estimated period",
     title: "{{name}}'s period may start soon",
-    body: 'Estimated for {{day}}. Estimate only.',
+    body: 'Around {{day}}. Estimate only.',
     discreet: 'A note about the coming days',
   },
   depositReminder: {

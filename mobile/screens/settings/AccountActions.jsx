@@ -33,7 +33,7 @@ export async function askAndSignOut() {
 
 export function AccountActions() {
   const { t } = useText();
-  const { user, linked } = useAccount();
+  const { linked } = useAccount();
   const exporting = useTask(exportAccount);
   const leaving = useTask(askAndSignOut);
   return (
@@ -44,13 +44,7 @@ export function AccountActions() {
         busy={exporting.busy}
         onPress={exporting.run}
       />
-      <ActionRow
-        icon="log-out-outline"
-        title={t('settings.signOut.title')}
-        note={user?.email}
-        label={t('settings.signOut.title')}
-        onPress={leaving.run}
-      />
+      <ActionRow icon="log-out-outline" title={t('settings.signOut.title')} onPress={leaving.run} />
       {linked && (
         <ActionRow
           icon="unlink-outline"

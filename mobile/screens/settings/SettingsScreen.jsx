@@ -1,10 +1,13 @@
 /** The Settings tab. Switches and lists save at once; anything typed has a sheet. */
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Loading } from '@/components/EmptyState';
 import { Row } from '@/components/Row';
 import { Screen, SectionHeading } from '@/components/Screen';
 import { Select } from '@/components/Select';
+import { Text } from '@/components/Text';
 import { Toggle } from '@/components/Toggle';
+import { SPACE } from '@/constants/layout';
 import { updateProfile, useAccount } from '@/hooks/account';
 import { useCoupleField, useInstantField, usePreferenceField } from '@/hooks/settings/instantField';
 import { signOutOtherDevices } from '@/hooks/settings/security';
@@ -28,7 +31,7 @@ function Profile() {
     label: t(`settings.languages.${value ?? 'device'}`),
   }));
   return (
-    <Card>
+    <Card style={styles.fields}>
       <Row
         plain
         chevron
@@ -36,16 +39,15 @@ function Profile() {
         note={user.displayName}
         onPress={() => openSheet('displayName')}
       />
-      <Toggle
-        label={t('settings.tracker')}
-        hint={
-          partner.isTracker
-            ? t('settings.trackerTaken', { name: partner.displayName })
-            : t('settings.trackerHint')
-        }
-        disabled={partner.isTracker}
-        {...role}
-      />
+      {partner.isTracker ? (
+        <Row
+          plain
+          title={t('settings.trackerRole')}
+          note={t('settings.trackerTaken', { name: partner.displayName })}
+        />
+      ) : (
+        <Toggle label={t('settings.tracker')} hint={t('settings.trackerHint')} {...role} />
+      )}
       <Select
         label={t('settings.language')}
         options={languages}
@@ -58,7 +60,7 @@ function Profile() {
 function Couple() {
   const { t } = useText();
   return (
-    <Card>
+    <Card style={styles.fields}>
       <Select
         label={t('settings.closingDay')}
         hint={t('settings.closingDayHint')}
@@ -115,7 +117,7 @@ function Security() {
 
 export default function SettingsScreen() {
   const { t } = useText();
-  const { partner } = useAccount();
+  const { user, partner } = useAccount();
   // The partner is gone for a moment between an unlink and the Link screen.
   const ready = useComplete() && Boolean(partner);
   return (
@@ -134,8 +136,13 @@ export default function SettingsScreen() {
         <Loading />
       )}
       <SectionHeading title={t('settings.account')} />
+      <Text variant="small" tone="muted">
+        {t('settings.signedInAs', { email: user?.email })}
+      </Text>
       <Security />
       <AccountActions />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: SPACE.lg } });

@@ -45,7 +45,13 @@ export function CategoryPie({ rows }) {
       colorKey="color"
       legend={false}
       sliceSeparator={{ visible: true, color: frame.theme.background, width: 2 }}
-      arcLabels={{ visible: true, fontSize: 12, formatLabel: ({ label }) => clip(label, 13) }}
+      arcLabels={{
+        visible: true,
+        fontSize: 12,
+        minPercentage: 0.05,
+        reservedWidth: 76,
+        formatLabel: ({ label }) => clip(label, 13),
+      }}
     />
   );
 }

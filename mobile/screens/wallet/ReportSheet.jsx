@@ -2,6 +2,7 @@
 import { FIRST_DAY, LAST_DAY, addMonths, monthOf } from '@couple-wallet/core/days';
 import { formatYen } from '@couple-wallet/core/money';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { MonthSwitcher } from '@/components/MonthSwitcher';
@@ -26,7 +27,7 @@ function Report({ month, report }) {
   const change = formatYen(report.total - report.trend.at(-2).amount, { signed: true });
   return (
     <>
-      <Card tint="summary" accessible style={{ gap: 0 }}>
+      <Card tint="summary" accessible style={styles.total}>
         <Text variant="small" center>
           {t('wallet.spent')}
         </Text>
@@ -76,3 +77,5 @@ export default function ReportSheet({ month: firstMonth }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ total: { gap: 0 } });

@@ -61,7 +61,7 @@ export function ReportTable({ rows }) {
 }
 
 const useStyles = makeStyles((colors) => {
-  const figure = { flexGrow: 1, textAlign: 'right', fontVariant: ['tabular-nums'] };
+  const figure = { textAlign: 'right', fontVariant: ['tabular-nums'] };
   return {
     line: {
       flexDirection: 'row',
@@ -80,8 +80,15 @@ const useStyles = makeStyles((colors) => {
     },
     mark: { width: 12, height: 12, borderRadius: 6 },
     words: { flexShrink: 1 },
-    figures: { flexGrow: 1, flexBasis: 210, flexDirection: 'row', flexWrap: 'wrap' },
-    yen: { ...figure, minWidth: 82 },
+    figures: {
+      marginLeft: 'auto',
+      flexShrink: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'flex-end',
+      columnGap: SPACE.xs,
+    },
+    yen: { ...figure, minWidth: 78 },
     share: { ...figure, minWidth: 46 },
   };
 });
