@@ -5,6 +5,7 @@
  * `calendar` is `{events, expensesOf(id)}`. A `change` is `{details, times?, repeat?}`: the changed
  * plain fields, the new times and zone if any changed, and the new repeat choice if it changed.
  */
+import { sumYen } from '../money.js';
 import { derivedId } from '../records/ids.js';
 import { contentOf } from '../records/kinds.js';
 import { createdAtOf } from '../records/merge.js';
@@ -39,6 +40,9 @@ export function costsOf({ events, expensesOf }, date) {
   const inherited = isFirst ? expensesOf(series.id) : [];
   return inherited.length > 0 ? [...inherited, ...expensesOf(date.id)] : expensesOf(date.id);
 }
+
+/** What a date has cost. */
+export const totalOf = (calendar, date) => sumYen(costsOf(calendar, date));
 
 /** Whether a date holds an expense or a memory, which no change to a series may take away. */
 export const hasHistory = (calendar, date) =>

@@ -2,7 +2,7 @@
 import { addDays, eachDay, firstDayOf, lastDayOf, weekdayOf } from '../days.js';
 import { isOn, spanOf } from './when.js';
 
-export const BAR_LANES = 2;
+const BAR_LANES = 2;
 
 /** The first and last day of the whole weeks that show a month. */
 export function gridRange(month, firstWeekday) {
@@ -19,24 +19,32 @@ export function isTrip(date, zone) {
 }
 
 /**
- * For each day from `from` to `to`, `{dates, dots, bars}`. `bars` has a slot for each lane, empty
- * or `{date, begins, ends}`; a trip keeps its lane throughout, and turns to dots if none is free.
- * @param dates occurrences, earliest first
+ * For each day of the whole weeks `from` to `to`, `{dates, dots, bars}`. A trip keeps one lane of
+ * `bars` throughout, and turns to dots if none is free. Its first day in each week holds that
+ * week's bar, `{date, days, begins, ends}`; on its other days `days` is 0.
+ * @param dates the occurrences that touch those days, earliest first
  */
 export function markDays(dates, from, to, zone) {
   const days = eachDay(from, to);
-  const marks = new Map(days.map((day) => [day, { dates: [], dots: [], bars: [] }]));
+  const marks = days.map(() => ({ dates: [], dots: [], bars: [] }));
   const laneEnds = Array(BAR_LANES).fill('');
   for (const date of dates) {
     const { first, last } = spanOf(date, zone);
     const lane = isOn(date) && isTrip(date, zone) ? laneEnds.findIndex((end) => end < first) : -1;
     if (lane >= 0) laneEnds[lane] = last;
-    for (const day of days.filter((each) => each >= first && each <= last)) {
-      const mark = marks.get(day);
-      mark.dates.push(date);
-      if (lane >= 0) mark.bars[lane] = { date, begins: day === first, ends: day === last };
-      else if (isOn(date)) mark.dots.push(date);
+    const start = first < from ? 0 : days.indexOf(first);
+    const end = last > to ? days.length - 1 : days.indexOf(last);
+    for (let at = start; at <= end; at += 1) {
+      marks[at].dates.push(date);
+      if (lane < 0) {
+        if (isOn(date)) marks[at].dots.push(date);
+        continue;
+      }
+      const stop = Math.min(end, at - (at % 7) + 6);
+      const length = at === start || at % 7 === 0 ? stop - at + 1 : 0;
+      const [begins, ends] = [days[at] === first, days[stop] === last];
+      marks[at].bars[lane] = { date, days: length, begins, ends };
     }
   }
-  return marks;
+  return new Map(days.map((day, at) => [day, marks[at]]));
 }

@@ -3,7 +3,7 @@ import { estimatedCycles } from '../cycle/prediction.js';
 import { addDays, daysBetween, lastDayOf, monthOf, weekdayOf } from '../days.js';
 import { sumYen } from '../money.js';
 import { dayIn } from '../zones.js';
-import { costsOf } from './edits.js';
+import { totalOf } from './edits.js';
 import { occurrencesBetween } from './occurrences.js';
 import { hasEnded, isOn, spanOf } from './when.js';
 
@@ -85,6 +85,4 @@ export function budgetedDates(events, { now, zone }) {
 
 /** What these dates' budgets have yet to take from the wallet; what is paid has left it already. */
 export const stillToSpend = (calendar, dates) =>
-  sumYen(
-    dates.map((date) => ({ amount: Math.max(0, date.budget - sumYen(costsOf(calendar, date))) })),
-  );
+  sumYen(dates.map((date) => ({ amount: Math.max(0, date.budget - totalOf(calendar, date)) })));

@@ -2,7 +2,6 @@
 import { addMonths, makeDay } from '../days.js';
 import { sumYen } from '../money.js';
 import { dayIn } from '../zones.js';
-import { costsOf } from './edits.js';
 import { occurrencesBetween } from './occurrences.js';
 import { rankPlaces } from './search.js';
 import { hasEnded, isOn, spanOf } from './when.js';
@@ -21,10 +20,11 @@ export function datesOfYear(events, year, { now, zone }) {
 /**
  * `{count, total, average, months, places, best}` for a year's dates. A date's whole cost counts in
  * the month that it began, and the average is over the dates that have expenses.
+ * @param amounts what each of the dates cost
  */
-export function reviewYear(calendar, dates, year, zone) {
+export function reviewYear(dates, amounts, year, zone) {
   const costs = dates
-    .map((date) => ({ day: spanOf(date, zone).first, amount: sumYen(costsOf(calendar, date)) }))
+    .map((date, at) => ({ day: spanOf(date, zone).first, amount: amounts[at] }))
     .filter(({ amount }) => amount > 0);
   const total = sumYen(costs);
   const rated = dates.filter((date) => date.rating).reverse();

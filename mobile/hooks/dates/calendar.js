@@ -1,6 +1,6 @@
 /** Reading the calendar: its occurrences in this device's zone, and what they cost. */
-import { costsOf } from '@couple-wallet/core/calendar/edits';
-import { occurrencesBetween } from '@couple-wallet/core/calendar/occurrences';
+import { costsOf, totalOf } from '@couple-wallet/core/calendar/edits';
+import { findOccurrence, occurrencesBetween } from '@couple-wallet/core/calendar/occurrences';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useDeviceZone, useNow, useToday } from '@/hooks/clock';
@@ -21,6 +21,10 @@ export const useFromCalendar = (select) =>
 /** A date's expenses, in no order. */
 export const useCosts = (date) => useFromCalendar((calendar) => costsOf(calendar, date));
 
+/** What a date has cost; 0 for no date. */
+export const useTotal = (date) =>
+  useFromCalendar((calendar) => (date ? totalOf(calendar, date) : 0));
+
 /** `{events, now, today, zone}`, the same object until one of them changes. */
 export function useCalendarView() {
   const [events, now, today, zone] = [useRecords('events'), useNow(), useToday(), useDeviceZone()];
@@ -31,4 +35,10 @@ export function useCalendarView() {
 export function useOccurrences(from, to) {
   const [events, zone] = [useRecords('events'), useDeviceZone()];
   return useMemo(() => occurrencesBetween(events, from, to, zone), [events, from, to, zone]);
+}
+
+/** The date with this id, or null. An occurrence with no record is looked for around `day`. */
+export function useDate(id, day) {
+  const [events, today] = [useRecords('events'), useToday()];
+  return useMemo(() => findOccurrence(events, id, day ?? today), [events, id, day, today]);
 }

@@ -1,0 +1,50 @@
+/** The expenses that could be linked to a date, likeliest first. */
+import { isIdea, spanOf } from '@couple-wallet/core/calendar/when';
+import { addMonths, monthOf } from '@couple-wallet/core/days';
+import { useMemo, useState } from 'react';
+import { readRecord, useRecordsByKeys } from '@/hooks/records';
+import { useCosts } from './calendar';
+
+/** Orders expenses by day, the same on every device. */
+export const newestFirst = (a, b) => (`${a.on}${a.id}` < `${b.on}${b.id}` ? 1 : -1);
+
+/** The live date that an expense links to, if any. */
+export const linkedDateOf = ({ dateEventId }) => {
+  const date = dateEventId ? readRecord('events', dateEventId) : undefined;
+  return date?.skipped ? undefined : date;
+};
+
+/** The months to look in: the date's own, then back from its end, or from today if it is ahead. */
+function monthsFor({ first, last }, today, count) {
+  const own = [monthOf(first)];
+  while (own.at(-1) < monthOf(last)) own.push(addMonths(own.at(-1), 1));
+  const latest = addMonths(monthOf(first < today ? first : today), 1);
+  const earlier = Array.from({ length: count + 1 }, (_, back) => addMonths(latest, -back));
+  return [...new Set([...own, ...earlier])];
+}
+
+/**
+ * `{linked, ownDays, elsewhere, others, lookFurther()}`: what was linked when the list opened, the
+ * expenses of the date's own days, the linked ones of other days, and unlinked ones of other days.
+ */
+export function useLinkCandidates(date, { today, zone }) {
+  const [linked] = useState(useCosts(date));
+  const [monthsBack, setMonthsBack] = useState(2);
+  const { first, last } = isIdea(date) ? { first: today, last: today } : spanOf(date, zone);
+  const nearby = useRecordsByKeys(
+    'expenses',
+    'month',
+    monthsFor({ first, last }, today, monthsBack),
+  );
+  const groups = useMemo(() => {
+    const isOwnDay = ({ on }) => !isIdea(date) && on >= first && on <= last;
+    const isFree = (expense) =>
+      !linkedDateOf(expense) && !linked.some(({ id }) => id === expense.id);
+    return {
+      ownDays: nearby.filter(isOwnDay).sort(newestFirst),
+      elsewhere: linked.filter((expense) => !isOwnDay(expense)).sort(newestFirst),
+      others: nearby.filter((expense) => !isOwnDay(expense) && isFree(expense)).sort(newestFirst),
+    };
+  }, [date, first, last, linked, nearby]);
+  return { linked, ...groups, lookFurther: () => setMonthsBack(monthsBack + 3) };
+}

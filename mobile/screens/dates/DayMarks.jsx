@@ -1,0 +1,118 @@
+/** What one day of the dates calendar shows: its number, the bars of trips, and dots. */
+import { Text as NativeText, View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { makeStyles, useTheme } from '@/components/theme';
+import { RADIUS } from '@/constants/layout';
+import { FONTS } from '@/constants/type';
+import { lookOf } from './looks';
+
+const MOST_DOTS = 3;
+const NUMBER_SIZE = 32;
+const BAR_HEIGHT = 16;
+
+/** A trip is drawn once for each week, from its first day there, over the `days` that follow. */
+function Bar({ date, days, begins, ends, zone }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { tint } = lookOf(date, zone);
+  const edges = [begins && styles.begins, ends && styles.ends];
+  return (
+    <View style={[styles.span, { width: `${days * 100}%` }]}>
+      <View style={[styles.bar, edges, { backgroundColor: colors.inks[tint] }]}>
+        <NativeText numberOfLines={1} allowFontScaling={false} style={styles.barTitle}>
+          {`${date.emoji} ${date.title}`.trim()}
+        </NativeText>
+      </View>
+    </View>
+  );
+}
+
+function Dot({ date, zone }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return date.emoji ? (
+    <NativeText allowFontScaling={false} style={styles.emoji}>
+      {date.emoji}
+    </NativeText>
+  ) : (
+    <View style={[styles.dot, { backgroundColor: colors.inks[lookOf(date, zone).tint] }]} />
+  );
+}
+
+function toneOf({ isSelected, isToday, holiday, outside }) {
+  if (isSelected) return 'onAccent';
+  if (holiday) return 'danger';
+  if (isToday) return 'link';
+  return outside ? 'muted' : 'text';
+}
+
+/** `isWithin` marks the further days of a date being chosen. */
+export function DayMarks({ day, dots, bars, milestone, estimated, isWithin, zone, ...state }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { isSelected, isToday, outside } = state;
+  return (
+    <View aria-hidden style={styles.cell}>
+      <View
+        style={[
+          styles.number,
+          isToday && styles.today,
+          isWithin && styles.within,
+          isSelected && styles.selected,
+          estimated && styles.estimated,
+        ]}
+      >
+        <Text
+          variant={outside && !isSelected ? 'small' : 'label'}
+          tone={toneOf(state)}
+          maxFontSizeMultiplier={1.3}
+        >
+          {Number(day.slice(8))}
+        </Text>
+      </View>
+      {Array.from(bars, (bar, lane) => (
+        <View key={lane} style={styles.lane}>
+          {bar?.days > 0 && <Bar {...bar} zone={zone} />}
+        </View>
+      ))}
+      <View style={styles.dots}>
+        {Boolean(milestone) && <Icon name="sparkles" size={12} color={colors.inks.pink} />}
+        {dots.slice(0, MOST_DOTS - Number(Boolean(milestone))).map((date) => (
+          <Dot key={date.id} date={date} zone={zone} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** The ring of an estimated period day, for the legend. */
+export function EstimateRing() {
+  const styles = useStyles();
+  return <View style={[styles.ring, styles.estimated]} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  cell: { alignItems: 'center', paddingTop: 2, gap: 1, pointerEvents: 'none' },
+  number: {
+    width: NUMBER_SIZE,
+    height: NUMBER_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+  today: { backgroundColor: colors.tints.blue, borderWidth: 1.5, borderColor: colors.accent },
+  within: { backgroundColor: colors.chosen },
+  selected: { backgroundColor: colors.accent },
+  estimated: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.cycle.period },
+  ring: { width: 16, height: 16, borderRadius: RADIUS.pill },
+  lane: { alignSelf: 'stretch', height: BAR_HEIGHT },
+  span: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+  bar: { flex: 1, justifyContent: 'center', paddingHorizontal: 6 },
+  begins: { marginLeft: 3, borderTopLeftRadius: 8, borderBottomLeftRadius: 8 },
+  ends: { marginRight: 3, borderTopRightRadius: 8, borderBottomRightRadius: 8 },
+  barTitle: { ...FONTS.bold, fontSize: 11, lineHeight: BAR_HEIGHT, color: colors.background },
+  dots: { height: 14, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  dot: { width: 6, height: 6, borderRadius: 3 },
+  emoji: { fontSize: 11, lineHeight: 14, color: colors.text },
+}));

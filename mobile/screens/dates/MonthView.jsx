@@ -1,0 +1,71 @@
+/** The month, and under it the chosen day's dates. */
+import { holidayOn } from '@couple-wallet/core/calendar/holidays';
+import { milestoneOn } from '@couple-wallet/core/calendar/together';
+import { monthOf } from '@couple-wallet/core/days';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Row } from '@/components/Row';
+import { LIST_PADDING, SectionHeading } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { SPACE } from '@/constants/layout';
+import { useCalendarView, useOccurrences } from '@/hooks/dates/calendar';
+import { useCoupleSettings } from '@/hooks/records';
+import { useText } from '@/locales';
+import { DateRow } from './DateRow';
+import { DatesCalendar } from './DatesCalendar';
+import { LeftAfterDates } from './LeftAfterDates';
+import { countdownTo, dayText, grouped } from './wording';
+
+function DayList({ day, view, onAdd }) {
+  const text = useText();
+  const { t, language } = text;
+  const dates = useOccurrences(day, day);
+  const holiday = holidayOn(day);
+  const count = milestoneOn(useCoupleSettings().togetherSince, day);
+  return (
+    <>
+      <SectionHeading
+        title={dayText(day, view.today, text)}
+        action={
+          holiday && (
+            <Text variant="small" tone="danger">
+              {holiday[language]}
+            </Text>
+          )
+        }
+      />
+      {Boolean(count) && (
+        <Row
+          tint="pink"
+          icon="sparkles"
+          title={t('dates.daysTogether', { count, number: grouped(count, text) })}
+          detail={countdownTo(day, view.today, text)}
+        />
+      )}
+      {dates.map((date) => (
+        <DateRow key={date.id} date={date} view={view} withinDay />
+      ))}
+      {dates.length === 0 && (
+        <Row icon="add" title={t('dates.freeDay')} note={t('dates.freeDayHint')} onPress={onAdd} />
+      )}
+    </>
+  );
+}
+
+export function MonthView({ month, day, onShow, onAdd }) {
+  const view = useCalendarView();
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <DatesCalendar
+        month={month}
+        selected={day}
+        onMonthChange={(next) => onShow({ month: next })}
+        onDayPress={(next) => onShow({ day: next })}
+        onToday={() => onShow({ day: view.today })}
+      />
+      <DayList day={day} view={view} onAdd={onAdd} />
+      {month === monthOf(view.today) && <LeftAfterDates view={view} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { ...LIST_PADDING, gap: SPACE.md } });

@@ -1,0 +1,62 @@
+/** The calendar's own settings, and the ways in from and out to other calendars. */
+import { Button } from '@/components/Button';
+import { ChipGroup } from '@/components/Chip';
+import { DayField } from '@/components/DayField';
+import { SectionHeading } from '@/components/Screen';
+import { Sheet } from '@/components/Sheet';
+import { Toggle } from '@/components/Toggle';
+import { useAccount } from '@/hooks/account';
+import { useToday } from '@/hooks/clock';
+import { useCoupleSettings, usePreferences } from '@/hooks/records';
+import { openSheet } from '@/hooks/sheets';
+import { showProblem } from '@/hooks/toasts';
+import { exportDates } from '@/hooks/transfer/exports';
+import { saveCoupleSettings, savePreferences } from '@/hooks/writes';
+import { useText } from '@/locales';
+
+const FIRST_WEEKDAYS = [0, 1, 6];
+
+const tell = ({ problems: [problem] }) => problem && showProblem(problem);
+
+export default function OptionsSheet() {
+  const { t, formatWeekday } = useText();
+  const today = useToday();
+  const { tracker } = useAccount();
+  const { togetherSince } = useCoupleSettings();
+  const preferences = usePreferences();
+  const preference = (name) => ({
+    label: t(`dates.fields.${name}`),
+    value: preferences[name],
+    onChange: (value) => savePreferences({ [name]: value }).then(tell),
+  });
+  return (
+    <Sheet title={t('dates.options')}>
+      <DayField
+        label={t('dates.fields.togetherSince')}
+        hint={t('dates.togetherHint')}
+        optional
+        max={today}
+        value={togetherSince}
+        onChange={(day) => saveCoupleSettings({ togetherSince: day }).then(tell)}
+      />
+      <ChipGroup
+        {...preference('firstWeekday')}
+        options={FIRST_WEEKDAYS.map((value) => ({ value, label: formatWeekday(value, 'long') }))}
+      />
+      {tracker && <Toggle {...preference('showCycleOnDates')} hint={t('health.estimateLabel')} />}
+      <SectionHeading title={t('dates.otherCalendars')} />
+      <Button
+        label={t('dates.import')}
+        icon="download-outline"
+        variant="secondary"
+        onPress={() => openSheet('dateImport')}
+      />
+      <Button
+        label={t('dates.exportAll')}
+        icon="share-outline"
+        variant="secondary"
+        onPress={() => exportDates().catch(showProblem)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+/** A quiet word that a date may fall in the estimated period, with a weekend that would not. */
+import { nearestClearWeekend, windowOver } from '@couple-wallet/core/calendar/planning';
+import { isIdea, spanOf } from '@couple-wallet/core/calendar/when';
+import { addDays, daysBetween } from '@couple-wallet/core/days';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { useCycleHints } from '@/hooks/dates/cycle';
+import { useText } from '@/locales';
+
+/** `onMove` gets how many days to move by. */
+export function PeriodNotice({ date, view, onMove }) {
+  const { t, formatDayRange } = useText();
+  const { prediction, windows } = useCycleHints();
+  if (isIdea(date) || date.cancelled || date.anniversary) return null;
+  const span = spanOf(date, view.zone);
+  const window = windowOver(windows, span);
+  if (!window) return null;
+  const clear = nearestClearWeekend(view.events, date, { ...view, prediction });
+  const move = clear && {
+    label: t('dates.moveToWeekend', {
+      days: formatDayRange(clear.saturday, addDays(clear.saturday, 1)),
+    }),
+    onPress: () => onMove(daysBetween(span.first, clear.day)),
+  };
+  return (
+    <Notice
+      tint="pink"
+      icon="water-outline"
+      text={t('dates.periodNotice', { days: formatDayRange(window.from, window.to) })}
+      actions={move ? [move] : []}
+    >
+      <Text variant="caption" tone="muted">
+        {t('health.estimateLabel')}
+      </Text>
+    </Notice>
+  );
+}

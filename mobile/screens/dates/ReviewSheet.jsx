@@ -1,0 +1,121 @@
+/** A year of dates: how many, what they cost month by month, and the favourite places. */
+import { totalOf } from '@couple-wallet/core/calendar/edits';
+import { datesOfYear, reviewYear } from '@couple-wallet/core/calendar/review';
+import { FIRST_DAY } from '@couple-wallet/core/days';
+import { formatYen } from '@couple-wallet/core/money';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Row } from '@/components/Row';
+import { SectionHeading } from '@/components/Screen';
+import { Sheet } from '@/components/Sheet';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { YearSwitcher } from '@/components/YearSwitcher';
+import { useCalendarView, useFromCalendar } from '@/hooks/dates/calendar';
+import { useText } from '@/locales';
+import { DateRow } from './DateRow';
+
+function Figure({ label, value }) {
+  return (
+    <View accessible style={styles.figure}>
+      <Text variant="heading" center>
+        {value}
+      </Text>
+      <Text variant="caption" center>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function MonthBars({ months }) {
+  const { formatMonth } = useText();
+  const most = Math.max(...months.map(({ amount }) => amount));
+  return (
+    <Stack gap="sm">
+      {months.map(({ month, amount }) => (
+        <Stack key={month} row gap="sm">
+          <Text variant="small" tone="muted" style={styles.month}>
+            {formatMonth(month, 'short')}
+          </Text>
+          <ProgressBar label={formatMonth(month)} value={amount / most} style={styles.bar} />
+          <Text variant="small" tone={amount > 0 ? 'text' : 'muted'} style={styles.amount}>
+            {formatYen(amount)}
+          </Text>
+        </Stack>
+      ))}
+    </Stack>
+  );
+}
+
+function Review({ review, view }) {
+  const { t } = useText();
+  const { count, total, average, months, places, best } = review;
+  return (
+    <>
+      <Card tint="summary">
+        <Text variant="figure" center>
+          {t('dates.dateCount', { count })}
+        </Text>
+        <Stack row wrap style={styles.figures}>
+          <Figure label={t('dates.spentInAll')} value={formatYen(total)} />
+          <Figure label={t('dates.average')} value={formatYen(average)} />
+        </Stack>
+      </Card>
+      {total > 0 && <SectionHeading title={t('dates.spendingByMonth')} />}
+      {total > 0 && <MonthBars months={months.filter(({ month }) => month < view.today)} />}
+      {places.length > 0 && (
+        <View>
+          <SectionHeading title={t('dates.favouritePlaces')} />
+          {places.map(({ key, place, visits }) => (
+            <Row
+              key={key}
+              plain
+              icon="location-outline"
+              title={place}
+              value={t('dates.visits', { count: visits })}
+            />
+          ))}
+        </View>
+      )}
+      {best && <SectionHeading title={t('dates.bestRated')} />}
+      {best && <DateRow date={best} view={view} />}
+    </>
+  );
+}
+
+export default function ReviewSheet() {
+  const { t } = useText();
+  const view = useCalendarView();
+  const thisYear = parseInt(view.today, 10);
+  // In January the year worth looking back on is the one that has just ended.
+  const [year, setYear] = useState(() => {
+    const isJanuary = view.today.slice(5, 7) === '01';
+    const hasLast = isJanuary && datesOfYear(view.events, thisYear - 1, view).length > 0;
+    return hasLast ? thisYear - 1 : thisYear;
+  });
+  const dates = useMemo(() => datesOfYear(view.events, year, view), [view, year]);
+  const amounts = useFromCalendar((calendar) => dates.map((date) => totalOf(calendar, date)));
+  const review = reviewYear(dates, amounts, year, view.zone);
+  return (
+    <Sheet title={t('dates.review')} full>
+      <YearSwitcher year={year} onChange={setYear} min={parseInt(FIRST_DAY, 10)} max={thisYear} />
+      {dates.length > 0 ? (
+        <Review review={review} view={view} />
+      ) : (
+        <EmptyState icon="stats-chart" title={t('dates.emptyYear', { year })} />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-start' },
+  figure: { flexGrow: 1, flexBasis: 100 },
+  month: { minWidth: 36 },
+  bar: { flex: 1 },
+  amount: { minWidth: 76, textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,129 @@
+/** Everything about one date: its plan, its costs, and what the couple remembers of it. */
+import { findOccurrence, partsOf, seriesOf } from '@couple-wallet/core/calendar/occurrences';
+import { isIdea, spanOf } from '@couple-wallet/core/calendar/when';
+import { addDays } from '@couple-wallet/core/days';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { carryOutAndTell, planEdit } from '@/hooks/dates/changes';
+import { readRecords } from '@/hooks/records';
+import { openSheet } from '@/hooks/sheets';
+import { useMemberName } from '@/hooks/wallet/members';
+import { useText } from '@/locales';
+import { addressOf } from '../DateRow';
+import { LastTimeHere } from '../LastTimeHere';
+import { moveDate } from '../MoveSheet';
+import { PeriodNotice } from '../PeriodNotice';
+import { Stars } from '../Stars';
+import { withDate } from '../withDate';
+import { Actions } from './Actions';
+import { Costs } from './Costs';
+import { Summary } from './Summary';
+
+function Checklist({ date }) {
+  const { t } = useText();
+  const toggle = (index) => {
+    const checklist = date.checklist.map((item, at) =>
+      at === index ? { ...item, done: !item.done } : item,
+    );
+    carryOutAndTell(planEdit(date, { details: { checklist } }));
+  };
+  return (
+    <View role="group" aria-label={t('dates.fields.checklist')}>
+      {date.checklist.map(({ text, done }, index) => (
+        <Row
+          key={index}
+          plain
+          role="checkbox"
+          aria-checked={done}
+          icon={done ? 'checkmark-circle' : 'ellipse-outline'}
+          title={text}
+          titleTone={done ? 'muted' : undefined}
+          titleStyle={done && styles.done}
+          onPress={() => toggle(index)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function Memory({ date, view }) {
+  const { t } = useText();
+  const open = () => openSheet('dateMemory', addressOf(date));
+  if (date.rating || date.memory) {
+    return (
+      <Card tint="orange" onPress={open} accessibilityHint={t('common.edit')}>
+        {Boolean(date.rating) && <Stars rating={date.rating} size={20} />}
+        {Boolean(date.memory) && <Text>{date.memory}</Text>}
+      </Card>
+    );
+  }
+  const hasBegun = !isIdea(date) && !date.cancelled && spanOf(date, view.zone).first <= view.today;
+  return (
+    hasBegun && (
+      <Row
+        tint="orange"
+        icon="star"
+        title={t('dates.addMemory')}
+        note={t('dates.addMemoryHint')}
+        onPress={open}
+      />
+    )
+  );
+}
+
+export default withDate(function DetailSheet({ date, view, isGone, close }) {
+  const { t } = useText();
+  const address = addressOf(date);
+  const series = seriesOf(view.events, date);
+  // An occurrence's own record is written by whoever touches it first, who need not have added it.
+  const original = partsOf(view.events, date.seriesId).at(-1) ?? date;
+  const author = useMemberName()(original.createdBy);
+  const title = `${date.emoji} ${date.title}`.trim();
+
+  async function edit() {
+    const saved = await openSheet('date', address);
+    // Moving a whole series leaves no occurrence on this day.
+    const near = address.day ?? view.today;
+    if (saved && !findOccurrence(readRecords('events'), date.id, near)) close();
+  }
+
+  if (isGone) {
+    return (
+      <Sheet title={title}>
+        <Notice text={t('dates.gone')} />
+        <Summary {...{ date, series, view }} />
+      </Sheet>
+    );
+  }
+  const editButton = (
+    <IconButton label={t('common.edit')} icon="create-outline" tone="link" onPress={edit} />
+  );
+  const moveBy = (days) => moveDate(date, addDays(spanOf(date, view.zone).first, days), view);
+  return (
+    <Sheet title={title} action={editButton}>
+      <Summary {...{ date, series, view }} />
+      {isIdea(date) && (
+        <Button label={t('dates.pickDay')} onPress={() => openSheet('dateMove', address)} />
+      )}
+      <PeriodNotice date={date} view={view} onMove={moveBy} />
+      {Boolean(date.memo) && <Text selectable>{date.memo}</Text>}
+      {date.checklist.length > 0 && <Checklist date={date} />}
+      <Memory date={date} view={view} />
+      <Costs date={date} view={view} />
+      <LastTimeHere date={date} view={view} />
+      <Actions {...{ date, view, close }} />
+      {Boolean(author) && (
+        <Text variant="caption" tone="muted" center>
+          {t('dates.addedBy', { name: author })}
+        </Text>
+      )}
+    </Sheet>
+  );
+});
+
+const styles = StyleSheet.create({ done: { textDecorationLine: 'line-through' } });

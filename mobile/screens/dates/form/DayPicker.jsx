@@ -1,0 +1,44 @@
+/** A day field that opens the couple's own calendar under it, so that a free day is easy to find. */
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { IconButton } from '@/components/Button';
+import { Labelled } from '@/components/Labelled';
+import { PickerBox } from '@/components/PickerBox';
+import { useToday } from '@/hooks/clock';
+import { useText } from '@/locales';
+import { DayChooser } from '../DayChooser';
+import { dayText } from '../wording';
+
+/** With `optional` it can be cleared, and `onChange` then gets null. */
+export function DayPicker({ label, placeholder, value, error, onChange, range, optional, opened }) {
+  const text = useText();
+  const today = useToday();
+  const [open, setOpen] = useState(Boolean(opened));
+  const shown = value ? dayText(value, today, text) : undefined;
+  const choose = (day) => {
+    setOpen(false);
+    onChange(day);
+  };
+  return (
+    <Labelled label={label} error={error}>
+      <PickerBox
+        {...{ shown, placeholder, error, open }}
+        // Browsers read no value from a button, so there it is part of the name.
+        label={Platform.OS === 'web' ? `${label}: ${shown ?? placeholder}` : label}
+        icon={open ? 'chevron-up' : 'calendar-outline'}
+        onPress={() => setOpen(!open)}
+      >
+        {optional && Boolean(value) && (
+          <IconButton
+            label={text.t('common.clearField', { label })}
+            icon="close-circle"
+            size={20}
+            tone="muted"
+            onPress={() => choose(null)}
+          />
+        )}
+      </PickerBox>
+      {open && <DayChooser day={value} range={range} onChoose={choose} />}
+    </Labelled>
+  );
+}

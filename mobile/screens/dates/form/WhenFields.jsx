@@ -1,0 +1,94 @@
+/** A date's days and hours, with what they run into: another date, or the estimated period. */
+import { overlapsOf } from '@couple-wallet/core/calendar/planning';
+import { isIdea, spanOf } from '@couple-wallet/core/calendar/when';
+import { addDays } from '@couple-wallet/core/days';
+import { StyleSheet } from 'react-native';
+import { TimeField } from '@/components/DayField';
+import { Notice } from '@/components/Notice';
+import { Stack } from '@/components/Stack';
+import { useText } from '@/locales';
+import { PeriodNotice } from '../PeriodNotice';
+import { whenText } from '../wording';
+import { DayPicker } from './DayPicker';
+
+function OverlapNotice({ date, view }) {
+  const text = useText();
+  const [first, ...more] = date.anniversary ? [] : overlapsOf(view.events, date, view.zone);
+  if (!first) return null;
+  const words = { title: first.title, when: whenText(first, view, text), count: more.length };
+  const key = more.length > 0 ? 'dates.overlapsMany' : 'dates.overlaps';
+  return <Notice icon="layers-outline" text={text.t(key, words)} />;
+}
+
+function isWorthChecking(date, { today, zone }) {
+  if (isIdea(date)) return false;
+  const { first, last } = spanOf(date, zone);
+  return last >= today && last >= first;
+}
+
+/** `planned` is the date as the form now has it. */
+export function WhenFields({ form, extras, planned, view }) {
+  const { t } = useText();
+  const { day, lastDay, startTime } = form.values;
+  const range = day && { first: day, last: lastDay ?? day };
+  const severalDays = extras.shows('lastDay');
+  // A last day picked before the first means the same days, chosen the other way round.
+  const endOn = (last) =>
+    form.set(last && last < day ? { day: last, lastDay: day } : { lastDay: last });
+  return (
+    <>
+      <DayPicker
+        label={t(severalDays ? 'dates.fields.firstDay' : 'dates.fields.day')}
+        placeholder={t('dates.someDay')}
+        {...form.field('day')}
+        onChange={form.moveTo}
+        range={range}
+      />
+      {severalDays && (
+        <DayPicker
+          label={t('dates.fields.lastDay')}
+          placeholder={t('common.choose')}
+          {...form.field('lastDay')}
+          onChange={endOn}
+          range={range}
+          optional
+          opened={extras.wasAsked('lastDay')}
+        />
+      )}
+      {Boolean(day) && (
+        <Stack row wrap style={styles.times}>
+          <TimeField
+            label={t('dates.fields.startTime')}
+            hint={startTime ? undefined : t('dates.allDayHint')}
+            optional
+            {...form.field('startTime')}
+            style={styles.time}
+          />
+          {Boolean(startTime) && (
+            <TimeField
+              label={t('dates.fields.endTime')}
+              optional
+              {...form.field('endTime')}
+              style={styles.time}
+            />
+          )}
+        </Stack>
+      )}
+      {isWorthChecking(planned, view) && (
+        <>
+          <OverlapNotice date={planned} view={view} />
+          <PeriodNotice
+            date={planned}
+            view={view}
+            onMove={(days) => form.moveTo(addDays(day, days))}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  times: { alignItems: 'flex-start' },
+  time: { flexGrow: 1, flexBasis: 164 },
+});
