@@ -1,6 +1,6 @@
 /** `npm test`: sets up, then runs every check. `npm test -- backend e2e/a.test.js` runs only those. */
 import { StepError, attempt, say, script } from './support/commands.js';
-import { installDependencies } from './support/install.js';
+import { installDependencies, setUpSqlite } from './support/install.js';
 import { PARTS } from './test/parts.js';
 
 const covers = (part, path) => path.startsWith(`${part.name}/`);
@@ -34,7 +34,8 @@ await script(async () => {
   await installDependencies();
 
   // Quiet parts mostly keep one core busy, so they run together; the others use every core.
-  const results = await Promise.all(chosen.filter(({ part }) => part.quiet).map(runPart));
+  const quiet = chosen.filter(({ part }) => part.quiet);
+  const [, ...results] = await Promise.all([setUpSqlite(), ...quiet.map(runPart)]);
   for (const choice of chosen.filter(({ part }) => !part.quiet)) {
     results.push(await runPart(choice));
   }

@@ -2,14 +2,14 @@
 import { existsSync } from 'node:fs';
 import { buildWebApp } from '../web/build.js';
 import { script } from './commands.js';
-import { installDependencies } from './install.js';
+import { installDependencies, setUpSqlite } from './install.js';
 import { inProject } from './project.js';
 
 /** Installs, builds and reads .env, then runs `work`, which may import what is now installed. */
 export const inReadyCheckout = (work) =>
   script(async () => {
     await installDependencies();
-    await buildWebApp();
+    await Promise.all([setUpSqlite(), buildWebApp()]);
     if (existsSync(inProject('.env'))) process.loadEnvFile(inProject('.env'));
     await work();
   });
