@@ -120,10 +120,11 @@ test('the language follows the device until one is chosen', async (t) => {
 test('Home fills from the cache and 300 KB of script, with no server and no fonts', async (t) => {
   const { a, b } = await world.linkCouple();
   await b.post('/deposits', { amount: 25500, on: '2027-03-01' });
-  const { page, sees } = await world.openPhone(t, { user: a });
+  const { page, context, sees } = await world.openPhone(t, { user: a });
   await sees('¥25,500');
-  // Lets the cache's delayed write start.
-  await page.clock.runFor(1000);
+  const isCached = async () =>
+    JSON.stringify(await context.storageState({ indexedDB: true })).includes('25500');
+  while (!(await isCached())) t.signal.throwIfAborted();
 
   const html = readFileSync(path.join(WEB_DIR, 'index.html'), 'utf8');
   const namedByPage = ({ pathname }) => pathname === '/' || html.includes(`"${pathname}"`);
