@@ -21,6 +21,8 @@ const CONTROL_CHARACTERS = /[^\t\n -~\u0080-\uffff]/g;
 // The library leaves a folded line's leading space out of its count of 75 bytes.
 ICAL.foldLength = 74;
 
+const stringify = (jCal) => `${ICAL.stringify.component(jCal, ICAL.design.icalendar)}\r\n`;
+
 const text = (name, value) =>
   value && [name, {}, 'text', value.replace(/\r\n?/g, '\n').replace(CONTROL_CHARACTERS, '')];
 const day = (name, value) => [name, {}, 'date', value];
@@ -99,35 +101,38 @@ function withOccurrences(events) {
   return [...groups];
 }
 
-function zoneDefinitions(events, now) {
+/** The first year in which each zone is named. */
+function zonesOf(events) {
   const years = new Map();
   for (const event of events.filter((e) => e.repeat && e.startsAt && e.timezone !== 'UTC')) {
     const year = Number(ownDayOf(event).slice(0, 4));
     years.set(event.timezone, Math.min(year, years.get(event.timezone) ?? year));
   }
-  const thisYear = new Date(now).getUTCFullYear();
-  return [...years].map(([zone, first]) =>
-    zoneDefinition(zone, first, Math.max(first, thisYear) + YEARS_OF_CLOCK_CHANGES),
-  );
+  return years;
 }
 
 /**
- * The file's text. Ideas have no day, and are left out.
+ * The file's text, a date at a time. Ideas have no day, and are left out.
  * @param events all the live event records
  * @param only a date or an occurrence, to write just that date or that occurrence's series
  */
-export function writeCalendarFile(events, { now, only }) {
+export function* calendarFilePieces(events, { now, only }) {
   const series = only && seriesOf(events, only);
   const wanted = ([event]) =>
     series ? event.repeat && familyOf(event) === familyOf(series) : event.id === only.id;
   const groups = withOccurrences(events).filter((group) => !only || wanted(group));
-  const zones = zoneDefinitions(
-    groups.map(([event]) => event),
-    now,
-  );
-  return ICAL.stringify([
-    'vcalendar',
-    [text('version', '2.0'), text('prodid', '-//Couple Shared Wallet//Dates//EN')],
-    [...zones, ...groups.flatMap(componentsOf)],
-  ]);
+  const thisYear = new Date(now).getUTCFullYear();
+
+  yield 'BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Couple Shared Wallet//Dates//EN\r\n';
+  for (const [zone, first] of zonesOf(groups.map(([event]) => event))) {
+    yield stringify(
+      zoneDefinition(zone, first, Math.max(first, thisYear) + YEARS_OF_CLOCK_CHANGES),
+    );
+  }
+  for (const group of groups) yield componentsOf(group).map(stringify).join('');
+  yield 'END:VCALENDAR\r\n';
 }
+
+/** The same as one text. */
+export const writeCalendarFile = (events, options) =>
+  [...calendarFilePieces(events, options)].join('');

@@ -37,10 +37,15 @@ function toRow(log) {
   return COLUMNS.map((column) => cells[column]);
 }
 
-/** The file for these logs, oldest first. */
-export function writeLogCsv(logs) {
-  const rows = [COLUMNS, ...[...logs].sort(byDay).map(toRow)];
-  // Excel in some countries splits on semicolons, which would start a new cell inside a note.
-  const quotes = (cell) => /[;\t]/.test(cell);
-  return `${BYTE_ORDER_MARK}${Papa.unparse(rows, { quotes })}\r\n`;
+// Excel in some countries splits on semicolons, which would start a new cell inside a note.
+const quotes = (cell) => /[;\t]/.test(cell);
+const toLine = (cells) => `${Papa.unparse([cells], { quotes })}\r\n`;
+
+/** The file for these logs, oldest first, a row at a time. */
+export function* logCsvPieces(logs) {
+  yield BYTE_ORDER_MARK + toLine(COLUMNS);
+  for (const log of [...logs].sort(byDay)) yield toLine(toRow(log));
 }
+
+/** The same as one text. */
+export const writeLogCsv = (logs) => [...logCsvPieces(logs)].join('');

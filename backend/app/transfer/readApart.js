@@ -28,10 +28,14 @@ export function readApart(kind, { fd, ...upload }, options, signal) {
   });
   return new Promise((resolve, reject) => {
     child.on('error', reject);
-    child.once('message', ({ result, problem, fault }) => {
+    const earlier = {};
+    child.on('message', ({ list, items, result, problem, fault }) => {
+      if (list) return (earlier[list] ??= []).push(...items);
       child.kill('SIGKILL');
-      if (result) resolve(result);
-      else reject(problem ? new Problem(problem.code, problem.message, problem) : new Error(fault));
+      if (problem) return reject(new Problem(problem.code, problem.message, problem));
+      if (fault) return reject(new Error(fault));
+      for (const name in earlier) result[name] = earlier[name].concat(result[name]);
+      return resolve(result);
     });
     // Running out of time or memory ends it by a signal, or on Windows with abort's exit code.
     child.once('close', (code) =>

@@ -1,14 +1,18 @@
 /** Importing and exporting dates and logs as files. */
+import { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { rule } from '@couple-wallet/core/fields';
 import { isLive } from '@couple-wallet/core/records/kinds';
-import { writeCalendarFile } from '@couple-wallet/core/transfer/calendarFile';
-import { writeLogCsv } from '@couple-wallet/core/transfer/logCsv';
+import { calendarFilePieces } from '@couple-wallet/core/transfer/calendarFile';
+import { logCsvPieces } from '@couple-wallet/core/transfer/logCsv';
 import { dayIn } from '@couple-wallet/core/zones';
 import * as z from 'zod/mini';
 import { coupleFeed, readAll } from '../sync/reads.js';
 import { createIntake } from './intake.js';
 import { DAY_ORDERS } from './logs/sheetDays.js';
 import { importEvents, importLogs } from './writes.js';
+
+const LONGEST_TURN_MS = 5;
 
 const flag = z.optional(z.stringbool());
 const ticks = z
@@ -34,11 +38,25 @@ const exporting = (summary, type) => ({
   schema: { summary, produces: [type], returns: z.string() },
 });
 
-const sendFile = (reply, name, type, text) =>
+/** Joins a file's pieces into chunks, and lets other requests be answered between them. */
+async function* inTurns(pieces) {
+  let chunk = '';
+  let since = performance.now();
+  for (const piece of pieces) {
+    chunk += piece;
+    if (performance.now() - since < LONGEST_TURN_MS) continue;
+    yield chunk;
+    await nextTurn();
+    [chunk, since] = ['', performance.now()];
+  }
+  yield chunk;
+}
+
+const sendFile = (reply, name, type, pieces) =>
   reply
     .header('Content-Disposition', `attachment; filename="${name}"`)
     .type(`${type}; charset=utf-8`)
-    .send(text);
+    .send(Readable.from(inTurns(pieces), { objectMode: false }));
 
 export async function transferRoutes(app, context) {
   const takeIn = createIntake(app.closing);
@@ -70,12 +88,12 @@ export async function transferRoutes(app, context) {
 
   const csv = exporting("The caller's own logs as CSV", 'text/csv');
   app.get('/logs/export', csv, async ({ member }, reply) =>
-    sendFile(reply, 'health-log.csv', 'text/csv', writeLogCsv(await readLive(member, 'logs'))),
+    sendFile(reply, 'health-log.csv', 'text/csv', logCsvPieces(await readLive(member, 'logs'))),
   );
 
   const ics = exporting("The couple's dates as iCalendar", 'text/calendar');
   app.get('/events/export', ics, async ({ member }, reply) => {
-    const text = writeCalendarFile(await readLive(member, 'events'), { now: context.now() });
-    return sendFile(reply, 'dates.ics', 'text/calendar', text);
+    const pieces = calendarFilePieces(await readLive(member, 'events'), { now: context.now() });
+    return sendFile(reply, 'dates.ics', 'text/calendar', pieces);
   });
 }

@@ -4,7 +4,7 @@ import { after, before, describe, test } from 'node:test';
 import { packTicks } from '@couple-wallet/core/transfer/ticks';
 import { ENGINES } from '../../testing/databases.js';
 import { startServer } from '../../testing/startServer.js';
-import { TODAY, calendar, event } from './testing/files.js';
+import { TODAY, appleExport, appleFlow, calendar, event } from './testing/files.js';
 
 const send = (user, path, text) => user.post(path, Buffer.from(text));
 const counts = ({ added, unchanged, skipped }) => [added, unchanged, ...skipped.map((s) => s.code)];
@@ -47,9 +47,18 @@ for (const engine of ENGINES) {
       const preview = await send(a, '/logs/import?preview=1', HISTORY);
       assert.deepEqual(preview.found.starts, ['2027-01-01', '2027-01-29', '2027-02-26']);
       assert.deepEqual(await items(a, '/logs'), []);
-      assert.deepEqual(counts(await send(a, '/logs/import', preview.csv)), [3, 0]);
+      assert.deepEqual(counts(await send(a, '/logs/import', HISTORY)), [3, 0]);
       assert.deepEqual(counts(await send(a, '/logs/import', HISTORY)), [0, 3]);
       assert.deepEqual(counts(await send(a, '/logs/import', await a.get('/logs/export'))), [0, 3]);
+    });
+
+    test('Apple’s preview can be confirmed without sending the file again', async () => {
+      const a = await server.signUp({ isTracker: true });
+      const file = appleExport(appleFlow('2027-01-01', 'Heavy', { start: 1 }));
+      const { csv } = await send(a, '/logs/import?preview=1', file);
+      await send(a, '/logs/import', csv);
+      const [{ day, periodFlag, flow }] = await items(a, '/logs');
+      assert.deepEqual([day, periodFlag, flow], ['2027-01-01', 'start', 'heavy']);
     });
 
     test('imported logs are hidden from the partner until she shares them', async () => {

@@ -57,7 +57,9 @@ export function importLogs(context, member, read, { preview, restore, share }) {
       skipped: [...skipped, ...plan.skipped],
       source,
       ignoredColumns,
-      ...(preview && { found: describeLogs(logs), csv: writeLogCsv(logs) }),
+      ...(preview && { found: describeLogs(logs) }),
+      // Confirming with this in place of the file saves uploading gigabytes twice.
+      ...(preview && source === 'apple' && { csv: writeLogCsv(logs) }),
     };
     return { writes, answer };
   }

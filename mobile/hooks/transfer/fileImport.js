@@ -41,7 +41,7 @@ export function useFileImport({ url, mostBytes }) {
         throw new Problem('file_too_large', 'The file is too large', { params: { limit } });
       }
       const preview = await send({ ...params, preview: 1 }, { ...bodyOfFile(), signal });
-      if (!signal.aborted) setState({ step: 'preview', name, preview });
+      if (!signal.aborted) setState({ step: 'preview', name, preview, readWith: params });
     } catch (problem) {
       if (!signal.aborted) setState({ step: 'choose', name, problem });
     }
@@ -67,7 +67,7 @@ export function useFileImport({ url, mostBytes }) {
     update({ saving: true, problem: null });
     const asText = { data: text, headers: { 'Content-Type': 'application/octet-stream' } };
     try {
-      held.current.saving = send(params, text ? asText : bodyOfFile());
+      held.current.saving = send({ ...state.readWith, ...params }, text ? asText : bodyOfFile());
       const result = await held.current.saving;
       // The import is stored by now, and the next poll would bring it anyway.
       await catchUp().catch(() => {});

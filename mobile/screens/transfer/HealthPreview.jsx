@@ -91,7 +91,7 @@ export function HealthPreview({ title, flow }) {
     );
   }
 
-  // The preview's own CSV is sent back, so that a large file is uploaded only once.
+  // Apple's preview comes with its logs as CSV, so that the large file is uploaded only once.
   const confirm = () =>
     flow.confirm({ restore: Number(restore), ...(linked && { share: Number(share) }) }, csv);
   const name = partner?.displayName;
