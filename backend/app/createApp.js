@@ -20,6 +20,8 @@ import { scheduleUpkeep } from './upkeep.js';
 import { walletRoutes } from './wallet/routes.js';
 import { webApp } from './web/webApp.js';
 
+const LONGEST_UPLOAD_MS = 60 * 60_000;
+
 // Each is a Fastify plugin whose options are the context, `{database, now, settings}`.
 const FEATURES = [
   authRoutes,
@@ -55,6 +57,7 @@ export async function createApp({ database, now = Date.now, settings = {} }) {
     // A request's line holds its caller's address and the ids of their records.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT,
+    requestTimeout: LONGEST_UPLOAD_MS,
     frameworkErrors: (error, request, reply) => sendError(error, request, stampReply(reply, now)),
   });
   signalClosing(app);

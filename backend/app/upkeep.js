@@ -13,6 +13,7 @@ export async function runUpkeep(context) {
   await context.database.transact((tx) =>
     tx.deleteFrom('attempts').where('endsAt', '<=', now).execute(),
   );
+  await context.database.tidy?.();
 }
 
 /** Runs the upkeep when the app starts, and then hourly. */

@@ -40,9 +40,18 @@ export function groupCommit(db) {
     }
   }
 
+  /** Lets the event loop run for as long as each turn brings more writes. */
+  async function gather() {
+    let before;
+    do {
+      before = waiting.length;
+      await nextTurn();
+    } while (waiting.length > before && waiting.length < LARGEST_GROUP);
+  }
+
   async function drain() {
     while (waiting.length > 0) {
-      await nextTurn();
+      await gather();
       await commit(waiting.splice(0, LARGEST_GROUP));
     }
     running = null;

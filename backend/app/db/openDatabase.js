@@ -5,11 +5,11 @@ import { openSqlite } from './sqlite.js';
 import { Wakeups } from './wakeups.js';
 
 /**
- * Opens and migrates a database: `{db, transact, wakeups, close, sqlite?}`.
+ * Opens and migrates a database: `{db, transact, wakeups, close, sqlite?, tidy?}`.
  * - `db` is Kysely, for reads.
  * - `transact(work)` runs `work(tx, wake)` all or nothing, and resolves once it is on disk.
  *   `wake(userId)` has that user's held polls answered after the commit.
- * - `sqlite` is a better-sqlite3 handle, for backups.
+ * - `sqlite` is a better-sqlite3 handle, for backups, and `tidy()` empties its write-ahead log.
  * @param options `{file}` (which may be ':memory:') or `{url}`; `beforeMigrate(sqlite)` is awaited
  *   before an existing database is changed
  */
@@ -34,5 +34,6 @@ export async function openDatabase({ file, url, beforeMigrate }) {
     return result;
   }
 
-  return { db: engine.reader, sqlite: engine.sqlite, transact, wakeups, close: engine.close };
+  const { reader: db, sqlite, tidy, close } = engine;
+  return { db, transact, wakeups, close, sqlite, tidy };
 }

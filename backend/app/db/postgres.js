@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { statementNames } from './prepared.js';
 
 const CHANNEL = 'wallet_wakeups';
 const RECONNECT_MS = 500;
@@ -15,6 +16,14 @@ types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 // Whoever is using a connection that breaks gets the error from their query.
 const ignore = () => {};
+
+// Kysely sends bare text, which PostgreSQL would parse and plan each time.
+class PreparingClient extends pg.Client {
+  query(text, ...rest) {
+    const name = statementNames.get(text);
+    return super.query(name ? { name, text } : text, ...rest);
+  }
+}
 
 /** Keeps one connection listening, and makes a new one whenever it is lost. */
 function relay(config, onMessage) {
@@ -46,8 +55,18 @@ function relay(config, onMessage) {
 
 /** Opens the database at a URL. */
 export function openPostgres(url, wakeups) {
-  const config = { connectionString: url, connectionTimeoutMillis: 5000, keepAlive: true, types };
-  const pool = new pg.Pool({ ...config, application_name: 'couple-wallet' });
+  const config = {
+    connectionString: url,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
+    types,
+  };
+  const pool = new pg.Pool({
+    ...config,
+    Client: PreparingClient,
+    application_name: 'couple-wallet',
+  });
   pool.on('error', ignore);
   pool.on('connect', (client) => client.on('error', ignore));
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });

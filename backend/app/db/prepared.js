@@ -7,10 +7,19 @@ class Slot {
   }
 }
 
+/** A name for each of these queries, by its text, under which PostgreSQL can keep its plan. */
+export const statementNames = new Map();
+
 const slots = new Proxy({}, { get: (_, name) => new Slot(name) });
 
 /** Whether a Kysely instance or transaction talks to SQLite. */
 export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
+
+function compile(build, db) {
+  const query = build(db, slots).compile();
+  if (!statementNames.has(query.sql)) statementNames.set(query.sql, `q${statementNames.size}`);
+  return query;
+}
 
 /**
  * Turns `build(db, $)`, where `$.name` stands for a value, into `(db, values) => rows`.
@@ -20,7 +29,7 @@ export function prepared(build) {
   const byDialect = new Map();
   return async (db, values) => {
     const dialect = isSqlite(db);
-    if (!byDialect.has(dialect)) byDialect.set(dialect, build(db, slots).compile());
+    if (!byDialect.has(dialect)) byDialect.set(dialect, compile(build, db));
     const query = byDialect.get(dialect);
     const parameters = query.parameters.map((value) =>
       value instanceof Slot ? values[value.name] : value,

@@ -52,6 +52,8 @@ export function openSqlite(file) {
   // Without this, deleted text stays readable in the file's free pages.
   writing.pragma('secure_delete = ON');
   writing.pragma('temp_store = MEMORY');
+  // Each write touches several indexes; rarer checkpoints copy each of their pages fewer times.
+  writing.pragma('wal_autocheckpoint = 8000');
   const reading = writing.memory ? writing : new Database(file, { readonly: true });
   const writer = kyselyOver(writing);
   const { transact, drained } = groupCommit(writer);
@@ -60,6 +62,11 @@ export function openSqlite(file) {
     reader: writing.memory ? writer : kyselyOver(reading),
     sqlite: writing,
     transact,
+    // The log still holds the old pages of what was erased.
+    async tidy() {
+      await drained();
+      if (!writing.inTransaction) writing.pragma('wal_checkpoint(TRUNCATE)');
+    },
     async close() {
       await drained();
       reading.close();

@@ -3,7 +3,7 @@
  * feed as it is written, and taken back when it stops being shared, so no read has to filter.
  */
 import { logForPartner, trackingForPartner } from '@couple-wallet/core/cycle/sharing';
-import { alreadyHolds, recordIn } from '../sync/rows.js';
+import { recordIn } from '../sync/rows.js';
 
 /** A user's `tracking` record. */
 export const trackingOf = async (ledger, userId) =>
@@ -11,7 +11,8 @@ export const trackingOf = async (ledger, userId) =>
 
 async function keepCopy(ledger, key, copy) {
   const row = await ledger.find(key.feed, key.kind, key.id);
-  if (!alreadyHolds(row, copy)) await ledger.put(key, copy, { copied: 1, periodDay: null });
+  const body = copy && JSON.stringify({ ...copy, revision: row?.revision });
+  if (body !== (row?.body ?? null)) await ledger.put(key, copy, { copied: 1, periodDay: null });
   await ledger.giveWay();
 }
 

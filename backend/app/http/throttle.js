@@ -6,6 +6,7 @@ import { digest } from '../auth/secrets.js';
 
 const WINDOW_MS = 15 * 60_000;
 const REQUESTS_A_MINUTE = 30_000;
+const WRONG_GUESSES = ['bad_credentials', 'wrong_password', 'bad_code', 'invalid'];
 
 /** How many tries an account, and a network address, has in each window. */
 export const ALLOWANCES = {
@@ -73,9 +74,16 @@ export async function countTry({ database, now, settings }, purpose, { account, 
 /** Runs a guess. It counts before it runs, so that guesses sent together cannot slip through. */
 export async function throttled(context, purpose, caller, guess) {
   const takeBack = await countTry(context, purpose, caller);
-  const result = await guess();
-  await takeBack();
-  return result;
+  let wrong = false;
+  try {
+    return await guess();
+  } catch (error) {
+    wrong = WRONG_GUESSES.includes(error.code);
+    throw error;
+  } finally {
+    // The guess has had its effect, so failing to take it back must not change the answer.
+    if (!wrong) await takeBack().catch(() => {});
+  }
 }
 
 /** Forgets the tries made at an account. */

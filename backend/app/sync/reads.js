@@ -5,12 +5,17 @@ import { notFound } from '../http/errors.js';
 import { feedOf, rowsByKey } from './ledger.js';
 import { holdsLive, recordIn } from './rows.js';
 
-const rowsAfter = prepared((db, $) =>
+/** A query for the live records of a kind in a feed. */
+export const liveRows = (db, feed, kind) =>
   db
     .selectFrom('records')
+    .where('feed', '=', feed)
+    .where('kind', '=', kind)
+    .where('sortKey', 'is not', null);
+
+const rowsAfter = prepared((db, $) =>
+  liveRows(db, $.feed, $.kind)
     .select(['id', 'sortKey', 'body'])
-    .where('feed', '=', $.feed)
-    .where('kind', '=', $.kind)
     .where(({ eb, refTuple, tuple }) => eb(refTuple('sortKey', 'id'), '>', tuple($.sortKey, $.id)))
     .orderBy('sortKey')
     .orderBy('id')
@@ -22,14 +27,6 @@ export function coupleFeed(member) {
   if (!member.coupleId) throw new Problem('not_linked', 'Link with your partner first');
   return member.coupleId;
 }
-
-/** A query for the live records of a kind in a feed. */
-export const liveRows = (db, feed, kind) =>
-  db
-    .selectFrom('records')
-    .where('feed', '=', feed)
-    .where('kind', '=', kind)
-    .where('sortKey', 'is not', null);
 
 /** The member's own records of a kind, or their couple's, tombstones included, in no order. */
 export async function readAll(db, member, kind) {

@@ -62,7 +62,3 @@ export const recordIn = (row) => (row?.body ? JSON.parse(row.body) : undefined);
 
 /** Whether a row holds a live record. */
 export const holdsLive = (row) => Boolean(row) && row.sortKey !== null;
-
-/** Whether storing this record would leave a row as it is. */
-export const alreadyHolds = (row, record) =>
-  (row?.body ?? null) === (record ? JSON.stringify({ ...record, revision: row?.revision }) : null);

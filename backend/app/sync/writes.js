@@ -12,7 +12,7 @@ import { categoryRules, depositRules, expenseRules } from '../wallet/writes.js';
 import { feedOf, inLedger } from './ledger.js';
 import { coupleFeed } from './reads.js';
 import { once } from './receipts.js';
-import { alreadyHolds, holdsLive, recordIn } from './rows.js';
+import { holdsLive, recordIn } from './rows.js';
 
 /**
  * What a kind adds to the path. Each part is optional.
@@ -93,7 +93,7 @@ async function apply(ledger, member, writer, write) {
     },
     originFor(member, writer, write.kind),
   );
-  if (alreadyHolds(before, merged)) return { before, row: before };
+  if (JSON.stringify(merged) === JSON.stringify(stored)) return { before, row: before };
   const { record = merged, columns } =
     (await settle?.(ledger, member, { record: merged, fields, row: before })) ?? {};
   const row = await ledger.put(key, record, columns);

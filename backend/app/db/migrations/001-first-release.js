@@ -105,8 +105,17 @@ const records = (schema) => [
     .addColumn('periodDay', 'text')
     .addColumn('body', 'text')
     .addPrimaryKeyConstraint('recordsKey', ['feed', 'kind', 'id']),
-  schema.createIndex('recordsByRevision').on('records').columns(['feed', 'revision']),
-  schema.createIndex('recordsInOrder').on('records').columns(['feed', 'kind', 'sortKey', 'id']),
+  // Always true, but it keeps PostgreSQL, before it has statistics, from looking up ids by this.
+  schema
+    .createIndex('recordsByRevision')
+    .on('records')
+    .columns(['feed', 'revision'])
+    .where(...isSet('revision')),
+  schema
+    .createIndex('recordsInOrder')
+    .on('records')
+    .columns(['feed', 'kind', 'sortKey', 'id'])
+    .where(...isSet('sortKey')),
   ...['dateEventId', 'lastDay', 'periodDay'].map((column) =>
     schema
       .createIndex(`records_${column}`)
