@@ -140,7 +140,6 @@ export default {
     title: 'Temperature, last 60 days',
     empty: 'No temperatures to show.',
     emptyOwn: 'Log your temperature on waking, and the chart appears here.',
-    noReading: 'No reading',
     period: 'Period',
     fertile: 'Fertile (est.)',
     coverLine: 'Cover line',

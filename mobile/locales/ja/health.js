@@ -141,13 +141,11 @@ export default {
     title: '基礎体温（直近60日）',
     empty: '表示できる体温はありません。',
     emptyOwn: '起きてすぐの体温を記録すると、ここにグラフが表示されます。',
-    noReading: '記録なし',
     period: '生理',
     fertile: '妊娠しやすい時期（目安）',
     coverLine: '基準線',
     disturbed: '参考値',
-    spoken_one:
-      '基礎体温のグラフ。記録は{{count}}件、{{lowest}}から{{highest}}。最新は{{day}}の{{latest}}。',
+    spoken_one: '基礎体温のグラフ。記録は1件で、{{day}}の{{latest}}。',
     spoken_other:
       '基礎体温のグラフ。記録は{{count}}件、{{lowest}}から{{highest}}。最新は{{day}}の{{latest}}。',
   },

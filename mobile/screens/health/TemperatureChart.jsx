@@ -67,7 +67,7 @@ function Underlay({ days, plot, domain: [lowest, highest], width }) {
   );
 }
 
-/** `days` are from `chartDays`, and `onChoose` gets the day that was tapped. */
+/** `days` are from `chartDays`, and `onChoose` gets the day of the reading nearest to a tap. */
 function TemperatureChart({ days, width, description, chosenIndex, onChoose }) {
   const { colors } = useTheme();
   const { formatDay } = useText();
@@ -107,11 +107,17 @@ function TemperatureChart({ days, width, description, chosenIndex, onChoose }) {
       },
       crosshair: { color: colors.muted },
       activeDot: { radius: 5, fill: 'series', stroke: colors.background, strokeWidth: 2 },
-      interaction: { mode: 'tap', onSelect: ({ index }) => onChoose(days[index].day) },
       formatXLabel: (day) => formatDay(day, 'numeric'),
     }),
-    [days, colors, formatDay, onChoose],
+    [days, colors, formatDay],
   );
+  // The library's own tap takes a touch as it begins, which stops a browser from scrolling the page.
+  function chooseNearest({ nativeEvent: { locationX } }) {
+    const position = ((locationX - plot.x) / plot.width) * (days.length - 1);
+    const distance = (entry) => Math.abs(days.indexOf(entry) - position);
+    const measured = days.filter(({ reading }) => reading !== null);
+    onChoose(measured.sort((a, b) => distance(a) - distance(b))[0].day);
+  }
   return (
     <View>
       {plot && <Underlay days={days} plot={plot} domain={chart.yDomain} width={width} />}
@@ -129,8 +135,15 @@ function TemperatureChart({ days, width, description, chosenIndex, onChoose }) {
         selectedIndex={chosenIndex}
         onLayoutDebug={notePlot}
         accessibilityLabel={description}
-        testID="temperature-chart"
       />
+      {plot && (
+        <View
+          testID="temperature-chart"
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={chooseNearest}
+        />
+      )}
     </View>
   );
 }

@@ -44,9 +44,7 @@ function Readout({ day, reading, disturbed, coverLine }) {
   const { t, formatDay } = words;
   return (
     <Stack row wrap gap="sm" aria-live="polite">
-      <Text variant="strong">
-        {reading === null ? t('health.chart.noReading') : readingText(words, reading, disturbed)}
-      </Text>
+      <Text variant="strong">{readingText(words, reading, disturbed)}</Text>
       <Text variant="small" tone="muted">
         {formatDay(day, 'weekday')}
         {coverLine && ` · ${t('health.chart.coverLine')} ${formatTemperature(coverLine)}`}
@@ -88,7 +86,7 @@ export function TemperatureSection({ view }) {
   const [width, setWidth] = useState(0);
   const [tapped, setTapped] = useState(null);
   const measured = days.filter(({ reading }) => reading !== null);
-  const chosen = days.find(({ day }) => day === tapped) ?? measured.at(-1);
+  const chosen = measured.find(({ day }) => day === tapped) ?? measured.at(-1);
   return (
     <>
       <SectionHeading title={t('health.chart.title')} />
@@ -100,6 +98,7 @@ export function TemperatureSection({ view }) {
         <Stack gap="xs">
           <Readout {...chosen} />
           <View
+            testID="temperature-frame"
             style={styles.chart}
             onLayout={({ nativeEvent }) => setWidth((old) => nativeEvent.layout.width || old)}
           >

@@ -1,0 +1,128 @@
+/** The Health tab, its sheets and its Home card under the phone presets. */
+import { cyclesOf, readingsFrom } from '@couple-wallet/core/cycle/testing/logs';
+import { predictCycle } from '@couple-wallet/core/cycle/prediction';
+import { addDays, dateToDay } from '@couple-wallet/core/days';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { printAsync } from 'expo-print';
+import { readRecords } from '@/hooks/records';
+import {
+  AKI,
+  AS_AKI,
+  AS_BEN,
+  BEN,
+  COUPLE_ID,
+  renderScreen,
+  renderSheet,
+} from '@/testing/renderScreen';
+import HealthScreen from './HealthScreen';
+import HomeCycle from './HomeCycle';
+
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
+
+const today = dateToDay(new Date());
+// Three cycles of 28 days, and today is day 26 of the fourth, after a temperature shift.
+const logs = [
+  ...cyclesOf([28, 28, 28], addDays(today, -109)),
+  ...readingsFrom(addDays(today, -18), [36.3, 36.4, 36.3, 36.4, 36.3, 36.4, 36.7, 36.7, 36.7]),
+  { day: today, mood: 2, note: 'Early night' },
+].map((log) => ({ periodFlag: 'none', ...log, userId: AKI.id }));
+const held = { records: { logs }, prediction: predictCycle(logs) };
+const withTracking = (tracking) => ({
+  ...held,
+  records: { logs, tracking: [{ id: AKI.id, userId: AKI.id, ...tracking }] },
+});
+const EDIT_CONTROLS = /Log today|Edit|Period started|Mark a past|Pause|Import/;
+const FROM_TEMPERATURE = /^From temperature/;
+
+test('the tracker sees her status, both estimates with their label, and the chart', async () => {
+  await renderScreen(<HealthScreen />, held);
+  expect(screen.getByText('Cycle day 26 · Luteal phase')).toBeTruthy();
+  expect(screen.getByText(FROM_TEMPERATURE)).toBeTruthy();
+  expect(screen.getByText('Estimate only – not for contraception or diagnosis.')).toBeTruthy();
+  expect(screen.getAllByText(EDIT_CONTROLS)).toHaveLength(5);
+  await fireEvent(screen.getByTestId('temperature-frame'), 'layout', {
+    nativeEvent: { layout: { width: 358 } },
+  });
+  expect(
+    await screen.findByLabelText(/^Temperature chart with 9 readings/, {}, { timeout: 20_000 }),
+  ).toBeTruthy();
+});
+
+test('the partner reads the logs with no edit control, and nothing drawn from all her logs', async () => {
+  await renderScreen(<HealthScreen />, { ...held, me: AS_BEN });
+  expect(screen.getByText('Period expected in about 3 days')).toBeTruthy();
+  expect(screen.getByText('Early night')).toBeTruthy();
+  expect(screen.queryByText(EDIT_CONTROLS)).toBeNull();
+  expect(screen.queryByText(/^From temperature|Cycle history|Cover line/)).toBeNull();
+});
+
+test('with her history shared, the partner also sees what is drawn from it', async () => {
+  await renderScreen(<HealthScreen />, {
+    ...withTracking({ historySharedWith: COUPLE_ID }),
+    me: AS_BEN,
+  });
+  expect(screen.getByText(FROM_TEMPERATURE)).toBeTruthy();
+  expect(screen.getByText('Cycle history')).toBeTruthy();
+});
+
+test('a couple with no tracker is offered the role', async () => {
+  await renderScreen(<HealthScreen />, {
+    me: { ...AS_BEN, partner: { ...AKI, isTracker: false } },
+  });
+  expect(screen.getByRole('button', { name: 'Track my cycle' })).toBeTruthy();
+});
+
+test('a former tracker still reaches her own logs', async () => {
+  const me = {
+    ...AS_AKI,
+    user: { ...AKI, isTracker: false },
+    partner: { ...BEN, isTracker: true },
+  };
+  await renderScreen(<HealthScreen />, { records: { logs }, me });
+  expect(screen.queryByText('Early night')).toBeNull();
+  await fireEvent.press(screen.getByRole('radio', { name: 'My own logs' }));
+  expect(screen.getByText('Early night')).toBeTruthy();
+});
+
+test('Home names the tracker to the partner, and gives him no button', async () => {
+  await renderScreen(<HomeCycle />, { ...held, me: AS_BEN });
+  expect(screen.getByText('Aki’s next period')).toBeTruthy();
+  expect(screen.queryByText('Period started')).toBeNull();
+});
+
+test('in the log, a flow suggests a start, and saving keeps what the day held', async () => {
+  await renderSheet('log', { day: today }, held);
+  await fireEvent.press(screen.getByRole('radio', { name: 'Heavy' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findByText('Saved');
+  expect(readRecords('logs').find((log) => log.day === today)).toMatchObject({
+    periodFlag: 'start',
+    flow: 'heavy',
+    note: 'Early night',
+  });
+});
+
+test('the summary goes to the print dialog as HTML, without her notes', async () => {
+  await renderSheet(
+    'doctorSummary',
+    {},
+    withTracking({ pauses: [{ from: '2020-01-01', to: '2020-02-01', reason: '<b>' }] }),
+  );
+  await fireEvent.press(screen.getByRole('button', { name: 'Print or save as PDF' }));
+  const [[{ html }]] = printAsync.mock.calls;
+  expect(html).toContain('Average cycle: 28 days');
+  expect(html).toContain('&lt;b&gt;');
+  expect(html).not.toContain('Early night');
+});
+
+test.each([
+  ['period', '過去の生理を記録'],
+  ['pastStarts', '前回の開始日'],
+  ['cycleHistory', '平均周期'],
+  ['cycleMethod', '計算に使った周期'],
+  ['cyclePause', 'お休みを始める日'],
+  ['healthSharing', 'Benさんの見え方を確認'],
+])('the %s sheet renders in Japanese', async (name, text) => {
+  await renderSheet(name, {}, { ...held, language: 'ja' });
+  expect(screen.getByText(text)).toBeTruthy();
+});
