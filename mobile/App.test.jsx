@@ -3,7 +3,7 @@ import { dayIn } from '@couple-wallet/core/zones';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { goToTab } from '@/hooks/navigation';
 import { holdRecoveryCode } from '@/hooks/recoveryCode';
-import { Entrance } from '@/screens/shell/views';
+import { Entrance, SHEET_VIEWS, SheetStack, TAB_VIEWS, TabNavigator } from '@/screens/shell/views';
 import { signInOffline, startSignedOut } from '@/store/testing/signInOffline';
 import { AKI, AS_AKI, AS_BEN } from '@/testing/renderScreen';
 import App from './App';
@@ -14,19 +14,20 @@ jest.mock('@/screens/shell/views', () => ({
   preloadViews: () => new Promise(() => {}),
 }));
 
-const SLOW = { timeout: 25_000 };
-const button = (name) => screen.findByRole('button', { name }, SLOW);
+const button = (name) => screen.findByRole('button', { name });
+
+const VISITED = [Entrance, SheetStack, SHEET_VIEWS.server, TabNavigator, TAB_VIEWS.Settings];
+beforeAll(() => Promise.all(VISITED.map((view) => view.preload())));
 
 async function openApp(me, records) {
   await (me ? signInOffline({ me, records }) : startSignedOut());
-  await Entrance.preload();
   await render(<App />);
 }
 
 test('a phone with no server asks for one, and refuses an unencrypted address', async () => {
   await openApp(null);
   await fireEvent.press(await button(/Server/));
-  const address = await screen.findByLabelText('Server address', {}, SLOW);
+  const address = await screen.findByLabelText('Server address');
   await fireEvent.changeText(address, 'http://wallet.example.com');
   await fireEvent.press(await button('Save'));
   expect(await screen.findByText(/not encrypted/)).toBeOnTheScreen();
@@ -81,7 +82,7 @@ test('Home has the whole balance and this month’s totals, and leads to the tab
   expect(screen.getAllByRole('tab')).toHaveLength(5);
 
   await act(async () => goToTab('Settings'));
-  expect(await screen.findByRole('heading', { name: 'Settings' }, SLOW)).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Settings' })).toBeSelected();
   expect(screen.queryByTestId('balance')).toBeNull();
 });

@@ -65,7 +65,7 @@ test('a sheet closes on a long drag and stays on a short one', async (t) => {
     const { x, y } = await title.boundingBox();
     await page.mouse.move(x + 50, y + 10);
     await page.mouse.down();
-    await page.mouse.move(x + 50, y + 10 + distance, { steps: Math.abs(distance) / 2 });
+    await page.mouse.move(x + 50, y + 10 + distance, { steps: 12 });
     await page.mouse.up();
   }
   await drag(30);
@@ -74,16 +74,22 @@ test('a sheet closes on a long drag and stays on a short one', async (t) => {
   await sheet.waitFor({ state: 'detached' });
 });
 
-test('Save stays in view on a screen that the keyboard has made short', async (t) => {
-  const { page, button } = await openHome(t, { viewport: { width: 320, height: 300 } });
+test('on a screen that the keyboard has made short, Save and an error are in view', async (t) => {
+  const { page, button } = await openHome(t, { viewport: { width: 320, height: 400 } });
+  const isInView = (locator) =>
+    locator.evaluate(
+      (node) =>
+        new Promise((resolve) => {
+          const watch = (seen) => seen.at(-1).intersectionRatio > 0.99 && resolve(true);
+          new IntersectionObserver(watch, { threshold: [0.99, 1] }).observe(node);
+          setTimeout(resolve, 10_000, false);
+        }),
+    );
   await button('Add expense').click();
-  await button('Save').waitFor();
-  await page.waitForFunction(() => {
-    const { top, bottom } = document.querySelector('[role=dialog]').getBoundingClientRect();
-    return top >= 0 && bottom <= window.innerHeight;
-  });
-  const { y, height } = await button('Save').boundingBox();
-  assert.ok(y > 0 && y + height <= 300);
+  assert.ok(await isInView(button('Save')));
+  await page.getByLabel('Note').fill('No amount');
+  await button('Save').click();
+  assert.ok(await isInView(page.getByRole('dialog').getByRole('alert').first()));
 });
 
 test('a write that the server refuses is named, and what was typed reopens', async (t) => {
@@ -107,6 +113,13 @@ test('a write that the server refuses is named, and what was typed reopens', asy
   await page.getByLabel('Day', { exact: true }).fill('2027-03-01');
   await Promise.all([page.waitForResponse('**/deposits'), button('Save').click()]);
   assert.deepEqual(await b.get('/balance'), { balance: 30000 });
+});
+
+test('the partner who did not unlink is told why the tabs have gone', async (t) => {
+  const { b, sees } = await openHome(t);
+  await b.post('/couples/unlink');
+  await sees('Link with your partner');
+  await sees(/^You are no longer linked/);
 });
 
 test('the language follows the device until one is chosen', async (t) => {

@@ -1,7 +1,7 @@
 /** A day or a time chosen with the system's picker: a dialog on Android, a wheel in place on iOS. */
 import { dateToDay, dayToDate } from '@couple-wallet/core/days';
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { useText } from '@/locales';
 import { PickerBox } from './PickerBox';
@@ -42,10 +42,21 @@ export function ClockInput({ mode, label, value, onChange, min, max, error, chil
     if (inPlace && !value) onChange(start);
     setOpen(!open);
   };
-  const choose = (event, date) => {
-    setOpen(inPlace);
-    onChange(fromDate(date));
-  };
+
+  // Android's dialog goes back to `value` whenever it is given a new callback.
+  const latestOnChange = useRef(onChange);
+  useEffect(() => {
+    latestOnChange.current = onChange;
+  });
+  const dismiss = useCallback(() => setOpen(false), []);
+  const choose = useCallback(
+    (event, date) => {
+      setOpen(inPlace);
+      latestOnChange.current(fromDate(date));
+    },
+    [fromDate, inPlace],
+  );
+
   return (
     <>
       <PickerBox
@@ -66,7 +77,7 @@ export function ClockInput({ mode, label, value, onChange, min, max, error, chil
           locale={text.language}
           themeVariant={scheme}
           onValueChange={choose}
-          onDismiss={() => setOpen(false)}
+          onDismiss={dismiss}
         />
       )}
     </>

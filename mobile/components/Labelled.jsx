@@ -3,13 +3,15 @@ import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { TYPE } from '@/constants/type';
 import { Message, Text } from './Text';
+import { useRevealOnError } from './reveal';
 import { makeStyles } from './theme';
 
 /** Puts a label, and a hint or an error, around any control. */
 export function Labelled({ label, hideLabel, hint, error, style, children }) {
   const styles = useInputStyles();
+  const view = useRevealOnError(error);
   return (
-    <View style={[styles.labelled, style]}>
+    <View ref={view} style={[styles.labelled, style]}>
       {Boolean(label) && !hideLabel && <Text variant="label">{label}</Text>}
       {children}
       {Boolean(error) && (

@@ -1,11 +1,12 @@
 /** What a sheet shows: a title, content that scrolls, and a footer that stays above the keyboard. */
-import { createContext, use, useEffect } from 'react';
+import { createContext, use, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/layout';
 import { useText } from '@/locales';
 import { Button, IconButton } from './Button';
 import { Notice } from './Notice';
 import { Text } from './Text';
+import { RevealContext, useRevealer } from './reveal';
 import { makeStyles } from './theme';
 
 const nothing = () => {};
@@ -45,6 +46,9 @@ export function Sheet({
   const styles = useStyles();
   const { t } = useText();
   const { requestClose, describe, DragArea } = useSheet();
+  const ownScrollRef = useRef(null);
+  const scroller = scrollRef ?? ownScrollRef;
+  const reveal = useRevealer(scroller);
   useEffect(() => describe({ title, dirty }), [describe, title, dirty]);
   return (
     <View style={[styles.sheet, (full || !scroll) && styles.full]}>
@@ -60,12 +64,12 @@ export function Sheet({
       </DragArea>
       {scroll ? (
         <ScrollView
-          ref={scrollRef}
+          ref={scroller}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          {children}
+          <RevealContext value={reveal}>{children}</RevealContext>
         </ScrollView>
       ) : (
         children

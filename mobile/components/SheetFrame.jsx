@@ -56,10 +56,14 @@ export function SheetFrame({ title, onTop, leaving, onGone, children, ...control
   useEffect(() => {
     shown.set(leaving ? withTiming(0, LEAVE) : withTiming(1, ENTER));
     if (!leaving) return undefined;
+    // Stops the spring back, so that a dragged sheet leaves from where it was let go.
     dragged.set(dragged.get());
     const timer = setTimeout(onGone, still ? 0 : LEAVE.duration);
     return () => clearTimeout(timer);
   }, [leaving, onGone, shown, dragged, still]);
+
+  // The second half of a double tap lands here while the sheet is still coming in.
+  const pressOutside = () => shown.get() === 1 && requestClose();
 
   const fading = useAnimatedStyle(() => ({ opacity: shown.get() }));
   const sliding = useAnimatedStyle(() => ({
@@ -77,7 +81,7 @@ export function SheetFrame({ title, onTop, leaving, onGone, children, ...control
       style={[styles.layer, { paddingTop: insets.top + SPACE.xl }, leaving && styles.untouchable]}
     >
       <Animated.View style={[styles.scrim, fading]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={styles.outside} />
+        <Pressable aria-hidden tabIndex={-1} onPress={pressOutside} style={styles.outside} />
       </Animated.View>
       <Animated.View
         onLayout={({ nativeEvent }) => travel.set(nativeEvent.layout.height)}

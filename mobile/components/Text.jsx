@@ -1,5 +1,5 @@
 /** Text in the app's type scale and colours. */
-import { Text as NativeText } from 'react-native';
+import { Platform, Text as NativeText } from 'react-native';
 import { TYPE } from '@/constants/type';
 import { makeStyles, useTheme } from './theme';
 
@@ -40,4 +40,7 @@ export function Message({ text, tone }) {
   );
 }
 
-const useStyles = makeStyles(() => ({ ...TYPE, center: { textAlign: 'center' } }));
+const useStyles = makeStyles(() => ({
+  ...TYPE,
+  center: { textAlign: 'center', ...Platform.select({ web: { textWrap: 'balance' } }) },
+}));

@@ -1,17 +1,24 @@
-/** The Escape key, which is a browser's way back. */
+/** A browser's ways back: the Escape key, and Android's Back button where CloseWatcher hears it. */
 import { useEffect } from 'react';
 
-/** Runs `action` on Escape. Pass null while it should not. */
+/** Runs `action` on either. Pass null while it should not. */
 export function useBackAction(action) {
   useEffect(() => {
     if (!action) return undefined;
     const onKey = (event) => {
+      if (event.key !== 'Escape') return;
       // While Japanese is being typed, Escape belongs to the conversion.
-      const meant = event.key === 'Escape' && !event.isComposing && !event.repeat;
-      if (meant) action();
+      if (event.isComposing) return;
+      event.preventDefault();
+      if (!event.repeat) action();
     };
     // Text inputs stop key events from bubbling.
     document.addEventListener('keydown', onKey, true);
-    return () => document.removeEventListener('keydown', onKey, true);
+    const watcher = window.CloseWatcher && new window.CloseWatcher();
+    watcher?.addEventListener('close', () => action());
+    return () => {
+      document.removeEventListener('keydown', onKey, true);
+      watcher?.destroy();
+    };
   }, [action]);
 }

@@ -26,6 +26,7 @@ export default {
   join: 'Link',
   roleLost:
     '{{name}} already tracks a cycle, and a couple has one tracker, so you joined as the supporting partner. Your own logs are kept.',
+  ended: 'You are no longer linked with your partner. Your own health log is kept.',
   health: 'My health log',
   account: 'My account',
 };

@@ -6,6 +6,7 @@ import { useRecoveryCode } from '@/hooks/recoveryCode';
 import { useRefusalToasts } from '@/hooks/refusals';
 import { closeAllSheets } from '@/hooks/sheets';
 import { clearToasts } from '@/hooks/toasts';
+import { useUnlinkToast } from '@/hooks/unlinkToast';
 import { setLanguage } from '@/locales';
 import { Tabs } from './Tabs';
 import { Entrance } from './views';
@@ -19,6 +20,7 @@ export function Gate() {
   const started = status !== 'starting';
 
   useRefusalToasts();
+  useUnlinkToast();
   useLayoutEffect(() => setLanguage(language), [language]);
   // A sheet or a toast must not show one user's or couple's records to the next.
   useEffect(() => closeAllSheets, [user?.id, linked]);

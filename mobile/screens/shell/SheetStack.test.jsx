@@ -3,15 +3,18 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { confirm, openSheet } from '@/hooks/sheets';
 import { renderScreen } from '@/testing/renderScreen';
+import { SHEET_VIEWS, SheetStack } from './views';
 
 const QUESTION = { title: 'Delete this date?', choices: [{ value: 'all', label: 'All of them' }] };
+
+beforeAll(() => Promise.all([SheetStack.preload(), SHEET_VIEWS.confirm.preload()]));
 
 async function ask(open) {
   let answer;
   await act(async () => {
     answer = open();
   });
-  await screen.findByText(QUESTION.title, {}, { timeout: 20_000 });
+  await screen.findByText(QUESTION.title);
   return { answer };
 }
 

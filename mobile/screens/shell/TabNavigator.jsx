@@ -14,7 +14,7 @@ import { TAB_VIEWS } from './views';
 const Tab = createBottomTabNavigator();
 
 // Home and the bar are drawn by Tabs, before this code has loaded.
-const drawnByTabs = () => null;
+const Nothing = () => null;
 
 function FocusedScene({ children }) {
   return <Scene shown={useIsFocused()}>{children}</Scene>;
@@ -42,12 +42,12 @@ export default function TabNavigator() {
       onStateChange={({ routes, index }) => arriveAt(routes[index].name)}
     >
       <Tab.Navigator
-        tabBar={drawnByTabs}
+        tabBar={Nothing}
         screenLayout={inScene}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
       >
         {TABS.map((name) => (
-          <Tab.Screen key={name} name={name} component={TAB_VIEWS[name] ?? drawnByTabs} />
+          <Tab.Screen key={name} name={name} component={TAB_VIEWS[name] ?? Nothing} />
         ))}
       </Tab.Navigator>
     </NavigationContainer>

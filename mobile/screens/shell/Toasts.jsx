@@ -13,6 +13,7 @@ import { useText } from '@/locales';
 
 const ICONS = { success: 'checkmark-circle', error: 'alert-circle', info: 'information-circle' };
 
+const SLIDE_MS = 180;
 const SHORT_MS = 2500;
 const LONG_MS = 8000;
 
@@ -58,13 +59,16 @@ const ABOVE_ADD_BUTTON = SIZE.tabBar + SIZE.addButton + SPACE.xl;
 export default function Toasts({ toast, overSheet }) {
   const { top, bottom } = useSafeAreaInsets();
   useEffect(() => {
-    Toast.show({
-      props: toast,
-      position: overSheet ? 'top' : 'bottom',
-      autoHide: !toast.stay,
-      visibilityTime: needsAnswer(toast) ? LONG_MS : SHORT_MS,
-      onHide: () => dismissToast(toast),
-    });
+    AccessibilityInfo.isReduceMotionEnabled().then((still) =>
+      Toast.show({
+        props: toast,
+        animationConfig: { type: 'timing', duration: still ? 0 : SLIDE_MS },
+        position: overSheet ? 'top' : 'bottom',
+        autoHide: !toast.stay,
+        visibilityTime: toast.tone === 'success' && !toast.action ? SHORT_MS : LONG_MS,
+        onHide: () => dismissToast(toast),
+      }),
+    );
   }, [toast, overSheet]);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.text);

@@ -1,11 +1,7 @@
 /* What the web app's views cannot say for themselves. `--focus` is set from the palette. */
-body {
+html {
+  color-scheme: light dark;
   -webkit-font-smoothing: antialiased;
-}
-
-[role='heading'],
-[role='main'] h1 + div {
-  text-wrap: balance;
 }
 
 html:lang(ja) {

@@ -26,15 +26,19 @@ const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 /** Loads all of it, one part at a time, so that taps are instant and everything opens offline. */
 export async function preloadViews() {
-  const { entry, log, date, confirm, ...otherSheets } = SHEET_VIEWS;
   const views = [
-    ...[TabNavigator, ...Object.values(TAB_VIEWS), SheetStack, Toasts, entry, log, date, confirm],
-    ...[...Object.values(otherSheets), Entrance],
+    TabNavigator,
+    ...Object.values(TAB_VIEWS),
+    SheetStack,
+    Toasts,
+    SHEET_VIEWS.entry,
+    ...Object.values(SHEET_VIEWS),
+    Entrance,
   ];
   await pause(HEAD_START_MS);
-  for (const load of [loadChecks, ...views.map((view) => view?.preload)]) {
+  for (const load of [loadChecks, ...views.map((view) => view.preload)]) {
     // A part that fails here is tried again, with a message, when it is needed.
-    await load?.().catch(() => {});
+    await load().catch(() => {});
     await pause(0);
   }
 }
