@@ -1,6 +1,6 @@
 /** Signing in, signing up and resetting a password. */
 export default {
-  tagline: 'お金も、デートも、体調も。ふたりでひとつに。',
+  tagline: 'お金も、デートも、体調も。\nふたりでひとつに。',
   email: 'メールアドレス',
   password: 'パスワード',
   passwordHint: '8文字以上で入力してください。',
