@@ -12,6 +12,9 @@ export class StepError extends Error {}
 /** Announces a step. It goes to stderr, as `npm pack` prints its result on stdout. */
 export const say = (message) => console.error(`▸ ${message}`);
 
+// npm hands this setting on to scripts, and then refuses it in an install that they start.
+delete process.env.npm_config_allow_scripts;
+
 /** Starts a `[program, ...arguments]` list in the checkout, with `env` added to the environment. */
 export const start = ([program, ...args], { env, ...options } = {}) =>
   spawn(program, args, { cwd: ROOT, env: { ...process.env, ...env }, ...options });
