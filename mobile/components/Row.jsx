@@ -1,5 +1,5 @@
 /** A list row: a title over a note at the left, a value over a detail at the right. */
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -54,31 +54,33 @@ export function Row({
             )}
           </View>
         )}
-        <View style={styles.words}>
-          <Text variant={plain ? 'body' : 'strong'} tone={titleTone} style={titleStyle}>
-            {title}
-          </Text>
-          {Boolean(note) && (
-            <Text variant="small" tone="muted" numberOfLines={2}>
-              {note}
+        <View style={styles.lines}>
+          <View style={styles.words}>
+            <Text variant={plain ? 'body' : 'strong'} tone={titleTone} style={titleStyle}>
+              {title}
             </Text>
-          )}
-          {children}
-        </View>
-        {Boolean(value || detail) && (
-          <View style={styles.figures}>
-            {Boolean(value) && (
-              <Text variant="strong" tone={valueTone} style={styles.figure}>
-                {value}
+            {Boolean(note) && (
+              <Text variant="small" tone="muted" numberOfLines={2}>
+                {note}
               </Text>
             )}
-            {Boolean(detail) && (
-              <Text variant="caption" tone="muted" style={styles.figure}>
-                {detail}
-              </Text>
-            )}
+            {children}
           </View>
-        )}
+          {Boolean(value || detail) && (
+            <View style={styles.figures}>
+              {Boolean(value) && (
+                <Text variant="strong" tone={valueTone} style={styles.figure}>
+                  {value}
+                </Text>
+              )}
+              {Boolean(detail) && (
+                <Text variant="caption" tone="muted" style={styles.figure}>
+                  {detail}
+                </Text>
+              )}
+            </View>
+          )}
+        </View>
         {chevron && <Icon name="chevron-forward" size={18} tone="muted" />}
       </Body>
       {trailing && <View style={!plain && styles.trailing}>{trailing}</View>}
@@ -108,8 +110,16 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.background,
   },
   emoji: { fontSize: 20, lineHeight: 26 },
-  words: { flex: 1, gap: 2 },
-  figures: { maxWidth: '50%', gap: 2 },
+  lines: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.md,
+  },
+  // The figures move to a line of their own before they squeeze the words narrower than this.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 88 * PixelRatio.getFontScale(), gap: 2 },
+  figures: { maxWidth: '100%', marginLeft: 'auto', gap: 2 },
   figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   trailing: { paddingRight: SPACE.sm },
 }));
