@@ -112,5 +112,5 @@ export default function EntrySheet({ kind: firstKind = 'expenses', id, draft, da
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },
-  half: { flexGrow: 1, flexBasis: 140 },
+  half: { flexGrow: 1, flexBasis: 128 },
 });

@@ -1,13 +1,15 @@
 /** The report's three charts. Each speaks its figures, and none leans on colour alone. */
 import { formatYen } from '@couple-wallet/core/money';
 import { countCharacters, shorten } from '@couple-wallet/core/text';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { BarChart, LineChart, PieChart } from 'react-native-chart-kit/v2';
 import { useTheme } from '@/components/theme';
 import { SIZE, SPACE } from '@/constants/layout';
 import { FONTS } from '@/constants/type';
 import { useText } from '@/locales';
 
+// The pie's labels reach into the sheet's padding, which leaves the pie itself more room.
+const PIE_OVERHANG = SPACE.lg;
 const FROM_ZERO = { min: 0, max: 'dataMax', nice: true };
 
 // The width comes from the window, so that a chart is drawn in the sheet's first frame.
@@ -37,22 +39,25 @@ const clip = (text, max) => (countCharacters(text) > max ? `${shorten(text, max 
 export function CategoryPie({ rows }) {
   const frame = useFrame(rows.map(({ label, percent }) => `${label} ${percent}%`));
   return (
-    <PieChart
-      {...frame}
-      data={rows}
-      valueKey="amount"
-      labelKey="label"
-      colorKey="color"
-      legend={false}
-      sliceSeparator={{ visible: true, color: frame.theme.background, width: 2 }}
-      arcLabels={{
-        visible: true,
-        fontSize: 12,
-        minPercentage: 0.05,
-        reservedWidth: 76,
-        formatLabel: ({ label }) => clip(label, 13),
-      }}
-    />
+    <View style={styles.pie}>
+      <PieChart
+        {...frame}
+        width={frame.width + 2 * PIE_OVERHANG}
+        data={rows}
+        valueKey="amount"
+        labelKey="label"
+        colorKey="color"
+        legend={false}
+        sliceSeparator={{ visible: true, color: frame.theme.background, width: 2 }}
+        arcLabels={{
+          visible: true,
+          fontSize: 12,
+          minPercentage: 0.05,
+          reservedWidth: 76,
+          formatLabel: ({ label }) => clip(label, 13),
+        }}
+      />
+    </View>
   );
 }
 
@@ -98,3 +103,5 @@ export function SpendingLine({ trend }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ pie: { margin: -PIE_OVERHANG } });
