@@ -4,6 +4,7 @@ import { addDays, daysBetween, lastDayOf, monthOf, weekdayOf } from '../days.js'
 import { sumYen } from '../money.js';
 import { dayIn } from '../zones.js';
 import { totalOf } from './edits.js';
+import { isTrip } from './monthMarks.js';
 import { occurrencesBetween } from './occurrences.js';
 import { hasEnded, isOn, spanOf } from './when.js';
 
@@ -47,7 +48,7 @@ export const windowOver = (windows, { first, last }) =>
   windows.find(({ from, to }) => first <= to && last >= from) ?? null;
 
 /**
- * The nearest weekend with no other date and no estimated period: `{saturday, day}`, or null.
+ * The nearest weekend clear of the estimated period and of other trips: `{saturday, day}`, or null.
  * `day` is where this date would start: Saturday, unless it now starts on a Friday or a Sunday.
  */
 export function nearestClearWeekend(events, date, { prediction, today, zone }) {
@@ -65,7 +66,7 @@ export function nearestClearWeekend(events, date, { prediction, today, zone }) {
     const [first, last] = [days[0], days.at(-1)];
     if (day < today || last >= unknownFrom || windowOver(windows, { first, last })) return false;
     return !occurrencesBetween(events, first, last, zone).some(
-      (other) => other.id !== date.id && takesTime(other),
+      (other) => other.id !== date.id && isOn(other) && isTrip(other, zone),
     );
   };
   const weekends = Array.from({ length: WEEKS_TO_SEARCH * 2 + 1 }, (_, index) => {

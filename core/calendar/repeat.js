@@ -17,6 +17,7 @@ const { RRule } = Reflect.get(rrule, 'default') ?? rrule;
 const ONE_PERIOD_ONLY = 120_000;
 // Weekdays and leap days fall together again after 28 years, or 40 across a century.
 const YEARS_TO_FIRST_MATCH = 40;
+const MOST_ANSWERS = 5000;
 
 const numbers = (list) => list?.split(',').map(Number);
 const yearOf = (day) => Number(day.slice(0, 4));
@@ -39,7 +40,7 @@ function patternOf({ FREQ, BYDAY, BYMONTHDAY, BYYEARDAY, BYWEEKNO, BYMONTH, WKST
   };
 }
 
-function matchesFrom(periodStart, { pattern, parts }) {
+function askLibrary(periodStart, { pattern, parts }) {
   const days = new RRule({ ...pattern, dtstart: new Date(`${periodStart}T00:00:00Z`) }, true)
     .all()
     .map((date) => date.toISOString().slice(0, 10));
@@ -48,14 +49,25 @@ function matchesFrom(periodStart, { pattern, parts }) {
   return days.filter((_, at) => positions.includes(at + 1) || positions.includes(at - days.length));
 }
 
+// Many series share a pattern, such as "Saturdays", and so share the library's answers.
+const answers = new Map();
+
+function matchesFrom(periodStart, plan) {
+  const key = periodStart + plan.patternKey;
+  if (!answers.has(key)) {
+    if (answers.size >= MOST_ANSWERS) answers.clear();
+    answers.set(key, askLibrary(periodStart, plan));
+  }
+  return answers.get(key);
+}
+
 function patternDaysIn(month, plan) {
-  const { parts, start, interval, pattern, years } = plan;
+  const { parts, start, interval, pattern } = plan;
   if (pattern.bymonth && !pattern.bymonth.includes(Number(month.slice(5)))) return [];
   if (parts.FREQ === 'YEARLY') {
     const year = yearOf(month);
     if ((year - yearOf(start)) % interval !== 0) return [];
-    if (!years.has(year)) years.set(year, matchesFrom(`${year}-01-01`, plan));
-    return years.get(year).filter((day) => day.startsWith(month));
+    return matchesFrom(`${year}-01-01`, plan).filter((day) => day.startsWith(month));
   }
   if (parts.FREQ === 'MONTHLY' && (monthNumber(month) - monthNumber(start)) % interval !== 0) {
     return [];
@@ -69,15 +81,16 @@ function patternDaysIn(month, plan) {
 function makePlan(series) {
   const parts = readRule(series.repeat);
   const start = ownDayOf(series);
+  const pattern = patternOf(parts, start);
   const intoWeek = (weekdayOf(start) - WEEKDAY_CODES.indexOf(parts.WKST ?? 'MO') + 7) % 7;
   return {
     parts,
     start,
     origin: parts.FREQ === 'WEEKLY' ? addDays(start, -intoWeek) : start,
     interval: Number(parts.INTERVAL ?? 1),
-    pattern: patternOf(parts, start),
+    pattern,
+    patternKey: JSON.stringify([pattern, parts.BYSETPOS]),
     last: untilDayOf(parts, series) ?? LAST_DAY,
-    years: new Map(),
     // How far COUNT has been followed. The first day always counts as one.
     counted: parts.COUNT && { month: monthOf(start), left: Number(parts.COUNT) - 1 },
   };

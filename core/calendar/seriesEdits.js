@@ -148,10 +148,12 @@ export function editMany(calendar, date, change, scope) {
     const retimed = times && owner === series && inheritedTimes(record, series, next);
     saves.push(saveEvent(record.id, { ...inheritedDetails(record, owner, details), ...retimed }));
   }
+  const inTheWay = indexOf(events).standIns.get(date.seriesId)?.get(day);
   if (hasRecord(events, date)) {
     // The edited occurrence moves with its series, and takes its expenses along.
-    const isFree = !indexOf(events).standIns.get(date.seriesId).has(day);
-    saves.push(saveEvent(date.id, { ...details, ...times, ...(isFree && { occurrenceDay: day }) }));
+    const place = (!inTheWay || inTheWay.skipped) && { occurrenceDay: day };
+    saves.push(saveEvent(date.id, { ...details, ...times, ...place }));
   }
-  return { saves, deletes: [] };
+  // An earlier delete of that day must not swallow the occurrence that now moves onto it.
+  return { saves, deletes: inTheWay?.skipped ? [inTheWay.id] : [] };
 }

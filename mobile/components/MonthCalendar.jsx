@@ -31,7 +31,8 @@ const CellContext = createContext(null);
 
 function DayCell({ date: { dateString: day } }) {
   const { t, formatDay } = useText();
-  const { month, today, selected, onDayPress, renderDay, describeDay } = use(CellContext);
+  const { month, today, selected, onDayPress, renderDay, renderOver, describeDay } =
+    use(CellContext);
   const state = {
     day,
     isToday: day === today,
@@ -42,15 +43,18 @@ function DayCell({ date: { dateString: day } }) {
   // Browsers allow `aria-selected` on no button, and phones know no `aria-pressed`.
   const chosen = { [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: state.isSelected };
   return (
-    <Tappable
-      label={spoken.filter(Boolean).join(', ')}
-      testID={`day-${day}`}
-      onPress={() => onDayPress?.(day)}
-      style={styles.cell}
-      {...chosen}
-    >
-      {renderDay(state)}
-    </Tappable>
+    <>
+      <Tappable
+        label={spoken.filter(Boolean).join(', ')}
+        testID={`day-${day}`}
+        onPress={() => onDayPress?.(day)}
+        style={styles.cell}
+        {...chosen}
+      >
+        {renderDay(state)}
+      </Tappable>
+      {renderOver?.(day)}
+    </>
   );
 }
 
@@ -95,6 +99,7 @@ const useSwipe = (month, onMonthChange) =>
  * Days are 'YYYY-MM-DD' and `month` is 'YYYY-MM'.
  * @param firstWeekday 0 for Sunday
  * @param renderDay gets `{day, isToday, isSelected, outside}` and fills the cell's whole width
+ * @param renderOver draws over a day, outside its button, and may reach across the days after it
  * @param describeDay gives what is spoken after a day's name
  * @param onToday what Today does besides showing this month
  */
@@ -157,5 +162,5 @@ const styles = StyleSheet.create({
   grid: Platform.select({ web: { touchAction: 'pan-y', userSelect: 'none' }, default: {} }),
   weekdays: { flexDirection: 'row', paddingBottom: SPACE.xs },
   grow: { flex: 1 },
-  cell: { minHeight: SIZE.target, justifyContent: 'center', borderRadius: RADIUS.row },
+  cell: { flexGrow: 1, minHeight: SIZE.target, borderRadius: RADIUS.row },
 });

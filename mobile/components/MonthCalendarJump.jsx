@@ -21,7 +21,6 @@ export function MonthCalendarJump({ month, min, max, onChoose }) {
           <Button
             key={each}
             label={formatMonth(each, 'short')}
-            spokenLabel={formatMonth(each)}
             variant={each === month ? 'primary' : 'secondary'}
             small
             onPress={() => onChoose(each)}

@@ -69,7 +69,6 @@ export default {
     firstWeekday: 'Weeks start on',
     showCycleOnDates: 'Show the estimated period',
   },
-  extrasLabel: 'More to add',
   extras: {
     lastDay: 'Several days',
     repeat: 'Repeat',
@@ -146,7 +145,11 @@ export default {
   overBudget: '{{gap}} over the {{budget}} budget',
   addExpense: 'Add expense',
   linkExpenses: 'Link expenses',
-  linkGroups: { ownDays: 'Paid during this date', elsewhere: 'Also linked', others: 'Other days' },
+  linkGroups: {
+    ownDays: 'Paid during this date',
+    elsewhere: 'Linked from other days',
+    others: 'Other days',
+  },
   linkedTo: 'Now linked to “{{title}}”',
   chosenSum_one: '{{count}} chosen · {{total}}',
   chosenSum_other: '{{count}} chosen · {{total}}',
@@ -166,6 +169,7 @@ export default {
   stars_one: '{{count}} star',
   stars_other: '{{count}} stars',
   lastTimeHere: 'Last time here',
+  us: 'The two of you',
   yearAgo: 'A year ago today',
 
   review: 'Year in review',

@@ -67,7 +67,6 @@ export default {
     firstWeekday: '週の始まり',
     showCycleOnDates: '生理予測を表示',
   },
-  extrasLabel: '追加できる項目',
   extras: {
     lastDay: '複数日',
     repeat: '繰り返し',
@@ -164,6 +163,7 @@ export default {
   stars_one: '星{{count}}つ',
   stars_other: '星{{count}}つ',
   lastTimeHere: '前回ここに来たとき',
+  us: 'ふたりの記念日',
   yearAgo: '1年前の今日',
 
   review: '1年のふり返り',

@@ -32,12 +32,12 @@ function TripEstimate({ date, zone }) {
 }
 
 function noteOf(date, view, text, withinDay) {
-  if (isIdea(date)) return joined(date.place, date.memo);
+  if (isIdea(date)) return date.memo;
   const short = withinDay && !isTrip(date, view.zone);
   const when = short
     ? hoursText(date, view.zone, text) || text.t('dates.allDay')
     : whenText(date, view, text);
-  return joined(date.cancelled && text.t('dates.cancelled'), when, date.place);
+  return joined(date.cancelled && text.t('dates.cancelled'), when);
 }
 
 /**
@@ -63,6 +63,11 @@ export const DateRow = memo(function DateRow({ date, view, withinDay, countdown,
       trailing={trailing}
       onPress={() => openSheet('dateDetail', addressOf(date))}
     >
+      {Boolean(date.place) && (
+        <Text variant="small" tone="muted" numberOfLines={1}>
+          {date.place}
+        </Text>
+      )}
       {Boolean(nth) && <Text variant="label">{nth}</Text>}
       {Boolean(date.rating) && <Stars rating={date.rating} size={14} />}
       {isPlannedTrip && <TripEstimate date={date} zone={view.zone} />}

@@ -13,7 +13,7 @@ import { useOccurrences } from '@/hooks/dates/calendar';
 import { useCycleHints } from '@/hooks/dates/cycle';
 import { useCoupleSettings, usePreferences } from '@/hooks/records';
 import { useText } from '@/locales';
-import { DayMarks, EstimateRing } from './DayMarks';
+import { DayMarks, EstimateRing, TripBars } from './DayMarks';
 import { grouped } from './wording';
 
 const NO_MARKS = { dates: [], dots: [], bars: [] };
@@ -55,6 +55,7 @@ export function DatesCalendar({ range, ...calendar }) {
         {...calendar}
         {...{ today, firstWeekday, describeDay }}
         renderDay={(state) => <DayMarks {...state} {...factsOf(state.day)} zone={zone} />}
+        renderOver={(day) => <TripBars bars={(marks.get(day) ?? NO_MARKS).bars} zone={zone} />}
       />
       {[...marks.keys()].some(isEstimatedDay) && (
         <Stack row gap="sm">

@@ -10,16 +10,18 @@ import { lookOf } from './looks';
 const MOST_DOTS = 3;
 const NUMBER_SIZE = 32;
 const BAR_HEIGHT = 16;
+const LANE_HEIGHT = BAR_HEIGHT + 1;
+const BARS_TOP = NUMBER_SIZE + 4;
 
-/** A trip is drawn once for each week, from its first day there, over the `days` that follow. */
-function Bar({ date, days, begins, ends, zone }) {
+function Bar({ date, days, begins, ends, lane, zone }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { tint } = lookOf(date, zone);
+  const place = { top: BARS_TOP + lane * LANE_HEIGHT, width: `${days * 100}%` };
   const edges = [begins && styles.begins, ends && styles.ends];
+  const backgroundColor = colors.inks[lookOf(date, zone).tint];
   return (
-    <View style={[styles.span, { width: `${days * 100}%` }]}>
-      <View style={[styles.bar, edges, { backgroundColor: colors.inks[tint] }]}>
+    <View aria-hidden style={[styles.span, place]}>
+      <View style={[styles.bar, edges, { backgroundColor }]}>
         <NativeText numberOfLines={1} allowFontScaling={false} style={styles.barTitle}>
           {`${date.emoji} ${date.title}`.trim()}
         </NativeText>
@@ -27,6 +29,10 @@ function Bar({ date, days, begins, ends, zone }) {
     </View>
   );
 }
+
+/** A trip is drawn once for each week, from its first day there, over the days that follow. */
+export const TripBars = ({ bars, zone }) =>
+  bars.map((bar, lane) => bar.days > 0 && <Bar key={lane} {...bar} lane={lane} zone={zone} />);
 
 function Dot({ date, zone }) {
   const styles = useStyles();
@@ -71,12 +77,7 @@ export function DayMarks({ day, dots, bars, milestone, estimated, isWithin, zone
           {Number(day.slice(8))}
         </Text>
       </View>
-      {Array.from(bars, (bar, lane) => (
-        <View key={lane} style={styles.lane}>
-          {bar?.days > 0 && <Bar {...bar} zone={zone} />}
-        </View>
-      ))}
-      <View style={styles.dots}>
+      <View style={[styles.dots, { marginTop: bars.length * LANE_HEIGHT }]}>
         {Boolean(milestone) && <Icon name="sparkles" size={12} color={colors.inks.pink} />}
         {dots.slice(0, MOST_DOTS - Number(Boolean(milestone))).map((date) => (
           <Dot key={date.id} date={date} zone={zone} />
@@ -93,7 +94,7 @@ export function EstimateRing() {
 }
 
 const useStyles = makeStyles((colors) => ({
-  cell: { alignItems: 'center', paddingTop: 2, gap: 1, pointerEvents: 'none' },
+  cell: { alignItems: 'center', paddingTop: 3, gap: 1 },
   number: {
     width: NUMBER_SIZE,
     height: NUMBER_SIZE,
@@ -106,8 +107,7 @@ const useStyles = makeStyles((colors) => ({
   selected: { backgroundColor: colors.accent },
   estimated: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.cycle.period },
   ring: { width: 16, height: 16, borderRadius: RADIUS.pill },
-  lane: { alignSelf: 'stretch', height: BAR_HEIGHT },
-  span: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+  span: { position: 'absolute', left: 0, height: BAR_HEIGHT, pointerEvents: 'none' },
   bar: { flex: 1, justifyContent: 'center', paddingHorizontal: 6 },
   begins: { marginLeft: 3, borderTopLeftRadius: 8, borderBottomLeftRadius: 8 },
   ends: { marginRight: 3, borderTopRightRadius: 8, borderBottomRightRadius: 8 },

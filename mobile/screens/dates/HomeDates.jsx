@@ -9,14 +9,17 @@ function KeptRoom() {
   return <View style={styles.room} />;
 }
 
-const Cards = lazyView(() => import('./HomeCards'), <KeptRoom />);
+const NextDate = lazyView(() => import('./HomeNextDate'), <KeptRoom />);
+
+/** The cards that can wait at the foot of Home. */
+export const HomeMemories = lazyView(() => import('./HomeLookingBack'), null);
 
 export default function HomeDates() {
   const { t } = useText();
   return (
     <>
       <SectionHeading title={t('dates.next')} />
-      <Cards />
+      <NextDate />
     </>
   );
 }

@@ -3,14 +3,14 @@ import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/hooks/account';
 import { useText } from '@/locales';
-import HomeDates from '../dates/HomeDates';
+import HomeDates, { HomeMemories } from '../dates/HomeDates';
 import HomeCycle from '../health/HomeCycle';
 import DueReminders from '../settings/DueReminders';
 import { BalanceCard } from './BalanceCard';
 import { CoupleBadge } from './CoupleBadge';
 import { QuickActions } from './QuickActions';
 
-const CARDS = [DueReminders, HomeDates, HomeCycle];
+const CARDS = [DueReminders, HomeDates, HomeCycle, HomeMemories];
 
 export default function HomeScreen() {
   const { t } = useText();

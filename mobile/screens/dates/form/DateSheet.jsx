@@ -1,10 +1,12 @@
 /** Adds or edits a date or an idea. A title and a day are enough; the rest waits behind chips. */
 import { timesFrom } from '@couple-wallet/core/calendar/clockFields';
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/Chip';
 import { Field } from '@/components/Field';
 import { Sheet } from '@/components/Sheet';
 import { Toggle } from '@/components/Toggle';
+import { SPACE } from '@/constants/layout';
 import { useCalendarView } from '@/hooks/dates/calendar';
 import { useDateForm } from '@/hooks/dates/dateForm';
 import { useText } from '@/locales';
@@ -31,6 +33,20 @@ function usePlanned({ date, values }) {
   );
 }
 
+function ExtraChips({ offered }) {
+  const { t } = useText();
+  if (offered.length === 0) return null;
+  return (
+    <View style={styles.chips}>
+      <ChipRow>
+        {offered.map(({ name, icon, ask }) => (
+          <Chip key={name} label={t(`dates.extras.${name}`)} icon={icon} onPress={ask} />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
 /** Closes with the saved form's values. */
 export default function DateSheet({ id, day, draft, close }) {
   const { t } = useText();
@@ -49,19 +65,21 @@ export default function DateSheet({ id, day, draft, close }) {
         autoFocus={!values.title}
         returnKeyType="done"
       />
-      <WhenFields {...{ form, extras, planned, view }} />
-      {extras.shows('zone') && <ZoneField {...labelled('zone')} />}
+      <WhenFields {...{ form, extras, planned, view }}>
+        {extras.shows('zone') && <ZoneField {...labelled('zone')} />}
+        {extras.shows('anniversary') && (
+          <Toggle
+            {...labelled('anniversary')}
+            hint={t('dates.anniversaryHint')}
+            onChange={(on) => form.set(asAnniversary(on))}
+          />
+        )}
+        {extras.shows('repeat') && <RepeatFields form={form} />}
+        <ExtraChips offered={extras.offered.filter(({ needs }) => needs)} />
+      </WhenFields>
       <PlaceField view={view} {...field('place')} />
       <LastTimeHere date={planned} view={view} />
       <Field {...labelled('memo')} multiline />
-      {extras.shows('anniversary') && (
-        <Toggle
-          {...labelled('anniversary')}
-          hint={t('dates.anniversaryHint')}
-          onChange={(on) => form.set(asAnniversary(on))}
-        />
-      )}
-      {extras.shows('repeat') && <RepeatFields form={form} />}
       {extras.shows('budget') && (
         <Field
           {...labelled('budget')}
@@ -72,11 +90,9 @@ export default function DateSheet({ id, day, draft, close }) {
       )}
       {extras.shows('checklist') && <ChecklistFields {...field('checklist')} />}
       {extras.shows('emoji') && <EmojiField {...field('emoji')} />}
-      <ChipRow role="group" aria-label={t('dates.extrasLabel')}>
-        {extras.offered.map(({ name, icon, ask }) => (
-          <Chip key={name} label={t(`dates.extras.${name}`)} icon={icon} onPress={ask} />
-        ))}
-      </ChipRow>
+      <ExtraChips offered={extras.offered.filter(({ needs }) => !needs)} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ chips: { marginVertical: -SPACE.sm } });

@@ -26,8 +26,8 @@ function isWorthChecking(date, { today, zone }) {
   return last >= today && last >= first;
 }
 
-/** `planned` is the date as the form now has it. */
-export function WhenFields({ form, extras, planned, view }) {
+/** `planned` is the date as the form now has it; `children` are its further fields of time. */
+export function WhenFields({ form, extras, planned, view, children }) {
   const { t } = useText();
   const { day, lastDay, startTime } = form.values;
   const range = day && { first: day, last: lastDay ?? day };
@@ -74,6 +74,7 @@ export function WhenFields({ form, extras, planned, view }) {
           )}
         </Stack>
       )}
+      {children}
       {isWorthChecking(planned, view) && (
         <>
           <OverlapNotice date={planned} view={view} />
@@ -90,5 +91,5 @@ export function WhenFields({ form, extras, planned, view }) {
 
 const styles = StyleSheet.create({
   times: { alignItems: 'flex-start' },
-  time: { flexGrow: 1, flexBasis: 164 },
+  time: { flexGrow: 1, flexBasis: 200 },
 });

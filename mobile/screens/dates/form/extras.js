@@ -35,7 +35,7 @@ const EXTRAS = {
   },
 };
 
-/** `{shows(name), wasAsked(name), offered}`; `offered` are the chips, `{name, icon, ask()}`. */
+/** `{shows(name), wasAsked(name), offered}`; `offered` are the chips, `{name, icon, needs, ask()}`. */
 export function useExtras(form, zone) {
   const { values } = form;
   const names = Object.keys(EXTRAS);
@@ -49,7 +49,7 @@ export function useExtras(form, zone) {
     .filter((name) => applies(name) && !shows(name))
     .map((name) => ({
       name,
-      icon: EXTRAS[name].icon,
+      ...EXTRAS[name],
       ask() {
         setAsked([...asked, name]);
         form.set(EXTRAS[name].begin ?? {});

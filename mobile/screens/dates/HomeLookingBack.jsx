@@ -1,0 +1,46 @@
+/** Home's days together, and the date of a year ago today. */
+import { aYearAgo } from '@couple-wallet/core/calendar/lookingBack';
+import { nextMilestone } from '@couple-wallet/core/calendar/together';
+import { daysBetween } from '@couple-wallet/core/days';
+import { useMemo } from 'react';
+import { Row } from '@/components/Row';
+import { SectionHeading } from '@/components/Screen';
+import { useCalendarView } from '@/hooks/dates/calendar';
+import { useCoupleSettings } from '@/hooks/records';
+import { useText } from '@/locales';
+import { DateRow } from './DateRow';
+import { dayText, grouped } from './wording';
+
+function DaysTogether({ today }) {
+  const text = useText();
+  const { togetherSince } = useCoupleSettings();
+  if (!togetherSince || togetherSince > today) return null;
+  const count = daysBetween(togetherSince, today);
+  const next = nextMilestone(togetherSince, today);
+  const ahead = { number: grouped(next.days, text), day: dayText(next.day, today, text) };
+  return (
+    <>
+      <SectionHeading title={text.t('dates.us')} />
+      <Row
+        tint="pink"
+        icon="sparkles"
+        title={text.t('dates.daysTogether', { count, number: grouped(count, text) })}
+        note={text.t(next.days === count ? 'dates.milestoneToday' : 'dates.nextMilestone', ahead)}
+      />
+    </>
+  );
+}
+
+export default function HomeLookingBack() {
+  const { t } = useText();
+  const view = useCalendarView();
+  const { events, today, zone } = view;
+  const yearAgo = useMemo(() => aYearAgo(events, today, zone), [events, today, zone]);
+  return (
+    <>
+      <DaysTogether today={today} />
+      {yearAgo && <SectionHeading title={t('dates.yearAgo')} />}
+      {yearAgo && <DateRow date={yearAgo} view={view} />}
+    </>
+  );
+}
