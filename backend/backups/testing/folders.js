@@ -1,0 +1,10 @@
+/** Folders for a test's data. */
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+const parent = mkdtempSync(path.join(tmpdir(), 'wallet-backups-'));
+process.on('exit', () => rmSync(parent, { recursive: true }));
+
+/** An empty folder, which is removed when the test file ends. */
+export const temporaryFolder = () => mkdtempSync(parent + path.sep);
