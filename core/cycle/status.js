@@ -48,3 +48,19 @@ export function estimateFinder(prediction, today, log) {
     return day === addDays(found.last, -1) ? { ...found, kind: 'ovulation' } : found;
   };
 }
+
+/**
+ * What the calendar draws, by day: `{logged, kind?, distance?, opens?, closes?}`. A recorded period
+ * outranks any estimate. `opens` and `closes` say whether the day is at an end of a fertile window.
+ * @param estimateOn from `estimateFinder`
+ */
+export function calendarMarks(days, logs, estimateOn) {
+  const logOn = new Map(logs.map((log) => [log.day, log]));
+  function markOn(day) {
+    if (isPeriodDay(logOn.get(day))) return { kind: 'period' };
+    const { kind, distance, first, last } = estimateOn(day) ?? {};
+    if (!kind || kind === 'predicted') return { kind, distance };
+    return { kind, distance, opens: day === first, closes: day === last };
+  }
+  return Object.fromEntries(days.map((day) => [day, { logged: logOn.has(day), ...markOn(day) }]));
+}

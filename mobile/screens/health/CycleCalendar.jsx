@@ -1,14 +1,14 @@
 /** The cycle calendar with its legend, and the logs of the month on show. */
-import { isPeriodDay } from '@couple-wallet/core/cycle/cycles';
-import { estimateFinder } from '@couple-wallet/core/cycle/status';
-import { addDays, firstDayOf, lastDayOf, monthOf } from '@couple-wallet/core/days';
-import { memo, useMemo, useState } from 'react';
+import { calendarMarks, estimateFinder } from '@couple-wallet/core/cycle/status';
+import { addDays, eachDay, firstDayOf, lastDayOf, monthOf } from '@couple-wallet/core/days';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { MonthCalendar } from '@/components/MonthCalendar';
 import { Text } from '@/components/Text';
 import { makeStyles, useTheme } from '@/components/theme';
 import { RADIUS, SIZE } from '@/constants/layout';
+import { useSteady } from '@/hooks/health/steady';
 import { useLogsAround } from '@/hooks/health/view';
 import { usePreferences } from '@/hooks/records';
 import { openSheet } from '@/hooks/sheets';
@@ -36,50 +36,46 @@ const Day = memo(function Day({ day, isToday, outside, logged, kind, ...mark }) 
   );
 });
 
-export function CycleCalendar({ view, todaysLog }) {
+const Month = memo(function Month({ month, today, marks, mode, onTurn }) {
   const words = useText();
-  const { t } = words;
-  const { today, prediction, mode, editable } = view;
   const { firstWeekday } = usePreferences();
-  // Null follows today, also past midnight at a month's end.
-  const [turnedTo, setTurnedTo] = useState(null);
-  const month = turnedTo ?? monthOf(today);
-  const logs = useLogsAround(view, [
-    [addDays(firstDayOf(month), -6), addDays(lastDayOf(month), 6)],
-  ]);
-  const logOn = useMemo(() => new Map(logs.map((log) => [log.day, log])), [logs]);
-  const estimateOn = useMemo(
-    () => estimateFinder(prediction, today, todaysLog),
-    [prediction, today, todaysLog],
-  );
-
-  function markOn(day) {
-    if (isPeriodDay(logOn.get(day))) return { kind: 'period' };
-    const { kind, distance, first, last } = estimateOn(day) ?? {};
-    if (!kind || kind === 'predicted') return { kind, distance };
-    return { kind, distance, opens: day === first, closes: day === last };
-  }
-
   function describeDay(day) {
-    const { kind } = markOn(day);
-    const parts = [
-      kind && t(`health.spokenMarks.${kind}`),
-      logOn.has(day) && t('health.spokenMarks.logged'),
-    ];
-    return listOf(words, parts.filter(Boolean));
+    const { kind, logged } = marks[day];
+    const names = [kind, logged && 'logged'].filter(Boolean);
+    return listOf(
+      words,
+      names.map((name) => words.t(`health.spokenMarks.${name}`)),
+    );
   }
-
   return (
     <>
       <MonthCalendar
         {...{ month, today, firstWeekday, describeDay }}
-        onMonthChange={(next) => setTurnedTo(next === monthOf(today) ? null : next)}
+        onMonthChange={(next) => onTurn(next === monthOf(today) ? null : next)}
         onDayPress={(day) => openSheet('log', { day, mode })}
         renderDay={({ day, isToday, outside }) => (
-          <Day {...{ day, isToday, outside }} logged={logOn.has(day)} {...markOn(day)} />
+          <Day {...{ day, isToday, outside }} {...marks[day]} />
         )}
       />
       <Legend />
+    </>
+  );
+});
+
+export function CycleCalendar({ view, todaysLog }) {
+  const { t } = useText();
+  const { today, prediction, mode, editable } = view;
+  // Null follows today, also past midnight at a month's end.
+  const [turnedTo, setTurnedTo] = useState(null);
+  const month = turnedTo ?? monthOf(today);
+  const [from, to] = [addDays(firstDayOf(month), -6), addDays(lastDayOf(month), 6)];
+  const logs = useLogsAround(view, [[from, to]]);
+  const marks = useSteady(
+    calendarMarks(eachDay(from, to), logs, estimateFinder(prediction, today, todaysLog)),
+  );
+  return (
+    <>
+      <Month {...{ month, today, marks, mode }} onTurn={setTurnedTo} />
       {editable && (
         <Button
           small

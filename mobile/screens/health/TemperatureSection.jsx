@@ -1,6 +1,6 @@
 /** The last 60 days of temperatures: the chart, what a tapped day holds, and the key. */
 import { chartDays, chartStart, cyclesInChart } from '@couple-wallet/core/cycle/chart';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { SectionHeading } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
@@ -8,6 +8,7 @@ import { Text } from '@/components/Text';
 import { lazyView } from '@/components/lazyView';
 import { makeStyles } from '@/components/theme';
 import { SIZE } from '@/constants/layout';
+import { useSteady } from '@/hooks/health/steady';
 import { stretchOf, useLogsAround } from '@/hooks/health/view';
 import { useText } from '@/locales';
 import { formatTemperature, readingText } from './wording';
@@ -16,15 +17,14 @@ const TemperatureChart = lazyView(() => import('./TemperatureChart'), null);
 
 function useChartDays(view) {
   const { today, prediction } = view;
-  const cycles = useMemo(() => cyclesInChart(view.cycles ?? [], today), [view.cycles, today]);
+  const cycles = cyclesInChart(view.cycles ?? [], today);
   const logs = useLogsAround(view, [
     [chartStart(today), today],
     ...cycles.map((cycle) => stretchOf(cycle, today)),
   ]);
-  return useMemo(
-    () => chartDays({ today, logs, cycles, prediction }),
-    [today, logs, cycles, prediction],
-  );
+  const days = useSteady(chartDays({ today, logs, cycles, prediction }));
+  // The chart is below the fold, so a save shows everywhere else first.
+  return useDeferredValue(days);
 }
 
 function describeChart({ t, formatDay }, measured) {
