@@ -1,5 +1,6 @@
 /** Unlinking, deleting an account, and the purge of what a couple leaves behind. */
 import { sql } from 'kysely';
+import { digest } from '../auth/secrets.js';
 import { dropCopies } from '../health/copies.js';
 import { forgetTries } from '../http/throttle.js';
 import { inLedger } from '../sync/ledger.js';
@@ -8,6 +9,13 @@ import { RETENTION_MS } from '../sync/rows.js';
 import { meOf, readMember, refuseIfCoupleChanged } from './reads.js';
 
 const NOBODY = '00000000-0000-0000-0000-000000000000';
+
+const noteDeparture = ({ tx, instant }, id) =>
+  tx
+    .insertInto('departures')
+    .values({ idHash: digest(id), at: instant })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 
 async function removeCouple(tx, coupleId) {
   await tx.deleteFrom('couples').where('id', '=', coupleId).execute();
@@ -27,6 +35,7 @@ export async function endCouple(ledger, { couple }) {
     .where('id', '=', couple.id)
     .execute();
   await dropCopies(tx, couple.memberIds);
+  await noteDeparture(ledger, couple.id);
 }
 
 /** Ends the writer's couple, if they have one. Returns the new `me`. */
@@ -62,6 +71,7 @@ export const deleteAccount = (context, userId) =>
     await ledger.closeFeed(userId);
     await tx.deleteFrom('users').where('id', '=', userId).execute();
     await forgetTries(tx, member.user.email);
+    await noteDeparture(ledger, userId);
     ledger.wake(userId);
   });
 

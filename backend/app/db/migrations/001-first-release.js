@@ -58,6 +58,11 @@ const accounts = (schema) => [
     .addColumn('expiresAt', 'text', required)
     .addColumn('usedAt', 'text'),
   schema.createIndex('invitesByCouple').on('invites').column('coupleId'),
+  // Deleted accounts and ended couples, by a hash of their id, so that a restore can repeat them.
+  schema
+    .createTable('departures')
+    .addColumn('idHash', 'text', key)
+    .addColumn('at', 'text', required),
   schema
     .createTable('attempts')
     .addColumn('key', 'text', key)
