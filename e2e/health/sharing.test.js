@@ -125,7 +125,8 @@ test('the summary for a doctor is one page, and a name in it stays text', async 
   const { body, css } = await printed;
 
   const paper = await phone.context.newPage();
-  await paper.setContent(`<!DOCTYPE html><style>${css}</style>${body}`);
+  // No doctype, as in the frame.
+  await paper.setContent(`<style>${css}</style>${body}`);
   await paper.getByText('<img src=x>Aoi').waitFor();
   assert.equal(await paper.getByRole('row').count(), 13);
   for (const format of ['A4', 'Letter']) {
@@ -159,4 +160,14 @@ test('the tab and its sheets pass axe-core in both schemes', async (t) => {
     await phone.press('Close');
     await phone.sheetsClosed();
   }
+});
+
+test('after an unlink, her own logs are still hers to open, and shown to nobody', async (t) => {
+  const { a } = await coupleWith(world, starts('2027-02-20'));
+  await a.post('/couples/unlink');
+  const { page, sees } = await world.openPhone(t, { user: a });
+  await page.getByRole('button', { name: 'My health log' }).click();
+  await sees('Mar 20');
+  await page.getByRole('button', { name: 'Log today' }).click();
+  await sees('Only you can see this log.');
 });

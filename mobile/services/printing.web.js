@@ -5,7 +5,9 @@ let frame;
 /** Prints `body`, which is HTML whose text is already escaped, styled by `css`. */
 export async function printPage({ language, css, body }) {
   frame?.remove();
-  frame = Object.assign(document.createElement('iframe'), { hidden: true });
+  frame = Object.assign(document.createElement('iframe'), { inert: true });
+  // It has no size rather than no display, which some browsers would print blank.
+  Object.assign(frame.style, { position: 'fixed', width: 0, height: 0, border: 0 });
   document.body.append(frame);
   const page = frame.contentWindow;
   // A constructed sheet is not inline style, so the content policy allows it.

@@ -180,6 +180,8 @@ export default {
   pause: {
     title: 'Pause predictions',
     resume: 'Resume predictions',
+    begun: 'Predictions paused',
+    resumed: 'Pause ended',
     paused: 'Predictions are paused',
     since: 'Since {{day}}. You can go on logging.',
     beginning: {

@@ -182,6 +182,8 @@ export default {
   pause: {
     title: '予測をお休みする',
     resume: '予測を再開する',
+    begun: '予測をお休みにしました',
+    resumed: 'お休みを終了しました',
     paused: '予測はお休み中です',
     since: '{{day}}から。記録はこのまま続けられます。',
     beginning: {

@@ -16,8 +16,8 @@ const LINE = { fill: 'none', strokeWidth: 9, strokeLinecap: 'round' };
 export function CycleRing({ prediction, cycleDay }) {
   const { colors } = useTheme();
   const { t } = useText();
-  // An overdue cycle stretches the ring instead of going round again.
-  const days = Math.max(prediction.avgCycleDays, cycleDay);
+  // An overdue cycle stretches the ring and stops short of the top, where a new one would begin.
+  const days = Math.max(prediction.avgCycleDays, cycleDay * 1.06);
   const dayNumber = (day) => Math.max(1, daysBetween(lastStartOf(prediction), day) + 1);
   const point = (number) => {
     const angle = (2 * Math.PI * (number - 0.5)) / days;

@@ -33,7 +33,7 @@ export function Legend() {
       {KINDS.map((kind) => (
         <Stack key={kind} row gap="xs">
           <View style={[styles.sample, kind === 'fertile' && styles.wide]}>
-            <DayMark kind={kind} size={15} />
+            <DayMark kind={kind} size={13} />
           </View>
           <Text variant="caption" tone="muted">
             {t(kind === 'predicted' ? 'health.predictedShort' : `health.marks.${kind}`)}
@@ -76,9 +76,9 @@ const useStyles = makeStyles(({ cycle }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: SPACE.md,
+    columnGap: SPACE.sm + 2,
     rowGap: SPACE.xs,
   },
-  sample: { width: 20, height: 20 },
-  wide: { width: 30 },
+  sample: { width: 16, height: 18 },
+  wide: { width: 26 },
 }));

@@ -4,7 +4,6 @@ import { FLOWS, OVULATION_TESTS, SYMPTOMS } from '@couple-wallet/core/cycle/defa
 import { continuesPeriod, nearbyStart } from '@couple-wallet/core/cycle/logging';
 import { hasTemperature } from '@couple-wallet/core/cycle/temperature';
 import { addDays } from '@couple-wallet/core/days';
-import { useEffect, useRef } from 'react';
 import { IconButton } from '@/components/Button';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { Field } from '@/components/Field';
@@ -78,7 +77,6 @@ export function LogEditor({ view, day, log, draft, title, close }) {
   const { t } = useText();
   const { linked, user } = useAccount();
   const { periodLogs, tracking } = view;
-  const scroll = useRef(null);
   const form = useLogForm({
     day,
     log,
@@ -89,10 +87,7 @@ export function LogEditor({ view, day, log, draft, title, close }) {
       showToast(t('common.saved'));
     },
   });
-  const { values, errors } = form;
-  useEffect(() => {
-    if (errors.basalTemp) scroll.current?.scrollTo({ y: 0 });
-  }, [errors.basalTemp]);
+  const { values } = form;
 
   const options = (group, names) =>
     names.map((value) => ({ value, label: t(`health.${group}.${value}`) }));
@@ -105,7 +100,6 @@ export function LogEditor({ view, day, log, draft, title, close }) {
     <Sheet
       title={title}
       form={form}
-      scrollRef={scroll}
       action={
         log && (
           <IconButton

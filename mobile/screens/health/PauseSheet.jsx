@@ -15,7 +15,7 @@ import { useToday } from '@/hooks/clock';
 import { useForm } from '@/hooks/form';
 import { changeTracking } from '@/hooks/health/tracking';
 import { useTracking } from '@/hooks/records';
-import { showUndo } from '@/hooks/toasts';
+import { showToast, showUndo } from '@/hooks/toasts';
 import { saveTracking } from '@/hooks/writes';
 import { useText } from '@/locales';
 
@@ -74,7 +74,10 @@ export default function PauseSheet({ close }) {
       const begun = [...endPause(pauses, day), { from: day, to: null, reason }];
       return saveTracking({ pauses: open ? endPause(pauses, day) : begun });
     },
-    onDone: () => close(),
+    onDone() {
+      close();
+      showToast(t(open ? 'health.pause.resumed' : 'health.pause.begun'));
+    },
   });
   const key = open ? 'health.pause.ending' : 'health.pause.beginning';
   return (

@@ -100,11 +100,12 @@ function Estimates({ view, status }) {
 function NoEstimate({ view: { editable, owner, tracking, cycles, today } }) {
   const words = useText();
   const { t } = words;
+  const styles = useStyles();
   const name = owner.displayName;
   const pause = openPause(tracking.pauses);
   if (pause) {
     return (
-      <Card tint="purple">
+      <Card tint="purple" style={styles.empty}>
         <EmptyState
           icon="pause"
           tint="purple"
@@ -119,7 +120,7 @@ function NoEstimate({ view: { editable, owner, tracking, cycles, today } }) {
   }
   const isNew = editable && cycles.length === 0 && !tracking.askedForPastStarts;
   return (
-    <Card tint="pink">
+    <Card tint="pink" style={styles.empty}>
       <EmptyState
         icon="flower"
         tint="pink"
@@ -127,7 +128,7 @@ function NoEstimate({ view: { editable, owner, tracking, cycles, today } }) {
         text={isNew && t('health.starts.question')}
       />
       {isNew && (
-        <Stack gap="xs">
+        <Stack gap="xs" style={styles.choices}>
           <Button small label={t('health.starts.add')} onPress={() => openSheet('pastStarts')} />
           <Button
             small
@@ -149,6 +150,8 @@ export function StatusCard({ view, status }) {
 const useStyles = makeStyles((colors) => ({
   card: { gap: SPACE.md, padding: SPACE.md, paddingBottom: SPACE.sm },
   panel: { padding: SPACE.md, borderRadius: RADIUS.row, backgroundColor: colors.background },
+  empty: { padding: 0, gap: 0 },
+  choices: { margin: SPACE.lg, marginTop: -SPACE.sm, marginBottom: SPACE.sm },
   grow: { flex: 1 },
   method: { minHeight: SIZE.target, paddingHorizontal: SPACE.xs, gap: 2 },
 }));

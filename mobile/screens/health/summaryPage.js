@@ -18,7 +18,7 @@ body { margin: 0; font: 9.5pt/1.35 system-ui, sans-serif; color: ${ink}; }
 h1 { margin: 0; font-size: 16pt; }
 h2 { margin: 12pt 0 3pt; font-size: 11pt; }
 p { margin: 1pt 0; }
-table { width: 100%; border-collapse: collapse; }
+table { width: 100%; border-collapse: collapse; font: inherit; }
 th, td { padding: 2.5pt 4pt; border-bottom: 0.5pt solid ${inputBorder}; text-align: left; }
 footer { margin-top: 12pt; font-size: 8.5pt; color: ${muted}; }`;
 
