@@ -91,6 +91,33 @@ test('4. Monthly report', async (t) => {
   ]);
 });
 
+test('5. Date total', async (t) => {
+  const { a, b, categories } = await world.linkCouple();
+  const date = await a.post('/events', { title: 'Aquarium', startsAt: inTokyo('03-10T13:00') });
+  for (const amount of [3000, 2200]) {
+    await b.post('/expenses', { amount, on: '2027-03-10', categoryId: categories.dates });
+  }
+  const links = async () => (await b.get('/expenses')).items.map(({ dateEventId }) => dateEventId);
+  const [phone, partner] = await openPhones(t, a, b);
+  const total = ({ page }) => page.getByTestId('date-total').getByText('¥5,200').waitFor();
+  for (const each of [phone, partner]) {
+    await each.openTab('Dates');
+    await press(each, /^Aquarium/);
+  }
+  await press(phone, 'Link expenses');
+  await choose(phone, /¥3,000/, 'checkbox');
+  await choose(phone, /¥2,200/, 'checkbox');
+  await press(phone, 'Save');
+  await Promise.all([total(phone), total(partner)]);
+  assert.deepEqual(await links(), [date.id, date.id]);
+
+  await press(phone, 'Delete');
+  await partner.sees('This date is no longer in the calendar.');
+  await phone.openTab('Wallet');
+  await Promise.all([phone.sees('¥3,000'), phone.sees('¥2,200')]);
+  assert.deepEqual(await links(), [null, null]);
+});
+
 test('6. Cycle prediction', async (t) => {
   const { a, b } = await coupleWithThreeStarts();
   for (const phone of await openPhones(t, a, b)) {

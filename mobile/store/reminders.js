@@ -18,15 +18,24 @@ export function showReminders(parts) {
   if (changed.length > 0) useReminderStore.setState(Object.fromEntries(changed));
 }
 
-// With full or damaged storage the reminders still come; at worst one is shown twice.
+// What full storage would not take is held here, so that reminders go on while the app is open.
+let unsaved = null;
 
-/** What was last kept, or null. */
-export const loadMemory = () =>
+/** What was last kept; null if nothing was, or if it is damaged. */
+export const loadMemory = async () =>
+  unsaved ??
   AsyncStorage.getItem(MEMORY_KEY)
     .then(JSON.parse)
     .catch(() => null);
 
+/** Keeps `{owner, since, token, asked, seen}`. */
 export const keepMemory = (memory) =>
-  AsyncStorage.setItem(MEMORY_KEY, JSON.stringify(memory)).catch(() => {});
+  AsyncStorage.setItem(MEMORY_KEY, JSON.stringify(memory)).then(
+    () => (unsaved = null),
+    () => (unsaved = memory),
+  );
 
-export const forgetMemory = () => AsyncStorage.removeItem(MEMORY_KEY);
+export function forgetMemory() {
+  unsaved = null;
+  return AsyncStorage.removeItem(MEMORY_KEY);
+}

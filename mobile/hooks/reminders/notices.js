@@ -15,7 +15,7 @@ function wordFully({ kind, about }, { t, formatDay, formatTime }) {
 
 /**
  * A planned reminder with its words: `{id, kind, day, time, at, until, title, body, target}`.
- * @param discreet for a lock screen: the words are fixed, so they name no period, date or place
+ * @param discreet for a lock screen: the words are fixed, so they name no period, title or place
  */
 export function noticeFor(reminder, words, { discreet = false } = {}) {
   const { about, ...timing } = reminder;

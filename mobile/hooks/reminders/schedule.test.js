@@ -86,7 +86,7 @@ describe('with permission', () => {
     expect(phone.steps.filter((step) => step !== 'channel')).toEqual([]);
   });
 
-  test('the lock screen names no period, date or place until details are on', async () => {
+  test('the lock screen names no period, title or place until details are on', async () => {
     const allText = () =>
       JSON.stringify([...phone.pending.values()].map(({ content: c }) => c.title + c.body));
     await open(AS_BEN);

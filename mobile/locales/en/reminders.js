@@ -33,7 +33,7 @@ export default {
   },
   timeOf: '{{name}} time',
   details: 'Show details on the lock screen',
-  detailsHint: 'When off, a notice names no period, date or place.',
+  detailsHint: 'When off, a notice names no period, title or place.',
   denied: 'Notifications are turned off',
   deniedText: 'Reminders show only inside the app until you allow them.',
   systemSettings: 'Open system settings',

@@ -73,7 +73,7 @@ function MonthList({ month, onMonthChange, onAdd }) {
       renderItem={renderEntry}
       keyExtractor={keyOf}
       initialNumToRender={8}
-      windowSize={5}
+      windowSize={3}
       contentContainerStyle={styles.list}
       ListHeaderComponent={header}
       ListEmptyComponent={
