@@ -119,7 +119,8 @@ export default {
   estimateLegend: 'Estimated period. {{label}}',
   mayMeetPeriod: 'May fall in the estimated period',
   periodNotice: 'This may fall in the estimated period (likely within {{days}}).',
-  moveToWeekend: 'Move to the clear weekend of {{days}}',
+  withClearWeekend: '{{likely}} The nearest clear weekend is {{weekend}}.',
+  moveToWeekend: 'Move to that weekend',
 
   pickDay: 'Pick a day',
   pickDayFor: 'Pick a day for {{title}}',
@@ -168,6 +169,7 @@ export default {
   rating: 'Rating',
   stars_one: '{{count}} star',
   stars_other: '{{count}} stars',
+  firstTime: 'Where it began',
   lastTimeHere: 'Last time here',
   us: 'The two of you',
   yearAgo: 'A year ago today',

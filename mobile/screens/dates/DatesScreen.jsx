@@ -41,7 +41,9 @@ export default function DatesScreen() {
   async function add() {
     const startDay = shown === 'month' ? chosen.day : today;
     const saved = await openSheet('date', { draft: addsIdea ? {} : { startDay } });
-    if (saved?.day) chosen.onShow({ day: saved.day });
+    // A repeat that began years ago is not looked for back there.
+    const beganEarlier = saved?.day < today && saved.repeat.kind !== 'none';
+    if (saved?.day && !beganEarlier) chosen.onShow({ day: saved.day });
   }
 
   const Content = searching ? SearchView : VIEWS[shown];

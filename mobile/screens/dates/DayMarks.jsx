@@ -6,6 +6,7 @@ import { makeStyles, useTheme } from '@/components/theme';
 import { RADIUS } from '@/constants/layout';
 import { FONTS } from '@/constants/type';
 import { lookOf } from './looks';
+import { fullTitle } from './wording';
 
 const MOST_DOTS = 3;
 const NUMBER_SIZE = 32;
@@ -23,7 +24,7 @@ function Bar({ date, days, begins, ends, lane, zone }) {
     <View aria-hidden style={[styles.span, place]}>
       <View style={[styles.bar, edges, { backgroundColor }]}>
         <NativeText numberOfLines={1} allowFontScaling={false} style={styles.barTitle}>
-          {`${date.emoji} ${date.title}`.trim()}
+          {days > 1 ? fullTitle(date) : date.emoji}
         </NativeText>
       </View>
     </View>

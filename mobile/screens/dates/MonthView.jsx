@@ -2,7 +2,8 @@
 import { holidayOn } from '@couple-wallet/core/calendar/holidays';
 import { milestoneOn } from '@couple-wallet/core/calendar/together';
 import { monthOf } from '@couple-wallet/core/days';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Row } from '@/components/Row';
 import { LIST_PADDING, SectionHeading } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -51,17 +52,46 @@ function DayList({ day, view, onAdd }) {
   );
 }
 
+// The day's heading and its first row.
+const LIST_PEEK = 140;
+
+/** On a short screen, scrolls just far enough for a tapped day's list to show. */
+function useListPeek() {
+  const scroller = useRef(null);
+  const sizes = useRef({ offset: 0, window: 0, calendar: 0 });
+  const note = (changes) => Object.assign(sizes.current, changes);
+  return {
+    scrollProps: {
+      ref: scroller,
+      scrollEventThrottle: 100,
+      onScroll: ({ nativeEvent }) => note({ offset: nativeEvent.contentOffset.y }),
+      onLayout: ({ nativeEvent }) => note({ window: nativeEvent.layout.height }),
+    },
+    onCalendarLayout: ({ nativeEvent }) => note({ calendar: nativeEvent.layout.height }),
+    peek() {
+      const y = sizes.current.calendar + LIST_PEEK - sizes.current.window;
+      if (y > sizes.current.offset) scroller.current.scrollTo({ y });
+    },
+  };
+}
+
 export function MonthView({ month, day, onShow, onAdd }) {
   const view = useCalendarView();
+  const { scrollProps, onCalendarLayout, peek } = useListPeek();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <DatesCalendar
-        month={month}
-        selected={day}
-        onMonthChange={(next) => onShow({ month: next })}
-        onDayPress={(next) => onShow({ day: next })}
-        onToday={() => onShow({ day: view.today })}
-      />
+    <ScrollView {...scrollProps} contentContainerStyle={styles.content}>
+      <View onLayout={onCalendarLayout}>
+        <DatesCalendar
+          month={month}
+          selected={day}
+          onMonthChange={(next) => onShow({ month: next })}
+          onDayPress={(next) => {
+            onShow({ day: next });
+            peek();
+          }}
+          onToday={() => onShow({ day: view.today })}
+        />
+      </View>
       <DayList day={day} view={view} onAdd={onAdd} />
       {month === monthOf(view.today) && <LeftAfterDates view={view} />}
     </ScrollView>

@@ -2,6 +2,7 @@
 import { nearestClearWeekend, windowOver } from '@couple-wallet/core/calendar/planning';
 import { isIdea, spanOf } from '@couple-wallet/core/calendar/when';
 import { addDays, daysBetween } from '@couple-wallet/core/days';
+import { StyleSheet } from 'react-native';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useCycleHints } from '@/hooks/dates/cycle';
@@ -16,17 +17,18 @@ export function PeriodNotice({ date, view, onMove }) {
   const window = windowOver(windows, span);
   if (!window) return null;
   const clear = nearestClearWeekend(view.events, date, { ...view, prediction });
+  const likely = t('dates.periodNotice', { days: formatDayRange(window.from, window.to) });
+  const weekend = clear && formatDayRange(clear.saturday, addDays(clear.saturday, 1));
   const move = clear && {
-    label: t('dates.moveToWeekend', {
-      days: formatDayRange(clear.saturday, addDays(clear.saturday, 1)),
-    }),
+    label: t('dates.moveToWeekend'),
     onPress: () => onMove(daysBetween(span.first, clear.day)),
+    style: styles.move,
   };
   return (
     <Notice
       tint="pink"
       icon="water-outline"
-      text={t('dates.periodNotice', { days: formatDayRange(window.from, window.to) })}
+      text={clear ? t('dates.withClearWeekend', { likely, weekend }) : likely}
       actions={move ? [move] : []}
     >
       <Text variant="caption" tone="muted">
@@ -35,3 +37,5 @@ export function PeriodNotice({ date, view, onMove }) {
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({ move: { flexShrink: 1 } });

@@ -9,6 +9,9 @@ import { wallClock } from '@couple-wallet/core/zones';
 /** The parts that are there, with dots between them. */
 export const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
+/** A date's title after its emoji. */
+export const fullTitle = ({ emoji, title }) => (emoji ? `${emoji} ${title}` : title);
+
 /** '1,000' */
 export const grouped = (count, { language }) => count.toLocaleString(language);
 

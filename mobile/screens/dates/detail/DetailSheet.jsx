@@ -1,6 +1,7 @@
 /** Everything about one date: its plan, its costs, and what the couple remembers of it. */
+import { anniversaryCount } from '@couple-wallet/core/calendar/anniversaries';
 import { findOccurrence, partsOf, seriesOf } from '@couple-wallet/core/calendar/occurrences';
-import { isIdea, spanOf } from '@couple-wallet/core/calendar/when';
+import { isIdea, ownDayOf, spanOf } from '@couple-wallet/core/calendar/when';
 import { addDays } from '@couple-wallet/core/days';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
@@ -20,6 +21,7 @@ import { moveDate } from '../MoveSheet';
 import { PeriodNotice } from '../PeriodNotice';
 import { Stars } from '../Stars';
 import { withDate } from '../withDate';
+import { fullTitle } from '../wording';
 import { Actions } from './Actions';
 import { Costs } from './Costs';
 import { Summary } from './Summary';
@@ -77,13 +79,13 @@ function Memory({ date, view }) {
 }
 
 export default withDate(function DetailSheet({ date, view, isGone, close }) {
-  const { t } = useText();
+  const { t, formatDay } = useText();
   const address = addressOf(date);
   const series = seriesOf(view.events, date);
   // An occurrence's own record is written by whoever touches it first, who need not have added it.
   const original = partsOf(view.events, date.seriesId).at(-1) ?? date;
   const author = useMemberName()(original.createdBy);
-  const title = `${date.emoji} ${date.title}`.trim();
+  const title = fullTitle(date);
 
   async function edit() {
     const saved = await openSheet('date', address);
@@ -115,6 +117,15 @@ export default withDate(function DetailSheet({ date, view, isGone, close }) {
       {date.checklist.length > 0 && <Checklist date={date} />}
       <Memory date={date} view={view} />
       <Costs date={date} view={view} />
+      {anniversaryCount(view.events, date) > 0 && (
+        <Row
+          icon="gift"
+          title={t('dates.firstTime')}
+          note={formatDay(ownDayOf(original), 'weekdayYear')}
+          chevron
+          onPress={() => openSheet('dateDetail', { id: original.id })}
+        />
+      )}
       <LastTimeHere date={date} view={view} />
       <Actions {...{ date, view, close }} />
       {Boolean(author) && (

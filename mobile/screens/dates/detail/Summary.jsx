@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { useTheme } from '@/components/theme';
 import { sameValue } from '@/hooks/form';
 import { useText } from '@/locales';
+import { zoneCity } from '../../settings/ZoneField';
 import { lookOf } from '../looks';
 import { anniversaryText, countdownText, joined, patternText, whenText } from '../wording';
 
@@ -25,7 +26,7 @@ function repeatText(series, text) {
 function ownZoneText(date, view, text) {
   const { startsAt, timezone: zone } = date;
   if (!startsAt || sameValue(wallClock(startsAt, zone), wallClock(startsAt, view.zone))) return '';
-  const city = zone.split('/').at(-1).replace(/_/g, ' ');
+  const city = zoneCity(zone, text.t);
   return text.t('dates.inZone', { when: whenText(date, { ...view, zone }, text), city });
 }
 

@@ -1,4 +1,5 @@
 /** Adds or edits a date or an idea. A title and a day are enough; the rest waits behind chips. */
+import { anniversaryCount } from '@couple-wallet/core/calendar/anniversaries';
 import { timesFrom } from '@couple-wallet/core/calendar/clockFields';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -55,6 +56,7 @@ export default function DateSheet({ id, day, draft, close }) {
   const extras = useExtras(form, view.zone);
   const planned = usePlanned(form);
   const { values, field, date } = form;
+  const isLaterYear = Boolean(date) && anniversaryCount(view.events, date) > 0;
   const labelled = (name) => ({ label: t(`dates.fields.${name}`), ...field(name) });
   return (
     <Sheet title={t(TITLES[values.day ? 'date' : 'idea'][date ? 1 : 0])} form={form}>
@@ -70,7 +72,7 @@ export default function DateSheet({ id, day, draft, close }) {
         {extras.shows('anniversary') && (
           <Toggle
             {...labelled('anniversary')}
-            hint={t('dates.anniversaryHint')}
+            hint={isLaterYear ? undefined : t('dates.anniversaryHint')}
             onChange={(on) => form.set(asAnniversary(on))}
           />
         )}

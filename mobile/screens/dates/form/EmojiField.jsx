@@ -1,4 +1,5 @@
 /** An emoji from those that suit dates, or any other from the keyboard. */
+import { shorten } from '@couple-wallet/core/text';
 import { View } from 'react-native';
 import { Field } from '@/components/Field';
 import { Tappable } from '@/components/Tappable';
@@ -13,9 +14,11 @@ export function EmojiField(field) {
   const styles = useStyles();
   const { t } = useText();
   const label = t('dates.fields.emoji');
+  // One typed after another takes its place.
+  const type = (text) => field.onChange(shorten(text.replace(field.value, ''), 1));
   return (
     <View style={styles.field}>
-      <Field label={label} placeholder={t('dates.emojiHint')} {...field} />
+      <Field label={label} placeholder={t('dates.emojiHint')} {...field} onChange={type} />
       <View role="radiogroup" aria-label={t('dates.usualEmoji')} style={styles.choices}>
         {USUAL.map((emoji) => (
           <Tappable
