@@ -7,14 +7,15 @@ import { Skip, SkippedRows, quote, refuseIfTooMany } from '../refusals.js';
 import { markPeriods } from './periods.js';
 import { checkNote } from './values.js';
 
+const union = (a, b) => [...new Set([...a, ...b])];
 const heavier = (a, b) => (FLOWS.indexOf(a) > FLOWS.indexOf(b) ? a : b);
 
 // How two records of one day combine. For any other fact, the first stands.
 const COMBINE = {
   periodFlag: (a, b) => (a === 'none' || b === 'start' ? b : a),
   flow: heavier,
-  symptoms: (a, b) => [...new Set([...a, ...b])],
-  moods: (a, b) => [...a, ...b],
+  symptoms: union,
+  moods: union,
   ovulationTest: (a, b) => (b === 'positive' ? b : a),
   note: (a, b) => (a.includes(b) ? a : checkNote(`${a}\n${b}`)),
   notePrivate: (a, b) => a || b,
@@ -82,6 +83,7 @@ export class LogBook {
 
   /** Throws a Skip unless it is a real day, and no later than today. */
   checkDay(day) {
+    if (this.#days.has(day)) return;
     if (!day) throw new Skip('no_day');
     if (!isDay(day)) throw new Skip('bad_day', { value: quote(day) });
     if (day > this.today) throw new Skip('future', { day });

@@ -116,6 +116,11 @@ describe('spreadsheets', () => {
     assert.deepEqual(reasonsIn(await logsIn(file)), ['row 4 bad_period']);
   });
 
+  test('beside a date, a start is a tick on that day or a date of its own', async () => {
+    const file = lines('date,period start', '2027-01-05,○', '2027-02-09,2027-02-02');
+    assert.deepEqual(await flagsIn(file), ['2027-01-05 start', '2027-02-02 start']);
+  });
+
   test('each bad row is listed, and a bad cell does not cost its row', async () => {
     const result = await logsIn(
       lines(

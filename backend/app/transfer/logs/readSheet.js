@@ -3,10 +3,11 @@ import { addDays } from '@couple-wallet/core/days';
 import Encoding from 'encoding-japanese';
 import { Skip, quote, refuseIfTooMany } from '../refusals.js';
 import { CELL_READERS } from './sheetColumns.js';
-import { findDayOrder, readingsOf } from './sheetDays.js';
+import { findDayOrder, looksLikeDay, readingsOf } from './sheetDays.js';
 import { findTable } from './sheetTable.js';
 
 const NOTHING = /^\s*(?:[-‐–—―ー]*|#?n\/?a|null|nan|undefined)\s*$/i;
+const DATED_ROLES = ['date', 'start', 'end'];
 const PERIOD_ROLES = ['start', 'end', 'length'];
 
 function filledCells(columns, cells) {
@@ -20,17 +21,29 @@ function filledCells(columns, cells) {
     });
 }
 
-function dayOf(text, order) {
-  if (text === undefined) throw new Skip('no_day');
-  const day = readingsOf(text)[order];
-  if (!day) throw new Skip('bad_day', { value: quote(text.trim()) });
-  return day;
+/** Makes the function that gives the day in a date cell, or throws a Skip. */
+function dayReader({ columns, eachRow }, order, today) {
+  const cells = new Map();
+  const dated = DATED_ROLES.map((role) => columns.findIndex((column) => column.role === role));
+  eachRow((texts, row) => {
+    for (const text of dated.map((index) => texts[index])) {
+      if (text && !cells.has(text)) cells.set(text, { row, text, days: readingsOf(text) });
+    }
+    refuseIfTooMany(cells.size / DATED_ROLES.length);
+  });
+  const dayOrder = order ?? findDayOrder([...cells.values()], today);
+  return (text) => {
+    if (text === undefined) throw new Skip('no_day');
+    const day = cells.get(text)?.days[dayOrder];
+    if (!day) throw new Skip('bad_day', { value: quote(text.trim()) });
+    return day;
+  };
 }
 
-function addPeriod(book, { start, end, length = '' }, order) {
-  const first = dayOf(start, order);
+function addPeriod(book, { start, end, length = '' }, dayOf) {
+  const first = dayOf(start);
   const days = parseInt(length.normalize('NFKC').slice(0, 3), 10) || 1;
-  book.addRange(first, end ? dayOf(end, order) : addDays(first, days - 1), { bleeding: true });
+  book.addRange(first, end ? dayOf(end) : addDays(first, days - 1), { bleeding: true });
   book.add(first, { periodFlag: 'start' });
   return first;
 }
@@ -49,19 +62,10 @@ function addCells(book, day, filled, byRole, row) {
 /** Adds a sheet's rows to the book. `order` says how to read a date like 1/2/2026. */
 export function readSheet(bytes, book, order) {
   const text = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
-  const { columns, onlyDates, eachRow } = findTable(text);
+  const table = findTable(text);
+  const { columns, onlyDates, eachRow } = table;
   const roles = columns.map(({ role }) => role);
-  const rowPerDay = roles.includes('date');
-
-  const dates = new Map();
-  const dateColumns = rowPerDay ? ['date'] : ['start', 'end'];
-  eachRow((cells, row) => {
-    for (const cell of dateColumns.map((role) => cells[roles.indexOf(role)])) {
-      if (cell && !dates.has(cell)) dates.set(cell, { row, text: cell.trim() });
-    }
-    refuseIfTooMany(dates.size / dateColumns.length);
-  });
-  const dayOrder = order ?? findDayOrder([...dates.values()], book.today);
+  const dayOf = dayReader(table, order, book.today);
 
   eachRow((cells, row) =>
     book.skipped.attempt({ row }, () => {
@@ -70,11 +74,13 @@ export function readSheet(bytes, book, order) {
       }
       const filled = filledCells(columns, cells);
       const byRole = Object.fromEntries(filled.toReversed().map((f) => [f.column.role, f.text]));
-      if (!rowPerDay) {
+      // In a sheet of days, a start may be a tick on its day, or a date of its own.
+      if (!roles.includes('date') || (byRole.start && looksLikeDay(byRole.start))) {
+        const first = addPeriod(book, byRole, dayOf);
         const rest = filled.filter(({ column }) => !PERIOD_ROLES.includes(column.role));
-        return addCells(book, addPeriod(book, byRole, dayOrder), rest, byRole, row);
+        return addCells(book, byRole.date ? dayOf(byRole.date) : first, rest, byRole, row);
       }
-      const day = dayOf(byRole.date, dayOrder);
+      const day = dayOf(byRole.date);
       // A calendar that was ruled ahead and left blank is no mistake.
       if (filled.length > 1) book.checkDay(day);
       if (onlyDates) book.add(day, { bleeding: true });

@@ -90,7 +90,7 @@ function readSymptoms(text) {
  * Each is given the cell's text, the row's cells by role, and the column.
  */
 export const CELL_READERS = {
-  start: (text) => ifTicked(looksLikeDay(text) ? 'yes' : text, { markedStart: true }),
+  start: (text) => ifTicked(text, { markedStart: true }),
   end: (text) => ifTicked(looksLikeDay(text) ? 'yes' : text, { markedEnd: true }),
   periodFlag: (text) =>
     PERIOD_FLAGS.includes(fold(text))

@@ -59,11 +59,10 @@ export const looksLikeDay = (cell) => Object.values(readingsOf(cell)).some(Boole
 
 /**
  * The one order in which all of a sheet's dates can be read. Refuses to guess between two.
- * @param cells the date cells, as `{row, text}`
+ * @param cells the date cells, as `{row, text, days}`, with `days` from `readingsOf`
  */
 export function findDayOrder(cells, today) {
   const telling = cells
-    .map((cell) => ({ ...cell, days: readingsOf(cell.text) }))
     // 29/1/26 is no log of 2029.
     .map(({ days, ...cell }) => ({
       ...cell,
@@ -80,7 +79,7 @@ export function findDayOrder(cells, today) {
   const example = disputed.find(({ days }) => orders.every((o) => days[o])) ?? disputed[0];
   throw refusal('day_order', {
     row: example.row,
-    value: quote(example.text),
+    value: quote(example.text.trim()),
     choices: orders.map((order) => ({ order, day: example.days[order] ?? null })),
   });
 }

@@ -19,9 +19,15 @@ const rolesOf = (columns) => columns.map(({ role }) => role).filter(Boolean);
 
 function columnsOf(cells) {
   const columns = cells.slice(0, MOST_COLUMNS).map(columnNamed);
-  // Beside a date, "Day" is the weekday or the day of the cycle.
-  const dayMeans = rolesOf(columns).includes('date') ? undefined : 'date';
-  return columns.map((column) => (column.role === 'day' ? { ...column, role: dayMeans } : column));
+  const roles = rolesOf(columns);
+  // Beside a date, "Day" is the weekday or the day of the cycle. Alone, "Period" heads its days.
+  const means = {
+    day: roles.includes('date') ? undefined : 'date',
+    period: roles.length === 1 ? 'date' : 'period',
+  };
+  return columns.map((column) =>
+    column.role in means ? { ...column, role: means[column.role] } : column,
+  );
 }
 
 function findHeader(head) {
