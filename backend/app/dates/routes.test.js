@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { occurrenceId } from '@couple-wallet/core/records/ids';
+import { minutesAgo, onEachEngine, readChanges, refused } from '../../testing/onEachEngine.js';
+
+onEachEngine('dates', (server) => {
+  async function dateWithExpenses() {
+    const { a, b, categories } = await server.linkCouple();
+    const { id } = await a.post('/events', { title: 'Aquarium', startsAt: '2027-03-06T01:00:00Z' });
+    const spend = (amount) =>
+      b.post('/expenses', {
+        amount,
+        on: '2027-03-06',
+        categoryId: categories.dates,
+        dateEventId: id,
+        updatedAt: minutesAgo(9),
+      });
+    return { a, b, path: `/events/${id}`, spend, expenses: [await spend(3000), await spend(2200)] };
+  }
+
+  test('deleting a date unlinks its expenses without restamping them, and Undo relinks', async () => {
+    const { a, b, path, expenses } = await dateWithExpenses();
+    assert.equal((await a.get(path)).total, 5200);
+    const { cursor } = await readChanges(b);
+    await a.delete(path);
+    const { changes } = await readChanges(b, cursor);
+    for (const expense of expenses) {
+      const { record } = changes.find(({ id }) => id === expense.id);
+      assert.ok(record.revision > expense.revision);
+      assert.deepEqual(record, { ...expense, dateEventId: null, revision: record.revision });
+    }
+    await a.patch(path, {});
+    assert.equal((await a.get(path)).total, 5200);
+    assert.deepEqual(await a.get('/balance'), { balance: -5200 });
+  });
+
+  test('Undo links what arrived or was edited meanwhile, but not what was unlinked', async () => {
+    const { a, b, path, spend, expenses } = await dateWithExpenses();
+    await a.delete(path);
+    assert.equal((await spend(100)).dateEventId, null);
+    await b.patch(`/expenses/${expenses[0].id}`, { amount: 4000 });
+    await b.patch(`/expenses/${expenses[1].id}`, { dateEventId: null });
+    await a.patch(path, {});
+    assert.equal((await a.get(path)).total, 4100);
+    await b.delete(`/expenses/${expenses[0].id}`);
+    assert.equal((await a.get(path)).total, 100);
+  });
+
+  test("a range gives the occurrences that touch it in the caller's zone", async () => {
+    const { a, b } = await server.linkCouple({ b: { timezone: 'America/Los_Angeles' } });
+    const add = (title, when) => a.post('/events', { title, ...when });
+    const run = await add('Run', { startsAt: '2027-04-03T00:00:00Z', repeat: 'FREQ=WEEKLY' });
+    await add('Trip', { startDay: '2027-04-20', endDay: '2027-05-01' });
+    await add('Midnight', { startsAt: '2027-04-30T15:30:00Z' });
+    await add('Idea');
+    await add('Moved', {
+      id: occurrenceId(run.id, '2027-05-08'),
+      seriesId: run.id,
+      occurrenceDay: '2027-05-08',
+      startDay: '2027-01-01',
+    });
+    const titles = async (user) =>
+      (await user.get('/events?from=2027-05-01&to=2027-05-14')).items.map(
+        ({ title, occurrenceDay }) => occurrenceDay ?? title,
+      );
+    assert.deepEqual(await titles(a), ['Trip', 'Midnight', '2027-05-01']);
+    assert.deepEqual(await titles(b), ['Trip', '2027-05-15']);
+  });
+
+  test('a range needs both ends, in order, within ten years', async () => {
+    const { a } = await server.linkCouple();
+    await refused(a.get('/events?from=2027-05-01'), 400, 'required', 'to');
+    await refused(a.get('/events?from=2027-05-02&to=2027-05-01'), 400, 'ends_before_start', 'to');
+    await refused(a.get('/events?from=1900-01-01&to=2999-12-31'), 400, 'range_too_long', 'to');
+  });
+});
