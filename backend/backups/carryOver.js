@@ -4,6 +4,7 @@
  */
 import { isLive } from '@couple-wallet/core/records/kinds';
 import { writesToRestore } from '@couple-wallet/core/records/merge';
+import { digest } from '../app/auth/secrets.js';
 import { deleteAccount, unlinkCouple } from '../app/couples/leaving.js';
 import { updateProfile } from '../app/settings/writes.js';
 import { recordIn } from '../app/sync/rows.js';
@@ -20,30 +21,29 @@ const find = (db, table, match) =>
 
 /** Each is repeated at its own time, so that an unlinked couple's 30 days do not start again. */
 async function repeatDepartures(database, replaced) {
-  const counts = { deleted: 0, unlinked: 0 };
   const departures = await all(replaced, 'departures');
-  const at = (instant) => ({ database, now: () => Date.parse(instant) });
-  for (const departure of departures) {
-    const member = await find(database.db, 'users', { coupleId: departure.id });
-    if (!member) continue;
-    await unlinkCouple(at(departure.at), { userId: member.id });
-    counts.unlinked += 1;
-  }
-  for (const departure of departures) {
-    if (await find(database.db, 'users', { id: departure.id })) {
-      await deleteAccount(at(departure.at), departure.id);
-      counts.deleted += 1;
-    }
-    // Kept even for those whom this backup never knew, as a later restore may bring one that does.
-    await database.transact((tx) =>
-      tx
+  // Kept even for those whom this backup never knew, as a later restore may bring one that does.
+  await database.transact(async (tx) => {
+    for (const departure of departures) {
+      await tx
         .insertInto('departures')
         .values(departure)
         .onConflict((conflict) => conflict.doNothing())
-        .execute(),
-    );
-  }
-  return counts;
+        .execute();
+    }
+  });
+  const times = new Map(departures.map(({ idHash, at }) => [idHash, Date.parse(at)]));
+  const hasLeft = (id) => Boolean(id) && times.has(digest(id));
+  const asItLeft = (id) => ({ database, now: () => times.get(digest(id)) });
+
+  const users = await all(database.db, 'users');
+  const parted = new Map(
+    users.filter(({ coupleId }) => hasLeft(coupleId)).map(({ coupleId, id }) => [coupleId, id]),
+  );
+  for (const [coupleId, userId] of parted) await unlinkCouple(asItLeft(coupleId), { userId });
+  const deleted = users.filter(({ id }) => hasLeft(id));
+  for (const { id } of deleted) await deleteAccount(asItLeft(id), id);
+  return { deleted: deleted.length, unlinked: parted.size };
 }
 
 /** Whether the backup holds all of a user's history in the replaced database, and more. */

@@ -1,7 +1,6 @@
 /** Brings a backup back. All is prepared on a copy, which takes the database's place in one step. */
 import { existsSync } from 'node:fs';
 import { chmod, copyFile, rename } from 'node:fs/promises';
-import path from 'node:path';
 import { Problem } from '@couple-wallet/core/problem';
 import Database from 'better-sqlite3';
 import { sql } from 'kysely';
@@ -128,7 +127,8 @@ async function replacePostgres(dataDir, copy, replaced) {
  */
 export async function restoreBackup({ dataDir, postgres }, fetchBackup) {
   const release = claimDataFolder(dataDir);
-  const copy = path.join(dataDir, 'restoring.db');
+  // Named as a dated copy, so that one left by a killed restore is removed with the rest.
+  const copy = datedCopy(dataDir, Date.now(), 'restoring');
   try {
     await removeDatabase(copy);
     await fetchBackup(copy);

@@ -5,6 +5,8 @@ import Database from 'better-sqlite3';
 let source;
 try {
   source = new Database(workerData.from, { fileMustExist: true });
+  // Otherwise the copy's unused space holds stray bytes of rows, which would outlive their deletion.
+  source.pragma('secure_delete = ON');
   // This reads every row in one transaction, so a damaged database fails instead of being copied.
   source.prepare('vacuum into ?').run(workerData.to);
 } catch ({ code, message }) {

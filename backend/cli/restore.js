@@ -36,6 +36,9 @@ const copyPostgres = (url, copy) =>
 
 /** Replaces the data with that of a backup file, or of another PostgreSQL database. */
 export async function restore({ dataDir, databaseUrl }, source) {
+  if (source === databaseUrl) {
+    throw new Problem('usage', 'That is the live database. Load the dump into another one first.');
+  }
   const fetchBackup = (copy) =>
     (isPostgresUrl(source) ? copyPostgres : copyBackupFile)(source, copy);
   const restoreOver = (postgres) => restoreBackup({ dataDir, postgres }, fetchBackup);

@@ -2,9 +2,13 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 
 const parent = mkdtempSync(path.join(tmpdir(), 'wallet-backups-'));
 process.on('exit', () => rmSync(parent, { recursive: true }));
 
 /** An empty folder, which is removed when the test file ends. */
 export const temporaryFolder = () => mkdtempSync(parent + path.sep);
+
+/** Holds a folder for each format that has been released. */
+export const FORMATS_FOLDER = fileURLToPath(new URL('formats', import.meta.url));
