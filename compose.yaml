@@ -13,6 +13,8 @@ services:
       SIGN_UP: ${SIGN_UP:-open}
       SMTP_URL: ${SMTP_URL:-}
       MAIL_FROM: ${MAIL_FROM:-}
+    volumes:
+      - backups:/data
     depends_on:
       postgres:
         condition: service_healthy
@@ -43,5 +45,6 @@ services:
       - wallet
 
 volumes:
+  backups:
   records:
   certificates:
