@@ -1,15 +1,16 @@
+import { defineTask } from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
 import { signOut } from '@/hooks/account';
 import { useTabStore } from '@/hooks/navigation';
 import { closeAllSheets, useSheetStore } from '@/hooks/sheets';
 import { showToast } from '@/hooks/toasts';
 import { savePreferences, saveRecord } from '@/hooks/writes';
-import { defineRefresh } from '@/services/pushRefresh';
 import { appStore } from '@/store';
 import * as clock from '@/store/clock';
 import { useReminderStore } from '@/store/reminders';
 import { signInOffline, startSignedOut } from '@/store/testing/signInOffline';
 import { AS_AKI, AS_BEN, BEN } from '@/testing/renderScreen';
+import { startReminders } from './index';
 import { resetPhoneSystem } from './testing/phoneSystem';
 import { dismiss, inAppPush, refreshReminders, watchReminders } from './schedule';
 
@@ -19,6 +20,10 @@ jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({})
 jest.mock('expo-notifications/build/TopicSubscriptionModule', () => ({}));
 jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo-task-manager', () => {
+  const library = jest.requireActual('expo-task-manager');
+  return { ...library, defineTask: jest.fn(library.defineTask) };
+});
 jest.mock('@/hooks/toasts');
 jest.mock('@/services/api', () => ({ request: jest.fn(async () => ({})) }));
 jest.mock('@/store/clock', () => ({
@@ -36,7 +41,10 @@ const DINNER = {
 const PREDICTION = { nextPeriodStart: '2027-03-26' };
 const inTokyo = (time) => Date.parse(`2027-${time}+09:00`);
 
-defineRefresh(async () => {});
+// Only its background task is wanted; each test starts watching for itself.
+jest.spyOn(appStore.state, 'subscribe').mockImplementationOnce(() => {});
+startReminders();
+const [[, wakeInBackground]] = defineTask.mock.calls;
 
 let phone;
 const pendingOf = (kind) => [...phone.pending.values()].filter((n) => n.content.data.kind === kind);
@@ -118,6 +126,15 @@ describe('with permission', () => {
     await jest.advanceTimersByTimeAsync(60_000);
     expect(timesOf('periodNotice')).toEqual([Date.parse('2027-03-23T09:00-07:00')]);
     stop();
+  });
+
+  test('a background wake-up syncs, then schedules what came', async () => {
+    await open(AS_BEN);
+    jest.spyOn(appStore, 'syncOnce').mockImplementationOnce(async () => {
+      appStore.state.setState({ prediction: { nextPeriodStart: '2027-03-30' } });
+    });
+    await wakeInBackground();
+    expect(timesOf('periodNotice')).toEqual([inTokyo('03-27T09:00')]);
   });
 
   test('a notice that the system is late with is left to it', async () => {

@@ -1,9 +1,10 @@
 /** The couple's categories: those in use, then the archived. */
-import { Button } from '@/components/Button';
+import { Button, IconButton } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { SectionHeading } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
 import { setArchived } from '@/hooks/settings/categories';
 import { openSheet } from '@/hooks/sheets';
 import { useCategories } from '@/hooks/wallet/categories';
@@ -13,26 +14,22 @@ function CategoryList({ categories }) {
   const { t } = useText();
   return (
     <Stack gap="sm">
-      {categories.map(({ id, label, icon, tint, archived }) => {
-        const step = archived ? 'restore' : 'archive';
-        return (
-          <Row
-            key={id}
-            {...{ icon, tint }}
-            title={label}
-            onPress={() => openSheet('category', { id })}
-            trailing={
-              <Button
-                label={t(`settings.categories.${step}`)}
-                spokenLabel={t(`settings.categories.${step}Named`, { name: label })}
-                variant="text"
-                small
-                onPress={() => setArchived(id, !archived)}
-              />
-            }
-          />
-        );
-      })}
+      {categories.map(({ id, label, icon, tint, archived }) => (
+        <Row
+          key={id}
+          {...{ icon, tint }}
+          title={label}
+          onPress={() => openSheet('category', { id })}
+          trailing={
+            <IconButton
+              label={t(`settings.categories.${archived ? 'restore' : 'archive'}`, { name: label })}
+              icon={archived ? 'arrow-undo-outline' : 'archive-outline'}
+              tone="link"
+              onPress={() => setArchived(id, !archived)}
+            />
+          }
+        />
+      ))}
     </Stack>
   );
 }
@@ -46,6 +43,9 @@ export default function CategoriesSheet() {
   );
   return (
     <Sheet title={t('settings.categories.title')} full footer={add}>
+      <Text variant="small" tone="muted">
+        {t('settings.categories.hint')}
+      </Text>
       <CategoryList categories={active} />
       {archived.length > 0 && (
         <>

@@ -2,7 +2,7 @@
 import { addMonthsToDay } from '@couple-wallet/core/days';
 import { formatYen } from '@couple-wallet/core/money';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { ChipGroup } from '@/components/Chip';
 import { DayField } from '@/components/DayField';
@@ -21,6 +21,7 @@ import { DateLinkField, DateOffers } from './DateLink';
 
 // More chips than this would push the rest of the form out of sight.
 const MOST_CHIPS = 9;
+const PICKER_WIDTH = 128;
 
 // An archived category is offered only to an entry that already has it.
 function CategoryField(field) {
@@ -46,6 +47,12 @@ export default function EntrySheet({ kind: firstKind = 'expenses', id, draft, da
   const members = useMembers();
   const form = useEntryForm({ kind: firstKind, id, draft, dateDay, onSaved });
   const { kind } = form.values;
+  // With large text, each of the two pickers takes a line of its own.
+  const half = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: PICKER_WIDTH * useWindowDimensions().fontScale,
+  };
 
   function onSaved(record) {
     showToast(t(`wallet.${kind}.saved`, { amount: formatYen(record.amount) }));
@@ -81,14 +88,14 @@ export default function EntrySheet({ kind: firstKind = 'expenses', id, draft, da
               { value: 'expenses', label: t('wallet.expense') },
               { value: 'deposits', label: t('wallet.deposit') },
             ]}
-            style={styles.half}
+            style={half}
             {...form.field('kind')}
           />
         )}
         <Select
           label={t('wallet.payer')}
           options={members.map((member) => ({ value: member.id, label: member.displayName }))}
-          style={styles.half}
+          style={half}
           {...form.field('payerId')}
         />
       </Stack>
@@ -112,5 +119,4 @@ export default function EntrySheet({ kind: firstKind = 'expenses', id, draft, da
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },
-  half: { flexGrow: 1, flexBasis: 128 },
 });

@@ -1,16 +1,22 @@
 /** The report's three charts. Each speaks its figures, and none leans on colour alone. */
 import { formatYen } from '@couple-wallet/core/money';
 import { countCharacters, shorten } from '@couple-wallet/core/text';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { BarChart, LineChart, PieChart } from 'react-native-chart-kit/v2';
 import { useTheme } from '@/components/theme';
 import { SIZE, SPACE } from '@/constants/layout';
 import { FONTS } from '@/constants/type';
 import { useText } from '@/locales';
 
-// The pie's labels reach into the sheet's padding, which leaves the pie itself more room.
-const PIE_OVERHANG = SPACE.lg;
-const FROM_ZERO = { min: 0, max: 'dataMax', nice: true };
+const SMALLEST_SCALE = 1000;
+const HEADROOM = 1.12;
+
+// From zero, with room for a label above the highest value and with whole yen on every line.
+const scaleFor = (rows) => ({
+  min: 0,
+  max: Math.max(SMALLEST_SCALE, ...rows.map(({ amount }) => amount * HEADROOM)),
+  nice: true,
+});
 
 // The width comes from the window, so that a chart is drawn in the sheet's first frame.
 function useFrame(spoken) {
@@ -39,25 +45,22 @@ const clip = (text, max) => (countCharacters(text) > max ? `${shorten(text, max 
 export function CategoryPie({ rows }) {
   const frame = useFrame(rows.map(({ label, percent }) => `${label} ${percent}%`));
   return (
-    <View style={styles.pie}>
-      <PieChart
-        {...frame}
-        width={frame.width + 2 * PIE_OVERHANG}
-        data={rows}
-        valueKey="amount"
-        labelKey="label"
-        colorKey="color"
-        legend={false}
-        sliceSeparator={{ visible: true, color: frame.theme.background, width: 2 }}
-        arcLabels={{
-          visible: true,
-          fontSize: 12,
-          minPercentage: 0.05,
-          reservedWidth: 76,
-          formatLabel: ({ label }) => clip(label, 13),
-        }}
-      />
-    </View>
+    <PieChart
+      {...frame}
+      data={rows}
+      valueKey="amount"
+      labelKey="label"
+      colorKey="color"
+      legend={false}
+      sliceSeparator={{ visible: rows.length > 1, color: frame.theme.background, width: 2 }}
+      arcLabels={{
+        visible: true,
+        fontSize: 13,
+        minPercentage: 0.04,
+        reservedWidth: 44,
+        formatLabel: ({ index }) => `${rows[index].percent}%`,
+      }}
+    />
   );
 }
 
@@ -71,13 +74,13 @@ export function DepositBars({ payers }) {
       data={payers.map(({ amount }, index) => ({ place: `#${index}`, amount }))}
       xKey="place"
       yKey="amount"
-      yDomain={FROM_ZERO}
+      yDomain={scaleFor(payers)}
       barWidthRatio={0.5}
       barRadius={6}
       labelStrategy="show"
       showValuesOnTopOfBars
-      formatXLabel={(place, index) => clip(payers[index].name, 10)}
-      formatYLabel={(amount) => formatYen(Math.round(amount))}
+      formatXLabel={(place, index) => clip(payers[index].name, 8)}
+      formatYLabel={(amount) => formatYen(amount)}
     />
   );
 }
@@ -94,14 +97,12 @@ export function SpendingLine({ trend }) {
       data={trend.map(({ month, amount }) => ({ name: formatMonth(month, 'short'), amount }))}
       xKey="name"
       yKey="amount"
-      yDomain={FROM_ZERO}
+      yDomain={scaleFor(trend)}
       area
       showDots
       showHorizontalGridLines
       labelStrategy="show"
-      formatYLabel={(amount) => formatYen(Math.round(amount))}
+      formatYLabel={(amount) => formatYen(amount)}
     />
   );
 }
-
-const styles = StyleSheet.create({ pie: { margin: -PIE_OVERHANG } });

@@ -73,7 +73,7 @@ const useStyles = makeStyles((colors) => {
     },
     name: {
       flexGrow: 1,
-      flexBasis: 116,
+      flexShrink: 1,
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACE.sm,
@@ -86,9 +86,9 @@ const useStyles = makeStyles((colors) => {
       flexDirection: 'row',
       flexWrap: 'wrap',
       justifyContent: 'flex-end',
-      columnGap: SPACE.xs,
+      columnGap: SPACE.xs + 2,
     },
-    yen: { ...figure, minWidth: 78 },
-    share: { ...figure, minWidth: 46 },
+    yen: { ...figure, minWidth: 72 },
+    share: { ...figure, minWidth: 40 },
   };
 });
