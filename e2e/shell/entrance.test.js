@@ -116,8 +116,10 @@ test('an ended session returns to sign-in, and takes its open sheet along', asyn
 test('the recovery code resets a password, and a new code takes its place', async (t) => {
   const user = await world.signUp();
   const phone = await world.openPhone(t);
-  await type(phone, 'E-mail', user.email);
   await press(phone, 'Forgot password?');
+  await press(phone, 'Send me a code instead');
+  await phone.sees('Enter your e-mail address above first.');
+  await type(phone, 'E-mail', user.email);
   await press(phone, 'Send me a code instead');
   await phone.sees(/^This server does not send mail/);
 

@@ -1,13 +1,15 @@
 /** The two languages against each other, and the formatters. */
+import { readFileSync, readdirSync } from 'node:fs';
+import path from 'node:path';
 import * as en from './en';
 import * as ja from './ja';
 import { getText } from '.';
 
-const flatten = (words, path = []) =>
+const flatten = (words, keys = []) =>
   Object.entries(words).flatMap(([key, value]) =>
     typeof value === 'string'
-      ? [[[...path, key].join('.'), value]]
-      : flatten(value, [...path, key]),
+      ? [[[...keys, key].join('.'), value]]
+      : flatten(value, [...keys, key]),
   );
 
 const placeholdersIn = (text) => [...new Set(text.match(/{{.+?}}/g))].sort();
@@ -23,6 +25,21 @@ const shapeOf = (language) =>
 
 test('both languages have the same keys and placeholders', () => {
   expect(shapeOf(ja)).toEqual(shapeOf(en));
+});
+
+const keysUsedIn = (folder) =>
+  readdirSync(folder, { recursive: true })
+    .filter((file) => /(?<!\.test)\.jsx?$/.test(file))
+    .flatMap((file) => readFileSync(path.join(folder, file), 'utf8').match(/(?<=\bt\(')[^']+/g))
+    .filter(Boolean);
+
+test('every key that the code names has words', () => {
+  const worded = new Set(flatten(en).map(([key]) => key.replace(/_(one|other)$/, '')));
+  const used = ['components', 'hooks', 'screens'].flatMap((folder) =>
+    keysUsedIn(path.join(__dirname, '..', folder)),
+  );
+  expect(used).toContain('common.save');
+  expect(used.filter((key) => !worded.has(key))).toEqual([]);
 });
 
 test('plurals are right where Intl has no plural rules', () => {

@@ -28,6 +28,7 @@ export default {
 
   bad_credentials: 'The e-mail address or password is wrong.',
   wrong_password: 'That is not your current password.',
+  email_first: 'Enter your e-mail address above first.',
   bad_code: 'This code is wrong, used or out of date.',
   email_taken: 'This address already has an account. Sign in, or reset its password.',
   signup_closed: 'This server takes no new accounts.',

@@ -28,6 +28,7 @@ export default {
 
   bad_credentials: 'メールアドレスまたはパスワードが違います。',
   wrong_password: 'パスワードが違います。',
+  email_first: '先に上の欄へメールアドレスを入力してください。',
   bad_code: 'コードが違うか、使用済みまたは期限切れです。',
   email_taken: 'このアドレスは登録済みです。ログインするか、パスワードを再設定してください。',
   signup_closed: 'このサーバーは新規登録を受け付けていません。',

@@ -1,5 +1,7 @@
 /** Choosing a new password with the recovery code, or with a code sent by mail. */
 import { email as emailAddress, resetSchema } from '@couple-wallet/core/accounts/schemas';
+import { checkInput } from '@couple-wallet/core/fields';
+import { Problem } from '@couple-wallet/core/problem';
 import { useRef, useState } from 'react';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
@@ -12,9 +14,11 @@ import { Poster } from './Poster';
 import { ServerLine } from './ServerLine';
 import { EmailField, PasswordField, Submit, checkedBy } from './parts';
 
-const askForMail = checkedBy(emailAddress, (email) =>
-  callServer({ method: 'POST', url: '/auth/password-reset', data: { email } }),
-);
+function askForMail(typed) {
+  const { value: email } = checkInput(emailAddress, typed);
+  if (!email) throw new Problem('email_first', 'email is needed first');
+  return callServer({ method: 'POST', url: '/auth/password-reset', data: { email } });
+}
 
 function MailedCode({ email }) {
   const { t } = useText();

@@ -1,7 +1,7 @@
 /** Entering the partner's invite code. */
 import { INVITE_LENGTH, readInviteCode } from '@couple-wallet/core/accounts/inviteCode';
 import { Problem } from '@couple-wallet/core/problem';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Field } from '@/components/Field';
 import { joinCouple } from '@/hooks/account';
 import { useForm } from '@/hooks/form';
@@ -49,4 +49,11 @@ export function TakeCode({ onBack }) {
   );
 }
 
-const styles = StyleSheet.create({ code: { textAlign: 'center', letterSpacing: 6 } });
+const styles = StyleSheet.create({
+  code: {
+    textAlign: 'center',
+    letterSpacing: 6,
+    // A phone's keyboard types capitals itself.
+    ...Platform.select({ web: { textTransform: 'uppercase' } }),
+  },
+});
