@@ -21,7 +21,11 @@ const CONTROL_CHARACTERS = /[^\t\n -~\u0080-\uffff]/g;
 // The library leaves a folded line's leading space out of its count of 75 bytes.
 ICAL.foldLength = 74;
 
-const stringify = (jCal) => `${ICAL.stringify.component(jCal, ICAL.design.icalendar)}\r\n`;
+// A stored rule is checked text already, so it is written as it is.
+const { icalendar } = ICAL.design;
+const DESIGN = { ...icalendar, value: { ...icalendar.value, recur: {} } };
+
+const stringify = (jCal) => `${ICAL.stringify.component(jCal, DESIGN)}\r\n`;
 
 const text = (name, value) =>
   value && [name, {}, 'text', value.replace(/\r\n?/g, '\n').replace(CONTROL_CHARACTERS, '')];
@@ -54,7 +58,7 @@ function ruleOf(series) {
   const parts = readRule(series.repeat);
   const rule =
     parts.UNTIL && !parts.COUNT ? endingOn(parts, untilDayOf(parts, series), series) : parts;
-  return ['rrule', {}, 'recur', ICAL.Recur.fromString(writeRule(rule)).toJSON()];
+  return ['rrule', {}, 'recur', writeRule(rule)];
 }
 
 const component = (event, uid, extra) => [

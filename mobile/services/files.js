@@ -1,7 +1,7 @@
 /** Files on a phone: the system's picker, an upload straight from disk, and the share sheet. */
 import axios, { AxiosHeaders } from 'axios';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 /** Asks for one file of any type: `{name, size, source}`, or null if none was chosen. */
@@ -32,10 +32,13 @@ export function fileAsBody({ source }, onProgress) {
   return { adapter };
 }
 
-/** Offers text as a file to save or send on. The next export of the same name replaces it. */
+/** Offers text as a file to save or send on. It stays until the next export, for the app that takes it. */
 export async function saveFile({ name, type, text }) {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const folder = new Directory(Paths.cache, 'exports');
+  if (folder.exists) folder.delete();
+  folder.create();
+  const file = new File(folder, name);
+  file.create();
   await file.write(text);
   await shareAsync(file.uri, { mimeType: type, dialogTitle: name });
 }

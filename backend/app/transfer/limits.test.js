@@ -194,6 +194,18 @@ test('an oversized file is refused from its first bytes', async () => {
   }
 });
 
+test('a slow answer keeps its connection alive, and still ends in its result or refusal', async () => {
+  const answerTo = async (text) => {
+    const headers = { Authorization: `Bearer ${a.token}` };
+    const url = `${server.url}/logs/import?preview=1&heartbeat=0.01`;
+    const reply = await (await fetch(url, { method: 'POST', headers, body: text })).text();
+    assert.match(reply, /^ +\{/);
+    return JSON.parse(reply);
+  };
+  assert.equal((await answerTo('2020-05-05')).added, 1);
+  assert.equal((await answerTo('1/2/2020')).error.code, 'day_order');
+});
+
 test('uploads in progress have no name on disk, stall nobody, and are limited for each user', async () => {
   const pending = [1, 2, 3].map(() => beginUpload('logs', MOST_TEXT_BYTES, APPLE));
   const [response] = await Promise.race(pending.map((upload) => once(upload, 'response')));

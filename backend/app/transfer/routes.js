@@ -7,7 +7,9 @@ import { calendarFilePieces } from '@couple-wallet/core/transfer/calendarFile';
 import { logCsvPieces } from '@couple-wallet/core/transfer/logCsv';
 import { dayIn } from '@couple-wallet/core/zones';
 import * as z from 'zod/mini';
+import { queryNumber } from '../http/input.js';
 import { coupleFeed, readAll } from '../sync/reads.js';
+import { withHeartbeat } from './heartbeat.js';
 import { createIntake } from './intake.js';
 import { DAY_ORDERS } from './logs/sheetDays.js';
 import { importEvents, importLogs } from './writes.js';
@@ -15,6 +17,7 @@ import { importEvents, importLogs } from './writes.js';
 const LONGEST_TURN_MS = 5;
 
 const flag = z.optional(z.stringbool());
+const seconds = queryNumber(z.number().check(z.gte(0.01), z.lte(60)));
 const ticks = z
   .string()
   .check(rule((text) => /^[\da-f]*$/i.test(text), 'bad_value', 'must be hexadecimal'));
@@ -29,7 +32,7 @@ const importing = (summary, choices) => ({
   schema: {
     summary,
     description: "The body is the file's bytes, as application/octet-stream.",
-    querystring: z.object({ preview: flag, ...choices }),
+    querystring: z.object({ preview: flag, heartbeat: seconds, ...choices }),
     returns: outcome,
   },
 });
@@ -59,7 +62,9 @@ const sendFile = (reply, name, type, pieces) =>
     .send(Readable.from(inTurns(pieces), { objectMode: false }));
 
 export async function transferRoutes(app, context) {
-  const takeIn = createIntake(app.closing);
+  const intake = createIntake(app.closing);
+  const takeIn = (kind, request, reply, job) =>
+    withHeartbeat(request, reply, intake(kind, request, reply, job));
   const todayOf = ({ user }) => dayIn(context.now(), user.timezone);
   const readLive = async (member, kind) =>
     (await readAll(context.database.db, member, kind)).filter(isLive);

@@ -7,6 +7,8 @@ import { fileAsBody, pickFile, releaseFile } from '@/services/files';
 
 // A large upload and its reading take minutes, and the user can cancel at any time.
 const NO_TIMEOUT = 0;
+// A phone's own uploader gives up after 60 seconds of silence.
+const HEARTBEAT_SECONDS = 15;
 
 /**
  * `step` is 'choose', 'reading', 'preview' or 'done'. `problem` is the latest failure.
@@ -26,8 +28,20 @@ export function useFileImport({ url, mostBytes }) {
     };
   }, []);
 
-  const send = (params, options) =>
-    callServer({ method: 'POST', url, params, timeout: NO_TIMEOUT, ...options });
+  async function send(choices, options) {
+    const params = { ...choices, heartbeat: HEARTBEAT_SECONDS };
+    const reply = await callServer({
+      method: 'POST',
+      url,
+      params,
+      timeout: NO_TIMEOUT,
+      ...options,
+    });
+    // Once the heartbeat has begun, a refusal can only come in the body.
+    if (reply.error) throw new Problem(reply.error.code, reply.error.message, reply.error);
+    if (!reply.skipped) throw new Problem('unreachable', 'The reply was cut short');
+    return reply;
+  }
   const bodyOfFile = () => fileAsBody(held.current.file, (progress) => update({ progress }));
 
   /** Previews the chosen file. */

@@ -26,7 +26,7 @@ export function ChooseStep({ title, intro, sources, flow }) {
       <Text>{intro}</Text>
       <Stack gap="sm">
         {sources.map(({ name, icon, tint }) => (
-          <Row key={name} icon={icon} tint={tint} title={t(`transfer.sources.${name}`)}>
+          <Row key={name} plain icon={icon} tint={tint} title={t(`transfer.sources.${name}`)}>
             <Text variant="small" tone="muted">
               {t(`transfer.howTo.${name}`)}
             </Text>

@@ -14,7 +14,7 @@ jest.mock('expo-file-system', () => {
   }
   const methods = ['upload', 'delete', 'create', 'write'].map((name) => [name, jest.fn()]);
   Object.assign(FakeFile.prototype, { exists: true, size: 100 }, Object.fromEntries(methods));
-  return { File: FakeFile, Paths: { cache: 'file:///cache' } };
+  return { File: FakeFile, Directory: FakeFile, Paths: { cache: 'file:///cache' } };
 });
 
 const { upload, write } = File.prototype;
@@ -47,7 +47,7 @@ test('a calendar is uploaded from disk, its ticks are sent, and its copy is remo
   });
   expect(upload.mock.calls).toEqual(
     ['preview=1', 'pick=8'].map((query) => [
-      `http://127.0.0.1:4300/events/import?${query}`,
+      `http://127.0.0.1:4300/events/import?${query}&heartbeat=15`,
       expect.objectContaining({ headers }),
     ]),
   );
