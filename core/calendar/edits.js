@@ -57,8 +57,8 @@ export function addDate({ details, times, repeat }) {
 
 /** The fields that a duplicate of a date starts with. */
 export function detailsOf(date) {
-  const { title, place, memo, emoji, budget, anniversary } = date;
-  return { title, place, memo, emoji, budget, anniversary, checklist: unlived(date).checklist };
+  const { title, place, memo, emoji, budget } = date;
+  return { title, place, memo, emoji, budget, checklist: unlived(date).checklist };
 }
 
 function startRepeating(calendar, date, values, choice) {

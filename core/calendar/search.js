@@ -1,9 +1,10 @@
 /** Finding dates by their words, and the places that the couple has been to. */
-import { addDays } from '../days.js';
+import { addDays, addMonths, monthOf } from '../days.js';
 import { foldForSearch } from '../text.js';
 import { dayIn } from '../zones.js';
 import { currentOccurrence, familyOf, indexOf, occurrencesBetween } from './occurrences.js';
-import { comingDates, pastDates } from './timeline.js';
+import { finalDayOf, repeatDaysIn } from './repeat.js';
+import { MONTHS_OF_REPEATS } from './timeline.js';
 import { isIdea, isOn, ownDayOf } from './when.js';
 
 const texts = new WeakMap();
@@ -38,16 +39,40 @@ function storedDates(events) {
   return sortedLists.get(events);
 }
 
-/** Does a search's one-time work ahead of the first keystroke. */
-export const prepareSearch = (events) => storedDates(events).forEach(textOf);
+const nearestDays = new WeakMap();
+
+function findNearestDay(series, today, isSkipped) {
+  const [first, final] = [ownDayOf(series), finalDayOf(series)];
+  const daysOf = (month) => repeatDaysIn(series, month).filter((day) => !isSkipped(day));
+  const from = monthOf(first > today ? first : today);
+  const horizon = final ? monthOf(final) : addMonths(from, MONTHS_OF_REPEATS);
+  for (let month = from; month <= horizon; month = addMonths(month, 1)) {
+    const next = daysOf(month).find((day) => day >= today);
+    if (next) return next;
+  }
+  const latest = horizon < from ? horizon : from;
+  for (let month = latest; month >= monthOf(first); month = addMonths(month, -1)) {
+    const last = daysOf(month).at(-1);
+    if (last) return last;
+  }
+  return first;
+}
 
 /** A series stands in results as its next occurrence, or as its last if it has ended. */
-function representative(events, series, clock) {
-  const records = [...(indexOf(events).standIns.get(familyOf(series))?.values() ?? [])];
-  const own = [series, ...records.filter((record) => record.skipped)];
-  const [date] = comingDates(own, { ...clock, limit: 1 });
-  const found = date ?? pastDates(own, { ...clock, limit: 1 })[0];
-  return currentOccurrence(events, series, found?.occurrenceDay ?? ownDayOf(series));
+function representative(events, series, today) {
+  const records = indexOf(events).standIns.get(familyOf(series));
+  const isSkipped = (day) => records?.get(day)?.skipped;
+  const known = nearestDays.get(series);
+  if (known?.today !== today || known.records !== records) {
+    nearestDays.set(series, { today, records, day: findNearestDay(series, today, isSkipped) });
+  }
+  return currentOccurrence(events, series, nearestDays.get(series).day);
+}
+
+/** Does a search's one-time work ahead of the first keystroke. */
+export function prepareSearch(events, today) {
+  storedDates(events).forEach(textOf);
+  for (const series of indexOf(events).series) representative(events, series, today);
 }
 
 /**
@@ -62,7 +87,7 @@ export function searchDates(events, query, { now, zone, limit }) {
   const found = new Set(
     series
       .filter(matches)
-      .map((each) => representative(events, each, { now, zone }))
+      .map((each) => representative(events, each, dayIn(now, zone)))
       .filter((date) => !date.skipped && !isIdea(date)),
   );
   let wanted = limit;

@@ -4,8 +4,8 @@ import { dayIn } from '../zones.js';
 import { indexOf, occurrencesIn } from './occurrences.js';
 import { hasEnded, isOn, ownDayOf, spanOf } from './when.js';
 
-// How far ahead repeats are followed. It reaches the next February 29.
-const MONTHS_OF_REPEATS = 96;
+/** How far ahead repeats are followed. It reaches the next February 29. */
+export const MONTHS_OF_REPEATS = 96;
 
 function* walkForward(events, now, zone) {
   const { byMonth, series } = indexOf(events);

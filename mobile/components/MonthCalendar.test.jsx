@@ -32,8 +32,8 @@ test('the title jumps to any month, and Today comes back', async () => {
   await renderScreen(<Example />);
   await fireEvent.press(screen.getByText('August 2027'));
   await fireEvent.press(screen.getByLabelText('Next year'));
-  await fireEvent.press(screen.getByLabelText('Feb'));
+  await fireEvent.press(screen.getByText('Feb'));
   expect(shownDays()).toContain('2028-02-29');
-  await fireEvent.press(screen.getByLabelText('Today'));
+  await fireEvent.press(screen.getByText('Today'));
   expect(screen.getByLabelText('Wednesday, May 12, 2027, Today')).toBeTruthy();
 });

@@ -9,7 +9,7 @@ import { useCalendarView } from '@/hooks/dates/calendar';
 import { useText } from '@/locales';
 import { DateRow } from './DateRow';
 
-const PAGE = 12;
+const PAGE = 20;
 const FIRST_SCREEN = 7;
 
 /**
@@ -39,7 +39,7 @@ export function DateList({ read, byMonth, countdown, trailing, header, empty }) 
       data={dates}
       renderItem={renderItem}
       initialNumToRender={FIRST_SCREEN}
-      windowSize={5}
+      windowSize={3}
       onEndReached={() => dates.length === limit && setLimit(limit * 2)}
       onEndReachedThreshold={0.5}
       keyboardShouldPersistTaps="handled"

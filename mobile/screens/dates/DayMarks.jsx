@@ -9,7 +9,7 @@ import { lookOf } from './looks';
 import { fullTitle } from './wording';
 
 const MOST_DOTS = 3;
-const NUMBER_SIZE = 32;
+const NUMBER_SIZE = 30;
 const BAR_HEIGHT = 16;
 const LANE_HEIGHT = BAR_HEIGHT + 1;
 const BARS_TOP = NUMBER_SIZE + 4;
@@ -78,7 +78,7 @@ export function DayMarks({ day, dots, bars, milestone, estimated, isWithin, zone
           {Number(day.slice(8))}
         </Text>
       </View>
-      <View style={[styles.dots, { marginTop: bars.length * LANE_HEIGHT }]}>
+      <View style={[styles.dots, { marginTop: 1 + bars.length * LANE_HEIGHT }]}>
         {Boolean(milestone) && <Icon name="sparkles" size={12} color={colors.inks.pink} />}
         {dots.slice(0, MOST_DOTS - Number(Boolean(milestone))).map((date) => (
           <Dot key={date.id} date={date} zone={zone} />
@@ -95,7 +95,12 @@ export function EstimateRing() {
 }
 
 const useStyles = makeStyles((colors) => ({
-  cell: { alignItems: 'center', paddingTop: 3, gap: 1 },
+  cell: {
+    alignItems: 'center',
+    paddingVertical: 2,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
   number: {
     width: NUMBER_SIZE,
     height: NUMBER_SIZE,
@@ -113,7 +118,7 @@ const useStyles = makeStyles((colors) => ({
   begins: { marginLeft: 3, borderTopLeftRadius: 8, borderBottomLeftRadius: 8 },
   ends: { marginRight: 3, borderTopRightRadius: 8, borderBottomRightRadius: 8 },
   barTitle: { ...FONTS.bold, fontSize: 11, lineHeight: BAR_HEIGHT, color: colors.background },
-  dots: { height: 14, flexDirection: 'row', alignItems: 'center', gap: 2 },
-  dot: { width: 6, height: 6, borderRadius: 3 },
+  dots: { height: 14, flexDirection: 'row', alignItems: 'center' },
+  dot: { marginHorizontal: 1.5, width: 6, height: 6, borderRadius: 3 },
   emoji: { fontSize: 11, lineHeight: 14, color: colors.text },
 }));

@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Row';
 import { SPACE } from '@/constants/layout';
+import { useToday } from '@/hooks/clock';
 import { useCalendarView } from '@/hooks/dates/calendar';
 import { readRecords } from '@/hooks/records';
 import { openSheet } from '@/hooks/sheets';
@@ -88,12 +89,13 @@ export function PastView() {
 }
 
 export function SearchView({ query }) {
+  const today = useToday();
   const wanted = useDeferredValue(query.trim());
   const read = useCallback((events, options) => searchDates(events, wanted, options), [wanted]);
   useEffect(() => {
-    const afterPaint = setTimeout(() => prepareSearch(readRecords('events')));
+    const afterPaint = setTimeout(() => prepareSearch(readRecords('events'), today));
     return () => clearTimeout(afterPaint);
-  }, []);
+  }, [today]);
   const name = wanted ? 'found' : 'search';
   return (
     <DateList read={read} empty={<Empty name={name} values={{ query: wanted }} icon="search" />} />

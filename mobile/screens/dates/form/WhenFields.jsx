@@ -1,7 +1,8 @@
 /** A date's days and hours, with what they run into: another date, or the estimated period. */
+import { EVENT_LIMITS } from '@couple-wallet/core/calendar/defaults';
 import { overlapsOf } from '@couple-wallet/core/calendar/planning';
 import { isIdea, spanOf } from '@couple-wallet/core/calendar/when';
-import { addDays } from '@couple-wallet/core/days';
+import { addDays, daysBetween } from '@couple-wallet/core/days';
 import { StyleSheet } from 'react-native';
 import { TimeField } from '@/components/DayField';
 import { Notice } from '@/components/Notice';
@@ -23,7 +24,7 @@ function OverlapNotice({ date, view }) {
 function isWorthChecking(date, { today, zone }) {
   if (isIdea(date)) return false;
   const { first, last } = spanOf(date, zone);
-  return last >= today && last >= first;
+  return last >= today && last >= first && daysBetween(first, last) <= EVENT_LIMITS.days;
 }
 
 /** `planned` is the date as the form now has it; `children` are its further fields of time. */

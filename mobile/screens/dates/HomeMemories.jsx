@@ -31,7 +31,7 @@ function DaysTogether({ today }) {
   );
 }
 
-export default function HomeLookingBack() {
+export default function HomeMemories() {
   const { t } = useText();
   const view = useCalendarView();
   const { events, today, zone } = view;
