@@ -17,7 +17,7 @@ import { isIdea, ownDayOf } from './when.js';
 export const saveEvent = (id, values) => ({ kind: 'events', id, values });
 
 /** The edit that links an expense to a date, or with null unlinks it. */
-export const linkExpense = (expense, dateEventId) => ({
+const linkExpense = (expense, dateEventId) => ({
   kind: 'expenses',
   id: expense.id,
   values: { dateEventId },

@@ -3,8 +3,8 @@ import { addDays, isDay } from '../days.js';
 import { Problem } from '../problem.js';
 import { instantAt, wallClock } from '../zones.js';
 
-export const MOST_REPEATS = 5000;
-export const LONGEST_INTERVAL = 999;
+const MOST_REPEATS = 5000;
+const LONGEST_INTERVAL = 999;
 export const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 
 const FREQUENCIES = ['DAILY', 'WEEKLY', 'MONTHLY', 'YEARLY'];

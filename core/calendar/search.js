@@ -22,7 +22,7 @@ function textOf(event) {
 }
 
 /** A date's place, spelt so that two spellings of one place are equal. */
-export function placeKeyOf(event) {
+function placeKeyOf(event) {
   if (!places.has(event)) places.set(event, foldForSearch(event.place).trim());
   return places.get(event);
 }

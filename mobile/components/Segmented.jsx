@@ -46,7 +46,7 @@ const useStyles = makeStyles((colors) => ({
     minHeight: SIZE.target,
     minWidth: SIZE.target,
     maxWidth: '100%',
-    paddingHorizontal: SPACE.sm + 2,
+    paddingHorizontal: SPACE.xs,
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
     borderWidth: 3,

@@ -179,7 +179,7 @@ export default {
   dateCount_one: '{{count}} date',
   dateCount_other: '{{count}} dates',
   spentInAll: 'Spent in all',
-  average: 'Average, of dates with expenses',
+  average: 'Average spend',
   spendingByMonth: 'Spending by month',
   favouritePlaces: 'Favourite places',
   visits_one: 'Once',

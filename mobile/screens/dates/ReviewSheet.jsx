@@ -114,7 +114,7 @@ export default function ReviewSheet() {
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-start' },
-  figure: { flexGrow: 1, flexBasis: 100 },
+  figure: { flexGrow: 1, maxWidth: '100%' },
   month: { minWidth: 36 },
   bar: { flex: 1 },
   amount: { minWidth: 76, textAlign: 'right', fontVariant: ['tabular-nums'] },

@@ -53,6 +53,7 @@ export function IdeasView({ onAdd }) {
       spokenLabel={t('dates.pickDayFor', { title: idea.title })}
       variant="text"
       small
+      style={styles.pick}
       onPress={() => openSheet('dateMove', addressOf(idea))}
     />
   );
@@ -102,4 +103,4 @@ export function SearchView({ query }) {
   );
 }
 
-const styles = StyleSheet.create({ header: { marginTop: SPACE.md } });
+const styles = StyleSheet.create({ header: { marginTop: SPACE.md }, pick: { maxWidth: 96 } });
