@@ -38,6 +38,17 @@ function kyselyOver(handle) {
   return new Kysely({ dialect: new Dialect({ database }) });
 }
 
+/** Empties the write-ahead log, unless that means waiting for a backup that is reading it. */
+function emptyLog(handle) {
+  const patience = handle.pragma('busy_timeout', { simple: true });
+  handle.pragma('busy_timeout = 0');
+  try {
+    handle.pragma('wal_checkpoint(TRUNCATE)');
+  } finally {
+    handle.pragma(`busy_timeout = ${patience}`);
+  }
+}
+
 /** Opens a SQLite file, or ':memory:'. */
 export function openSqlite(file) {
   const writing = new Database(file);
@@ -65,7 +76,7 @@ export function openSqlite(file) {
     // The log still holds the old pages of what was erased.
     async tidy() {
       await drained();
-      if (!writing.inTransaction) writing.pragma('wal_checkpoint(TRUNCATE)');
+      if (!writing.inTransaction) emptyLog(writing);
     },
     async close() {
       await drained();

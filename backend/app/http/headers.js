@@ -26,17 +26,14 @@ const setSecurityHeaders = helmet({
 /** Tells the phone the time, and that the reply is the server's own and not a proxy's. */
 export const stampReply = (reply, now) => reply.header('Server-Time', String(now()));
 
-/** Adds the hooks that set the headers. */
+/** Adds the hook that sets the headers. */
 export async function addHeaders(app, { now, settings }) {
-  app.addHook('onRequest', (request, reply, done) => {
-    if (!request.routeOptions.config.web) reply.header('Cache-Control', 'no-store');
-    setSecurityHeaders(request.raw, reply.raw, done);
-  });
   app.addHook('onSend', (request, reply, payload, done) => {
     stampReply(reply, now);
+    if (!request.routeOptions.config.web) reply.header('Cache-Control', 'no-store');
     // A connection left open after its last reply would hold up the shutdown.
     if (app.closing.aborted) reply.header('Connection', 'close');
-    done();
+    setSecurityHeaders(request.raw, reply.raw, done);
   });
   if (settings.allowedOrigins) {
     await app.register(cors, {
