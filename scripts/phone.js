@@ -15,7 +15,8 @@ async function serveBesideExpo() {
 
   say('Starting Expo. Scan its QR code with Expo Go, on a phone on the same network.');
   const network = isLoopback(host) ? '--localhost' : '--lan';
-  const expo = start(tool('expo', 'start', '--go', network, ...process.argv.slice(2)), {
+  const [node, ...args] = tool('expo', 'start', '--go', network, ...process.argv.slice(2));
+  const expo = start([node, `--import=${import.meta.resolve('./support/node20.js')}`, ...args], {
     // Expo Go may need Expo's servers, so being offline is left to the user.
     ...expoOptions({
       EXPO_PUBLIC_SERVER_PORT: String(server.port),
