@@ -167,6 +167,17 @@ test('undo brings back a date with its expenses, and a log with all it held', as
   assert.equal(phoneB.get('logs', log.id).mood, 4);
 });
 
+test('a note made private while offline is never shared on its way out', async (t) => {
+  const { phoneA, b } = await twoPhones(t, server);
+  phoneA.network = 'offline';
+  await phoneA.save('logs', null, { day: TODAY, mood: 2, note: 'Only for me' });
+  await phoneA.save('logs', null, { day: TODAY, notePrivate: true });
+  phoneA.network = 'deaf';
+  await phoneA.sync();
+  const [{ mood, note }] = (await b.get('/logs')).items;
+  assert.deepEqual([phoneA.state.unsent, mood, note], [2, 2, '']);
+});
+
 test('two tabs share one queue and cache without loss', async (t) => {
   const { a, b, expense } = await twoPhones(t, server);
   const first = await phoneOf(t, server, a);

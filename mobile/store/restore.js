@@ -1,7 +1,7 @@
 /** After a server's restore from backup: sends back what this device holds and the server lacks. */
 import { KINDS, isLive } from '@couple-wallet/core/records/kinds';
 import { writesToRestore } from '@couple-wallet/core/records/merge';
-import { sendWrite } from './send.js';
+import { keepingPrivacy, sendWrite } from './send.js';
 
 /**
  * Sends the differences and adds the replies to `fetched`. They bypass the queue: if sending
@@ -12,7 +12,9 @@ export async function sendBackWhatIsMissing({ workspace, fetched, call, newId })
     for (const held of workspace.replica.allConfirmed(kind)) {
       if (owner === 'user' && held.userId !== workspace.userId) continue;
       const stored = fetched.confirmed(kind, held.id);
-      const writes = writesToRestore(kind, held, stored);
+      const writes = writesToRestore(kind, held, stored).map((write) =>
+        keepingPrivacy(write, held),
+      );
       for (const [index, write] of writes.entries()) {
         const reply = await sendWrite(call, {
           ...write,

@@ -12,6 +12,12 @@ function requestFor({ kind, id, action, fields, updatedAt, isNew, key, coupleId,
   return { method: 'PATCH', url, data: { ...fields, updatedAt }, headers };
 }
 
+/** A note that has since been made private goes out as private, so it never shows in between. */
+export const keepingPrivacy = (write, log) =>
+  log?.notePrivate && write.fields?.note
+    ? { ...write, fields: { ...write.fields, notePrivate: true } }
+    : write;
+
 /** The stored record after a write, or null when a delete finds nothing. Throws as `call` does. */
 export async function sendWrite(call, write) {
   try {

@@ -1,6 +1,6 @@
 /** The two loops: a held poll that reads changes, and the queue going out in order. */
 import { receiveChanges } from './receive.js';
-import { sendWrite } from './send.js';
+import { keepingPrivacy, sendWrite } from './send.js';
 
 const POLL_SECONDS = 3;
 const SHORTEST_IDLE_POLL_MS = 1000;
@@ -29,7 +29,8 @@ export function createSync({ workspace, call, services, onTrouble, onRefusal }) 
     const [write] = queue.writes();
     let refusal;
     try {
-      const stored = await sendWrite(call, write);
+      const latest = workspace.replica.latest(write.kind, write.id);
+      const stored = await sendWrite(call, keepingPrivacy(write, latest));
       if (stored) workspace.replica.confirmIfNewer(write.kind, stored);
     } catch (problem) {
       if (!problem.refused) throw problem;
