@@ -87,6 +87,16 @@ onEachEngine('health', (server) => {
     await assertKeptFrom(b, ['secret', id]);
   });
 
+  test('a private note stays private when a late edit brings its log back', async () => {
+    const { a, b } = await server.linkCouple();
+    const { id } = await start(a, DAY, { note: 'secret', notePrivate: true });
+    await a.delete(`/logs/${id}`);
+    await start(a, DAY, { note: 'secret, reworded' });
+    await assertKeptFrom(b, ['secret']);
+    await a.patch(`/logs/${id}`, { notePrivate: false });
+    assert.equal((await b.get(`/logs/${id}`)).note, 'secret, reworded');
+  });
+
   test('a switch takes back what was sent, with a higher revision, and gives it again', async () => {
     const { a, b } = await server.linkCouple();
     const { id } = await start(a, DAY, { basalTemp: 36.57, note: 'shown' });

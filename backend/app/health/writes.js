@@ -20,10 +20,20 @@ export function idOfLog({ user, partner }, { id, action = 'save', fields = {} })
 }
 
 export const logRules = {
-  // Deleting an earlier log and undoing that must not make it one of this couple's.
-  settle(ledger, member, { record, row }) {
-    const wasHistory = row && recordIn(row).coupleId !== record.coupleId;
-    return wasHistory ? { record: { ...record, coupleId: null } } : undefined;
+  // A log that is deleted and written again must not come back more visible than it was: by Undo,
+  // or by an edit that another of her devices made while offline.
+  settle(ledger, member, { record, fields, row }) {
+    const before = recordIn(row);
+    if (!before) return undefined;
+    const wasHistory = before.coupleId !== record.coupleId;
+    const staysPrivate = before.notePrivate && !('notePrivate' in fields);
+    return {
+      record: {
+        ...record,
+        ...(wasHistory && { coupleId: null }),
+        ...(staysPrivate && { notePrivate: true }),
+      },
+    };
   },
 };
 
