@@ -211,3 +211,27 @@ test("a partner's change arrives through the held poll", async (t) => {
   await phoneB.until(({ balance }) => balance === 30_000);
   assert.ok(phoneB.calls.some(({ params }) => params?.wait === 3));
 });
+
+test('a reply that is read only after a long sleep does not set the clock back', async (t) => {
+  const { phoneA } = await twoPhones(t, server);
+  phoneA.onArrival = () => server.clock.advance(DAY_MS * 2);
+  await phoneA.sync();
+  phoneA.network = 'offline';
+  const { updatedAt } = await phoneA.save('deposits', null, { amount: 500, on: TODAY });
+  assert.ok(Math.abs(Date.parse(updatedAt) - server.clock.now()) < DAY_MS);
+});
+
+test('a background refresh keeps a refused write until someone can be told', async (t) => {
+  const { phoneA, b, categories, expense } = await twoPhones(t, server);
+  phoneA.network = 'offline';
+  await phoneA.store.remove('categories', categories.food);
+  await phoneA.sync();
+  await b.post('/expenses', expense());
+  phoneA.network = 'online';
+  await phoneA.store.syncOnce({ unattended: true });
+  await phoneA.restart();
+  assert.deepEqual([phoneA.state.unsent, phoneA.refusals], [1, []]);
+
+  await phoneA.sync();
+  assert.equal(phoneA.refusals[0].problem.code, 'category_in_use');
+});

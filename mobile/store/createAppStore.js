@@ -1,4 +1,5 @@
 /** The app's state, and the session that decides whose workspace is open. */
+import { Problem } from '@couple-wallet/core/problem';
 import { createStore } from 'zustand/vanilla';
 import { Replica } from './replica.js';
 import { createSync } from './sync.js';
@@ -39,6 +40,7 @@ export function createAppStore(services) {
   let open = null;
   let started = null;
   let clockOffset = 0;
+  const serverNow = () => services.now() + clockOffset;
 
   function show(changes) {
     const before = state.getState();
@@ -53,8 +55,12 @@ export function createAppStore(services) {
   }
 
   async function callAs(session, options) {
+    const sentAt = services.now();
     const onServerTime = (serverTime) => {
-      clockOffset = serverTime - services.now();
+      // The server stamped its reply at some point of the call, which a sleeping phone stretches
+      // to hours. So the offset moves only as far as this call proves it wrong.
+      const [least, most] = [serverTime - services.now(), serverTime - sentAt];
+      clockOffset = Math.max(least, Math.min(clockOffset, most));
       if (session && Math.abs(clockOffset - session.clockOffset) > CLOCK_DRIFT_MS) {
         keepSessionFresh(session, { clockOffset });
       }
@@ -90,7 +96,7 @@ export function createAppStore(services) {
     open.writes = createWrites({
       workspace,
       newId: services.newId,
-      now: () => services.now() + clockOffset,
+      now: serverNow,
       onQueued: open.sync.send,
     });
     show({ status: 'signedIn', expired: false });
@@ -139,6 +145,9 @@ export function createAppStore(services) {
     state,
     start: () => (started ??= start()),
 
+    /** The server's time in milliseconds, as well as this device knows it. */
+    serverNow,
+
     /** Any call to the server, as the signed-in user if there is one. */
     call: (options) => callAs(open?.session, options),
     connection: () => ({ server: open?.session.server, token: open?.session.token }),
@@ -148,7 +157,9 @@ export function createAppStore(services) {
       const { server } = state.getState();
       const me = await callAs({ server, token }, { url: '/me' });
       const session = { server, token, me, clockOffset };
-      await storage.setItem(SESSION_KEY, JSON.stringify(session));
+      await storage.setItem(SESSION_KEY, JSON.stringify(session)).catch(() => {
+        throw new Problem('storage_full', 'This device has no room for the session');
+      });
       // The last session may have been ended by a restore, so a kept cache is compared in full.
       await enter(session, { distrust: true });
     },
@@ -170,7 +181,7 @@ export function createAppStore(services) {
     save: (edits) => open.writes.save(edits),
     remove: (kind, id) => open.writes.remove(kind, id),
     catchUp: async () => open?.sync?.catchUp(),
-    syncOnce: async () => open?.sync?.once(),
+    syncOnce: async (options) => open?.sync?.once(options),
 
     onRefusal(listener) {
       refusalListeners.add(listener);

@@ -21,5 +21,5 @@ export const appStore = createAppStore({
 /** One full exchange with the server, also when the app was started in the background. */
 export async function syncOnce() {
   await appStore.start();
-  await appStore.syncOnce();
+  await appStore.syncOnce({ unattended: !device.isActive() });
 }

@@ -18,6 +18,7 @@ export function createSync({ workspace, call, services, onTrouble, onRefusal }) 
   let reading = workspace.loaded;
   let sending = null;
   let heldPoll = null;
+  let keepRefused = false;
   let endNap = () => {};
 
   function report(side, code) {
@@ -33,7 +34,7 @@ export function createSync({ workspace, call, services, onTrouble, onRefusal }) 
       const stored = await sendWrite(call, keepingPrivacy(write, latest));
       if (stored) workspace.replica.confirmIfNewer(write.kind, stored);
     } catch (problem) {
-      if (!problem.refused) throw problem;
+      if (!problem.refused || keepRefused) throw problem;
       refusal = problem;
     }
     queue.markAnswered(write);
@@ -129,10 +130,12 @@ export function createSync({ workspace, call, services, onTrouble, onRefusal }) 
     /** Reads at once, without waiting for the poll in progress. */
     catchUp: () => read(0),
 
-    /** Reads, sends the queue and saves. */
-    async once() {
+    /** Reads, sends the queue and saves. `unattended`, a refused write waits until it can be told. */
+    async once({ unattended = false } = {}) {
+      keepRefused = unattended;
       await read(0);
       await send();
+      keepRefused = false;
       await workspace.save();
     },
 

@@ -34,6 +34,8 @@ export class VirtualPhone {
   /** Where calls really go, if not to the server that the phone signed in to. */
   reroute = null;
   clockError = 0;
+  /** Runs between a reply's arrival and its reading, where a phone may fall asleep. */
+  onArrival = () => {};
   refusals = [];
   calls = [];
   /** Every state that a screen could have shown. */
@@ -54,7 +56,12 @@ export class VirtualPhone {
     const cut = new Problem('unreachable', 'The network is down');
     if (network === 'offline') throw cut;
     this.calls.push(options);
-    const reply = request({ ...connection, server: this.reroute ?? connection.server }, options);
+    const server = this.reroute ?? connection.server;
+    const onServerTime = (time) => {
+      this.onArrival();
+      connection.onServerTime(time);
+    };
+    const reply = request({ ...connection, server, onServerTime }, options);
     this.#inFlight.add(reply);
     const body = await reply.finally(() => this.#inFlight.delete(reply));
     if (network === 'deaf' && options.method) throw cut;
