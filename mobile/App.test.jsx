@@ -52,8 +52,8 @@ test('sign-up and reset check their fields before any call', async () => {
 });
 
 test('a new user sees the recovery code, then profile setup', async () => {
-  holdRecoveryCode('ABCD-EFGH');
   await openApp({ user: { ...AKI, displayName: '' }, couple: null, partner: null });
+  await act(async () => holdRecoveryCode('ABCD-EFGH'));
   expect(await screen.findByText('ABCD-EFGH')).toBeOnTheScreen();
   await fireEvent.press(await button('I have saved it'));
   expect(screen.getByLabelText('Display name')).toBeOnTheScreen();
