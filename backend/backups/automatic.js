@@ -7,8 +7,7 @@ import { snapshotSqlite } from './snapshot.js';
 const HOUR_MS = 3_600_000;
 const KEPT_MS = 7 * 24 * HOUR_MS;
 // Only files named like this are ever removed, whatever else is put in the folder.
-const DATED =
-  /^\d{4}-\d\d-\d\dT\d{6}Z-(daily|before-upgrade|before-restore|unreadable|restoring)\.db/;
+const DATED = /^\d{4}-\d\d-\d\dT\d{6}Z-(daily|before-upgrade|before-restore|damaged|restoring)\.db/;
 
 /** An instant as a part of a file's name, which sorts by time: '2027-01-06T063000Z'. */
 export const nameForTime = (time) => new Date(time).toISOString().replace(/:|\.\d+/g, '');

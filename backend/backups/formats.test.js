@@ -4,8 +4,10 @@ import { readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
+import Database from 'better-sqlite3';
+import { openConfigured } from '../cli/databases.js';
 import { ENGINES } from '../testing/databases.js';
-import { databaseFile } from './dataFolder.js';
+import { backupsFolder, databaseFile, makeDataFolder } from './dataFolder.js';
 import { FORMATS_FOLDER, temporaryFolder } from './testing/folders.js';
 import { startInstallation } from './testing/installation.js';
 
@@ -15,6 +17,13 @@ function within(actual, expected) {
   return Object.fromEntries(
     Object.keys(expected).map((key) => [key, within(actual[key], expected[key])]),
   );
+}
+
+function migrationsIn(file) {
+  const database = new Database(file);
+  const count = database.prepare('select count(*) from kysely_migration').pluck().get();
+  database.close();
+  return count;
 }
 
 async function assertReadsAll(client, { changes: expected }, balance) {
@@ -41,6 +50,18 @@ for (const format of readdirSync(FORMATS_FOLDER)) {
       await assertReadsAll(client, user, balance);
       assert.equal((await client.get(`/changes?since=${user.cursor}`)).reset, false);
     }
+  });
+
+  test(`a database of ${format} is copied first if, and only if, it is migrated`, async () => {
+    const dataDir = temporaryFolder();
+    makeDataFolder(dataDir);
+    const file = databaseFile(dataDir);
+    writeFileSync(file, stored('wallet.db'));
+    const before = migrationsIn(file);
+    await (await openConfigured({ dataDir })).close();
+    const folder = backupsFolder(dataDir);
+    const copies = readdirSync(folder).map((name) => migrationsIn(path.join(folder, name)));
+    assert.deepEqual(copies, migrationsIn(file) > before ? [before] : []);
   });
 
   for (const engine of ENGINES) {

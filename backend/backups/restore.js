@@ -5,14 +5,22 @@ import { Problem } from '@couple-wallet/core/problem';
 import Database from 'better-sqlite3';
 import { sql } from 'kysely';
 import { openDatabase } from '../app/db/openDatabase.js';
-import { datedCopy, saveDatedCopy } from './automatic.js';
+import { datedCopy } from './automatic.js';
 import { carryOver, revokeAccess } from './carryOver.js';
 import { claimDataFolder, databaseFile } from './dataFolder.js';
-import { SUFFIXES, flushToDisk, removeDatabase, snapshotPostgres, using } from './snapshot.js';
+import {
+  SUFFIXES,
+  flushToDisk,
+  removeDatabase,
+  snapshotPostgres,
+  snapshotSqlite,
+  using,
+} from './snapshot.js';
 import { copyTables } from './tables.js';
 
-// A full disk or a refused permission can be put right, so only these let a restore go on without.
-const UNREADABLE = /^(SQLITE_CORRUPT|SQLITE_NOTADB|newer_database)/;
+// A full disk or a refused permission can be put right, so those stop a restore and this does not.
+const isDamage = (error) =>
+  /^SQLITE_(CORRUPT|NOTADB)/.test(error.code) || error instanceof SyntaxError;
 
 function damageIn(file) {
   const backup = new Database(file);
@@ -21,9 +29,7 @@ function damageIn(file) {
     if (verdict !== 'ok') return verdict;
     // A changed byte inside a record leaves the file's own structure whole.
     const broken = backup
-      .prepare(
-        'select 1 from records, kysely_migration where not json_valid(body) and body is not null',
-      )
+      .prepare("select 1 from records where not json_valid(coalesce(body, '0'))")
       .get();
     return broken && 'a record cannot be read';
   } catch (error) {
@@ -50,48 +56,45 @@ export async function copyBackupFile(file, copy) {
   }
 }
 
-const prepare = (copy, replaced) =>
-  using(openDatabase({ file: copy }), async (restored) => {
-    await revokeAccess(restored);
-    return replaced && carryOver(restored, replaced.db);
-  });
+const carryInto = (copy, replaced) =>
+  using(openDatabase({ file: copy }), (restored) => carryOver(restored, replaced.db));
 
-async function moveAside(file, target) {
-  for (const suffix of SUFFIXES) {
-    if (existsSync(file + suffix)) await rename(file + suffix, target + suffix);
-  }
-}
-
-/** The database to be replaced, opened, or else `unreadable` with the reason. */
-async function openReplaced(dataDir, time) {
+/** Gives the copy all that can be read of the SQLite database, and keeps that database. */
+async function takeOverFrom(dataDir, copy) {
   const file = databaseFile(dataDir);
-  if (!existsSync(file)) return { unreadable: 'there was no database to replace' };
+  const time = Date.now();
+  const outcome = { keptAs: datedCopy(dataDir, time, 'before-restore') };
+  let damaged = false;
+  await snapshotSqlite(file, outcome.keptAs).catch((error) => {
+    if (!isDamage(error)) throw error;
+    damaged = true;
+  });
   try {
-    await saveDatedCopy(dataDir, time, 'before-restore');
-    return {
-      replaced: await openDatabase({ file }),
-      keptAs: datedCopy(dataDir, time, 'before-restore'),
-    };
+    // Damage is usually to a few pages, which need not be those that are read here.
+    outcome.carried = await using(openDatabase({ file }), (replaced) => carryInto(copy, replaced));
   } catch (error) {
-    if (!UNREADABLE.test(error.code)) throw error;
-    const state = error.code === 'newer_database' ? 'from a newer release' : 'damaged';
-    return {
-      unreadable: `the replaced database is ${state}`,
-      keptAs: datedCopy(dataDir, time, 'unreadable'),
-    };
+    const isNewer = error.code === 'newer_database';
+    if (!isNewer && !damaged && !isDamage(error)) throw error;
+    outcome.unreadable = `the replaced database is ${isNewer ? 'from a newer release' : 'damaged'}`;
   }
+  if (!damaged) return outcome;
+  const keptAs = datedCopy(dataDir, time, 'damaged');
+  for (const suffix of SUFFIXES) {
+    if (existsSync(file + suffix)) await rename(file + suffix, keptAs + suffix);
+  }
+  return { ...outcome, keptAs };
 }
 
 async function replaceSqlite(dataDir, copy) {
   const file = databaseFile(dataDir);
-  const { replaced, unreadable, keptAs } = await openReplaced(dataDir, Date.now());
-  const carried = await prepare(copy, replaced).finally(() => replaced?.close());
+  const outcome = existsSync(file)
+    ? await takeOverFrom(dataDir, copy)
+    : { unreadable: 'there was no database to replace' };
   await flushToDisk(copy);
-  if (unreadable && keptAs) await moveAside(file, keptAs);
   // A log left from the old database would be replayed into the new one.
   await removeDatabase(file, SUFFIXES.slice(1));
   await rename(copy, file);
-  return { carried, unreadable, keptAs };
+  return outcome;
 }
 
 async function refuseIfServed(db) {
@@ -111,7 +114,7 @@ async function replacePostgres(dataDir, copy, replaced) {
   await refuseIfServed(replaced.db);
   const keptAs = datedCopy(dataDir, Date.now(), 'before-restore');
   await snapshotPostgres(replaced.db, keptAs);
-  const carried = await prepare(copy, replaced);
+  const carried = await carryInto(copy, replaced);
   await refuseIfServed(replaced.db);
   await using(openDatabase({ file: copy }), ({ db }) =>
     replaced.transact((tx) => copyTables(db, tx)),
@@ -123,7 +126,7 @@ async function replacePostgres(dataDir, copy, replaced) {
  * Replaces the data with a backup, which `fetchBackup(file)` writes to a file.
  * @param postgres the opened database to replace, unless it is the SQLite one in `dataDir`
  * @returns `{carried, keptAs}`: what `carryOver` counted, and where the replaced data now is.
- *   If nothing could be carried over, `unreadable` says why.
+ *   If that could not be done, `unreadable` says why.
  */
 export async function restoreBackup({ dataDir, postgres }, fetchBackup) {
   const release = claimDataFolder(dataDir);
@@ -132,6 +135,7 @@ export async function restoreBackup({ dataDir, postgres }, fetchBackup) {
   try {
     await removeDatabase(copy);
     await fetchBackup(copy);
+    await using(openDatabase({ file: copy }), revokeAccess);
     return await (postgres
       ? replacePostgres(dataDir, copy, postgres)
       : replaceSqlite(dataDir, copy));

@@ -3,7 +3,9 @@ import assert from 'node:assert/strict';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { describe, test } from 'node:test';
 import { ENGINES } from '../testing/databases.js';
+import { databaseFile } from './dataFolder.js';
 import { LASTING_TABLES, PASSING_TABLES } from './tables.js';
+import { temporaryFolder } from './testing/folders.js';
 import { startInstallation } from './testing/installation.js';
 
 const logsOf = async (user) =>
@@ -142,6 +144,28 @@ test('what is not a whole backup is refused, and the data stays', async (t) => {
   }
   await assert.rejects(wallet.restore(`${file}.absent`), { code: 'no_backup' });
   assert.equal((await wallet.server.client(a.token).get('/me')).couple.status, 'active');
+});
+
+test('a database that is damaged in part still hands on its deletions', async (t) => {
+  const dataDir = temporaryFolder();
+  const wallet = await startInstallation(t, 'sqlite', dataDir);
+  const { a, b } = await wallet.server.linkCouple();
+  const backup = await wallet.backUp();
+  await a.delete('/me', { password: a.password });
+  const { sqlite } = wallet.server.database;
+  const page = sqlite
+    .prepare("select rootpage from sqlite_schema where name = 'invites'")
+    .pluck()
+    .get();
+  const size = sqlite.pragma('page_size', { simple: true });
+  await wallet.server.close();
+  const file = databaseFile(dataDir);
+  writeFileSync(file, readFileSync(file).fill(0xff, (page - 1) * size, page * size));
+
+  const { carried, keptAs } = await wallet.restore(backup);
+  assert.match(keptAs, /damaged\.db$/);
+  assert.equal(carried.deleted, 1);
+  assert.equal((await (await wallet.signIn(b)).get('/me')).partner, null);
 });
 
 test('every table is either restored or deliberately emptied', async (t) => {

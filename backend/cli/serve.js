@@ -1,5 +1,5 @@
 /** Serves the app and its API until the process is told to stop. */
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { isIPv6 } from 'node:net';
 import { Problem } from '@couple-wallet/core/problem';
 import { createApp } from '../app/createApp.js';
@@ -50,11 +50,12 @@ export async function listen(database, settings, afterwards) {
 
 /** Starting empty would hide the loss, and a week later the backups would be gone too. */
 async function refuseIfDatabaseVanished(dataDir) {
-  const backup = !existsSync(databaseFile(dataDir)) && (await latestDailyCopy(dataDir));
+  const size = statSync(databaseFile(dataDir), { throwIfNoEntry: false })?.size;
+  const backup = !size && (await latestDailyCopy(dataDir));
   if (!backup) return;
   throw new Problem(
     'no_data',
-    `The database in ${dataDir} is missing. Bring it back with: couple-wallet restore "${backup}"\n` +
+    `The database in ${dataDir} is missing or empty. Bring it back with: couple-wallet restore "${backup}"\n` +
       `To start afresh instead, remove ${backupsFolder(dataDir)}.`,
   );
 }

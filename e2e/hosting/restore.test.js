@@ -81,7 +81,7 @@ test('a damaged backup changes nothing, and a damaged database is replaced with 
   writeFileSync(database, before.subarray(0, 50_000));
   const { output } = await wallet.run(['restore', good]);
   assert.match(output, /WARNING: the replaced database is damaged.*could not be carried over/);
-  assert.equal(readFileSync(/ in (\S+unreadable\.db)/.exec(output)[1]).length, 50_000);
+  assert.equal(readFileSync(/ in (\S+damaged\.db)/.exec(output)[1]).length, 50_000);
   const { url } = await wallet.serve();
   assert.equal((await createClient(url).post('/auth/login', a)).user.id, a.id);
 });
