@@ -20,15 +20,16 @@ const overlaps = (pause, start, nextStart) =>
 function reasonToIgnore(log, nextStart, length, pauses) {
   if (pauses.some((pause) => overlaps(pause, log.day, nextStart))) return 'paused';
   if (nextStart === null) return 'current';
-  if (log.excludeCycle) return 'excluded';
   if (length < SHORTEST_CYCLE) return 'short';
-  return length > LONGEST_CYCLE ? 'long' : null;
+  if (length > LONGEST_CYCLE) return 'long';
+  return log.excludeCycle ? 'excluded' : null;
 }
 
 /**
- * Every cycle, oldest first, as `{start, nextStart, length, ignored, kept}`. The last is still
+ * Every cycle, oldest first, as `{start, nextStart, length, ignored, answered}`. The last is still
  * running and has no `nextStart` or `length`. `ignored` is null for a cycle that an average may use,
- * or else 'paused', 'current', 'excluded', 'short' or 'long'.
+ * or else 'paused', 'current', 'short', 'long' or 'excluded'. `answered` is whether she has kept it
+ * or left it out.
  */
 export function listCycles(logs, pauses = []) {
   const starts = logs.filter((log) => log.periodFlag === 'start').sort(byDay);
@@ -36,7 +37,8 @@ export function listCycles(logs, pauses = []) {
     const nextStart = starts[index + 1]?.day ?? null;
     const length = nextStart && daysBetween(log.day, nextStart);
     const ignored = reasonToIgnore(log, nextStart, length, pauses);
-    return { start: log.day, nextStart, length, ignored, kept: Boolean(log.longCycleKept) };
+    const answered = Boolean(log.longCycleKept || log.excludeCycle);
+    return { start: log.day, nextStart, length, ignored, answered };
   });
 }
 

@@ -11,7 +11,7 @@ import { USUAL_CYCLE_DAYS } from './prediction.js';
 export function findForgottenPeriod(cycles) {
   for (const cycle of [...recentCycles(cycles)].reverse()) {
     const open = cycle.ignored === null || cycle.ignored === 'long';
-    if (!open || cycle.kept) continue;
+    if (!open || cycle.answered) continue;
     const before = averagedCycles(cycles.slice(0, cycles.indexOf(cycle)));
     const usual = before.length > 0 ? median(before.map(({ length }) => length)) : USUAL_CYCLE_DAYS;
     // In whole numbers, since a product with 1.6 need not be exact in floating point.

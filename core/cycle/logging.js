@@ -6,12 +6,9 @@ import { LOG_DEFAULTS } from './defaults.js';
 
 export const LONGEST_MARKED_PERIOD = 30;
 
-const NOT_A_PERIOD_DAY = {
-  periodFlag: 'none',
-  flow: 'none',
-  excludeCycle: false,
-  longCycleKept: false,
-};
+/** Her answers about a cycle go with its start, or a later start on that day would inherit them. */
+export const NO_CYCLE_ANSWERS = { excludeCycle: false, longCycleKept: false };
+const NOT_A_PERIOD_DAY = { periodFlag: 'none', flow: 'none', ...NO_CYCLE_ANSWERS };
 
 const between = (logs, from, to) => logs.filter(({ day }) => day >= from && day <= to).sort(byDay);
 

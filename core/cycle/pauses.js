@@ -1,5 +1,7 @@
 /** Stretches in which nothing is predicted: `{from, to, reason}`, with no `to` while one lasts. */
+import { daysBetween } from '../days.js';
 import { Problem } from '../problem.js';
+import { LONGEST_CYCLE } from './cycles.js';
 import { checkNotAhead } from './logging.js';
 
 /** The pause that is still going on, if any. */
@@ -15,6 +17,13 @@ export const endPause = (pauses, to) =>
     if (pause.to !== null) return [pause];
     return to > pause.from ? [{ ...pause, to }] : [];
   });
+
+/** Her latest start inside a pause, if it is recent enough to begin the cycle that she is in. */
+export function startToResumeFrom(pause, cycles, today) {
+  const start = cycles.at(-1)?.start;
+  const recent = start > pause.from && start < today && daysBetween(start, today) < LONGEST_CYCLE;
+  return recent ? start : null;
+}
 
 /** What is wrong with the day on which a pause is to begin, or the open one to end, as Problems. */
 export const checkPauseDay = (day, pauses, today) =>

@@ -27,20 +27,15 @@ export function fertileDaysBefore(periodStart) {
   };
 }
 
-function expectedPeriodDays(logs, cycles) {
-  const measure = periodMeasurer(logs);
+/** The mean length of the last six periods whose length is known. */
+function meanPeriodDays(cycles, measure) {
   const lengths = [];
-  for (let index = cycles.length - 2; index >= 0 && lengths.length < CYCLES_AVERAGED; index--) {
+  for (let index = cycles.length - 1; index >= 0 && lengths.length < CYCLES_AVERAGED; index--) {
     // A start alone says nothing of how long the period lasted.
     const length = cycles[index].ignored === 'paused' ? 1 : measure(cycles[index]);
     if (length > 1) lengths.push(length);
   }
-  // The latest period may still be going on, so it can lengthen the estimate but not shorten it.
-  const withoutLatest = meanDays(lengths, USUAL_PERIOD_DAYS);
-  const latest = measure(cycles.at(-1));
-  return latest > withoutLatest
-    ? meanDays([latest, ...lengths].slice(0, CYCLES_AVERAGED))
-    : withoutLatest;
+  return meanDays(lengths, USUAL_PERIOD_DAYS);
 }
 
 /**
@@ -54,6 +49,7 @@ export function predictCycle(logs, pauses = []) {
   if (current?.ignored !== 'current') return null;
   const averaged = averagedCycles(cycles);
   const { avgCycleDays, margin } = expectedLength(averaged);
+  const measure = periodMeasurer(logs);
   const nextPeriodStart = addDays(current.start, avgCycleDays);
   return {
     avgCycleDays,
@@ -62,8 +58,20 @@ export function predictCycle(logs, pauses = []) {
     basedOnCycles: averaged.length,
     likelyStart: addDays(nextPeriodStart, -margin),
     likelyEnd: addDays(nextPeriodStart, margin),
-    periodDays: expectedPeriodDays(logs, cycles),
+    periodDays: meanPeriodDays(cycles, measure),
+    // The latest period may still be going on, so its own days so far must not cut it short.
+    currentPeriodDays: Math.max(measure(current), meanPeriodDays(cycles.slice(0, -1), measure)),
   };
+}
+
+/**
+ * Whether some of her logs lead to the same prediction as all of them did. If not, a log that
+ * matters is missing, and a cycle list made from these would be wrong.
+ */
+export function leadToPrediction(logs, pauses, prediction) {
+  const own = predictCycle(logs, pauses);
+  if (!own || !prediction) return !own && !prediction;
+  return Object.keys(own).every((field) => own[field] === prediction[field]);
 }
 
 /** The start that a prediction counts from. */

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { listCycles } from './cycles.js';
 import { findForgottenPeriod } from './forgotten.js';
-import { endPause } from './pauses.js';
+import { endPause, startToResumeFrom } from './pauses.js';
 import { estimatedCycles, predictCycle } from './prediction.js';
 import { cycleStatus, estimateFinder } from './status.js';
 import { cyclesOf, logOn, periodOf, startsOn } from './testing/logs.js';
@@ -22,6 +22,7 @@ describe('the average', () => {
       likelyStart: '2027-03-24',
       likelyEnd: '2027-03-28',
       periodDays: 5,
+      currentPeriodDays: 5,
     });
   });
 
@@ -73,8 +74,17 @@ describe('the length of a period', () => {
     assert.equal(periodDays(...logs, startsOn('2027-02-26', '2027-03-26')), 4);
   });
 
-  test('is not shortened by a period that may still be going on', () => {
-    assert.equal(periodDays(periodOf('2027-01-01', 6), periodOf('2027-01-29', 2)), 6);
+  test('is the mean of the last six, the latest included', () => {
+    assert.equal(periodDays(periodOf('2027-01-01', 3)), 3);
+    const periods = cyclesOf([28, 28, 28, 28, 28, 28]).map(({ day }, index) =>
+      periodOf(day, [9, 6, 4, 4, 4, 3, 2][index]),
+    );
+    assert.equal(periodDays(...periods), 4);
+  });
+
+  test('that is still going on is expected to last as long as the earlier ones', () => {
+    const prediction = predictCycle([...periodOf('2027-01-01', 6), ...periodOf('2027-01-29', 2)]);
+    assert.equal(estimateFinder(prediction, '2027-01-31')('2027-02-03').kind, 'predicted');
   });
 
   test('runs across unlogged days, but not to bleeding in mid-cycle', () => {
@@ -111,6 +121,11 @@ describe('a forgotten period', () => {
     assert.equal(ask(cyclesOf([45])).usualDays, 28);
   });
 
+  test('over 60 days and left out, it is not asked about again', () => {
+    const [first, next] = cyclesOf([84]);
+    assert.equal(ask([{ ...first, excludeCycle: true }, next]), null);
+  });
+
   test('two missed in a row suggest the first of them', () => {
     assert.equal(ask(cyclesOf([28, 84])).suggestedStart, '2026-02-26');
   });
@@ -133,6 +148,13 @@ describe('a pause', () => {
     const logs = [...threeStarts, ...startsOn('2027-03-20', '2027-04-10')];
     const { nextPeriodStart, basedOnCycles } = predictCycle(logs, endPause([pause], '2027-04-10'));
     assert.deepEqual([nextPeriodStart, basedOnCycles], ['2027-05-08', 2]);
+  });
+
+  test('can be ended from a recent start inside it', () => {
+    const offered = (day, today) => startToResumeFrom(pause, listCycles(startsOn(day)), today);
+    assert.equal(offered('2027-12-01', '2027-12-04'), '2027-12-01');
+    assert.equal(offered('2027-02-26', '2027-03-20'), null);
+    assert.equal(offered('2027-04-01', '2027-12-04'), null);
   });
 
   test('ended on the day it began is forgotten', () => {
@@ -162,9 +184,12 @@ describe('the status and the calendar', () => {
     );
   });
 
-  test('what she logged today outranks the usual length of a period', () => {
-    assert.equal(cycleStatus(prediction, '2027-03-01', logOn('2027-03-01')).phase, 'follicular');
-    assert.equal(estimateFinder(prediction, '2027-03-01', logOn('2027-03-01'))('2027-03-02'), null);
+  test('a day logged without a period ends it, that day and the next', () => {
+    const logs = [logOn('2027-02-28')];
+    for (const today of ['2027-02-28', '2027-03-01']) {
+      assert.equal(cycleStatus(prediction, today, logs).phase, 'follicular');
+      assert.equal(estimateFinder(prediction, today, logs)('2027-03-02'), null);
+    }
     assert.equal(estimateFinder(prediction, '2027-03-01')('2027-03-02').kind, 'predicted');
   });
 

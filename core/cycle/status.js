@@ -1,10 +1,24 @@
 /** Where a day stands in the cycle: the status line, and what the calendar draws. */
 import { addDays, daysBetween } from '../days.js';
-import { isPeriodDay } from './cycles.js';
+import { byDay, isPeriodDay } from './cycles.js';
 import { estimatedCycles, lastStartOf } from './prediction.js';
 
-function phaseOn(today, prediction, cycleDay, log) {
-  if (log ? isPeriodDay(log) : cycleDay <= prediction.periodDays) return 'period';
+/** The unlogged days, from today, that her latest period is expected to last: `[first, last]` or null. */
+function restOfPeriod(prediction, today, logs) {
+  const start = lastStartOf(prediction);
+  const latest = logs
+    .filter(({ day }) => day >= start && day <= today)
+    .sort(byDay)
+    .at(-1);
+  if (latest && !isPeriodDay(latest)) return null;
+  const first = latest?.day === today ? addDays(today, 1) : today;
+  const last = addDays(start, prediction.currentPeriodDays - 1);
+  return first <= last ? [first, last] : null;
+}
+
+function phaseOn(today, prediction, logs) {
+  const marked = isPeriodDay(logs.find(({ day }) => day === today));
+  if (marked || restOfPeriod(prediction, today, logs)) return 'period';
   if (today > prediction.nextPeriodStart) return 'past';
   if (today === prediction.ovulationDay) return 'ovulation';
   if (today > prediction.fertileEnd) return 'luteal';
@@ -13,14 +27,14 @@ function phaseOn(today, prediction, cycleDay, log) {
 
 /**
  * `{cycleDay, phase, daysLeft}`; `daysLeft` is negative once the estimate has passed.
- * @param log today's log, if there is one
+ * @param logs her recent logs, today's included
  */
-export function cycleStatus(prediction, today, log) {
+export function cycleStatus(prediction, today, logs = []) {
   // A partner in a zone further west can still be in the day before her start.
   const cycleDay = Math.max(1, daysBetween(lastStartOf(prediction), today) + 1);
   return {
     cycleDay,
-    phase: phaseOn(today, prediction, cycleDay, log),
+    phase: phaseOn(today, prediction, logs),
     daysLeft: daysBetween(today, prediction.nextPeriodStart),
   };
 }
@@ -28,15 +42,14 @@ export function cycleStatus(prediction, today, log) {
 /**
  * A function from a day to its estimate, or null: `{kind, distance, first, last}`. `kind` is
  * 'predicted', 'ovulation' or 'fertile', and `first` and `last` bound the stretch that holds the day.
- * @param log today's log, if there is one
+ * @param logs her recent logs, today's included
  */
-export function estimateFinder(prediction, today, log) {
+export function estimateFinder(prediction, today, logs = []) {
   if (!prediction) return () => null;
   const stretch = (kind, distance, first, last) => ({ kind, distance, first, last });
-  const firstUnlogged = log ? addDays(today, 1) : today;
-  const restOfPeriod = addDays(lastStartOf(prediction), prediction.periodDays - 1);
+  const rest = restOfPeriod(prediction, today, logs);
   const stretches = [
-    ...(log && !isPeriodDay(log) ? [] : [stretch('predicted', 0, firstUnlogged, restOfPeriod)]),
+    ...(rest ? [stretch('predicted', 0, ...rest)] : []),
     ...estimatedCycles(prediction, today).flatMap((cycle) => [
       stretch('predicted', cycle.distance, cycle.periodStart, cycle.periodEnd),
       stretch('fertile', cycle.distance, cycle.fertileStart, cycle.fertileEnd),

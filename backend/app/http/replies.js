@@ -41,6 +41,7 @@ export const prediction = z.object({
       avgCycleDays: whole,
       basedOnCycles: whole,
       periodDays: whole,
+      currentPeriodDays: whole,
       nextPeriodStart: day,
       likelyStart: day,
       likelyEnd: day,

@@ -1,6 +1,12 @@
 /** Changing one's own logs, several days at once, with the questions that a change can raise. */
 import { LOG_DEFAULTS } from '@couple-wallet/core/cycle/defaults';
-import { handOverStart, isBlank, markPeriod, nearbyStart } from '@couple-wallet/core/cycle/logging';
+import {
+  NO_CYCLE_ANSWERS,
+  handOverStart,
+  isBlank,
+  markPeriod,
+  nearbyStart,
+} from '@couple-wallet/core/cycle/logging';
 import { logId } from '@couple-wallet/core/records/ids';
 import { readAccount } from '@/hooks/account';
 import { readRecord, readRecordsBy } from '@/hooks/records';
@@ -83,9 +89,10 @@ export async function saveLog(fields) {
     return saveRecords([{ ...fields, ...changes[0] }, ...changes.slice(1)].map(asEdit));
   }
   const handedOver = wasStart && fields.periodFlag === 'none';
-  return saveRecords(
-    [fields, ...(handedOver ? handOverStart(stored, readPeriodLogs()) : [])].map(asEdit),
-  );
+  const changes = handedOver
+    ? [{ ...fields, ...NO_CYCLE_ANSWERS }, ...handOverStart(stored, readPeriodLogs())]
+    : [fields];
+  return saveRecords(changes.map(asEdit));
 }
 
 /** Deletes a day's log, with Undo. It throws a Problem. */

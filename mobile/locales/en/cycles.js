@@ -9,7 +9,7 @@ export default {
   },
   history: {
     title: 'Cycle history',
-    about: 'Lengths, averages and patterns',
+    about: 'Averages and patterns',
     average: { cycle: 'Average cycle', period: 'Average period' },
     spread: '{{shortest}} to {{longest}} days',
     over_one: 'From one cycle.',

@@ -162,6 +162,7 @@ export default {
   starts: {
     question: 'Remember when your last few periods began? Then your estimates fit you from today.',
     add: 'Add past starts',
+    import: 'Import a file',
     title: 'Your last periods',
     text: 'Enter the first day of each one that you remember. One is enough to begin.',
     latest: 'Latest start',
@@ -171,6 +172,8 @@ export default {
   forgotten: {
     title: 'Did you forget to log a period?',
     text: '{{cycle}} is one cycle of {{days}} days, where about {{usual}} would be usual.',
+    tooLong:
+      '{{cycle}} is one cycle of {{days}} days, where about {{usual}} would be usual. That is too long to count in your average.',
     add: 'Add the missed start',
     leaveOut: 'Leave this cycle out',
     leaveOutDone: 'Cycle left out of the average',
@@ -184,6 +187,7 @@ export default {
     resumed: 'Pause ended',
     paused: 'Predictions are paused',
     since: 'Since {{day}}. You can go on logging.',
+    waiting: 'They return with your first start since the pause.',
     beginning: {
       text: 'Predictions and cycle reminders stop, and this stretch stays out of your average. You can go on logging.',
       day: 'Pause from',
@@ -192,6 +196,7 @@ export default {
     ending: {
       text: 'Predictions return with your first period start on or after this day.',
       day: 'Resume from',
+      fromStart: 'From my last start, {{day}}',
       save: 'Resume',
     },
     reason: 'Reason (optional)',
@@ -207,9 +212,8 @@ export default {
     shareMood: 'Mood',
     shareSymptoms: 'Symptoms',
     shareTemperature: 'Temperature',
-    history: 'Earlier logs and cycle history',
-    historyHint:
-      'Logs from before you linked or from an import, with the history and patterns drawn from all your logs.',
+    history: 'Earlier and imported logs',
+    historyHint: 'Logs from before you linked, or from a file, and what is drawn from them.',
     withdrawn: 'What you switch off leaves {{name}}’s phone once both phones have been online.',
     preview: 'See it as {{name}} does',
     previewing: 'This is what {{name}} sees',

@@ -40,8 +40,8 @@ export default {
     past: '予定日を過ぎています',
   },
   fromTemperature: {
-    ahead: '基礎体温からの予測：{{day}}ごろ',
-    past: '基礎体温からの予測：{{day}}ごろ（経過）',
+    ahead: '体温からの予測：{{day}}ごろ',
+    past: '体温からの予測：{{day}}ごろ（経過）',
   },
   marks: {
     period: '生理',
@@ -164,6 +164,7 @@ export default {
     question:
       '最近の生理の開始日を覚えていますか？入力すると、今日からあなたに合った予測になります。',
     add: '過去の開始日を入力',
+    import: 'ファイルから取り込む',
     title: '最近の生理',
     text: '覚えている生理の開始日を入力してください。1回分だけでも始められます。',
     latest: '前回の開始日',
@@ -173,6 +174,8 @@ export default {
   forgotten: {
     title: '生理の記録を忘れていませんか？',
     text: '{{cycle}}が{{days}}日間の1周期になっています。ふだんは約{{usual}}日です。',
+    tooLong:
+      '{{cycle}}が{{days}}日間の1周期になっています。ふだんは約{{usual}}日です。長すぎるため、平均には含まれません。',
     add: '抜けた開始日を追加',
     leaveOut: 'この周期を平均から除く',
     leaveOutDone: 'この周期を平均から除きました',
@@ -186,6 +189,7 @@ export default {
     resumed: 'お休みを終了しました',
     paused: '予測はお休み中です',
     since: '{{day}}から。記録はこのまま続けられます。',
+    waiting: 'お休み明けの最初の開始日から、予測を再開します。',
     beginning: {
       text: '予測と周期の通知を止め、この期間を平均から除きます。記録はこのまま続けられます。',
       day: 'お休みを始める日',
@@ -194,6 +198,7 @@ export default {
     ending: {
       text: 'この日以降に生理の開始を記録すると、予測が再び表示されます。',
       day: '再開する日',
+      fromStart: '前回の開始日（{{day}}）から',
       save: '再開する',
     },
     reason: '理由（任意）',
@@ -209,8 +214,8 @@ export default {
     shareMood: '気分',
     shareSymptoms: '症状',
     shareTemperature: '基礎体温',
-    history: '以前の記録と周期の履歴',
-    historyHint: '連携前の記録や取り込んだ記録と、すべての記録からわかる履歴・傾向です。',
+    history: '以前の記録・取り込んだ記録',
+    historyHint: '連携前やファイルから取り込んだ記録と、そこからわかる履歴・傾向です。',
     withdrawn: 'オフにした内容は、ふたりの端末がオンラインになると{{name}}さんの端末から消えます。',
     preview: '{{name}}さんの見え方を確認',
     previewing: '{{name}}さんにはこう見えています',

@@ -62,7 +62,7 @@ const Month = memo(function Month({ month, today, marks, mode, onTurn }) {
   );
 });
 
-export function CycleCalendar({ view, todaysLog }) {
+export function CycleCalendar({ view, recentLogs }) {
   const { t } = useText();
   const { today, prediction, mode, editable } = view;
   // Null follows today, also past midnight at a month's end.
@@ -71,7 +71,7 @@ export function CycleCalendar({ view, todaysLog }) {
   const [from, to] = [addDays(firstDayOf(month), -6), addDays(lastDayOf(month), 6)];
   const logs = useLogsAround(view, [[from, to]]);
   const marks = useSteady(
-    calendarMarks(eachDay(from, to), logs, estimateFinder(prediction, today, todaysLog)),
+    calendarMarks(eachDay(from, to), logs, estimateFinder(prediction, today, recentLogs)),
   );
   return (
     <>

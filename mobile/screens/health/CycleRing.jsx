@@ -36,7 +36,7 @@ export function CycleRing({ prediction, cycleDay }) {
           {...LINE}
         />
         <Path
-          d={arc(1, Math.min(days, prediction.periodDays))}
+          d={arc(1, Math.min(days, prediction.currentPeriodDays))}
           stroke={colors.cycle.period}
           {...LINE}
         />

@@ -26,7 +26,7 @@ export function ForgottenPeriod({ view: { cycles, today } }) {
       tone="warning"
       icon="help-circle"
       title={t('health.forgotten.title')}
-      text={t('health.forgotten.text', {
+      text={t(cycle.ignored ? 'health.forgotten.tooLong' : 'health.forgotten.text', {
         cycle: cycleName(words, cycle, today),
         days: cycle.length,
         usual: usualDays,

@@ -10,7 +10,7 @@ import { Segmented } from '@/components/Segmented';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { updateProfile, useAccount } from '@/hooks/account';
-import { useHealthView, useLogOn } from '@/hooks/health/view';
+import { useHealthView, useRecentLogs } from '@/hooks/health/view';
 import { useAppState } from '@/hooks/records';
 import { openSheet } from '@/hooks/sheets';
 import { useComplete } from '@/hooks/sync';
@@ -27,8 +27,9 @@ function Records({ mode, onPreview }) {
   const { t } = useText();
   const view = useHealthView(mode);
   const { today, prediction, editable } = view;
-  const todaysLog = useLogOn(view, today);
-  const status = prediction && cycleStatus(prediction, today, todaysLog);
+  const recentLogs = useRecentLogs(view);
+  const todaysLog = recentLogs.find((log) => log.day === today);
+  const status = prediction && cycleStatus(prediction, today, recentLogs);
   return (
     <>
       <StatusCard view={view} status={status} />
@@ -44,14 +45,14 @@ function Records({ mode, onPreview }) {
           <PeriodButton
             small
             today={today}
-            logs={view.periodLogs}
+            logs={recentLogs}
             inPeriod={status?.phase === 'period'}
             style={styles.action}
           />
         </Stack>
       )}
       {editable && <ForgottenPeriod view={view} />}
-      <CycleCalendar view={view} todaysLog={todaysLog} />
+      <CycleCalendar view={view} recentLogs={recentLogs} />
       <TemperatureSection view={view} />
       <HealthMenu view={view} onPreview={onPreview} />
     </>

@@ -5,15 +5,7 @@ import { addDays, dateToDay } from '@couple-wallet/core/days';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import { readRecords } from '@/hooks/records';
-import {
-  AKI,
-  AS_AKI,
-  AS_BEN,
-  BEN,
-  COUPLE_ID,
-  renderScreen,
-  renderSheet,
-} from '@/testing/renderScreen';
+import { AKI, AS_AKI, AS_BEN, BEN, renderScreen, renderSheet } from '@/testing/renderScreen';
 import HealthScreen from './HealthScreen';
 import HomeCycle from './HomeCycle';
 
@@ -48,21 +40,25 @@ test('the tracker sees her status, both estimates with their label, and the char
   ).toBeTruthy();
 });
 
-test('the partner reads the logs with no edit control, and nothing drawn from all her logs', async () => {
+test('the partner reads the logs and what is drawn from them, with no edit control', async () => {
   await renderScreen(<HealthScreen />, { ...held, me: AS_BEN });
   expect(screen.getByText('Period expected in about 3 days')).toBeTruthy();
   expect(screen.getByText('Early night')).toBeTruthy();
+  expect(screen.getByText(FROM_TEMPERATURE)).toBeTruthy();
+  expect(screen.getByText('Cycle history')).toBeTruthy();
   expect(screen.queryByText(EDIT_CONTROLS)).toBeNull();
+});
+
+test('with a start behind the estimate hidden, the partner sees nothing drawn from the rest', async () => {
+  await renderScreen(<HealthScreen />, { ...held, records: { logs: logs.slice(1) }, me: AS_BEN });
+  expect(screen.getByText('Period expected in about 3 days')).toBeTruthy();
   expect(screen.queryByText(/^From temperature|Cycle history|Cover line/)).toBeNull();
 });
 
-test('with her history shared, the partner also sees what is drawn from it', async () => {
-  await renderScreen(<HealthScreen />, {
-    ...withTracking({ historySharedWith: COUPLE_ID }),
-    me: AS_BEN,
-  });
-  expect(screen.getByText(FROM_TEMPERATURE)).toBeTruthy();
-  expect(screen.getByText('Cycle history')).toBeTruthy();
+test('an estimate from an earlier year says so, also for its fertile window', async () => {
+  const old = cyclesOf([], '2022-03-01').map((log) => ({ ...log, userId: AKI.id }));
+  await renderScreen(<HealthScreen />, { records: { logs: old } });
+  expect(screen.getByText('Mar 10–16, 2022')).toBeTruthy();
 });
 
 test('a couple with no tracker is offered the role', async () => {

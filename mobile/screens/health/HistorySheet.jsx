@@ -39,53 +39,55 @@ function CycleBar({ view: { today, editable }, cycle, days, periodDays, scale })
   const replacing = { first: start, last: addDays(start, periodDays - 1) };
   const faint = cycle.length && ignored;
   return (
-    <Stack row gap="xs">
-      <Stack grow gap="xs" accessible>
-        <Text variant="label">{name}</Text>
-        <View
-          style={[
-            styles.bar,
-            faint && styles.faint,
-            { width: `${100 * Math.min(1, days / scale)}%` },
-          ]}
-        >
+    <View>
+      <Text variant="label">{name}</Text>
+      <Stack row gap="xs" style={styles.line}>
+        <Stack grow gap="xs">
           <View
-            style={[styles.period, { width: `${(100 * periodDays) / Math.min(days, scale)}%` }]}
-          />
-        </View>
-        <Text variant="caption" tone="muted">
-          {details.filter(Boolean).join(' · ')}
-        </Text>
-      </Stack>
-      {editable && (
-        <>
-          <IconButton
-            label={t('cycles.history.edit', { name })}
-            icon="create-outline"
-            size={20}
-            tone="link"
-            onPress={() => openSheet('period', { replacing })}
-          />
-          <View style={styles.switch}>
-            {(!ignored || ignored === 'excluded') && (
-              <Tappable
-                role="switch"
-                label={t('cycles.history.count', { name })}
-                aria-checked={!ignored}
-                onPress={() =>
-                  changeLogs([{ day: start, excludeCycle: !ignored }]).catch(showProblem)
-                }
-                style={styles.target}
-              >
-                <View aria-hidden style={styles.mark}>
-                  <SwitchMark on={!ignored} />
-                </View>
-              </Tappable>
-            )}
+            style={[
+              styles.bar,
+              faint && styles.faint,
+              { width: `${100 * Math.min(1, days / scale)}%` },
+            ]}
+          >
+            <View
+              style={[styles.period, { width: `${(100 * periodDays) / Math.min(days, scale)}%` }]}
+            />
           </View>
-        </>
-      )}
-    </Stack>
+          <Text variant="caption" tone="muted">
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+        </Stack>
+        {editable && (
+          <>
+            <IconButton
+              label={t('cycles.history.edit', { name })}
+              icon="create-outline"
+              size={20}
+              tone="link"
+              onPress={() => openSheet('period', { replacing })}
+            />
+            <View style={styles.switch}>
+              {(!ignored || ignored === 'excluded') && (
+                <Tappable
+                  role="switch"
+                  label={t('cycles.history.count', { name })}
+                  aria-checked={!ignored}
+                  onPress={() =>
+                    changeLogs([{ day: start, excludeCycle: !ignored }]).catch(showProblem)
+                  }
+                  style={styles.target}
+                >
+                  <View aria-hidden style={styles.mark}>
+                    <SwitchMark on={!ignored} />
+                  </View>
+                </Tappable>
+              )}
+            </View>
+          </>
+        )}
+      </Stack>
+    </View>
   );
 }
 
@@ -130,9 +132,11 @@ export default function HistorySheet({ mode }) {
           )
         }
       />
-      {bars.map((bar) => (
-        <CycleBar key={bar.cycle.start} view={view} scale={scale} {...bar} />
-      ))}
+      <Stack gap="sm">
+        {bars.map((bar) => (
+          <CycleBar key={bar.cycle.start} view={view} scale={scale} {...bar} />
+        ))}
+      </Stack>
       {count < cycles.length && (
         <Button
           small
@@ -147,6 +151,7 @@ export default function HistorySheet({ mode }) {
 }
 
 const useStyles = makeStyles((colors) => ({
+  line: { minHeight: SIZE.target },
   bar: {
     height: 10,
     borderRadius: RADIUS.pill,

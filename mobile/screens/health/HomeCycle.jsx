@@ -1,8 +1,6 @@
 /** What Home shows of health: the next period, and for the tracker a one-tap start. */
 import { openPause } from '@couple-wallet/core/cycle/pauses';
 import { cycleStatus } from '@couple-wallet/core/cycle/status';
-import { logId } from '@couple-wallet/core/records/ids';
-import { useMemo } from 'react';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
@@ -11,8 +9,9 @@ import { SPACE } from '@/constants/layout';
 import { useAccount } from '@/hooks/account';
 import { useToday } from '@/hooks/clock';
 import { usePrediction } from '@/hooks/health/prediction';
+import { useRecentLogs } from '@/hooks/health/view';
 import { goToTab } from '@/hooks/navigation';
-import { useRecord, useRecordsBy, useTracking } from '@/hooks/records';
+import { useTracking } from '@/hooks/records';
 import { useText } from '@/locales';
 import { PeriodButton } from './PeriodButton';
 import { dayName, headline } from './wording';
@@ -24,16 +23,12 @@ function CycleCard({ tracker, own }) {
   const today = useToday();
   const prediction = usePrediction();
   const paused = openPause(useTracking(tracker.id).pauses);
-  const periodLogs = useRecordsBy('logs', 'periodOf', tracker.id);
-  const log = useRecord(
-    'logs',
-    useMemo(() => logId(tracker.id, today), [tracker.id, today]),
-  );
+  const recentLogs = useRecentLogs({ owner: tracker, today });
   // A pause can have a sad reason, so Home does not keep pointing at it.
   if (paused) return null;
 
   const name = tracker.displayName;
-  const status = prediction && cycleStatus(prediction, today, log);
+  const status = prediction && cycleStatus(prediction, today, recentLogs);
   const waiting = own ? t('health.noStart') : t('health.partner.noStart', { name });
   return (
     <Card tint="pink" style={styles.card}>
@@ -54,7 +49,7 @@ function CycleCard({ tracker, own }) {
         <PeriodButton
           small
           today={today}
-          logs={periodLogs}
+          logs={recentLogs}
           inPeriod={status?.phase === 'period'}
           style={styles.button}
         />

@@ -6,7 +6,7 @@ import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useHealthView, useLogOn } from '@/hooks/health/view';
+import { useHealthView, useLogOn, useRecentLogs } from '@/hooks/health/view';
 import { useComplete } from '@/hooks/sync';
 import { useText } from '@/locales';
 import { LogEditor } from './LogEditor';
@@ -15,8 +15,9 @@ import { logLines } from './wording';
 function DayDetails({ view, day, log, title }) {
   const words = useText();
   const { t } = words;
-  const todaysLog = useLogOn(view, view.today);
-  const estimate = !isPeriodDay(log) && estimateFinder(view.prediction, view.today, todaysLog)(day);
+  const recentLogs = useRecentLogs(view);
+  const estimate =
+    !isPeriodDay(log) && estimateFinder(view.prediction, view.today, recentLogs)(day);
   const lines = log ? logLines(words, log) : [];
   return (
     <Sheet title={title}>

@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import { useTemperatureEstimate } from '@/hooks/health/temperature';
 import { useHealthView } from '@/hooks/health/view';
 import { useText } from '@/locales';
-import { cycleName, dayName, formatTemperature } from './wording';
+import { cycleName, dayName, formatTemperature, rangeName } from './wording';
 
 function Part({ title, text, children }) {
   return (
@@ -25,7 +25,7 @@ function Part({ title, text, children }) {
 
 function Rule({ view: { prediction, today } }) {
   const words = useText();
-  const { t, formatDayRange } = words;
+  const { t } = words;
   const count = prediction.basedOnCycles;
   const figures = {
     count,
@@ -34,7 +34,7 @@ function Rule({ view: { prediction, today } }) {
     next: dayName(words, prediction.nextPeriodStart, today),
   };
   const likely = {
-    range: formatDayRange(prediction.likelyStart, prediction.likelyEnd),
+    range: rangeName(words, prediction.likelyStart, prediction.likelyEnd, today),
     days: prediction.periodDays,
   };
   return (
@@ -73,14 +73,15 @@ function Temperature({ view }) {
   return <Part title={t('health.fields.temperature')} text={text} />;
 }
 
-function Cycles({ view: { cycles, today } }) {
+function Cycles({ view: { cycles, today, editable } }) {
   const words = useText();
   const { t } = words;
+  // Past estimates reach back six cycles further, where logs may be hidden from the partner.
   const review = reviewEstimates(cycles);
   const ignored = recentCycles(cycles).filter((cycle) => cycle.ignored && cycle.length);
   const outcome = ({ estimated, daysLate }) =>
     t(`cycles.method.${['early', 'onTime', 'late'][Math.sign(daysLate) + 1]}`, {
-      day: dayName(words, estimated, today),
+      day: words.formatDay(estimated),
       count: Math.abs(daysLate),
     });
   const row = (cycle, note) => (
@@ -97,13 +98,18 @@ function Cycles({ view: { cycles, today } }) {
       {review && (
         <Part
           title={t('cycles.method.used')}
-          text={t('cycles.method.review', {
-            error: review.meanError.toFixed(1),
-            inRange: review.inRange,
-            total: review.estimates.length,
-          })}
+          text={
+            editable &&
+            t('cycles.method.review', {
+              error: review.meanError.toFixed(1),
+              inRange: review.inRange,
+              total: review.estimates.length,
+            })
+          }
         >
-          {review.estimates.map((estimate) => row(estimate.cycle, outcome(estimate))).reverse()}
+          {review.estimates
+            .map((estimate) => row(estimate.cycle, editable && outcome(estimate)))
+            .reverse()}
         </Part>
       )}
       {ignored.length > 0 && (

@@ -1,5 +1,11 @@
 /** Begins or ends a pause in predictions, and lists the earlier ones. */
-import { checkPauseDay, endPause, openPause, withoutPause } from '@couple-wallet/core/cycle/pauses';
+import {
+  checkPauseDay,
+  endPause,
+  openPause,
+  startToResumeFrom,
+  withoutPause,
+} from '@couple-wallet/core/cycle/pauses';
 import { useState } from 'react';
 import { IconButton } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
@@ -10,11 +16,9 @@ import { SectionHeading } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useAccount } from '@/hooks/account';
-import { useToday } from '@/hooks/clock';
 import { useForm } from '@/hooks/form';
 import { changeTracking } from '@/hooks/health/tracking';
-import { useTracking } from '@/hooks/records';
+import { useHealthView } from '@/hooks/health/view';
 import { showToast, showUndo } from '@/hooks/toasts';
 import { saveTracking } from '@/hooks/writes';
 import { useText } from '@/locales';
@@ -60,9 +64,9 @@ function EarlierPauses({ pauses }) {
 }
 
 export default function PauseSheet({ close }) {
-  const { t } = useText();
-  const today = useToday();
-  const { pauses } = useTracking(useAccount().user?.id);
+  const { t, formatDay } = useText();
+  const { today, cycles, tracking } = useHealthView();
+  const { pauses } = tracking;
   // Read once, so that the sheet keeps its face while it slides away after saving.
   const [open] = useState(() => openPause(pauses));
   const form = useForm({
@@ -79,6 +83,7 @@ export default function PauseSheet({ close }) {
       showToast(t(open ? 'health.pause.resumed' : 'health.pause.begun'));
     },
   });
+  const lastStart = open && startToResumeFrom(open, cycles, today);
   const key = open ? 'health.pause.ending' : 'health.pause.beginning';
   return (
     <Sheet
@@ -96,6 +101,15 @@ export default function PauseSheet({ close }) {
         min={open?.from}
         max={today}
       />
+      {lastStart && (
+        <ChipRow>
+          <Chip
+            label={t('health.pause.ending.fromStart', { day: formatDay(lastStart) })}
+            chosen={form.values.day === lastStart}
+            onPress={() => form.set({ day: form.values.day === lastStart ? today : lastStart })}
+          />
+        </ChipRow>
+      )}
       {!open && (
         <Stack gap="xs">
           <Field

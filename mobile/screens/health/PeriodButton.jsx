@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { markDay } from '@/hooks/health/logging';
 import { useText } from '@/locales';
 
-/** Shows nothing once today is marked. `logs` need only be her recent period days. */
+/** Shows nothing once today is marked. `logs` are her recent ones. */
 export function PeriodButton({ today, logs, inPeriod, ...look }) {
   const { t } = useText();
   const marked = (day) => isPeriodDay(logs.find((log) => log.day === day));

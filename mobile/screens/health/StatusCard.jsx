@@ -16,7 +16,7 @@ import { openSheet } from '@/hooks/sheets';
 import { useText } from '@/locales';
 import { CycleRing } from './CycleRing';
 import { Facts } from './Facts';
-import { dayName, headline } from './wording';
+import { dayName, headline, rangeName } from './wording';
 
 // With less room than this beside the ring, as with large text, the headline goes under it.
 const HEADLINE_WIDTH = 140;
@@ -79,7 +79,7 @@ function Estimates({ view, status }) {
             },
             {
               name: t('health.marks.fertile'),
-              value: formatDayRange(prediction.fertileStart, prediction.fertileEnd),
+              value: rangeName(words, prediction.fertileStart, prediction.fertileEnd, today),
             },
           ]}
         />
@@ -118,6 +118,7 @@ function NoEstimate({ view: { editable, owner, tracking, cycles, today } }) {
       </Card>
     );
   }
+  const resumed = editable && cycles.length > 0;
   const isNew = editable && cycles.length === 0 && !tracking.askedForPastStarts;
   return (
     <Card tint="pink" style={styles.empty}>
@@ -125,17 +126,25 @@ function NoEstimate({ view: { editable, owner, tracking, cycles, today } }) {
         icon="flower"
         tint="pink"
         title={editable ? t('health.noStart') : t('health.partner.noStart', { name })}
-        text={isNew && t('health.starts.question')}
+        text={isNew ? t('health.starts.question') : resumed && t('health.pause.waiting')}
       />
       {isNew && (
         <Stack gap="xs" style={styles.choices}>
           <Button small label={t('health.starts.add')} onPress={() => openSheet('pastStarts')} />
-          <Button
-            small
-            variant="text"
-            label={t('common.skip')}
-            onPress={() => changeTracking({ askedForPastStarts: true })}
-          />
+          <Stack row wrap gap="sm" style={styles.centred}>
+            <Button
+              small
+              variant="text"
+              label={t('health.starts.import')}
+              onPress={() => openSheet('healthImport')}
+            />
+            <Button
+              small
+              variant="text"
+              label={t('common.skip')}
+              onPress={() => changeTracking({ askedForPastStarts: true })}
+            />
+          </Stack>
         </Stack>
       )}
     </Card>
@@ -152,6 +161,7 @@ const useStyles = makeStyles((colors) => ({
   panel: { padding: SPACE.md, borderRadius: RADIUS.row, backgroundColor: colors.background },
   empty: { padding: 0, gap: 0 },
   choices: { margin: SPACE.lg, marginTop: -SPACE.sm, marginBottom: SPACE.sm },
+  centred: { justifyContent: 'center' },
   grow: { flex: 1 },
   method: { minHeight: SIZE.target, paddingHorizontal: SPACE.xs, gap: 2 },
 }));

@@ -15,15 +15,20 @@ export function headline({ t }, daysLeft, length = 'headline') {
   return t(`health.${length}.${when}`, { count: Math.abs(daysLeft) });
 }
 
-/** The days that a cycle covers. */
-export function cycleName(words, { start, nextStart }, today) {
-  if (!nextStart) return words.t('cycles.history.since', { day: dayName(words, start, today) });
-  const last = addDays(nextStart, -1);
-  const earlierYear =
-    start.slice(0, 4) === last.slice(0, 4) && start.slice(0, 4) !== today.slice(0, 4);
-  const range = words.formatDayRange(start, last);
-  return earlierYear ? words.t('cycles.history.inYear', { range, year: start.slice(0, 4) }) : range;
+/** A stretch of days, with its year unless that is this one. */
+export function rangeName({ t, formatDayRange }, first, last, today) {
+  const year = first.slice(0, 4);
+  const range = formatDayRange(first, last);
+  // A range across two years already names both.
+  const lacksYear = last.startsWith(year) && !today.startsWith(year);
+  return lacksYear ? t('cycles.history.inYear', { range, year }) : range;
 }
+
+/** The days that a cycle covers. */
+export const cycleName = (words, { start, nextStart }, today) =>
+  nextStart
+    ? rangeName(words, start, addDays(nextStart, -1), today)
+    : words.t('cycles.history.since', { day: dayName(words, start, today) });
 
 export const listOf = ({ t }, items) => items.join(t('health.comma'));
 

@@ -68,7 +68,8 @@ export function HealthPreview({ title, flow }) {
   const { t } = useText();
   const { user, couple, partner, linked } = useAccount();
   const { historySharedWith } = useTracking(user.id);
-  const [share, setShare] = useState(linked && historySharedWith === couple.id);
+  const asks = linked && user.isTracker;
+  const [share, setShare] = useState(asks && historySharedWith === couple.id);
   const [restore, setRestore] = useState(false);
   const { added, skipped, ignoredColumns, csv } = flow.preview;
   const isCleared = ({ code }) => code === 'deleted_before';
@@ -93,7 +94,7 @@ export function HealthPreview({ title, flow }) {
 
   // Apple's preview comes with its logs as CSV, so that the large file is uploaded only once.
   const confirm = () =>
-    flow.confirm({ restore: Number(restore), ...(linked && { share: Number(share) }) }, csv);
+    flow.confirm({ restore: Number(restore), ...(asks && { share: Number(share) }) }, csv);
   const name = partner?.displayName;
   const footer = (
     <ConfirmFooter
@@ -106,7 +107,7 @@ export function HealthPreview({ title, flow }) {
   return (
     <Sheet title={title} footer={footer}>
       <Found preview={flow.preview} />
-      {linked && (
+      {asks && (
         <Segmented
           hideLabel={false}
           label={t('transfer.health.whoReads')}
