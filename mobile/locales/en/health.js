@@ -112,6 +112,7 @@ export default {
     disturbedHint: 'Kept but not counted, as after illness, alcohol or a short night.',
     moodOf: '{{name}}, {{mood}} of 5',
     lacksStart: 'No start is logged for this period. Predictions count from its first day.',
+    mayGoOn: 'The day before was a period day. Choose “Ongoing” if this one is too.',
     notePrivate: 'Keep this note private',
     clear: 'Clear this day',
     cleared: 'Log cleared',
@@ -196,6 +197,7 @@ export default {
     ending: {
       text: 'Predictions return with your first period start on or after this day.',
       day: 'Resume from',
+      reason: 'Reason for the pause: {{reason}}',
       fromStart: 'From my last start, {{day}}',
       save: 'Resume',
     },

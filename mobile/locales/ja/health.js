@@ -113,6 +113,7 @@ export default {
     disturbedHint: '体調不良・飲酒・寝不足などの日に。記録は残し、判定には使いません。',
     moodOf: '{{name}}、5段階中{{mood}}',
     lacksStart: 'この生理の開始日が記録されていません。予測は開始日から数えます。',
+    mayGoOn: '前日は生理日でした。続いている場合は「生理中」を選んでください。',
     notePrivate: 'このメモは自分だけに表示',
     clear: 'この日の記録を消す',
     cleared: '記録を消しました',
@@ -198,6 +199,7 @@ export default {
     ending: {
       text: 'この日以降に生理の開始を記録すると、予測が再び表示されます。',
       day: '再開する日',
+      reason: 'お休みの理由：{{reason}}',
       fromStart: '前回の開始日（{{day}}）から',
       save: '再開する',
     },

@@ -95,6 +95,10 @@ export function LogEditor({ view, day, log, draft, title, close }) {
     values.periodFlag === 'ongoing' &&
     !continuesPeriod(day, periodLogs) &&
     !nearbyStart({ first: day }, periodLogs);
+  const dayBefore = addDays(day, -1);
+  // Left at "None" on a hurried morning, the flag would end her period a day early.
+  const mayGoOn =
+    !log && values.periodFlag === 'none' && periodLogs.some((other) => other.day === dayBefore);
   const shared = linked && user.isTracker;
   return (
     <Sheet
@@ -118,7 +122,7 @@ export function LogEditor({ view, day, log, draft, title, close }) {
         {...form.periodField}
         label={t('health.fields.period')}
         hideLabel={false}
-        hint={lacksStart && t('health.form.lacksStart')}
+        hint={(lacksStart && t('health.form.lacksStart')) || (mayGoOn && t('health.form.mayGoOn'))}
         options={options('flags', ['none', 'start', 'ongoing'])}
       />
       <Segmented

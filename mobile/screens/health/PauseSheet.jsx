@@ -97,7 +97,7 @@ export default function PauseSheet({ close }) {
       <DayField
         {...form.field('day')}
         label={t(`${key}.day`)}
-        hint={open?.reason}
+        hint={open?.reason && t('health.pause.ending.reason', { reason: open.reason })}
         min={open?.from}
         max={today}
       />

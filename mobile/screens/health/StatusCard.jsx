@@ -112,7 +112,11 @@ function NoEstimate({ view: { editable, owner, tracking, cycles, today } }) {
           title={t('health.pause.paused')}
           text={editable && t('health.pause.since', { day: dayName(words, pause.from, today) })}
           action={
-            editable && { label: t('health.pause.resume'), onPress: () => openSheet('cyclePause') }
+            editable && {
+              label: t('health.pause.resume'),
+              onPress: () => openSheet('cyclePause'),
+              style: styles.onTint,
+            }
           }
         />
       </Card>
@@ -162,6 +166,7 @@ const useStyles = makeStyles((colors) => ({
   empty: { padding: 0, gap: 0 },
   choices: { margin: SPACE.lg, marginTop: -SPACE.sm, marginBottom: SPACE.sm },
   centred: { justifyContent: 'center' },
+  onTint: { backgroundColor: colors.background },
   grow: { flex: 1 },
   method: { minHeight: SIZE.target, paddingHorizontal: SPACE.xs, gap: 2 },
 }));
