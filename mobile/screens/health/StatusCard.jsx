@@ -166,7 +166,7 @@ const useStyles = makeStyles((colors) => ({
   empty: { padding: 0, gap: 0 },
   choices: { margin: SPACE.lg, marginTop: -SPACE.sm, marginBottom: SPACE.sm },
   centred: { justifyContent: 'center' },
-  onTint: { backgroundColor: colors.background },
+  onTint: { marginTop: SPACE.sm, backgroundColor: colors.background },
   grow: { flex: 1 },
   method: { minHeight: SIZE.target, paddingHorizontal: SPACE.xs, gap: 2 },
 }));
