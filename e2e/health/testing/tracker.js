@@ -28,7 +28,7 @@ export async function openHealth(world, t, options) {
     control,
     press: (name) => control('button', name).click(),
     choose: (group, name) => control('radiogroup', group).getByRole('radio', { name }).click(),
-    openDay: (day) => page.getByTestId(`day-${day}`).click(),
+    openDay: (day) => page.getByTestId(`day-${day}`).filter({ visible: true }).click(),
     sheetsClosed: () => page.getByRole('dialog').first().waitFor({ state: 'detached' }),
   };
 }
