@@ -152,3 +152,32 @@ test('Home fills from the cache and 300 KB of script, with no server and no font
   const weight = scripts.reduce((sum, file) => sum + gzipSync(readFileSync(file)).length, 0);
   assert.ok(weight <= 300_000, `${weight} bytes`);
 });
+
+test('Android’s Back in a browser, and leaving the page, both ask before losing text', async (t) => {
+  const { page, sheet, amount, button, sees } = await openHome(t);
+  // No test can press the system's Back; this is the request that it makes of the page.
+  await page.evaluate(() => {
+    window.CloseWatcher = class extends window.CloseWatcher {
+      constructor() {
+        super();
+        window.pressBack = () => this.requestClose();
+      }
+    };
+  });
+  const pressBack = () => page.evaluate(() => window.pressBack());
+  await button('Add deposit').click();
+  await amount.fill('1200');
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => setTimeout(() => window.location.reload()));
+  await (await asked).dismiss();
+
+  await pressBack();
+  await sees('Discard your changes?');
+  await button('Keep editing').hover();
+  await pressBack();
+  await button('Keep editing').waitFor({ state: 'detached' });
+  assert.equal(await amount.inputValue(), '1200');
+  await amount.fill('');
+  await pressBack();
+  await sheet.waitFor({ state: 'detached' });
+});

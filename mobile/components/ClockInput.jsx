@@ -2,7 +2,7 @@
 import { dateToDay, dayToDate } from '@couple-wallet/core/days';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useText } from '@/locales';
 import { PickerBox } from './PickerBox';
 import { useTheme } from './theme';
@@ -78,8 +78,12 @@ export function ClockInput({ mode, label, value, onChange, min, max, error, chil
           themeVariant={scheme}
           onValueChange={choose}
           onDismiss={dismiss}
+          style={styles.wheel}
         />
       )}
     </>
   );
 }
+
+// The wheel sets its own width, which is more than a card has on a small phone.
+const styles = StyleSheet.create({ wheel: { alignSelf: 'center', maxWidth: '100%' } });

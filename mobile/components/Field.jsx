@@ -6,7 +6,7 @@ import { TYPE } from '@/constants/type';
 import { useText } from '@/locales';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
-import { Labelled, useInputStyles } from './Labelled';
+import { Labelled, inputType, useInputStyles } from './Labelled';
 import { Text } from './Text';
 import { useTheme } from './theme';
 
@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
   before: { marginLeft: SPACE.lg },
   after: { marginRight: SPACE.lg },
   afterPrefix: { paddingLeft: SPACE.sm },
-  large: { ...TYPE.title, minHeight: 58 },
-  multiline: { minHeight: 88, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+  large: { ...inputType(TYPE.title), minHeight: 58 },
+  multiline: { ...TYPE.body, minHeight: 88, paddingVertical: SPACE.md, textAlignVertical: 'top' },
 });

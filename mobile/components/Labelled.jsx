@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { TYPE } from '@/constants/type';
 import { Message, Text } from './Text';
-import { useRevealOnError } from './reveal';
+import { useRevealFor } from './reveal';
 import { makeStyles } from './theme';
 
 /** Puts a label, and a hint or an error, around any control. */
 export function Labelled({ label, hideLabel, hint, error, style, children }) {
   const styles = useInputStyles();
-  const view = useRevealOnError(error);
+  const view = useRevealFor(error);
   return (
     <View ref={view} style={[styles.labelled, style]}>
       {Boolean(label) && !hideLabel && <Text variant="label">{label}</Text>}
@@ -28,6 +28,9 @@ export function Labelled({ label, hideLabel, hint, error, style, children }) {
   );
 }
 
+/** A type style for one line of input, whose text iOS pushes off centre if it has a line height. */
+export const inputType = ({ lineHeight, ...type }) => type;
+
 /** The box of an input (`box`, `invalid`) and the text in it (`input`). */
 export const useInputStyles = makeStyles((colors) => ({
   labelled: { gap: SPACE.xs + 2 },
@@ -42,7 +45,7 @@ export const useInputStyles = makeStyles((colors) => ({
   },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   input: {
-    ...TYPE.body,
+    ...inputType(TYPE.body),
     flex: 1,
     minWidth: 0,
     minHeight: SIZE.control - 2,

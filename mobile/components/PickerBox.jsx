@@ -1,16 +1,19 @@
 /** A box like a field's, which shows a chosen value and opens a picker for it. */
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { Icon } from './Icon';
 import { useInputStyles } from './Labelled';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useRevealFor } from './reveal';
 
 /** `children` stand inside the box, after the icon. */
 export function PickerBox({ label, shown, placeholder, icon, error, open, onPress, children }) {
   const shared = useInputStyles();
+  // On iOS a picker opens under the box, which may be the last thing in view.
+  const box = useRevealFor(open && Platform.OS === 'ios');
   return (
-    <View style={[shared.box, Boolean(error) && shared.invalid]}>
+    <View ref={box} style={[shared.box, Boolean(error) && shared.invalid]}>
       <Tappable
         label={label}
         accessibilityValue={{ text: shown ?? placeholder }}

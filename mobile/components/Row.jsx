@@ -6,8 +6,11 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { makeStyles, useTheme } from './theme';
 
+// From this text size on, a long word needs the room that a row's picture takes.
+const LARGE_TEXT = PixelRatio.getFontScale() >= 1.6;
+
 /**
- * @param tint blue, green, orange, purple or pink; grey if left out
+ * @param tint the name of one of the palette's tints; grey if left out
  * @param plain no ground and less height, for rows inside a Card
  * @param icon an icon's name, or `emoji`, shown in a circle at the left
  * @param trailing a control of its own at the right, outside the row's tap area
@@ -36,10 +39,12 @@ export function Row({
   const { colors } = useTheme();
   const Body = onPress ? Tappable : View;
   const ground = !plain && { backgroundColor: colors.tints[tint] ?? colors.card };
+  // In a row that is a choice, the icon is its tick.
+  const pictured = Boolean(icon || emoji) && (!LARGE_TEXT || 'aria-checked' in props);
   return (
     <View style={[styles.row, ground, style]}>
       <Body style={[styles.body, plain && styles.plain]} {...(onPress && { onPress })} {...props}>
-        {Boolean(icon || emoji) && (
+        {pictured && (
           <View aria-hidden style={!plain && styles.badge}>
             {emoji ? (
               <Text allowFontScaling={false} style={styles.emoji}>

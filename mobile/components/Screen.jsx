@@ -2,6 +2,7 @@
 import { ScrollView, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/layout';
 import { Text } from './Text';
+import { RevealContext, useRevealer } from './reveal';
 import { makeStyles } from './theme';
 
 /** For a list that scrolls by itself, the padding that a Screen gives, with room for an AddButton. */
@@ -17,6 +18,7 @@ export const LIST_PADDING = {
  */
 export function Screen({ title, leading, actions, floating, scroll = true, scrollRef, children }) {
   const styles = useStyles();
+  const [scroller, reveal] = useRevealer(scrollRef);
   return (
     <View style={styles.screen}>
       <View style={styles.header}>
@@ -28,13 +30,11 @@ export function Screen({ title, leading, actions, floating, scroll = true, scrol
       </View>
       {scroll ? (
         <ScrollView
-          ref={scrollRef}
+          ref={scroller}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          automaticallyAdjustKeyboardInsets
           contentContainerStyle={[styles.content, floating && LIST_PADDING]}
         >
-          {children}
+          <RevealContext value={reveal}>{children}</RevealContext>
         </ScrollView>
       ) : (
         children

@@ -1,15 +1,18 @@
 /** What a sheet shows: a title, content that scrolls, and a footer that stays above the keyboard. */
-import { createContext, use, useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { createContext, use, useEffect } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/layout';
 import { useText } from '@/locales';
 import { Button, IconButton } from './Button';
 import { Notice } from './Notice';
 import { Text } from './Text';
-import { RevealContext, useRevealer } from './reveal';
+import { RevealContext, useRevealTyping, useRevealer } from './reveal';
 import { makeStyles } from './theme';
 
 const nothing = () => {};
+
+// The number pad of iOS has no key that puts it away.
+const KEYBOARD_DISMISS = Platform.OS === 'ios' ? 'on-drag' : 'none';
 
 /** Given by the frame that slides a sheet in. */
 export const SheetContext = createContext({
@@ -46,9 +49,8 @@ export function Sheet({
   const styles = useStyles();
   const { t } = useText();
   const { requestClose, describe, DragArea } = useSheet();
-  const ownScrollRef = useRef(null);
-  const scroller = scrollRef ?? ownScrollRef;
-  const reveal = useRevealer(scroller);
+  const [scroller, reveal] = useRevealer(scrollRef);
+  useRevealTyping(reveal);
   useEffect(() => describe({ title, dirty }), [describe, title, dirty]);
   return (
     <View style={[styles.sheet, (full || !scroll) && styles.full]}>
@@ -67,6 +69,7 @@ export function Sheet({
           ref={scroller}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={KEYBOARD_DISMISS}
           contentContainerStyle={styles.content}
         >
           <RevealContext value={reveal}>{children}</RevealContext>

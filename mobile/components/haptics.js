@@ -1,4 +1,4 @@
-/** Light touch feedback. It is a nicety, so a device that has none is no error. */
+/** Light touch feedback on iOS. It is a nicety, so a device that has none is no error. */
 import * as Haptics from 'expo-haptics';
 
 const ignore = () => {};

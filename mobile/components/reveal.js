@@ -1,15 +1,17 @@
-/** Scrolls a sheet to the field that needs to be seen: the first refused one, or the one in use. */
+/** Scrolls to the field that needs to be seen: the first refused one, or the one in use. */
 import { createContext, use, useCallback, useEffect, useRef } from 'react';
 import { Keyboard, Platform, TextInput } from 'react-native';
 
 // Leaves a field's label and the end of the one before it in view.
 const ROOM_ABOVE = 64;
 
-/** The function by which a field with an error asks to be seen. */
+/** The function by which a field asks to be seen. */
 export const RevealContext = createContext(() => {});
 
-/** Gives the value for RevealContext around the content of this ScrollView. */
-export function useRevealer(scrollRef) {
+/** `[ref, reveal]`: the ref for a ScrollView, and the value for RevealContext around its content. */
+export function useRevealer(givenRef) {
+  const ownRef = useRef(null);
+  const scrollRef = givenRef ?? ownRef;
   const asked = useRef(false);
   const reveal = useCallback(
     (node) => {
@@ -26,8 +28,11 @@ export function useRevealer(scrollRef) {
     },
     [scrollRef],
   );
+  return [scrollRef, reveal];
+}
 
-  // Android and browsers follow the caret by themselves.
+/** Reveals the field that the keyboard opens for. Android and browsers do so by themselves. */
+export function useRevealTyping(reveal) {
   useEffect(() => {
     if (Platform.OS !== 'ios') return undefined;
     const subscription = Keyboard.addListener('keyboardDidShow', () =>
@@ -35,15 +40,14 @@ export function useRevealer(scrollRef) {
     );
     return () => subscription.remove();
   }, [reveal]);
-  return reveal;
 }
 
-/** A ref for a field's view, which is brought into sight when the field gets an error. */
-export function useRevealOnError(error) {
+/** A ref for a field's view, which is brought into sight whenever there is a new `reason`. */
+export function useRevealFor(reason) {
   const reveal = use(RevealContext);
   const view = useRef(null);
   useEffect(() => {
-    if (error) reveal(view.current);
-  }, [error, reveal]);
+    if (reason) reveal(view.current);
+  }, [reason, reveal]);
   return view;
 }

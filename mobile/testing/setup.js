@@ -21,3 +21,6 @@ jest.mock(
   '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
   () => ({}),
 );
+
+// A toast that slides would go on rendering after its test has ended.
+require('react-native').AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);

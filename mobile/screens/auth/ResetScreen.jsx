@@ -4,7 +4,6 @@ import { checkInput } from '@couple-wallet/core/fields';
 import { Problem } from '@couple-wallet/core/problem';
 import { useRef, useState } from 'react';
 import { Button } from '@/components/Button';
-import { Field } from '@/components/Field';
 import { Notice } from '@/components/Notice';
 import { callServer, confirmReset } from '@/hooks/account';
 import { useForm } from '@/hooks/form';
@@ -12,7 +11,7 @@ import { holdRecoveryCode } from '@/hooks/recoveryCode';
 import { useText } from '@/locales';
 import { Poster } from './Poster';
 import { ServerLine } from './ServerLine';
-import { EmailField, PasswordField, Submit, checkedBy } from './parts';
+import { CodeField, EmailField, PasswordField, Submit, checkedBy } from './parts';
 
 function askForMail(typed) {
   const { value: email } = checkInput(emailAddress, typed);
@@ -60,12 +59,10 @@ export function ResetScreen({ email, go }) {
     >
       <ServerLine />
       <EmailField form={form} next={code} />
-      <Field
+      <CodeField
         ref={code}
         label={t('auth.resetCode')}
         autoComplete="one-time-code"
-        autoCapitalize="characters"
-        autoCorrect={false}
         enterKeyHint="next"
         onSubmit={() => password.current.focus()}
         {...form.field('code')}

@@ -1,5 +1,6 @@
 /** What the forms before Home share. */
 import { checkInput } from '@couple-wallet/core/fields';
+import { Platform } from 'react-native';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { Notice } from '@/components/Notice';
@@ -25,6 +26,18 @@ export function EmailField({ form, next }) {
       enterKeyHint="next"
       onSubmit={() => next.current.focus()}
       {...form.field('email')}
+    />
+  );
+}
+
+/** For a code in Latin capitals, which a phone's Japanese keyboard would turn into kana. */
+export function CodeField(props) {
+  return (
+    <Field
+      keyboardType={Platform.select({ ios: 'ascii-capable', android: 'visible-password' })}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      {...props}
     />
   );
 }

@@ -2,14 +2,13 @@
 import { INVITE_LENGTH, readInviteCode } from '@couple-wallet/core/accounts/inviteCode';
 import { Problem } from '@couple-wallet/core/problem';
 import { Platform, StyleSheet } from 'react-native';
-import { Field } from '@/components/Field';
 import { joinCouple } from '@/hooks/account';
 import { useForm } from '@/hooks/form';
 import { showToast } from '@/hooks/toasts';
 import { getText, useText } from '@/locales';
 import { LinkPicture } from '../auth/Pictures';
 import { Poster } from '../auth/Poster';
-import { Submit } from '../auth/parts';
+import { CodeField, Submit } from '../auth/parts';
 
 const ABOUT_THE_CODE = { expired: 'code', invalid: 'code', used: 'code', full: 'code' };
 
@@ -31,14 +30,12 @@ export function TakeCode({ onBack }) {
   const form = useForm({ initial: { code: '' }, onSubmit: join, fieldFor: ABOUT_THE_CODE });
   return (
     <Poster picture={<LinkPicture />} title={t('link.takeTitle')} onBack={onBack}>
-      <Field
+      <CodeField
         label={t('link.inviteCode')}
         hint={t('link.inviteCodeHint')}
         large
         autoFocus
-        autoCapitalize="characters"
         autoComplete="off"
-        autoCorrect={false}
         enterKeyHint="go"
         onSubmit={form.submit}
         inputStyle={styles.code}

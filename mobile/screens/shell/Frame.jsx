@@ -1,8 +1,12 @@
 /** What surrounds every screen: colours, safe areas, the sheets over it and the toasts over those. */
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { View } from 'react-native';
-import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, View } from 'react-native';
+import {
+  SafeAreaProvider,
+  initialWindowMetrics,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { coveredProps } from '@/components/focus';
 import { ThemeProvider, makeStyles, useTheme } from '@/components/theme';
@@ -11,6 +15,21 @@ import { useToast } from '@/hooks/toasts';
 import { useText } from '@/locales';
 import { SheetStack, Toasts } from './views';
 import { dressWindow } from './window';
+
+// Mounted all the time, since it learns only of a keyboard that opens after it. A sheet's room for
+// the home bar goes under the keyboard.
+function AboveKeyboard({ children }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={useStyles().layer}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
 
 function Layers({ children }) {
   const styles = useStyles();
@@ -26,7 +45,7 @@ function Layers({ children }) {
       <View style={styles.page} {...coveredProps(covered)}>
         <ErrorBoundary>{children}</ErrorBoundary>
       </View>
-      {anySheet && <SheetStack />}
+      <AboveKeyboard>{anySheet && <SheetStack />}</AboveKeyboard>
       {toast && <Toasts toast={toast} overSheet={covered} />}
     </View>
   );
@@ -44,5 +63,6 @@ export function Frame({ children }) {
 
 const useStyles = makeStyles((colors) => ({
   window: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   page: { flex: 1, justifyContent: 'center' },
 }));

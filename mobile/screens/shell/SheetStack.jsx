@@ -3,11 +3,12 @@
  * stack in order on iOS, and toasts stay above them.
  */
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { SheetFrame } from '@/components/SheetFrame';
 import { useBackAction } from '@/components/backAction';
+import { useLeaveGuard } from '@/components/leaveGuard';
 import { closeSheet, confirm, markShown, removeSheet, topOf, useSheetStore } from '@/hooks/sheets';
 import { t } from '@/locales';
 import { SHEET_VIEWS } from './views';
@@ -40,6 +41,7 @@ function OpenSheet({ sheet, onTop }) {
   const onGone = useCallback(() => removeSheet(key), [key]);
 
   useBackAction(onTop ? requestClose : null);
+  useLeaveGuard(useCallback(() => !leaving && (dirty.current || unsaved), [leaving, unsaved]));
   useEffect(() => markShown(key), [key]);
 
   return (
@@ -55,17 +57,12 @@ export default function SheetStack() {
   const sheets = useSheetStore((state) => state.sheets);
   const top = topOf(sheets);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-      <GestureHandlerRootView style={styles.aboveKeyboard}>
-        {sheets.map((sheet) => (
-          <OpenSheet key={sheet.key} sheet={sheet} onTop={sheet === top} />
-        ))}
-      </GestureHandlerRootView>
-    </KeyboardAvoidingView>
+    <GestureHandlerRootView style={styles.stack}>
+      {sheets.map((sheet) => (
+        <OpenSheet key={sheet.key} sheet={sheet} onTop={sheet === top} />
+      ))}
+    </GestureHandlerRootView>
   );
 }
 
-const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  aboveKeyboard: { flex: 1, pointerEvents: 'box-none' },
-});
+const styles = StyleSheet.create({ stack: { flex: 1, pointerEvents: 'box-none' } });

@@ -1,6 +1,6 @@
 /** Sheets under the phone presets: stacking, Android's Back, and the guard on typed text. */
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import { confirm, openSheet } from '@/hooks/sheets';
 import { renderScreen } from '@/testing/renderScreen';
 import { SHEET_VIEWS, SheetStack } from './views';
@@ -44,4 +44,18 @@ test('Back asks before it drops unsaved text, and closes only the top sheet', as
   await waitFor(() =>
     expect(screen.queryByText(QUESTION.title, { includeHiddenElements: true })).toBeNull(),
   );
+});
+
+test('a sheet stands above a keyboard that was open before it', async () => {
+  await renderScreen(null);
+  const [layer] = screen.container.queryAll(({ props }) => props.onLayout);
+  await fireEvent(layer, 'layout', {
+    persist() {},
+    nativeEvent: { layout: { y: 0, height: 800 } },
+  });
+  const shown = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+  await act(async () => DeviceEventEmitter.emit(shown, { endCoordinates: { screenY: 500 } }));
+  await ask(() => confirm(QUESTION));
+  expect(layer).toContainElement(screen.getByText(QUESTION.title));
+  expect(layer).toHaveStyle({ paddingBottom: 300 });
 });

@@ -1,0 +1,2 @@
+/** A phone's app has no page to leave. */
+export function useLeaveGuard() {}
