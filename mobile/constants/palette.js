@@ -37,6 +37,8 @@ const light = {
     orange: '#FFF3E0',
     purple: '#F3E5F5',
     pink: '#FFEBEE',
+    teal: '#DDF6F2',
+    yellow: '#FFF9D1',
   },
   // The strong partner of each tint, for icons and marks on it.
   inks: {
@@ -45,6 +47,8 @@ const light = {
     orange: '#8F4B00',
     purple: '#7B1FA2',
     pink: '#B0154F',
+    teal: '#00695C',
+    yellow: '#6F5A00',
   },
   chart: ['#4E8CFF', '#FFCA3A', '#8AC926', '#FF595E', '#1982C4', '#9B6BD3', '#FF924C', '#8A8A8A'],
   cycle: {
@@ -97,6 +101,8 @@ const dark = {
     orange: '#372A16',
     purple: '#2F2139',
     pink: '#3A1F27',
+    teal: '#12322F',
+    yellow: '#332F12',
   },
   inks: {
     blue: '#86C5F4',
@@ -104,6 +110,8 @@ const dark = {
     orange: '#FFC078',
     purple: '#D9A8EE',
     pink: '#FF9EBB',
+    teal: '#6FD9C8',
+    yellow: '#EBD869',
   },
   chart: ['#6FA2FF', '#FFCA3A', '#9BD43F', '#FF7A7E', '#45B4E0', '#B48CE6', '#FFA569', '#A0A6AD'],
   cycle: {
@@ -166,6 +174,3 @@ export const POSTER_COLORS = {
     onAccent: '#111111',
   },
 };
-
-/** The tints' names, for giving each category its own. */
-export const TINTS = Object.keys(light.tints);

@@ -9,10 +9,10 @@ const LOOKS = [
   ['orange', 6],
   ['blue', 0],
   ['purple', 5],
-  ['blue', 2],
+  ['teal', 2],
   ['pink', 3],
   [undefined, 7],
-  ['orange', 1],
+  ['yellow', 1],
   ['blue', 4],
 ];
 

@@ -1,11 +1,10 @@
 /** A month's report: where the money went, who paid in, and the last six months. */
-import { FIRST_DAY, LAST_DAY, addMonths, monthOf } from '@couple-wallet/core/days';
+import { addMonths } from '@couple-wallet/core/days';
 import { formatYen } from '@couple-wallet/core/money';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { MonthSwitcher } from '@/components/MonthSwitcher';
 import { SectionHeading } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
@@ -13,6 +12,7 @@ import { useCategories } from '@/hooks/wallet/categories';
 import { useMembers } from '@/hooks/wallet/members';
 import { useReport } from '@/hooks/wallet/months';
 import { useText } from '@/locales';
+import { MonthChooser } from './MonthChooser';
 import { CategoryPie, DepositBars, SpendingLine } from './ReportCharts';
 import { ReportTable } from './ReportTable';
 
@@ -63,12 +63,7 @@ export default function ReportSheet({ month: firstMonth }) {
   const report = useReport(month);
   return (
     <Sheet title={t('wallet.report.title')} full>
-      <MonthSwitcher
-        month={month}
-        min={monthOf(FIRST_DAY)}
-        max={monthOf(LAST_DAY)}
-        onChange={setMonth}
-      />
+      <MonthChooser month={month} onChange={setMonth} />
       {report.total > 0 || report.deposits.length > 0 ? (
         <Report month={month} report={report} />
       ) : (

@@ -1,12 +1,11 @@
 /** The Wallet tab: the balance, and one month's deposits and expenses. */
-import { FIRST_DAY, LAST_DAY, monthOf } from '@couple-wallet/core/days';
+import { monthOf } from '@couple-wallet/core/days';
 import { formatYen } from '@couple-wallet/core/money';
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { AddButton, Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState, Loading } from '@/components/EmptyState';
-import { MonthSwitcher } from '@/components/MonthSwitcher';
 import { LIST_PADDING, Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -17,6 +16,7 @@ import { useComplete } from '@/hooks/sync';
 import { useWalletMonth, useWalletToday } from '@/hooks/wallet/months';
 import { useText } from '@/locales';
 import { EntryRow } from './EntryRow';
+import { MonthChooser } from './MonthChooser';
 
 const renderEntry = ({ item }) => <EntryRow kind={item.kind} entry={item.entry} />;
 const keyOf = ({ kind, entry }) => `${kind}/${entry.id}`;
@@ -53,12 +53,7 @@ function MonthList({ month, onMonthChange, onAdd }) {
   const header = (
     <Stack gap="xs">
       <Balance />
-      <MonthSwitcher
-        month={month}
-        min={monthOf(FIRST_DAY)}
-        max={monthOf(LAST_DAY)}
-        onChange={onMonthChange}
-      />
+      <MonthChooser month={month} onChange={onMonthChange} />
       {entries.length > 0 && (
         <Stack row wrap gap="sm" style={styles.totals}>
           <Total label={t('wallet.paidIn')} amount={paidIn} />
