@@ -1,17 +1,19 @@
 /** The way in, through the screens: sign-up, sign-in, reset and linking. */
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { after, before, test } from 'node:test';
+import { startMailServer } from '../../backend/testing/mailServer.js';
+import { startServer } from '../../backend/testing/startServer.js';
+import { WEB_DIR } from '../../scripts/web/build.js';
+import { openPhone } from '../testing/phone.js';
 import { startWorld } from '../testing/world.js';
+import { choose, press, type } from '../wallet/testing/steps.js';
 
 const DAY_MS = 86_400_000;
 
 let world;
 before(async () => (world = await startWorld()));
 after(() => world.close());
-
-const press = ({ page }, name) => page.getByRole('button', { name, exact: true }).click();
-const choose = ({ page }, name) => page.getByRole('radio', { name, exact: true }).click();
-const type = ({ page }, label, text) => page.getByLabel(label, { exact: true }).fill(text);
 
 async function enterCode(phone, code) {
   await type(phone, 'Invite code', code);
@@ -175,4 +177,34 @@ test('with no partner, one’s own health log and account are still in reach', a
   await phone.page.getByRole('button', { name: 'Delete account' }).waitFor();
   await press(phone, 'Sign out');
   await phone.sees('Forgot password?');
+});
+
+test('a mailed code resets the password, and the new recovery code outlasts a restart', async (t) => {
+  const smtp = await startMailServer(t);
+  const mailing = await startServer({ settings: { webDir: WEB_DIR, smtpUrl: smtp.url } });
+  const phone = await openPhone(world.browser, mailing.url);
+  t.after(() => phone.close().finally(mailing.close));
+  const user = await mailing.signUp();
+  await press(phone, 'Forgot password?');
+  await type(phone, 'E-mail', user.email);
+  const [[mail]] = await Promise.all([once(smtp, 'mail'), press(phone, 'Send me a code instead')]);
+  mail.accept();
+  await phone.sees(/a code is on its way/);
+  await type(phone, 'Recovery code or mailed code', mail.code.toLowerCase());
+  await type(phone, 'New password', 'another password');
+  await Promise.all([phone.page.waitForRequest('**/changes*'), press(phone, 'Reset password')]);
+
+  const code = await phone.page.getByTestId('recovery-code').textContent();
+  await phone.page.reload();
+  await phone.sees(code);
+  await press(phone, 'I have saved it');
+  await phone.sees('Link with your partner');
+  assert.ok(!JSON.stringify(await phone.context.storageState()).includes(code));
+});
+
+test('the invite counts down by the server’s clock on a phone that is two days fast', async (t) => {
+  const time = () => world.clock.now() + 2 * DAY_MS;
+  const phone = await world.openPhone(t, { user: await world.signUp(), time });
+  await press(phone, 'Create code');
+  await phone.sees(/^Expires in (23:5\d|24:00):\d\d$/);
 });

@@ -22,7 +22,7 @@ function watchForFaults(context, origin) {
 }
 
 async function seriousAccessFaults(page) {
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   // Contrast measured halfway through a fade is wrong. Spinners never finish.
   await page.evaluate(() =>
     Promise.allSettled(

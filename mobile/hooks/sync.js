@@ -26,3 +26,7 @@ export const useComplete = () => useAppState(({ complete }) => complete);
 
 /** Calls back with `{kind, id, action, record, problem}` when the server drops a queued write. */
 export const onRefusal = (listener) => appStore.onRefusal(listener);
+
+/** Whether the server holds records that this device has yet to fetch in full. */
+export const usePartial = () =>
+  useAppState(({ balance, download }) => balance === null || download !== null);

@@ -1,33 +1,15 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { SMTPServer } from 'smtp-server';
+import { startMailServer } from '../../testing/mailServer.js';
 import { refused } from '../../testing/onEachEngine.js';
 import { startServer } from '../../testing/startServer.js';
 
 /** A server whose mail goes to an SMTP server that emits 'mail', and accepts it when told. */
 async function startWithMail(t, settings) {
-  const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
-    allowInsecureAuth: true,
-    disableReverseLookup: true,
-    onAuth: ({ password }, session, done) =>
-      password === 'p@ss' ? done(null, { user: 1 }) : done(new Error('Refused')),
-    async onData(stream, { envelope }, accept) {
-      const [head, ...body] = (await text(stream)).split('\r\n\r\n');
-      const encoding = /Encoding: base64/.test(head) ? 'base64' : 'utf8';
-      const [code] = /\w{4}-\w{4}-\w{4}/.exec(Buffer.from(body.join(''), encoding).toString());
-      smtp.emit('mail', { to: envelope.rcptTo, from: envelope.mailFrom.address, code, accept });
-    },
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  const smtpUrl = `smtp://wallet%40example.org:p%40ss@127.0.0.1:${smtp.server.address().port}`;
-  const server = await startServer({ settings: { smtpUrl, ...settings } });
-  t.after(async () => {
-    await server.close();
-    await new Promise((resolve) => smtp.close(resolve));
-  });
+  const smtp = await startMailServer(t);
+  const server = await startServer({ settings: { smtpUrl: smtp.url, ...settings } });
+  t.after(server.close);
   return { server, smtp };
 }
 

@@ -45,6 +45,7 @@ export default {
   failedText: 'Your records are safe. Try again, or reopen the app.',
   offline: 'Offline – changes will sync.',
   storageFull: 'This device is out of storage. Free some space so that changes can be kept on it.',
+  partial: 'Some of your records are not on this device. They will come once it can connect.',
   downloading: 'Fetching your earlier records…',
   refused: '{{record}} was not saved. {{reason}}',
   refusedDelete: '{{record}} was not deleted. {{reason}}',

@@ -45,6 +45,7 @@ export default {
   failedText: '記録は失われていません。もう一度試すか、アプリを開き直してください。',
   offline: 'オフラインです。変更は接続後に同期されます。',
   storageFull: '端末の空き容量が足りません。変更を保存できるよう、空きを増やしてください。',
+  partial: '一部の記録がこの端末にありません。接続すると自動で取得します。',
   downloading: '過去の記録を取得しています…',
   refused: '{{record}}を保存できませんでした。{{reason}}',
   refusedDelete: '{{record}}を削除できませんでした。{{reason}}',

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { SPACE } from '@/constants/layout';
-import { useSyncStatus } from '@/hooks/sync';
+import { usePartial, useSyncStatus } from '@/hooks/sync';
 import { useText } from '@/locales';
 
 const NO_CONTACT = ['unreachable', 'timeout'];
@@ -11,7 +11,12 @@ const NO_CONTACT = ['unreachable', 'timeout'];
 export function Banners() {
   const { t, problemText } = useText();
   const { offline, trouble, storageFailed, download } = useSyncStatus();
-  const reason = offline && !NO_CONTACT.includes(trouble) && problemText({ code: trouble });
+  const partial = usePartial();
+  const details = [
+    offline && !NO_CONTACT.includes(trouble) && problemText({ code: trouble }),
+    partial && t('common.partial'),
+  ];
+  const reason = details.filter(Boolean).join(' ');
   return (
     <>
       {storageFailed && <Banner tone="error" text={t('common.storageFull')} />}

@@ -1,0 +1,34 @@
+/** Every registered sheet renders under the phone presets. */
+import { addDays } from '@couple-wallet/core/days';
+import { dayIn } from '@couple-wallet/core/zones';
+import { screen } from '@testing-library/react-native';
+import { AKI, renderSheet } from '@/testing/renderScreen';
+import { SHEETS } from './sheets';
+import { CATEGORIES, FOOD } from './wallet/testing/categories';
+
+const today = dayIn(Date.now(), 'Asia/Tokyo');
+const id = 'e0000000-0000-4000-8000-000000000000';
+
+const records = {
+  categories: CATEGORIES,
+  events: [{ id, title: 'Aquarium', startDay: today, endDay: today }],
+  expenses: [{ amount: 5200, on: today, payerId: AKI.id, categoryId: FOOD, dateEventId: id }],
+  logs: [-66, -38, -10].map((days) => ({ day: addDays(today, days), periodFlag: 'start' })),
+};
+
+/** What a sheet cannot open without. */
+const PROPS = {
+  confirm: { title: 'Sure?', choices: [] },
+  dateDetail: { id },
+  dateLinks: { id },
+  dateMemory: { id },
+  dateMove: { id },
+  log: { day: today },
+  report: { month: today.slice(0, 7) },
+  zone: { value: 'Asia/Tokyo' },
+};
+
+test.each(Object.keys(SHEETS))('the sheet %s opens', async (name) => {
+  await renderSheet(name, PROPS[name], { records });
+  expect(await screen.findByRole('button', { name: 'Close' })).toBeOnTheScreen();
+});
