@@ -15,6 +15,11 @@ export const OWN_PROPERTIES = {
   timezone: 'x-couple-wallet-zone',
 };
 
+/** How a file begins and ends. */
+export const CALENDAR_START =
+  'BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Couple Shared Wallet//Dates//EN\r\n';
+export const CALENDAR_END = 'END:VCALENDAR\r\n';
+
 const YEARS_OF_CLOCK_CHANGES = 20;
 const CONTROL_CHARACTERS = /[^\t\n -~\u0080-\uffff]/g;
 
@@ -116,27 +121,25 @@ function zonesOf(events) {
 }
 
 /**
- * The file's text, a date at a time. Ideas have no day, and are left out.
- * @param events all the live event records
+ * The text between the file's start and end, a date at a time. Ideas have no day, and are left out.
+ * @param events live event records, with each series whole
  * @param only a date or an occurrence, to write just that date or that occurrence's series
  */
-export function* calendarFilePieces(events, { now, only }) {
+export function* calendarPieces(events, { now, only }) {
   const series = only && seriesOf(events, only);
   const wanted = ([event]) =>
     series ? event.repeat && familyOf(event) === familyOf(series) : event.id === only.id;
   const groups = withOccurrences(events).filter((group) => !only || wanted(group));
   const thisYear = new Date(now).getUTCFullYear();
 
-  yield 'BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Couple Shared Wallet//Dates//EN\r\n';
   for (const [zone, first] of zonesOf(groups.map(([event]) => event))) {
     yield stringify(
       zoneDefinition(zone, first, Math.max(first, thisYear) + YEARS_OF_CLOCK_CHANGES),
     );
   }
   for (const group of groups) yield componentsOf(group).map(stringify).join('');
-  yield 'END:VCALENDAR\r\n';
 }
 
-/** The same as one text. */
+/** The whole file. */
 export const writeCalendarFile = (events, options) =>
-  [...calendarFilePieces(events, options)].join('');
+  [CALENDAR_START, ...calendarPieces(events, options), CALENDAR_END].join('');

@@ -41,11 +41,12 @@ function toRow(log) {
 const quotes = (cell) => /[;\t]/.test(cell);
 const toLine = (cells) => `${Papa.unparse([cells], { quotes })}\r\n`;
 
-/** The file for these logs, oldest first, a row at a time. */
-export function* logCsvPieces(logs) {
-  yield BYTE_ORDER_MARK + toLine(COLUMNS);
-  for (const log of [...logs].sort(byDay)) yield toLine(toRow(log));
-}
+/** How the file begins. */
+export const LOG_CSV_HEADER = BYTE_ORDER_MARK + toLine(COLUMNS);
 
-/** The same as one text. */
-export const writeLogCsv = (logs) => [...logCsvPieces(logs)].join('');
+/** One log's row. */
+export const logCsvLine = (log) => toLine(toRow(log));
+
+/** The file for these logs, oldest first. */
+export const writeLogCsv = (logs) =>
+  LOG_CSV_HEADER + [...logs].sort(byDay).map(logCsvLine).join('');

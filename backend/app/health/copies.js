@@ -2,8 +2,15 @@
  * The partner never reads the tracker's records. What is shared is copied into the partner's own
  * feed as it is written, and taken back when it stops being shared, so no read has to filter.
  */
-import { logForPartner, trackingForPartner } from '@couple-wallet/core/cycle/sharing';
+import {
+  SHARING_SWITCHES,
+  logForPartner,
+  trackingForPartner,
+} from '@couple-wallet/core/cycle/sharing';
 import { recordIn } from '../sync/rows.js';
+
+const BATCH = 250;
+const DECIDES_LOG_COPIES = [...Object.keys(SHARING_SWITCHES), 'historySharedWith'];
 
 /** A user's `tracking` record. */
 export const trackingOf = async (ledger, userId) =>
@@ -27,16 +34,38 @@ export async function copyLogs(ledger, { user, partner, couple }, rows) {
   }
 }
 
-/** Brings all the partner's copies up to date, after a change of role or of what is shared. */
-export async function copyEverything(ledger, member) {
-  const { user, partner, couple } = member;
+async function copyTracking(ledger, { user, partner, couple }) {
   const tracking = await trackingOf(ledger, user.id);
   const copy = user.isTracker ? trackingForPartner(tracking, couple) : null;
   await keepCopy(ledger, { feed: partner.id, kind: 'tracking', id: user.id }, copy);
-  const logs = await ledger.select(user.id, (rows) =>
-    rows.where('kind', '=', 'logs').where('copied', '=', 0),
+  return tracking;
+}
+
+async function copyAllLogs(ledger, member, afterId = '') {
+  const logs = await ledger.select(member.user.id, (rows) =>
+    rows
+      .where((eb) => eb.and({ kind: 'logs', copied: 0 }))
+      .where('id', '>', afterId)
+      .orderBy('id')
+      .limit(BATCH),
   );
   await copyLogs(ledger, member, logs);
+  await ledger.forget();
+  return logs.length === BATCH ? copyAllLogs(ledger, member, logs.at(-1).id) : undefined;
+}
+
+/** Brings all the partner's copies up to date, after a link or a change of role. */
+export async function copyEverything(ledger, member) {
+  await copyTracking(ledger, member);
+  await copyAllLogs(ledger, member);
+}
+
+/** Does the same after a change to `tracking`, but leaves the logs alone unless it bears on them. */
+export async function followTracking(ledger, member, before) {
+  const tracking = await copyTracking(ledger, member);
+  if (DECIDES_LOG_COPIES.some((field) => tracking[field] !== before[field])) {
+    await copyAllLogs(ledger, member);
+  }
 }
 
 /** Removes every copy that these users hold. Their phones drop theirs on seeing the unlink. */

@@ -3,7 +3,8 @@ import { predictCycle } from '@couple-wallet/core/cycle/prediction';
 import { Problem } from '@couple-wallet/core/problem';
 import { logId } from '@couple-wallet/core/records/ids';
 import { recordIn } from '../sync/rows.js';
-import { copyEverything, copyLogs, trackingOf } from './copies.js';
+import { copyLogs, followTracking, trackingOf } from './copies.js';
+import { readPeriodLogs } from './reads.js';
 
 /** The refusal of a write to what only the partner may write. */
 export const partnersRecord = () => new Problem('forbidden', 'Only its owner can change this');
@@ -39,24 +40,22 @@ export const logRules = {
 
 async function savePrediction(ledger, { user, partner }) {
   const { pauses } = await trackingOf(ledger, user.id);
-  const periodRows = await ledger.select(user.id, (rows) =>
-    rows.where('periodDay', 'is not', null),
-  );
-  const prediction = JSON.stringify(predictCycle(periodRows.map(recordIn), pauses));
+  await ledger.flush();
+  const prediction = JSON.stringify(predictCycle(await readPeriodLogs(ledger.tx, user.id), pauses));
   await ledger.tx.updateTable('users').set({ prediction }).where('id', '=', user.id).execute();
   if (partner) ledger.wake(partner.id);
 }
 
-/** Follows a transaction's writes, each `{before, row}`, once they have all been made. */
+/** Follows some writes, each `{before, row}`, once they have all been made. */
 export async function followHealthWrites(ledger, member, writes) {
   const changed = (kind) => writes.filter(({ before, row }) => row.kind === kind && row !== before);
   const logs = changed('logs');
-  const trackingChanged = changed('tracking').length > 0;
-  if (trackingChanged || logs.some(({ before, row }) => before?.periodDay || row.periodDay)) {
-    await savePrediction(ledger, member);
+  const [tracking] = changed('tracking');
+  if (tracking || logs.some(({ before, row }) => before?.periodDay || row.periodDay)) {
+    ledger.atClose('prediction', () => savePrediction(ledger, member));
   }
   if (!member.partner || !member.user.isTracker) return;
-  if (trackingChanged) return copyEverything(ledger, member);
+  if (tracking) await followTracking(ledger, member, recordIn(tracking.before));
   const rows = logs.map(({ row }) => row);
   if (rows.length > 0) await copyLogs(ledger, member, rows);
 }

@@ -2,9 +2,7 @@
 import { KINDS } from '@couple-wallet/core/records/kinds';
 import { meOf } from '../couples/reads.js';
 import { feedOf } from '../sync/ledger.js';
-import { readPage } from '../sync/reads.js';
-
-const EXPORT_PAGE = 1000;
+import { readPages } from '../sync/reads.js';
 
 /** The device records of a user's open sessions. */
 export const readDevices = (db, userId) =>
@@ -17,12 +15,11 @@ export const readDevices = (db, userId) =>
     .execute();
 
 async function* listText(db, member, kind) {
-  let after;
-  do {
-    const { bodies, next } = await readPage(db, member, kind, { limit: EXPORT_PAGE, after });
-    yield (after && bodies.length > 0 ? ',' : '') + bodies.join(',');
-    after = next;
-  } while (after);
+  let comma = '';
+  for await (const bodies of readPages(db, member, kind)) {
+    yield comma + bodies.join(',');
+    comma = ',';
+  }
 }
 
 /** One JSON document, in pieces, so that ten years are never in memory at once. */

@@ -68,6 +68,7 @@ export class Ledger {
   #rows = new Map();
   #unsaved = new Map();
   #heads = new Map();
+  #lastSteps = new Map();
   #steps = 0;
 
   /** @param now the transaction's time in milliseconds */
@@ -150,6 +151,17 @@ export class Ledger {
     await nextTurn();
   }
 
+  /** Lets go of the rows at hand, so that a long run of work holds only a batch of them. */
+  async forget() {
+    await this.flush();
+    this.#rows.clear();
+  }
+
+  /** Has `step` run once, when the transaction's work is done, however often it is asked for. */
+  atClose(name, step) {
+    this.#lastSteps.set(name, step);
+  }
+
   /** Writes the stored rows to the database, so that queries see them. */
   async flush() {
     const rows = [...this.#unsaved.values()];
@@ -163,6 +175,7 @@ export class Ledger {
 
   /** Ends the transaction's work: saves the counters, and tags this commit in each feed. */
   async close(member) {
+    for (const step of this.#lastSteps.values()) await step();
     await this.flush();
     for (const head of this.#heads.values()) {
       head.tag = randomUUID().slice(-12);

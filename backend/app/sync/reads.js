@@ -1,9 +1,12 @@
 /** Reads of records. They touch only the reader's own feed and their couple's. */
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Problem } from '@couple-wallet/core/problem';
 import { prepared } from '../db/prepared.js';
 import { notFound } from '../http/errors.js';
 import { feedOf, rowsByKey } from './ledger.js';
 import { holdsLive, recordIn } from './rows.js';
+
+const PAGE_AMONG_MANY = 250;
 
 /** A query for the live records of a kind in a feed. */
 export const liveRows = (db, feed, kind) =>
@@ -28,16 +31,17 @@ export function coupleFeed(member) {
   return member.coupleId;
 }
 
-/** The member's own records of a kind, or their couple's, tombstones included, in no order. */
-export async function readAll(db, member, kind) {
+/** Those of these records that the member or their couple owns, by id, tombstones included. */
+export async function readByIds(db, member, kind, ids) {
   const rows = await db
     .selectFrom('records')
-    .select('body')
+    .select(['id', 'body'])
     .where('feed', '=', feedOf(member, kind) ?? coupleFeed(member))
     .where('kind', '=', kind)
+    .where('id', 'in', ids)
     .where('copied', '=', 0)
     .execute();
-  return rows.map(recordIn);
+  return new Map(rows.map((row) => [row.id, recordIn(row)]));
 }
 
 /** One live record that the member may read, as JSON text. */
@@ -57,4 +61,15 @@ export async function readPage(db, member, kind, { limit, after = '_' }) {
     bodies: rows.slice(0, limit).map(({ body }) => body),
     next: last ? `${last.sortKey}_${last.id}` : null,
   };
+}
+
+/** Every page's `bodies` in turn. Other requests are answered in between. */
+export async function* readPages(db, member, kind) {
+  let after;
+  do {
+    const { bodies, next } = await readPage(db, member, kind, { limit: PAGE_AMONG_MANY, after });
+    if (bodies.length > 0) yield bodies;
+    after = next;
+    await nextTurn();
+  } while (after);
 }

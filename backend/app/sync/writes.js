@@ -93,7 +93,7 @@ async function apply(ledger, member, writer, write) {
     },
     originFor(member, writer, write.kind),
   );
-  if (JSON.stringify(merged) === JSON.stringify(stored)) return { before, row: before };
+  if (stored && JSON.stringify(merged) === JSON.stringify(stored)) return { before, row: before };
   const { record = merged, columns } =
     (await settle?.(ledger, member, { record: merged, fields, row: before })) ?? {};
   const row = await ledger.put(key, record, columns);
@@ -132,28 +132,42 @@ async function preload(ledger, member, writes) {
   }
 }
 
+async function applyAll(ledger, member, writer, writes) {
+  await preload(ledger, member, writes);
+  const changes = [];
+  for (const [index, write] of writes.entries()) {
+    try {
+      refuseLateWrite(member, writer, write.kind);
+      changes.push(await apply(ledger, member, writer, write));
+    } catch (error) {
+      throw error instanceof Problem ? Object.assign(error, { index }) : error;
+    }
+    await ledger.giveWay();
+  }
+  await followHealthWrites(ledger, member, changes);
+  return changes;
+}
+
 /**
  * Makes many writes in order, all or none, and returns the stored records.
  * A refusal carries the `index` of its write.
- * @param writes as for `writeRecord`, or `async (tx, member) => writes` to decide under the lock
  */
 export const writeRecords = (context, writer, writes) =>
-  inLedger(context, writer, async (ledger, member) => {
-    const planned = Array.isArray(writes) ? writes : await writes(ledger.tx, member);
-    await preload(ledger, member, planned);
-    const changes = [];
-    for (const [index, write] of planned.entries()) {
-      try {
-        refuseLateWrite(member, writer, write.kind);
-        changes.push(await apply(ledger, member, writer, write));
-      } catch (error) {
-        throw error instanceof Problem ? Object.assign(error, { index }) : error;
-      }
-      await ledger.giveWay();
-    }
-    await followHealthWrites(ledger, member, changes);
-    return changes.map(({ row }) => recordIn(row));
-  });
+  inLedger(context, writer, async (ledger, member) =>
+    (await applyAll(ledger, member, writer, writes)).map(({ row }) => recordIn(row)),
+  );
+
+/**
+ * Runs `work(tx, member, store)` under the couple's lock. What it gives to `store(writes)`, a batch
+ * at a time, is saved all or none, and only one batch is in memory.
+ */
+export const writeInBatches = (context, writer, work) =>
+  inLedger(context, writer, (ledger, member) =>
+    work(ledger.tx, member, async (writes) => {
+      await applyAll(ledger, member, writer, writes);
+      await ledger.forget();
+    }),
+  );
 
 /** Stores a record that a user or a couple starts with. */
 export function seedRecord(ledger, { kind, id, fields = {} }, origin) {

@@ -36,7 +36,7 @@ export function createIntake(closing) {
       const limits = { declaredSize, streamedShapes: STREAMED_SHAPES[kind] };
       return await withUpload(addAbortSignal(signal, body), limits, (upload) => {
         reply.raw.setTimeout(0);
-        return inTurn(async () => finish(await readApart(kind, upload, options, signal)));
+        return inTurn(() => readApart({ kind, upload, options }, signal, finish));
       });
     } catch (error) {
       throw signal.aborted || body.errored ? refusal('import_stopped') : error;

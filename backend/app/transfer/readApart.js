@@ -5,42 +5,60 @@
 import { fork } from 'node:child_process';
 import { Problem } from '@couple-wallet/core/problem';
 import { refusal } from './refusals.js';
+import { withScratchFile } from './scratchFile.js';
 
 const READER = new URL('./readerProcess.js', import.meta.url);
 const WHOLE = { megabytes: 192, seconds: 60 };
 const STREAMED = { megabytes: 64, seconds: 600 };
+const COLLECT_EARLY = ['--max-semi-space-size=2', '--heap-growing-percent=25'];
 
-/**
- * What `readLogs` or `readEvents` makes of an upload.
- * @param kind 'logs' or 'events'
- * @param upload `{fd, size, shape, streamed}`
- * @param signal stops the reading, as when the caller has gone
- */
-export function readApart(kind, { fd, ...upload }, options, signal) {
+function runReader({ upload: { fd, ...upload }, ...job }, output, signal) {
   const { megabytes, seconds } = upload.streamed ? STREAMED : WHOLE;
   const child = fork(READER, {
-    execArgv: [`--max-old-space-size=${megabytes}`, '--max-semi-space-size=4'],
+    execArgv: [`--max-old-space-size=${megabytes}`, ...COLLECT_EARLY],
     env: { TZ: 'UTC' },
-    stdio: [fd, 'ignore', 'ignore', 'ipc'],
+    stdio: [fd, output.fd, 'ignore', 'ipc'],
     timeout: seconds * 1000,
     killSignal: 'SIGKILL',
     signal,
   });
   return new Promise((resolve, reject) => {
+    let answer = {};
     child.on('error', reject);
-    const earlier = {};
-    child.on('message', ({ list, items, result, problem, fault }) => {
-      if (list) return (earlier[list] ??= []).push(...items);
+    child.once('message', (message) => {
+      answer = message;
       child.kill('SIGKILL');
-      if (problem) return reject(new Problem(problem.code, problem.message, problem));
-      if (fault) return reject(new Error(fault));
-      for (const name in earlier) result[name] = earlier[name].concat(result[name]);
-      return resolve(result);
     });
-    // Running out of time or memory ends it by a signal, or on Windows with abort's exit code.
-    child.once('close', (code) =>
-      reject(code === 1 ? new Error('The file reader did not start') : refusal('file_too_complex')),
-    );
-    child.send({ kind, upload, options });
+    // By now the child has given back its memory, before the server takes any.
+    child.once('close', (code) => {
+      const { result, problem, fault } = answer;
+      if (result) return resolve(result);
+      if (problem) return reject(new Problem(problem.code, problem.message, problem));
+      if (fault) return reject(Object.assign(new Error(fault.trace), { code: fault.code }));
+      // Running out of time or memory ends it by a signal, or on Windows with abort's exit code.
+      reject(code === 1 ? new Error('The file reader did not start') : refusal('file_too_complex'));
+    });
+    child.send({ ...job, upload });
   });
 }
+
+async function* batchesIn(file, sizes) {
+  let position = 0;
+  for (const size of sizes) {
+    const { buffer } = await file.read({ buffer: Buffer.alloc(size), position });
+    position += size;
+    yield JSON.parse(buffer.toString());
+  }
+}
+
+/**
+ * Calls `finish` with what `readLogs` or `readEvents` makes of an upload. In place of the list of
+ * logs or entries it has `batches()`, which yields a few hundred of them at a time.
+ * @param job `{kind, upload, options}`, where `kind` is 'logs' or 'events'
+ * @param signal stops the reading, as when the caller has gone
+ */
+export const readApart = (job, signal, finish) =>
+  withScratchFile(async (output) => {
+    const { sizes, ...summary } = await runReader(job, output, signal);
+    return finish({ ...summary, batches: () => batchesIn(output, sizes) });
+  });

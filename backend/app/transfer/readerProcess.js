@@ -1,37 +1,44 @@
-/** The child process that reads one upload, which it is given as its standard input. */
-import { promisify } from 'node:util';
+/**
+ * The child process that reads one upload from its standard input. It writes the records to its
+ * standard output in batches, and sends the rest of the result as a message.
+ */
+import { writeFileSync } from 'node:fs';
 import { Problem } from '@couple-wallet/core/problem';
 
-const STANDARD_INPUT = 0;
-const PIECE = 200;
+const [STANDARD_INPUT, STANDARD_OUTPUT] = [0, 1];
+const BATCH = 200;
 const READERS = {
-  logs: async () => (await import('./logs/readLogs.js')).readLogs,
-  events: async () => (await import('./events/readEvents.js')).readEvents,
+  logs: { list: 'logs', load: async () => (await import('./logs/readLogs.js')).readLogs },
+  events: {
+    list: 'entries',
+    load: async () => (await import('./events/readEvents.js')).readEvents,
+  },
 };
 
-const send = promisify(process.send.bind(process));
-
-// One message of 20 MB would hold up the server while it was parsed.
-async function sendInPieces(result) {
-  for (const [list, items] of Object.entries(result)) {
-    while (Array.isArray(items) && items.length > PIECE) {
-      await send({ list, items: items.splice(0, PIECE) });
-    }
+/** Returns the size of each batch in bytes. */
+function writeBatches(records) {
+  const sizes = [];
+  while (records.length > 0) {
+    const text = JSON.stringify(records.splice(0, BATCH));
+    writeFileSync(STANDARD_OUTPUT, text);
+    sizes.push(Buffer.byteLength(text));
   }
-  await send({ result });
+  return sizes;
 }
 
-// The server has its result, or has gone.
+// The server has gone.
 process.once('disconnect', () => process.exit());
 
 process.once('message', async ({ kind, upload, options }) => {
   try {
-    const read = await READERS[kind]();
-    await sendInPieces(await read({ ...upload, fd: STANDARD_INPUT }, options));
+    const { list, load } = READERS[kind];
+    const read = await load();
+    const { [list]: records, ...rest } = await read({ ...upload, fd: STANDARD_INPUT }, options);
+    process.send({ result: { ...rest, sizes: writeBatches(records) } });
   } catch (error) {
     const { code, message, params, stack } = error;
     // A fault's own message may quote the file, which must stay out of the server's log.
-    const fault = `${error.name}\n${stack.match(/^ +at .*$/gm)?.join('\n')}`;
+    const fault = { code, trace: `${error.name}\n${stack.match(/^ +at .*$/gm)?.join('\n')}` };
     process.send(error instanceof Problem ? { problem: { code, message, params } } : { fault });
   }
 });

@@ -1,20 +1,14 @@
 /** Importing and exporting dates and logs as files. */
-import { Readable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { rule } from '@couple-wallet/core/fields';
-import { isLive } from '@couple-wallet/core/records/kinds';
-import { calendarFilePieces } from '@couple-wallet/core/transfer/calendarFile';
-import { logCsvPieces } from '@couple-wallet/core/transfer/logCsv';
 import { dayIn } from '@couple-wallet/core/zones';
 import * as z from 'zod/mini';
 import { queryNumber } from '../http/input.js';
-import { coupleFeed, readAll } from '../sync/reads.js';
+import { coupleFeed } from '../sync/reads.js';
+import { exportEvents, exportLogs } from './exports.js';
 import { withHeartbeat } from './heartbeat.js';
 import { createIntake } from './intake.js';
 import { DAY_ORDERS } from './logs/sheetDays.js';
 import { importEvents, importLogs } from './writes.js';
-
-const LONGEST_TURN_MS = 5;
 
 const flag = z.optional(z.stringbool());
 const seconds = queryNumber(z.number().check(z.gte(0.01), z.lte(60)));
@@ -41,33 +35,17 @@ const exporting = (summary, type) => ({
   schema: { summary, produces: [type], returns: z.string() },
 });
 
-/** Joins a file's pieces into chunks, and lets other requests be answered between them. */
-async function* inTurns(pieces) {
-  let chunk = '';
-  let since = performance.now();
-  for (const piece of pieces) {
-    chunk += piece;
-    if (performance.now() - since < LONGEST_TURN_MS) continue;
-    yield chunk;
-    await nextTurn();
-    [chunk, since] = ['', performance.now()];
-  }
-  yield chunk;
-}
-
-const sendFile = (reply, name, type, pieces) =>
+const sendFile = (reply, name, type, stream) =>
   reply
     .header('Content-Disposition', `attachment; filename="${name}"`)
     .type(`${type}; charset=utf-8`)
-    .send(Readable.from(inTurns(pieces), { objectMode: false }));
+    .send(stream);
 
 export async function transferRoutes(app, context) {
   const intake = createIntake(app.closing);
   const takeIn = (kind, request, reply, job) =>
     withHeartbeat(request, reply, intake(kind, request, reply, job));
   const todayOf = ({ user }) => dayIn(context.now(), user.timezone);
-  const readLive = async (member, kind) =>
-    (await readAll(context.database.db, member, kind)).filter(isLive);
 
   // A file is known by its content, so whatever it is labelled, it stays an unread stream.
   app.removeAllContentTypeParsers();
@@ -77,7 +55,7 @@ export async function transferRoutes(app, context) {
   app.post('/logs/import', importing('Import a health file', logChoices), (request, reply) => {
     const { member, query } = request;
     return takeIn('logs', request, reply, {
-      options: { today: todayOf(member), order: query.order },
+      options: { today: todayOf(member), order: query.order, preview: query.preview },
       finish: (read) => importLogs(context, member, read, query),
     });
   });
@@ -93,12 +71,12 @@ export async function transferRoutes(app, context) {
 
   const csv = exporting("The caller's own logs as CSV", 'text/csv');
   app.get('/logs/export', csv, async ({ member }, reply) =>
-    sendFile(reply, 'health-log.csv', 'text/csv', logCsvPieces(await readLive(member, 'logs'))),
+    sendFile(reply, 'health-log.csv', 'text/csv', exportLogs(context, member)),
   );
 
   const ics = exporting("The couple's dates as iCalendar", 'text/calendar');
   app.get('/events/export', ics, async ({ member }, reply) => {
-    const pieces = calendarFilePieces(await readLive(member, 'events'), { now: context.now() });
-    return sendFile(reply, 'dates.ics', 'text/calendar', pieces);
+    coupleFeed(member);
+    return sendFile(reply, 'dates.ics', 'text/calendar', exportEvents(context, member));
   });
 }

@@ -1,13 +1,8 @@
-/** Receives a request's body into a file that has no name, so that not even a crash leaves it behind. */
-import { randomUUID } from 'node:crypto';
-import { open, unlink } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+/** Receives a request's body into a scratch file, within the limits of size. */
 import { MOST_STREAMED_BYTES, MOST_TEXT_BYTES } from '@couple-wallet/core/transfer/limits';
 import { HEAD_BYTES, shapeOf } from './content.js';
 import { refusal, tooLarge } from './refusals.js';
-
-const OWNER_ONLY = 0o600;
+import { withScratchFile } from './scratchFile.js';
 
 async function copy(body, file, { declaredSize, streamedShapes }) {
   let head = Buffer.alloc(0);
@@ -32,13 +27,5 @@ async function copy(body, file, { declaredSize, streamedShapes }) {
  * Calls `read` with the upload, `{fd, size, shape, streamed}`, and frees its space afterwards.
  * @param limits `{declaredSize, streamedShapes}`; those shapes may pass the limit for text
  */
-export async function withUpload(body, limits, read) {
-  const path = join(tmpdir(), `couple-wallet-upload-${randomUUID()}`);
-  const file = await open(path, 'wx+', OWNER_ONLY);
-  try {
-    await unlink(path);
-    return await read(await copy(body, file, limits));
-  } finally {
-    await file.close();
-  }
-}
+export const withUpload = (body, limits, read) =>
+  withScratchFile(async (file) => read(await copy(body, file, limits)));

@@ -1,88 +1,93 @@
 /** Previews or stores what was read from a file. Storing decides anew under the couple's lock. */
 import { logId } from '@couple-wallet/core/records/ids';
-import { writeLogCsv } from '@couple-wallet/core/transfer/logCsv';
 import { refuseIfCoupleChanged } from '../couples/reads.js';
-import { readAll } from '../sync/reads.js';
-import { writeRecords } from '../sync/writes.js';
-import { describeEntry, matchEntries, planEvents } from './events/plan.js';
-import { describeLogs, planLogs } from './logs/plan.js';
+import { readPeriodLogs } from '../health/reads.js';
+import { readByIds, readOne } from '../sync/reads.js';
+import { writeInBatches } from '../sync/writes.js';
+import { describeEntry, matchEntries, planEvents, possibleIds } from './events/plan.js';
+import { planLogs } from './logs/plan.js';
 
 // What she types always beats an import, even if it waits on an offline phone and arrives later.
 const BEFORE_ANY_TYPING = new Date(0).toISOString();
 
-const byField = (records, field) => new Map(records.map((record) => [record[field], record]));
+/** Runs `work(db, member, store)`. In a preview, `store` saves nothing. */
+const previewOrStore = (context, member, writer, preview, work) =>
+  preview ? work(context.database.db, member, () => {}) : writeInBatches(context, writer, work);
 
-/** Runs `decide(db, member)`, which gives `{writes, answer}`, and stores the writes unless previewing. */
-async function settle(context, member, writer, preview, decide) {
-  if (preview) return (await decide(context.database.db, member)).answer;
-  let answer;
-  await writeRecords(context, writer, async (tx, locked) => {
-    const decision = await decide(tx, locked);
-    answer = decision.answer;
-    return decision.writes;
-  });
-  return answer;
+/** Sets whether she shares her history, unless `share` is left out. Returns whether she does. */
+async function settleSharing(db, member, share, store) {
+  const { user, coupleId } = member;
+  if (!coupleId) return false;
+  const { historySharedWith } = JSON.parse(await readOne(db, member, 'tracking', user.id));
+  const wasShared = historySharedWith === coupleId;
+  if (share === undefined || share === wasShared) return wasShared;
+  const fields = { historySharedWith: share ? coupleId : null };
+  await store([{ kind: 'tracking', id: user.id, fields }]);
+  return share;
 }
 
 /**
  * Imports logs as history that the partner cannot read, unless she shares her history.
- * @param choices `{preview, restore, share}`; a `share` that is left out changes nothing
+ * @param choices `{preview, restore, share}`
  */
-export function importLogs(context, member, read, { preview, restore, share }) {
-  const { logs, skipped, source, ignoredColumns } = read;
-  const { id: userId } = member.user;
+export function importLogs(context, asked, { batches, ...read }, { preview, restore, share }) {
+  const { id: userId } = asked.user;
 
-  async function decide(db, now) {
-    refuseIfCoupleChanged(now, { coupleId: member.coupleId ?? 'none' });
-    const { coupleId } = now;
-    const [tracking] = await readAll(db, now, 'tracking');
-    const wasShared = Boolean(coupleId) && tracking.historySharedWith === coupleId;
-    const shared = Boolean(coupleId) && (share ?? wasShared);
-    const held = byField(await readAll(db, now, 'logs'), 'id');
-    const plan = planLogs(logs, {
-      recordOn: (day) => held.get(logId(userId, day)),
+  async function work(db, member, store) {
+    refuseIfCoupleChanged(member, { coupleId: asked.coupleId ?? 'none' });
+    const { coupleId } = member;
+    const shared = await settleSharing(db, member, share, store);
+    const starts = (await readPeriodLogs(db, userId)).filter((log) => log.periodFlag === 'start');
+    const terms = {
+      ownStarts: new Set(starts.map(({ day }) => day)),
       // Filling in a log that her partner reads would show them a part of the file.
       mayFill: (log) => shared || !coupleId || log.coupleId !== coupleId,
       restore,
-    });
-    const sharing = { historySharedWith: shared ? coupleId : null };
-    const writes = [
-      ...plan.fresh.map((fields) => ({ kind: 'logs', fields, updatedAt: BEFORE_ANY_TYPING })),
-      ...plan.restored.map((fields) => ({ kind: 'logs', fields })),
-      ...(shared === wasShared ? [] : [{ kind: 'tracking', id: userId, fields: sharing }]),
-    ];
-    const answer = {
-      added: plan.fresh.length + plan.restored.length,
-      unchanged: plan.unchanged,
-      skipped: [...skipped, ...plan.skipped],
-      source,
-      ignoredColumns,
-      ...(preview && { found: describeLogs(logs) }),
-      // Confirming with this in place of the file saves uploading gigabytes twice.
-      ...(preview && source === 'apple' && { csv: writeLogCsv(logs) }),
     };
-    return { writes, answer };
+    const answer = { added: 0, unchanged: 0, ...read, skipped: [...read.skipped] };
+    for await (const logs of batches()) {
+      const ids = new Map(logs.map(({ day }) => [day, logId(userId, day)]));
+      const held = await readByIds(db, member, 'logs', [...ids.values()]);
+      const plan = planLogs(logs, { ...terms, recordOn: (day) => held.get(ids.get(day)) });
+      await store([
+        ...plan.fresh.map((fields) => ({ kind: 'logs', fields, updatedAt: BEFORE_ANY_TYPING })),
+        ...plan.restored.map((fields) => ({ kind: 'logs', fields })),
+      ]);
+      answer.added += plan.fresh.length + plan.restored.length;
+      answer.unchanged += plan.unchanged;
+      answer.skipped.push(...plan.skipped);
+    }
+    return answer;
   }
-  return settle(context, member, { userId, coupleId: 'none' }, preview, decide);
+  return previewOrStore(context, asked, { userId, coupleId: 'none' }, preview, work);
 }
 
 /**
  * Imports the events that the couple does not have yet.
  * @param choices `{preview, pick, today}`
  */
-export function importEvents(context, member, { entries, skipped }, { preview, pick, today }) {
-  const writer = { userId: member.user.id, coupleId: member.coupleId };
-
-  async function decide(db, now) {
-    const matched = matchEntries(entries, byField(await readAll(db, now, 'events'), 'id'));
-    const plan = planEvents(matched, pick);
+export function importEvents(context, asked, { batches, skipped }, { preview, pick, today }) {
+  async function work(db, member, store) {
     const answer = {
-      added: plan.added,
-      unchanged: plan.unchanged,
-      skipped: [...skipped, ...plan.skipped],
-      ...(preview && { events: matched.map((entry) => describeEntry(entry, today)) }),
+      added: 0,
+      unchanged: 0,
+      skipped: [...skipped],
+      ...(preview && { events: [] }),
     };
-    return { writes: plan.writes.map((write) => ({ kind: 'events', ...write })), answer };
+    let position = 0;
+    for await (const entries of batches()) {
+      const held = await readByIds(db, member, 'events', possibleIds(entries));
+      const matched = matchEntries(entries, held);
+      const plan = planEvents(matched, pick, position);
+      await store(plan.writes.map((write) => ({ kind: 'events', ...write })));
+      position += entries.length;
+      answer.added += plan.added;
+      answer.unchanged += plan.unchanged;
+      answer.skipped.push(...plan.skipped);
+      answer.events?.push(...matched.map((entry) => describeEntry(entry, today)));
+    }
+    return answer;
   }
-  return settle(context, member, writer, preview, decide);
+  const writer = { userId: asked.user.id, coupleId: asked.coupleId };
+  return previewOrStore(context, asked, writer, preview, work);
 }

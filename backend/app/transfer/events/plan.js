@@ -11,6 +11,10 @@ function statusOf(record) {
   return isLive(record) && !record.skipped ? 'present' : 'deleted';
 }
 
+/** The ids under which the couple may have these entries already. */
+export const possibleIds = (entries) =>
+  entries.flatMap(({ uid, importedId }) => [importedId, exportedIdOf(uid) ?? []].flat());
+
 /**
  * Gives each entry its `id` here and its `status`: 'new', 'present' or 'deleted'.
  * @param held the couple's event records by id, tombstones included
@@ -35,10 +39,12 @@ const writesOf = ({ id, family, uid, importedId, fields, occurrences }) => [
 /**
  * `{writes, added, unchanged, skipped}`. An event that was deleted here comes back only if ticked.
  * @param pick the packed ticks, or undefined for every new event
+ * @param first the position in the file of the first of these
  */
-export function planEvents(matched, pick) {
+export function planEvents(matched, pick, first = 0) {
   const wanted = ({ status }, position) =>
-    status !== 'present' && (pick === undefined ? status === 'new' : isTicked(pick, position));
+    status !== 'present' &&
+    (pick === undefined ? status === 'new' : isTicked(pick, first + position));
   const chosen = matched.filter(wanted);
   return {
     writes: chosen.flatMap(writesOf),

@@ -10,13 +10,12 @@ import { skippedAt } from '../refusals.js';
 const DESCRIBES = { tempDisturbed: 'basalTemp', notePrivate: 'note' };
 
 /** A start within two weeks of one of hers is the same period, and hers stands. */
-function withoutSecondStart(log, heldOn) {
-  if (log.periodFlag !== 'start' || heldOn(log.day)?.periodFlag === 'start') return log;
+function withoutSecondStart(log, ownStarts) {
+  if (log.periodFlag !== 'start' || ownStarts.has(log.day)) return log;
   const { periodFlag, excludeCycle, longCycleKept, ...rest } = log;
   for (let distance = 1; distance < SHORTEST_CYCLE; distance += 1) {
-    const near = [-distance, distance].map((days) => heldOn(addDays(log.day, days)));
-    if (near.some((held) => held?.periodFlag === 'start'))
-      return { ...rest, periodFlag: 'ongoing' };
+    const near = [-distance, distance].map((days) => addDays(log.day, days));
+    if (near.some((day) => ownStarts.has(day))) return { ...rest, periodFlag: 'ongoing' };
   }
   return log;
 }
@@ -30,17 +29,17 @@ function fieldsToFill(log, held) {
 /**
  * `{fresh, restored, unchanged, skipped}`; the first two are the logs' fields to write.
  * @param recordOn gives her record for a day, which may be a tombstone
+ * @param ownStarts the set of days on which her periods started
  * @param mayFill whether a log of hers may be given the fields that she never wrote
  * @param restore bring back the days that she has cleared
  */
-export function planLogs(logs, { recordOn, mayFill, restore }) {
+export function planLogs(logs, { recordOn, ownStarts, mayFill, restore }) {
   const plan = { fresh: [], restored: [], unchanged: 0, skipped: [] };
-  const heldOn = (day) => (isLive(recordOn(day)) ? recordOn(day) : undefined);
-  for (const log of logs.map((read) => withoutSecondStart(read, heldOn))) {
+  for (const log of logs.map((read) => withoutSecondStart(read, ownStarts))) {
     const { day } = log;
-    const held = heldOn(day);
-    if (!held) {
-      if (!recordOn(day)) plan.fresh.push(log);
+    const held = recordOn(day);
+    if (!isLive(held)) {
+      if (!held) plan.fresh.push(log);
       else if (restore) plan.restored.push(log);
       else plan.skipped.push(skippedAt({ day }, 'deleted_before'));
       continue;
@@ -55,11 +54,3 @@ export function planLogs(logs, { recordOn, mayFill, restore }) {
   }
   return plan;
 }
-
-/** What a preview tells of a file's logs, which are oldest first. */
-export const describeLogs = (logs) => ({
-  first: logs[0]?.day ?? null,
-  last: logs.at(-1)?.day ?? null,
-  starts: logs.filter(({ periodFlag }) => periodFlag === 'start').map(({ day }) => day),
-  temperatures: logs.filter(({ basalTemp }) => basalTemp).length,
-});

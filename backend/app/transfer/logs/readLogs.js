@@ -1,5 +1,6 @@
 /** Reads a health file of any known kind into daily logs. */
 import { MOST_STREAMED_BYTES } from '@couple-wallet/core/transfer/limits';
+import { writeLogCsv } from '@couple-wallet/core/transfer/logCsv';
 import { bytesOf, streamOf } from '../content.js';
 import { refusal, tooLarge } from '../refusals.js';
 import { filesInZip } from '../zip.js';
@@ -26,12 +27,26 @@ const READERS = {
   },
 };
 
+const previewOf = (logs, source) => ({
+  found: {
+    first: logs[0]?.day ?? null,
+    last: logs.at(-1)?.day ?? null,
+    starts: logs.filter(({ periodFlag }) => periodFlag === 'start').map(({ day }) => day),
+    temperatures: logs.filter(({ basalTemp }) => basalTemp).length,
+  },
+  // Confirming with this in place of the file saves uploading gigabytes twice.
+  ...(source === 'apple' && { csv: writeLogCsv(logs) }),
+});
+
 /**
- * `{source, logs, skipped, ignoredColumns}`, or a Problem if the file as a whole cannot be read.
+ * `{source, logs, skipped, ignoredColumns}`, and for a preview `found` and perhaps `csv`; or a
+ * Problem if the file as a whole cannot be read.
  * @param upload `{fd, size, shape}`
  */
-export async function readLogs(upload, { today, order }) {
+export async function readLogs(upload, { today, order, preview }) {
   const book = new LogBook(today);
   const { source, ignoredColumns = [] } = await READERS[upload.shape](upload, book, order);
-  return { source, logs: book.logs(), skipped: book.skipped.list, ignoredColumns };
+  const logs = book.logs();
+  const skipped = book.skipped.list;
+  return { source, logs, skipped, ignoredColumns, ...(preview && previewOf(logs, source)) };
 }
