@@ -189,7 +189,9 @@ test('two tabs share one queue and cache without loss', async (t) => {
   t.after(() => second.kill());
   first.network = second.network = 'offline';
   await Promise.all([first, second].map((tab) => tab.save('expenses', null, expense())));
+  second.polling = true;
   await second.device.onOtherTab();
+  second.polling = false;
   assert.equal(second.state.balance, -2000);
 
   await settle(second);
@@ -203,6 +205,20 @@ test('two tabs share one queue and cache without loss', async (t) => {
   await settle(second);
   assert.equal(second.state.balance, 3000);
   await assertMatchesServer(second, a);
+});
+
+test('a hidden tab does not put its old copy back into the shared cache', async (t) => {
+  const { phoneA: front, a, b } = await twoPhones(t, server);
+  const hidden = await phoneOf(t, server, a, { disk: front.disk });
+  await b.post('/deposits', { amount: 5000, on: TODAY });
+  await settle(front);
+  front.network = 'offline';
+  await front.save('deposits', null, { amount: 100, on: TODAY });
+  hidden.calls = [];
+  await hidden.device.onOtherTab();
+  assert.deepEqual(hidden.calls, []);
+  await front.restart();
+  assert.equal(front.state.balance, 5100);
 });
 
 test("a partner's change arrives through the held poll", async (t) => {

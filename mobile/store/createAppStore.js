@@ -121,10 +121,12 @@ export function createAppStore(services) {
       .catch(() => null);
     if (open && session?.token === open.session.token) {
       const { workspace, sync } = open;
+      // A hidden tab reads no changes, so it must not send and then save its old copy over the new.
+      if (!sync || !device.isActive()) return;
       await workspace.loaded;
       await workspace.queue.load();
       workspace.publish();
-      sync?.send();
+      sync.send();
       return;
     }
     if (open || !session) await closeWorkspace();
