@@ -67,7 +67,7 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     gap: SPACE.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xl, gap: SPACE.md },
   section: { marginTop: SPACE.sm, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   // The action keeps its 44 points without making the heading taller.

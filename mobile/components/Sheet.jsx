@@ -109,7 +109,7 @@ const useStyles = makeStyles((colors) => ({
   },
   header: { padding: SPACE.sm, paddingTop: SPACE.xs, flexDirection: 'row', alignItems: 'center' },
   action: { minWidth: SIZE.target },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: {
     paddingHorizontal: SPACE.xl,
     paddingTop: SPACE.xs,
