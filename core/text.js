@@ -1,12 +1,19 @@
 /** Text as people count, type and search it. */
-import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, graphemeSegments } from 'unicode-segmenter/grapheme';
 
 /** The length that a person would count: an emoji is one. */
 export const countCharacters = (text) => countGraphemes(text);
 
 /** The first `max` characters, never cutting through one. */
-export const shorten = (text, max) =>
-  text.length <= max ? text : [...splitGraphemes(text)].slice(0, max).join('');
+export function shorten(text, max) {
+  if (text.length <= max) return text;
+  let count = 0;
+  for (const { index } of graphemeSegments(text)) {
+    if (count === max) return text.slice(0, index);
+    count += 1;
+  }
+  return text;
+}
 
 const KANA_DISTANCE = 0x60;
 

@@ -8,8 +8,8 @@ const COLUMNS = ['day', ...Object.keys(LOG_DEFAULTS)];
 const BYTE_ORDER_MARK = '\ufeff';
 // Apostrophes already in front count too, so that taking one off always gives back the note.
 const LIKE_A_FORMULA = /^'*(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
-// Control characters make a file look binary, so they are spelt as Excel spells them: _x001B_.
-const TO_SPELL_OUT = /[^\t\n\r -\uffff]|_(?=x[\dA-F]{4})/g;
+// What would make a file look binary or garbled is spelt as Excel spells it: _x001B_.
+const TO_SPELL_OUT = /[^\t\n\r -~\xa0-\uffff]|[ÂÃ](?=[\xa0-\xbf])|_(?=x[\dA-F]{4})/g;
 const SPELT_OUT = /_x([\dA-F]{4})_/g;
 
 const spellOut = (character) =>

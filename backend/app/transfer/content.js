@@ -24,10 +24,19 @@ export function shapeOf(head) {
   return /^\s*(\{|\[\s*[{[\]])/.test(text) ? 'json' : 'text';
 }
 
-/** All of an upload's bytes. */
-export function bytesOf({ fd, size }) {
+function bytesOf({ fd, size }) {
   const bytes = Buffer.allocUnsafe(size);
   return bytes.subarray(0, readSync(fd, bytes, 0, size, 0));
+}
+
+const decodeWhole = (upload, decode) => decode(bytesOf(upload));
+
+/** A whole upload, as `decode(bytes)` reads it. */
+export function textOf(upload, decode) {
+  const text = decodeWhole(upload, decode);
+  // The bytes and the decoder's buffers, up to 60 MB, would otherwise outlast the parsing.
+  globalThis.gc?.();
+  return text;
 }
 
 /** An upload as a stream. */

@@ -15,15 +15,20 @@ const READERS = {
   },
 };
 
+function writeBatch(records) {
+  const text = JSON.stringify(records);
+  writeFileSync(STANDARD_OUTPUT, text);
+  return Buffer.byteLength(text);
+}
+
 /** Returns the size of each batch in bytes. */
 function writeBatches(records) {
   const sizes = [];
-  while (records.length > 0) {
-    const text = JSON.stringify(records.splice(0, BATCH));
-    writeFileSync(STANDARD_OUTPUT, text);
-    sizes.push(Buffer.byteLength(text));
+  const batch = [];
+  for (const record of records) {
+    if (batch.push(record) === BATCH) sizes.push(writeBatch(batch.splice(0)));
   }
-  return sizes;
+  return batch.length > 0 ? [...sizes, writeBatch(batch)] : sizes;
 }
 
 // The server has gone.

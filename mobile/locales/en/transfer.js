@@ -35,7 +35,7 @@ export default {
     no_start: 'It has no start.',
     ends_before_start: 'It ends before it starts.',
     unknown_zone: 'The time zone “{{value}}” is not known.',
-    not_utf8: 'Its text cannot be read. Export the calendar again as UTF-8.',
+    not_utf8: 'Its text cannot be read. Save the file again as UTF-8.',
     several_rules: 'It has more than one repeat rule.',
     later_changes: 'A change to all later repeats was applied to one of them only.',
     not_an_event: 'It is a task or a journal entry, not an event.',

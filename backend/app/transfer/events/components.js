@@ -31,23 +31,34 @@ const TEXT_ONLY = {
   property: Object.fromEntries(TEXTS.map((name) => [name, { defaultType: 'text' }])),
 };
 
-// Lines are joined as bytes, since some calendars fold in the middle of a character.
-const unfold = (bytes) =>
-  Buffer.from(bytes.toString('latin1').replace(/\r?\n[ \t]/g, ''), 'latin1');
+const [TAB, LINE_FEED, RETURN, SPACE] = Buffer.from('\t\n\r ');
 
-function* linesOf(bytes) {
-  const text = decodeUnicode(unfold(bytes));
+// Lines are joined as bytes, since some calendars fold in the middle of a character.
+function unfoldInPlace(bytes) {
+  let length = 0;
+  for (const byte of bytes) {
+    const folds = (byte === SPACE || byte === TAB) && bytes[length - 1] === LINE_FEED;
+    if (folds) length -= bytes[length - 2] === RETURN ? 2 : 1;
+    else bytes[length++] = byte;
+  }
+  return bytes.subarray(0, length);
+}
+
+/** The text of a calendar. Its bytes are used up. */
+export const decodeCalendar = (bytes) => decodeUnicode(unfoldInPlace(bytes));
+
+function* linesOf(text) {
   for (const [line] of text.matchAll(/[^\r\n]+(?:(?:\r\n?|\n)[ \t][^\r\n]*)*/g)) {
     yield line.replace(/(?:\r\n?|\n)[ \t]/g, '').trimStart();
   }
 }
 
 /** The events, tasks and zones in a file, each as `{name, lines, children}`. */
-export function componentsIn(bytes) {
+export function componentsIn(text) {
   const found = [];
   let open = [];
   let isCalendar = false;
-  for (const line of linesOf(bytes)) {
+  for (const line of linesOf(text)) {
     const key = /^[\w-]{1,40}/.exec(line)?.[0].toLowerCase();
     if (key === 'begin') {
       const component = { name: line.slice(6, 40).trim().toLowerCase(), lines: [], children: [] };

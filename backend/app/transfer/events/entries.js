@@ -1,11 +1,13 @@
 /** Makes one date or series from an event, with records for the occurrences that differ. */
 import { occurrenceOn, repeatsOn } from '@couple-wallet/core/calendar/occurrences';
 import { ownDayOf } from '@couple-wallet/core/calendar/when';
+import { addDays, daysBetween } from '@couple-wallet/core/days';
 import { checkWrite } from '@couple-wallet/core/records/check';
 import { contentOf } from '@couple-wallet/core/records/kinds';
 import { OWN_PROPERTIES } from '@couple-wallet/core/transfer/calendarFile';
 import { Skip, refuseIfTooMany } from '../refusals.js';
 import { propertiesOf, valueOf } from './components.js';
+import { splitRules } from './laterChanges.js';
 import { readTexts } from './texts.js';
 import { dayInSeries, momentsOf, readTimes } from './times.js';
 
@@ -49,49 +51,79 @@ function startingAt({ instant }, series) {
   };
 }
 
+/** One of the events that change a series: `{event, day, fields, shortened, reachesLater}`. */
+function readChange(event, series, zones, dayOf) {
+  const day = dayOf(momentsOf(event, 'recurrence-id', zones)[0]);
+  const { range = '' } = propertiesOf(event, 'recurrence-id')[0].params;
+  const reachesLater = Boolean(series.repeat) && /future/i.test(range);
+  // A cancellation may say nothing but which occurrence it means.
+  const { fields, shortened } = valueOf(event, 'dtstart')
+    ? readFields(event, zones, series)
+    : { fields: { ...fieldsOn(series, day), cancelled: true }, shortened: [] };
+  const cancelled = fields.cancelled || series.cancelled;
+  return { event, day, fields: { ...fields, cancelled }, shortened, reachesLater };
+}
+
 /**
- * `{fields, occurrences, shortened}`, or a Skip. Each of `occurrences` is a record's fields with
- * its `occurrenceDay`.
- * @param changes the events that share its UID and have a RECURRENCE-ID
+ * Adds the part that a change starts to a series' parts, each `{from, shift, fields}`: the series
+ * that stands for the days from `from` on, which it has moved by `shift` days.
+ */
+function startPart(parts, { day, fields }) {
+  const last = parts.at(-1);
+  const dayNow = addDays(day, last.shift);
+  const rules = repeatsOn(last.fields, dayNow) && splitRules(last.fields, dayNow, fields);
+  if (!rules) throw new Skip('later_changes');
+  const next = checked({ ...fields, occurrenceDay: null, repeat: rules.after });
+  if (dayNow === ownDayOf(last.fields)) parts.pop();
+  else last.fields = { ...last.fields, repeat: rules.before };
+  parts.push({ from: day, shift: daysBetween(day, ownDayOf(next)), fields: next });
+  return true;
+}
+
+/**
+ * `{fields, laterParts, occurrences, shortened}`, or a Skip. `laterParts` are the series that take
+ * over from the first. Each of `occurrences` is a record's fields with its `occurrenceDay`.
+ * @param changeEvents the events that share its UID and have a RECURRENCE-ID
  * @param reading `{findZone, homeZone, attempt}`; `attempt` notes a change that cannot be read
  */
-export function readEntry(component, changes, { findZone, homeZone, attempt }) {
+export function readEntry(component, changeEvents, { findZone, homeZone, attempt }) {
   const own = readFields(component, { findZone, floatingZone: homeZone });
   const series = checked({ ...own.fields, repeat: readRepeat(component) });
-  const shortened = new Set(own.shortened);
   const zones = { findZone, floatingZone: series.timezone ?? homeZone };
   const dayOf = (moment) => dayInSeries(moment, series, homeZone);
   const falls = (day) => (series.repeat ? repeatsOn(series, day) : day === ownDayOf(series));
+  const changes = changeEvents
+    .flatMap((event) => attempt(event, () => readChange(event, series, zones, dayOf)) ?? [])
+    .sort((a, b) => a.day.localeCompare(b.day));
+
+  const parts = [{ from: '', shift: 0, fields: series }];
+  const singleChanges = changes.filter(
+    (change) => !(change.reachesLater && attempt(change.event, () => startPart(parts, change))),
+  );
+  // The file names an occurrence by the day that it had before any such change.
+  const partOn = (day) => parts.findLast(({ from }) => from <= day) ?? parts[0];
+  const movedDay = (day) => (falls(day) ? addDays(day, partOn(day).shift) : day);
+  const usualOn = (day) => fieldsOn(partOn(day).fields, movedDay(day));
   const byDay = new Map();
-  const keep = (day, fields) => refuseIfTooMany(byDay.set(day, checked(fields)).size);
+  const keep = (day, fields) =>
+    refuseIfTooMany(byDay.set(day, checked({ ...fields, occurrenceDay: movedDay(day) })).size);
 
   // An extra day becomes a record that the series leaves behind, which shows as a date of its own.
   for (const moment of momentsOf(component, 'rdate', zones).filter((m) => !falls(dayOf(m)))) {
-    keep(dayOf(moment), { ...fieldsOn(series, dayOf(moment)), ...startingAt(moment, series) });
+    keep(dayOf(moment), { ...usualOn(dayOf(moment)), ...startingAt(moment, series) });
   }
   for (const day of momentsOf(component, 'exdate', zones).map(dayOf)) {
-    if (series.repeat && falls(day)) keep(day, { ...fieldsOn(series, day), skipped: true });
+    if (series.repeat && falls(day)) keep(day, { ...usualOn(day), skipped: true });
     else byDay.delete(day);
   }
-  for (const change of changes) {
-    attempt(change, () => {
-      const [moment] = momentsOf(change, 'recurrence-id', zones);
-      const day = dayOf(moment);
-      // A cancellation may say nothing but which occurrence it means.
-      const read = valueOf(change, 'dtstart')
-        ? readFields(change, zones, series)
-        : { fields: { ...fieldsOn(series, day), cancelled: true }, shortened: [] };
-      if (byDay.get(day)?.skipped && read.fields.cancelled) return;
-      if (!series.repeat && falls(day)) Object.assign(series, checked(read.fields));
-      else
-        keep(day, {
-          ...read.fields,
-          cancelled: read.fields.cancelled || series.cancelled,
-          occurrenceDay: day,
-        });
-      read.shortened.forEach((field) => shortened.add(field));
-      if (propertiesOf(change, 'recurrence-id')[0].params.range) throw new Skip('later_changes');
+  for (const { event, day, fields } of singleChanges) {
+    attempt(event, () => {
+      if (byDay.get(day)?.skipped && fields.cancelled) return;
+      if (!series.repeat && falls(day)) Object.assign(series, checked(fields));
+      else keep(day, fields);
     });
   }
-  return { fields: series, occurrences: [...byDay.values()], shortened: [...shortened] };
+  const [fields, ...laterParts] = parts.map((part) => part.fields);
+  const shortened = [...new Set([own, ...changes].flatMap((read) => read.shortened))];
+  return { fields, laterParts, occurrences: [...byDay.values()], shortened };
 }

@@ -1,6 +1,6 @@
 /** Decides which of a file's events are written, given those that the couple already has. */
 import { readRule, untilDayOf } from '@couple-wallet/core/calendar/rule';
-import { occurrenceId } from '@couple-wallet/core/records/ids';
+import { derivedId, occurrenceId } from '@couple-wallet/core/records/ids';
 import { isLive } from '@couple-wallet/core/records/kinds';
 import { isTicked } from '@couple-wallet/core/transfer/ticks';
 import { exportedIdOf } from '@couple-wallet/core/transfer/uids';
@@ -28,8 +28,12 @@ export const matchEntries = (entries, held) =>
     return { ...entry, id, family, status: statusOf(held.get(id)) };
   });
 
-const writesOf = ({ id, family, uid, importedId, fields, occurrences }) => [
+const writesOf = ({ id, family, uid, importedId, fields, laterParts, occurrences }) => [
   { id, fields: { ...fields, skipped: false, ...(id === importedId && { sourceUid: uid }) } },
+  ...laterParts.map((part, index) => ({
+    id: derivedId('imported part', id, index),
+    fields: { ...part, seriesId: family },
+  })),
   ...occurrences.map((occurrence) => ({
     id: occurrenceId(family, occurrence.occurrenceDay),
     fields: { ...occurrence, seriesId: family },
@@ -57,9 +61,10 @@ export function planEvents(matched, pick, first = 0) {
 }
 
 /** What a preview tells of an entry. */
-export function describeEntry({ fields, status, shortened }, today) {
+export function describeEntry({ fields, laterParts, status, shortened }, today) {
   const { title, place, startsAt, endsAt, startDay, endDay, cancelled, repeat } = fields;
-  const lastDay = repeat && untilDayOf(readRule(repeat), fields);
+  const lastPart = laterParts.at(-1) ?? fields;
+  const lastDay = repeat && untilDayOf(readRule(lastPart.repeat), lastPart);
   const repeats = { repeats: Boolean(repeat), repeatEnded: Boolean(lastDay) && lastDay < today };
   return {
     title,

@@ -3,10 +3,10 @@ import { createHash } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { MOST_TEXT_BYTES } from '@couple-wallet/core/transfer/limits';
 import { importedId } from '@couple-wallet/core/transfer/uids';
-import { bytesOf } from '../content.js';
+import { textOf } from '../content.js';
 import { Skip, SkippedRows, damaged, quote, refuseIfTooMany, tooLarge } from '../refusals.js';
 import { filesInZip } from '../zip.js';
-import { componentsIn, valueOf } from './components.js';
+import { componentsIn, decodeCalendar, valueOf } from './components.js';
 import { readEntry } from './entries.js';
 import { zoneFinder } from './zones.js';
 
@@ -14,7 +14,7 @@ const LONGEST_UID = 200;
 const IDENTIFYING = ['summary', 'location', 'dtstart', 'dtend', 'rrule', 'recurrence-id'];
 
 async function componentsOf(upload) {
-  if (upload.shape !== 'zip') return componentsIn(bytesOf(upload));
+  if (upload.shape !== 'zip') return componentsIn(textOf(upload, decodeCalendar));
   const files = await filesInZip(upload, /\.ics$/i);
   if (files.reduce((sum, { size }) => sum + size, 0) > MOST_TEXT_BYTES) {
     throw tooLarge(MOST_TEXT_BYTES);
@@ -24,7 +24,7 @@ async function componentsOf(upload) {
     const bytes = await open()
       .then(buffer)
       .catch((error) => Promise.reject(damaged(error)));
-    lists.push(componentsIn(bytes));
+    lists.push(componentsIn(decodeCalendar(bytes)));
   }
   return lists.flat();
 }
@@ -72,7 +72,8 @@ function placeOf(event, index) {
 
 /**
  * `{entries, skipped}`, or a Problem if the file as a whole cannot be read. An entry is what
- * `readEntry` gives, with its `uid` and the `importedId` that it has in the couple.
+ * `readEntry` gives, with its `uid` and the `importedId` that it has in the couple. Entries are
+ * made as they are iterated, and `skipped` is whole only after the last.
  * @param upload `{fd, size, shape}`
  */
 export async function readEvents(upload, { coupleId, homeZone }) {
@@ -87,13 +88,16 @@ export async function readEvents(upload, { coupleId, homeZone }) {
     homeZone,
   );
 
-  const entries = [];
-  let occurrences = 0;
-  for (const [uid, { event, changes }] of groupByUid(events, attempt)) {
-    const entry = attempt(event, () => readEntry(event, changes, { findZone, homeZone, attempt }));
-    if (!entry) continue;
-    entries.push({ uid, importedId: importedId(coupleId, uid), ...entry });
-    refuseIfTooMany((occurrences += entry.occurrences.length));
+  function* entries() {
+    let occurrences = 0;
+    for (const [uid, { event, changes }] of groupByUid(events, attempt)) {
+      const entry = attempt(event, () =>
+        readEntry(event, changes, { findZone, homeZone, attempt }),
+      );
+      if (!entry) continue;
+      refuseIfTooMany((occurrences += entry.occurrences.length + entry.laterParts.length));
+      yield { uid, importedId: importedId(coupleId, uid), ...entry };
+    }
   }
-  return { entries, skipped: skipped.list };
+  return { entries: entries(), skipped: skipped.list };
 }

@@ -93,6 +93,44 @@ describe('repeats', () => {
     ]);
   });
 
+  test('a change to this and all later occurrences moves them, with their exceptions', async () => {
+    const later = (day, title, start) =>
+      event('UID:a', `SUMMARY:${title}`, `RECURRENCE-ID;RANGE=THISANDFUTURE:${day}`, start);
+    const shown = await shownIn(
+      '2027-05',
+      event(
+        'UID:a',
+        'SUMMARY:Run',
+        'DTSTART:20270503T100000Z',
+        'RRULE:FREQ=WEEKLY;BYDAY=MO,TH;COUNT=7',
+        'EXDATE:20270513T100000Z',
+      ),
+      later('20270520T100000Z', 'Walk', 'DTSTART:20270519T080000Z'),
+      later('20270510T100000Z', 'Swim', 'DTSTART:20270511T120000Z'),
+      event('UID:a', 'SUMMARY:Dive', 'RECURRENCE-ID:20270517T100000Z', 'DTSTART:20270516T120000Z'),
+    );
+    assert.deepEqual(shown, [
+      '2027-05-03T10:00 Run',
+      '2027-05-06T10:00 Run',
+      '2027-05-11T12:00 Swim',
+      '2027-05-16T12:00 Dive',
+      '2027-05-19T08:00 Walk',
+      '2027-05-23T08:00 Walk',
+    ]);
+  });
+
+  test('such a change may start at the first occurrence, and is listed if no rule can follow it', async () => {
+    const series = (rule) => event('UID:a', 'SUMMARY:Old', 'DTSTART:20270410', `RRULE:${rule}`);
+    const moved = event(
+      'UID:a',
+      'SUMMARY:New',
+      'RECURRENCE-ID;RANGE=THISANDFUTURE:20270410',
+      'DTSTART:20270413',
+    );
+    assert.deepEqual(await shownIn('2027-05', series('FREQ=MONTHLY'), moved), ['2027-05-13 New']);
+    assert.deepEqual(await codesIn(series('FREQ=MONTHLY;BYDAY=2SA'), moved), ['later_changes']);
+  });
+
   test('an occurrence that comes without its series is a date of its own', async () => {
     const alone = event('UID:a', 'SUMMARY:Guest', 'RECURRENCE-ID:20270508', 'DTSTART:20270509');
     assert.deepEqual(await shownIn('2027-05', alone), ['2027-05-09 Guest']);
@@ -156,13 +194,15 @@ describe('text and faults', () => {
       event('DTSTART:20270502T100000Z', 'DTEND:20270501T100000Z'),
       event('DTSTART;TZID=Middle-earth:20270502T100000'),
       event('DTSTART:20270502', 'SUMMARY:\ufffd\ufffd'),
-      event('DTSTART:20270503'),
+      event('DTSTART:20270504', 'DESCRIPTION:\ufffdQ\ufffd'),
+      event('DTSTART:20270503', 'DESCRIPTION:cut short \ufffd'),
     );
     assert.deepEqual(codes, [
       'no_start',
       'bad_day',
       'ends_before_start',
       'unknown_zone',
+      'not_utf8',
       'not_utf8',
     ]);
   });

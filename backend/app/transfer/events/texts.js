@@ -8,6 +8,8 @@ import { valueOf } from './components.js';
 // Far more than any field holds, so that a huge description is never split into characters.
 const MOST_UNITS_READ = EVENT_LIMITS.memo * 16;
 const UNDECODED = /\ufffd/;
+// A description that was cut inside a character has one, and is still worth reading.
+const UNDECODED_TWICE = /\ufffd.*\ufffd/s;
 const NO_TITLE = '—';
 
 const textOf = (component, name) =>
@@ -21,8 +23,9 @@ const textOf = (component, name) =>
 export function readTexts(component, series) {
   const title = textOf(component, 'summary').replace(/\s*\n\s*/g, ' ') || series?.title || NO_TITLE;
   const place = textOf(component, 'location');
-  if (UNDECODED.test(title + place)) throw new Skip('not_utf8');
-  const whole = { title, place, memo: textOf(component, 'description') };
+  const memo = textOf(component, 'description');
+  if (UNDECODED.test(title + place) || UNDECODED_TWICE.test(memo)) throw new Skip('not_utf8');
+  const whole = { title, place, memo };
   if (shorten(title, EVENT_LIMITS.title) !== title) whole.memo = `${title}\n\n${whole.memo}`.trim();
 
   const texts = { emoji: shorten(textOf(component, OWN_PROPERTIES.emoji), 1) };

@@ -1,5 +1,5 @@
 /** Reads the JSON exports of Clue, in both of its formats, and of Flo. */
-import { decodeUnicode } from '../content.js';
+import { decodeUnicode, textOf } from '../content.js';
 import { Skip, damaged, quote, refusal } from '../refusals.js';
 import { feelingFacts, flowFacts, readCelsius, readFlow } from './values.js';
 
@@ -72,17 +72,17 @@ function recognise(data) {
   ];
 }
 
-function parse(bytes) {
+function parse(upload) {
   try {
-    return JSON.parse(decodeUnicode(bytes));
+    return JSON.parse(textOf(upload, decodeUnicode));
   } catch (error) {
     throw damaged(error);
   }
 }
 
 /** Adds an export's cycle records to the book. */
-export function readJson(bytes, book) {
-  const [source, lists] = recognise(parse(bytes));
+export function readJson(upload, book) {
+  const [source, lists] = recognise(parse(upload));
   let record = 0;
   for (const [list, add] of lists) {
     for (const entry of list) {

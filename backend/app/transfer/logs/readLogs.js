@@ -1,7 +1,7 @@
 /** Reads a health file of any known kind into daily logs. */
 import { MOST_STREAMED_BYTES } from '@couple-wallet/core/transfer/limits';
 import { writeLogCsv } from '@couple-wallet/core/transfer/logCsv';
-import { bytesOf, streamOf } from '../content.js';
+import { streamOf } from '../content.js';
 import { refusal, tooLarge } from '../refusals.js';
 import { filesInZip } from '../zip.js';
 import { LogBook } from './LogBook.js';
@@ -20,8 +20,8 @@ async function readZip(upload, book) {
 const READERS = {
   zip: readZip,
   xml: (upload, book) => readAppleHealth(() => streamOf(upload), book),
-  json: (upload, book) => readJson(bytesOf(upload), book),
-  text: (upload, book, order) => readSheet(bytesOf(upload), book, order),
+  json: readJson,
+  text: readSheet,
   workbook() {
     throw refusal('file_workbook');
   },

@@ -1,14 +1,19 @@
 /** Reads a spreadsheet with a row for each day or for each period. drip's export is one of them. */
 import { addDays } from '@couple-wallet/core/days';
 import Encoding from 'encoding-japanese';
+import { textOf } from '../content.js';
 import { Skip, quote, refuseIfTooMany } from '../refusals.js';
 import { CELL_READERS } from './sheetColumns.js';
 import { findDayOrder, looksLikeDay, readingsOf } from './sheetDays.js';
 import { findTable } from './sheetTable.js';
 
 const NOTHING = /^\s*(?:[-‐–—―ー]*|#?n\/?a|null|nan|undefined)\s*$/i;
+// Nobody types a C1 control, or the two bytes of an accented letter as two letters.
+const GARBLED = /[\x80-\x9f]|[ÂÃ][\xa0-\xbf]/;
 const DATED_ROLES = ['date', 'start', 'end'];
 const PERIOD_ROLES = ['start', 'end', 'length'];
+
+const decode = (bytes) => Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
 
 function filledCells(columns, cells) {
   const ownExport = columns.some(({ role }) => role === 'periodFlag');
@@ -52,6 +57,7 @@ function addCells(book, day, filled, byRole, row) {
   for (const { column, text } of filled.filter(({ column }) => CELL_READERS[column.role])) {
     const value = column.role === 'note' ? text : text.trim();
     book.skipped.attempt({ row }, () => {
+      if (column.role === 'note' && GARBLED.test(value)) throw new Skip('not_utf8');
       const facts = CELL_READERS[column.role](value, byRole, column);
       if (!facts) throw new Skip('bad_value', { column: quote(column.name), value: quote(value) });
       book.add(day, facts);
@@ -60,9 +66,8 @@ function addCells(book, day, filled, byRole, row) {
 }
 
 /** Adds a sheet's rows to the book. `order` says how to read a date like 1/2/2026. */
-export function readSheet(bytes, book, order) {
-  const text = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
-  const table = findTable(text);
+export function readSheet(upload, book, order) {
+  const table = findTable(textOf(upload, decode));
   const { columns, onlyDates, eachRow } = table;
   const roles = columns.map(({ role }) => role);
   const dayOf = dayReader(table, order, book.today);

@@ -29,8 +29,11 @@ export const logsIn = (content, options) =>
   readWith(readLogs, content, { today: TODAY, ...options });
 
 /** What the calendar reader makes of text or bytes, for a couple in Tokyo. */
-export const eventsIn = (content, options) =>
-  readWith(readEvents, content, { coupleId: 'couple', homeZone: 'Asia/Tokyo', ...options });
+export async function eventsIn(content, options) {
+  const terms = { coupleId: 'couple', homeZone: 'Asia/Tokyo', ...options };
+  const { entries, skipped } = await readWith(readEvents, content, terms);
+  return { entries: [...entries], skipped };
+}
 
 /** The event records that importing a calendar would make. */
 export async function recordsIn(content) {
