@@ -2,8 +2,12 @@
 import { Problem } from '@couple-wallet/core/problem';
 import { Migrator } from 'kysely';
 import * as firstRelease from './migrations/001-first-release.js';
+import * as expensesByCategory from './migrations/002-expenses-by-category.js';
 
-const MIGRATIONS = { '001-first-release': firstRelease };
+const MIGRATIONS = {
+  '001-first-release': firstRelease,
+  '002-expenses-by-category': expensesByCategory,
+};
 
 async function appliedNames(db) {
   const tables = await db.introspection.getTables({ withInternalKyselyTables: true });

@@ -51,7 +51,7 @@ export const categoryRules = {
       throw new Problem('category_fixed', 'The category "other" cannot be deleted');
     }
     const users = await ledger.select(coupleId, (rows) =>
-      rows.where('kind', '=', 'expenses').where('categoryId', '=', record.id).limit(1),
+      rows.where('categoryId', '=', record.id).limit(1),
     );
     if (users.length > 0) {
       throw new Problem('category_in_use', 'This category has expenses; archive it instead');
