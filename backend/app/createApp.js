@@ -45,8 +45,9 @@ function signalClosing(app) {
 /**
  * The Fastify app, not yet listening. Whoever opened the database closes it, after the app.
  * @param now the time in milliseconds
- * @param settings `{webDir, https, trustProxy, allowedOrigins, signUp, rateLimit, smtpUrl,
- *   mailFrom, logger}`, all optional; `signUp` and `rateLimit` are on unless false
+ * @param settings `{webDir, https, trustProxy, allowedOrigins, signUp, rateLimit,
+ *   requestsAMinute, smtpUrl, mailFrom, logger}`, all optional; `signUp` and `rateLimit` are on
+ *   unless false
  */
 export async function createApp({ database, now = Date.now, settings = {} }) {
   const context = { database, now, settings };
@@ -71,7 +72,7 @@ export async function createApp({ database, now = Date.now, settings = {} }) {
   if (settings.webDir) await app.register(webApp, { root: settings.webDir });
 
   await app.register(compress, { global: false, globalDecompression: false });
-  if (settings.rateLimit !== false) await limitRequests(app);
+  if (settings.rateLimit !== false) await limitRequests(app, settings);
   await describeApi(app, context);
   for (const feature of FEATURES) app.register(feature, context);
   scheduleUpkeep(app, context);

@@ -3,7 +3,7 @@
  * - `user`, `couple`, `partner`: as in `GET /me`.
  * - `coupleId`: the couple's id once it has two members, else null.
  * - `heads`: `{own, shared}`, the last commit of the user's feed and of the couple's.
- * - `balance`, and the tracker's `prediction` as JSON text.
+ * - `balance`, and the tracker's stored `prediction` as JSON text.
  */
 import { Problem } from '@couple-wallet/core/problem';
 import { KINDS } from '@couple-wallet/core/records/kinds';
@@ -134,6 +134,12 @@ export async function lockMember(tx, userId, otherId = userId) {
 
 /** The body of `GET /me`. */
 export const meOf = ({ user, couple, partner }) => ({ user, couple, partner });
+
+/** The prediction as the API gives it, or null. */
+export function predictionOf({ prediction, coupleId }) {
+  const estimate = JSON.parse(prediction);
+  return estimate && { coupleId, ...estimate };
+}
 
 /** Refuses a write that was made, by its Couple-Id header, in another couple than the present. */
 export function refuseIfCoupleChanged(member, { coupleId }) {

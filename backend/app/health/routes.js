@@ -1,5 +1,5 @@
 /** Daily logs, the tracker's settings and the prediction. */
-import { sendJson } from '../http/headers.js';
+import { predictionOf } from '../couples/reads.js';
 import * as replies from '../http/replies.js';
 import { addRecordRoutes } from '../sync/recordRoutes.js';
 
@@ -10,7 +10,5 @@ export async function healthRoutes(app, context) {
     summary: "The tracker's next period, as an estimate",
     returns: replies.prediction,
   };
-  app.get('/prediction', { schema }, async ({ member }, reply) =>
-    sendJson(reply, `{"prediction":${member.prediction}}`),
-  );
+  app.get('/prediction', { schema }, async ({ member }) => ({ prediction: predictionOf(member) }));
 }

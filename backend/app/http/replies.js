@@ -38,6 +38,7 @@ export const report = z.object({
 export const prediction = z.object({
   prediction: z.nullable(
     z.object({
+      coupleId: z.nullable(id),
       avgCycleDays: whole,
       basedOnCycles: whole,
       periodDays: whole,

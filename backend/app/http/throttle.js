@@ -2,6 +2,7 @@
 import { Problem } from '@couple-wallet/core/problem';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import { digest } from '../auth/secrets.js';
 
 const WINDOW_MS = 15 * 60_000;
@@ -14,7 +15,7 @@ export const ALLOWANCES = {
   resetCode: { account: 10, address: 100 },
   inviteCode: { account: 10, address: 100 },
   resetMail: { account: 5, address: 30 },
-  signUp: { account: 10, address: 300 },
+  signUp: { account: 10, address: 3000 },
 };
 
 const keyOf = (purpose, scope, subject) => digest(`${purpose}/${scope}/${subject}`);
@@ -71,8 +72,8 @@ export async function countTry({ database, now, settings }, purpose, { account, 
     });
 }
 
-/** Runs a guess. It counts before it runs, so that guesses sent together cannot slip through. */
-export async function throttled(context, purpose, caller, guess) {
+// It counts before it runs, so that guesses sent together cannot slip through.
+async function runCounted(context, purpose, caller, guess) {
   const takeBack = await countTry(context, purpose, caller);
   let wrong = false;
   try {
@@ -86,6 +87,13 @@ export async function throttled(context, purpose, caller, guess) {
   }
 }
 
+// Fewer than any allowance, or right passwords that arrive together would use one up.
+const fewAtOnce = pLimit(8);
+
+/** Runs `guess()`, and counts it against the caller if it is refused as wrong. */
+export const throttled = (context, purpose, caller, guess) =>
+  fewAtOnce(runCounted, context, purpose, caller, guess);
+
 /** Forgets the tries made at an account. */
 export const forgetTries = (tx, email) =>
   tx
@@ -98,9 +106,9 @@ export const forgetTries = (tx, email) =>
     .execute();
 
 /** Caps each account's requests to this process, far above what a long queue needs. */
-export const limitRequests = (app) =>
+export const limitRequests = (app, { requestsAMinute = REQUESTS_A_MINUTE }) =>
   app.register(rateLimit, {
-    max: REQUESTS_A_MINUTE,
+    max: requestsAMinute,
     timeWindow: 60_000,
     keyGenerator: (request) => request.member?.user.id ?? normalizeIP(request.ip),
     errorResponseBuilder: (request, { ttl }) => wait('too_many_requests', Math.ceil(ttl / 1000)),

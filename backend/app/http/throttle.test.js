@@ -54,8 +54,7 @@ onEachEngine(
 
     test("right passwords use up nothing, and a month's queue goes through", async () => {
       const { a } = await server.linkCouple();
-      for (let count = 0; count < 12; count += 1)
-        assert.equal((await signIn(server, a)).status, 200);
+      assert.equal(tally(await times(16, () => signIn(server, a)), 200), 16);
       await times(4, async () => {
         for (let count = 0; count < 100; count += 1) {
           await a.post('/deposits', { amount: 1, on: '2027-03-01' });
@@ -73,4 +72,15 @@ test('a forwarded address counts only from a trusted proxy', async (t) => {
   const user = await server.signUp();
   await exhaust(server, '127.0.0.1');
   assert.equal((await signIn(server, user, from('198.51.100.1'))).status, 429);
+});
+
+test("one account's flood of requests is told to wait, and holds up nobody else", async (t) => {
+  const server = await startServer({ settings: { requestsAMinute: 5 } });
+  t.after(() => server.close());
+  const [user, other] = [await server.signUp(), await server.signUp()];
+  const replies = await times(8, () => user.call('GET', '/me'));
+  const { headers, body } = replies.find(({ status }) => status === 429);
+  assert.equal(body.error.code, 'too_many_requests');
+  assert.ok(headers.get('Retry-After') > 0 && headers.has('Server-Time'));
+  assert.equal((await other.call('GET', '/me')).status, 200);
 });

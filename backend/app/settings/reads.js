@@ -1,6 +1,6 @@
 /** A user's devices, and the export of all that they may read. */
 import { KINDS } from '@couple-wallet/core/records/kinds';
-import { meOf } from '../couples/reads.js';
+import { meOf, predictionOf } from '../couples/reads.js';
 import { feedOf } from '../sync/ledger.js';
 import { readPages } from '../sync/reads.js';
 
@@ -27,7 +27,7 @@ export async function* exportText({ database: { db }, now }, member) {
   const account = {
     exportedAt: new Date(now()).toISOString(),
     ...meOf(member),
-    prediction: JSON.parse(member.prediction),
+    prediction: predictionOf(member),
     devices: await readDevices(db, member.user.id),
   };
   yield JSON.stringify(account).slice(0, -1);

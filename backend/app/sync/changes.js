@@ -1,7 +1,7 @@
 /** What has changed for a member since a cursor, and the poll that waits for it. */
 import { setFlagsFromString } from 'node:v8';
 import { digest } from '../auth/secrets.js';
-import { meOf, memberBySession } from '../couples/reads.js';
+import { meOf, memberBySession, predictionOf } from '../couples/reads.js';
 import { prepared } from '../db/prepared.js';
 import { signedOut } from '../http/session.js';
 import { readCursor, writeCursor } from './cursor.js';
@@ -80,8 +80,9 @@ async function readChanges(db, member, since) {
   const page = { changes: [], remaining: 0, reset: Boolean(since) && !from };
   const cursor = { coupleId, began: from?.began ?? heads.own.revision };
 
-  const derived = { me: JSON.stringify(meOf(member)), prediction: member.prediction };
-  for (const [kind, text] of Object.entries(derived)) {
+  const derived = { me: meOf(member), prediction: predictionOf(member) };
+  for (const [kind, record] of Object.entries(derived)) {
+    const text = JSON.stringify(record);
     cursor[kind] = digest(`${coupleId}${text}`).slice(0, 12);
     if (cursor[kind] === from?.[kind]) continue;
     page.changes.push(`{"kind":"${kind}","id":"${user.id}","record":${text}}`);

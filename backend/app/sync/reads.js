@@ -52,9 +52,9 @@ export async function readOne(db, member, kind, id) {
 }
 
 /** A page of the live records that the member may read: `{bodies, next}`, each as JSON text. */
-export async function readPage(db, member, kind, { limit, after = '_' }) {
+export async function readPage(db, member, kind, { limit, after = '' }) {
   const feed = feedOf(member, kind) ?? coupleFeed(member);
-  const [sortKey, id] = after.split('_');
+  const [sortKey, id = ''] = after.split('_');
   const rows = await rowsAfter(db, { feed, kind, sortKey, id, limit: limit + 1 });
   const last = rows.length > limit && rows[limit - 1];
   return {

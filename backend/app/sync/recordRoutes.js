@@ -1,5 +1,5 @@
 /** The calls that all kinds of record share. */
-import { id, instant, wholeNumber } from '@couple-wallet/core/fields';
+import { id, instant, rule, wholeNumber } from '@couple-wallet/core/fields';
 import { EDIT_SCHEMAS } from '@couple-wallet/core/records/check';
 import { KINDS } from '@couple-wallet/core/records/kinds';
 import * as z from 'zod/mini';
@@ -14,9 +14,11 @@ import { writeRecord } from './writes.js';
 const USUAL_PAGE = 100;
 const updatedAt = z.optional(instant);
 
+const isPlace = (text) => /^([\d-]*_[\da-f-]{36})?$/.test(text);
+
 const pageQuery = z.object({
   limit: queryNumber(wholeNumber(1, 1000)),
-  after: z.optional(z.string().check(z.regex(/^[\d-]*_[\da-f-]{36}$/))),
+  after: z.optional(z.string().check(rule(isPlace, 'bad_value', 'must be the `next` of a page'))),
 });
 
 /** The id in a path. One that cannot exist is as missing as one that does not. */
