@@ -1,5 +1,6 @@
 /** The repeats that the form offers, `{kind, interval, until}`, and the rules that they stand for. */
 import { addDays, monthOf, weekdayOf } from '../days.js';
+import { familyOf, partsOf } from './occurrences.js';
 import { finalDayOf } from './repeat.js';
 import { WEEKDAY_CODES, endingOn, readRule, writeRule } from './rule.js';
 import { ownDayOf } from './when.js';
@@ -76,6 +77,12 @@ function kindOf({ FREQ, BYMONTH, BYMONTHDAY, BYDAY, BYSETPOS, BYYEARDAY, BYWEEKN
 export function choiceOf(series) {
   const parts = readRule(series.repeat);
   return { kind: kindOf(parts), interval: Number(parts.INTERVAL ?? 1), until: finalDayOf(series) };
+}
+
+/** The same, but ending where the last part of a split series does. */
+export function familyChoiceOf(events, series) {
+  const [last = series] = partsOf(events, familyOf(series));
+  return { ...choiceOf(series), until: finalDayOf(last) };
 }
 
 /** What words a rule needs: `{kind, frequency, interval, weekdays, week, date}`; date -1 is the last. */

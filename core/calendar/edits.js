@@ -8,10 +8,13 @@
 import { sumYen } from '../money.js';
 import { derivedId } from '../records/ids.js';
 import { contentOf } from '../records/kinds.js';
-import { createdAtOf } from '../records/merge.js';
+import { changedFields, stampOf } from '../records/merge.js';
 import { ruleFor } from './choices.js';
-import { hasRecord, partsOf, seriesOf, unlived } from './occurrences.js';
+import { hasRecord, occurrenceOn, seriesOf, unlived } from './occurrences.js';
 import { isIdea, ownDayOf } from './when.js';
+
+/** The stamp of an occurrence's copy of its series, which loses to every real edit. */
+export const COPIED_AT = new Date(0).toISOString();
 
 /** One edit of an event record. */
 export const saveEvent = (id, values) => ({ kind: 'events', id, values });
@@ -23,23 +26,32 @@ const linkExpense = (expense, dateEventId) => ({
   values: { dateEventId },
 });
 
-/**
- * The edit, if one is needed, that gives an occurrence its own record.
- * The copy is dated at the series' creation, so it loses to every real edit from either phone.
- */
+/** The edit, if one is needed, that gives an occurrence its own record. */
 export function ownRecord(events, occurrence) {
   if (hasRecord(events, occurrence)) return [];
-  const [updatedAt] = partsOf(events, occurrence.seriesId).map(createdAtOf).sort();
-  return [{ ...saveEvent(occurrence.id, contentOf(occurrence)), updatedAt }];
+  return [{ ...saveEvent(occurrence.id, contentOf(occurrence)), updatedAt: COPIED_AT }];
 }
 
-/** A date's expenses. A series' first occurrence also has those linked to the series itself. */
-export function costsOf({ events, expensesOf }, date) {
-  const series = seriesOf(events, date);
-  const isFirst = series && ownDayOf(series) === date.occurrenceDay;
-  const inherited = isFirst ? expensesOf(series.id) : [];
-  return inherited.length > 0 ? [...inherited, ...expensesOf(date.id)] : expensesOf(date.id);
+/** The series' present values for the fields that a record only copied, where they now differ. */
+export function outdatedFields(events, record) {
+  const series = seriesOf(events, record);
+  if (!series) return {};
+  const present = contentOf(occurrenceOn(series, record.occurrenceDay));
+  const differing = Object.entries(changedFields('events', record, present));
+  return Object.fromEntries(
+    differing.filter(([field]) => stampOf('events', record, field) === COPIED_AT),
+  );
 }
+
+/** The ids that a date's expenses link to. A series' own id counts for its first occurrence. */
+export function linkIdsOf(events, date) {
+  const series = seriesOf(events, date);
+  return series && ownDayOf(series) === date.occurrenceDay ? [series.id, date.id] : [date.id];
+}
+
+/** A date's expenses. */
+export const costsOf = ({ events, expensesOf }, date) =>
+  linkIdsOf(events, date).flatMap((id) => expensesOf(id));
 
 /** What a date has cost. */
 export const totalOf = (calendar, date) => sumYen(costsOf(calendar, date));

@@ -5,7 +5,8 @@ import fc from 'fast-check';
 import { addDays } from '../days.js';
 import { sumYen } from '../money.js';
 import { wallClock } from '../zones.js';
-import { NO_REPEAT } from './choices.js';
+import { counted, flipped } from './checklist.js';
+import { NO_REPEAT, familyChoiceOf } from './choices.js';
 import { costsOf, editOne, inverseOf, removeOne, totalOf } from './edits.js';
 import { seriesOf } from './occurrences.js';
 import { editMany, removeMany, scopesFor } from './seriesEdits.js';
@@ -72,7 +73,7 @@ test('"all" reaches occurrence records in the fields that they had not changed',
   assert.equal(field(ledger, 'title').join(' '), 'Jog Race Jog Jog Jog');
   assert.deepEqual(new Set(field(ledger, 'place')), new Set(['Park']));
   assert.equal(hours(ledger).join(' '), '10:00 10:00 10:00 06:00 10:00');
-  assert.deepEqual(ledger.on('2027-05-08').checklist, checklist);
+  assert.deepEqual(ledger.on('2027-05-08').checklist, counted(checklist));
   assert.ok(ledger.on('2027-05-01').checklist.every((item) => !item.done));
 });
 
@@ -104,6 +105,44 @@ test('"following" keeps later costs and skips, and the count of a counted rule',
   assert.deepEqual(ledger.days(...MAY), ['05-01', '05-08', '05-22']);
   assert.deepEqual(hours(ledger), ['09:00', '18:00', '18:00']);
   assert.equal(totalOf(ledger, ledger.on('2027-05-22')), 900);
+});
+
+function splitSaturdays() {
+  const ledger = saturdays();
+  ledger.spend(ledger.on('2027-05-29'), 900);
+  editOn(ledger, '2027-05-15', 'following', { details: { title: 'Swim' } });
+  return ledger;
+}
+
+test('a new time, day or pattern for all reaches every part of a split series', () => {
+  for (const day of ['2027-05-08', '2027-05-22']) {
+    const after = (change) => {
+      const ledger = splitSaturdays();
+      editOn(ledger, day, 'all', change);
+      return ledger;
+    };
+    const retimed = after({ times: at(day, '18:00') });
+    assert.deepEqual(hours(retimed), Array(5).fill('18:00'));
+    assert.equal(field(retimed, 'title').join(' '), 'Run Run Swim Swim Swim');
+    const moved = after({ times: at(addDays(day, -1), '09:00') });
+    assert.equal(moved.days(...MAY).join(' '), '04-30 05-07 05-14 05-21 05-28 05-29');
+    const thinned = after({ repeat: { kind: 'weekly', interval: 2, until: null } });
+    assert.equal(thinned.days('2027-04-25', '2027-06-12').join(' '), '05-08 05-22 05-29 06-05');
+  }
+});
+
+test('a split series has one end, whichever part is edited', () => {
+  const ledger = splitSaturdays();
+  const choice = () =>
+    familyChoiceOf(ledger.events, seriesOf(ledger.events, ledger.on('2027-05-01')));
+  const endOn = (until) => {
+    editOn(ledger, '2027-05-01', 'all', { repeat: { ...choice(), until } });
+    assert.equal(choice().until, until);
+    return ledger.days('2027-05-01', '2027-12-31').join(' ');
+  };
+  assert.equal(choice().until, null);
+  assert.equal(endOn('2027-06-05'), '05-01 05-08 05-15 05-22 05-29 06-05');
+  assert.equal(endOn('2027-05-08'), '05-01 05-08 05-29');
 });
 
 test('a month-end series stays at the end when it is split in February', () => {
@@ -158,6 +197,25 @@ test('two offline phones make one record of an occurrence, and both edits surviv
       [['Cherry blossom', 5]],
     );
   }
+});
+
+test('ticks made offline on both phones all survive, also beside a new item', () => {
+  const one = new Ledger();
+  const checklist = ['Hat', 'Map', 'Map'].map((text) => ({ text, done: false }));
+  const { id } = one.add({ startDay: '2027-05-08', checklist: flipped(checklist, 0) });
+  const other = one.fork();
+  const listOf = (ledger) => ledger.read('events', id).checklist;
+  const change = (ledger, make) =>
+    editOn(ledger, '2027-05-08', 'one', { details: { checklist: make(listOf(ledger)) } });
+  change(one, (list) => flipped(flipped(list, 0), 2));
+  other.now += 60_000;
+  change(other, (list) => flipped([...list, { text: 'Tea', done: false }], 3));
+  exchange(one, other);
+  assert.deepEqual(listOf(one), listOf(other));
+  assert.deepEqual(
+    listOf(one).map(({ done }) => done),
+    [false, false, true, true],
+  );
 });
 
 test('two offline phones that split a series on different days show no day twice', () => {

@@ -10,7 +10,7 @@
  * Work is cached on the identity of the list and of its records, so neither may be mutated.
  */
 import { addDays, addMonths, daysBetween, firstDayOf, lastDayOf, monthOf } from '../days.js';
-import { occurrenceId } from '../records/ids.js';
+import { dayInId, occurrenceId } from '../records/ids.js';
 import { repeatDaysIn } from './repeat.js';
 import { byStart, isIdea, ownDayOf, spanOf, timesOn, touches } from './when.js';
 
@@ -65,7 +65,7 @@ export const indexOf = (events) => cached(indexes, events, () => buildIndex(even
 export const unlived = ({ checklist = [] }) => ({
   rating: null,
   memory: '',
-  checklist: checklist.map((item) => ({ ...item, done: false })),
+  checklist: checklist.map(({ text }) => ({ text, done: false, flips: 0 })),
 });
 
 /** A series' occurrence on a day. The first keeps what the date had before it began to repeat. */
@@ -148,15 +148,18 @@ export const hasRecord = (events, { seriesId, occurrenceDay }) =>
 export const currentOccurrence = (events, series, day) =>
   indexOf(events).standIns.get(familyOf(series))?.get(day) ?? computedOn(series, day);
 
-/**
- * The date or occurrence with this id, or null. A series' own id means its first occurrence.
- * @param nearDay a computed occurrence is looked for within a month of this day
- */
-export function findOccurrence(events, id, nearDay) {
+/** The occurrence with this id, if a series has it and no record stands in for it; else null. */
+export function computedOccurrence(events, id) {
+  const day = dayInId(id);
+  const owns = (series) => occurrenceId(familyOf(series), day) === id && repeatsOn(series, day);
+  const series = day && indexOf(events).series.find(owns);
+  return series && !hasRecord(events, computedOn(series, day)) ? computedOn(series, day) : null;
+}
+
+/** The date or occurrence with this id, or null. A series' own id means its first occurrence. */
+export function findOccurrence(events, id) {
   const record = events.find((event) => event.id === id);
-  const around = () => [addDays(nearDay, -31), addDays(nearDay, 31)];
-  if (!record)
-    return occurrencesBetween(events, ...around(), 'UTC').find((o) => o.id === id) ?? null;
+  if (!record) return computedOccurrence(events, id);
   const occurrence = record.repeat ? currentOccurrence(events, record, ownDayOf(record)) : record;
   return occurrence.skipped ? null : occurrence;
 }

@@ -106,8 +106,8 @@ test('the last day of a repeat is included, in its own zone', () => {
 test('an occurrence is found by its derived id, and a series by its first occurrence', () => {
   const { events } = repeating({ startDay: '2027-05-01' }, 'FREQ=WEEKLY');
   const id = occurrenceId(events[0].id, '2027-06-12');
-  assert.equal(findOccurrence(events, id, '2027-06-12').startDay, '2027-06-12');
-  assert.equal(findOccurrence(events, events[0].id, '2030-01-01').startDay, '2027-05-01');
+  assert.equal(findOccurrence(events, id).startDay, '2027-06-12');
+  assert.equal(findOccurrence(events, events[0].id).startDay, '2027-05-01');
 });
 
 test('a repeat keeps its wall-clock time across clock changes', () => {

@@ -9,6 +9,8 @@ import { readRule, writeRule } from './rule.js';
 
 export { EVENT_LIMITS };
 
+const MOST_FLIPS = 1_000_000;
+
 export const eventSchema = z.object({
   title: text(EVENT_LIMITS.title, { required: true }),
   place: text(EVENT_LIMITS.place),
@@ -23,7 +25,11 @@ export const eventSchema = z.object({
   budget: z.nullable(yen),
   checklist: z
     .array(
-      z.object({ text: text(EVENT_LIMITS.checklistItem, { required: true }), done: z.boolean() }),
+      z.object({
+        text: text(EVENT_LIMITS.checklistItem, { required: true }),
+        done: z.boolean(),
+        flips: z.optional(wholeNumber(0, MOST_FLIPS)),
+      }),
     )
     .check(z.maxLength(EVENT_LIMITS.checklist)),
   anniversary: z.boolean(),

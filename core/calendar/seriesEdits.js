@@ -5,15 +5,25 @@
 import { addDays, addMonths, daysBetween, monthOf } from '../days.js';
 import { derivedId } from '../records/ids.js';
 import { contentOf } from '../records/kinds.js';
+import { counted, paired } from './checklist.js';
 import { choiceOf, ruleFor } from './choices.js';
 import { editOne, hasHistory, saveEvent } from './edits.js';
-import { hasRecord, indexOf, partsOf, repeatsOn, seriesOf, unlived } from './occurrences.js';
+import {
+  hasRecord,
+  indexOf,
+  occurrenceOn,
+  partsOf,
+  repeatsOn,
+  seriesOf,
+  unlived,
+} from './occurrences.js';
 import { fittingDaysIn } from './repeat.js';
 import { endingOn, readRule, writeRule } from './rule.js';
 import { ownDayOf, timesOn } from './when.js';
 
 // "The second Saturday" and "the 30th" lie a little earlier in some months than in others.
 const MONTHLY_DRIFT_DAYS = 14;
+const MONTHS_TO_FIT = 120;
 
 const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 const textsOf = (checklist) => checklist.map((item) => item.text);
@@ -67,19 +77,27 @@ function stopRepeating(calendar, date, change, scope) {
 }
 
 /** The series as it should run from the edited occurrence on: its times there, and its rule. */
-function reshape(series, date, change) {
+function reshape(events, series, date, change) {
   const before = choiceOf(series);
   const choice = change.repeat ?? before;
   const moved = movesDay(date, change);
   const repatterned = (moved || choice.kind !== before.kind) && choice.kind !== 'custom';
   const day = repatterned ? ownDayOf(change.times ?? date) : date.occurrenceDay;
-  // Moving the last occurrence a day later must not push it past the end.
-  const slips = !change.repeat && choice.until && repatterned;
-  const until = slips ? addDays(choice.until, daysBetween(date.occurrenceDay, day)) : choice.until;
+  const shift = daysBetween(date.occurrenceDay, day);
+  const endOf = (part) => {
+    const own = choiceOf(part).until;
+    // Moving the last occurrence a day later must not push it past the end.
+    const slipped = own && addDays(own, shift);
+    if (!change.repeat) return slipped;
+    const isLast = part === partsOf(events, date.seriesId)[0];
+    return isLast ? choice.until : ([slipped, choice.until].filter(Boolean).sort()[0] ?? null);
+  };
   const times = timesOn(change.times ?? series, day);
   const pattern = repatterned ? undefined : readRule(series.repeat);
   return {
-    shaped: { ...times, repeat: ruleFor({ ...choice, until }, times, pattern) },
+    shaped: { ...times, repeat: ruleFor({ ...choice, until: endOf(series) }, times, pattern) },
+    endOf,
+    shift,
     // Always from the times as they were typed, which a skipped hour on `day` would bend.
     source: change.times ?? series,
     keepsDays: !repatterned && choice.interval === before.interval,
@@ -87,16 +105,35 @@ function reshape(series, date, change) {
   };
 }
 
-/** The day near the old start from which the new pattern runs through the edited occurrence. */
-function restartDay(series, date, { shaped, keepsDays, drift }) {
-  const [start, day] = [ownDayOf(series), ownDayOf(shaped)];
-  if (keepsDays) return start;
-  const earliest = addDays(start, daysBetween(date.occurrenceDay, day) - drift);
-  for (let month = monthOf(earliest); month <= monthOf(day); month = addMonths(month, 1)) {
-    const found = fittingDaysIn(shaped, month).find((fit) => fit >= earliest && fit <= day);
+/** The first day from `earliest` on that fits a series' pattern, if there is one in time. */
+function firstFit(series, earliest) {
+  for (let ahead = 0; ahead <= MONTHS_TO_FIT; ahead += 1) {
+    const month = addMonths(monthOf(earliest), ahead);
+    const found = fittingDaysIn(series, month).find((fit) => fit >= earliest);
     if (found) return found;
   }
-  return day;
+  return null;
+}
+
+/** The day near the old start from which the new pattern runs through the edited occurrence. */
+function restartDay(series, { shaped, keepsDays, shift, drift }) {
+  const [start, day] = [ownDayOf(series), ownDayOf(shaped)];
+  if (keepsDays) return start;
+  const found = firstFit(shaped, addDays(start, shift - drift));
+  return found && found < day ? found : day;
+}
+
+/** The times and rule that a change gives another part of a split series; null if it has no day left. */
+function reshapeOther(part, change, { shaped, keepsDays, endOf, shift, drift }) {
+  const until = endOf(part);
+  const model = keepsDays ? part : shaped;
+  const start = keepsDays
+    ? ownDayOf(part)
+    : firstFit(shaped, addDays(ownDayOf(part), shift - drift));
+  if (!start || (until && start > until)) return null;
+  const times = timesOn(change.times ?? part, start);
+  const choice = { ...choiceOf(model), until };
+  return { ...times, repeat: ruleFor(choice, times, readRule(model.repeat)) };
 }
 
 /** The changed details in which a record still agrees with its series, keeping its own ticks. */
@@ -104,9 +141,10 @@ function inheritedDetails(record, series, { checklist, ...details }) {
   const untouched = Object.entries(details).filter(([field]) => same(record[field], series[field]));
   const inherited = Object.fromEntries(untouched);
   if (!checklist || !same(textsOf(record.checklist), textsOf(series.checklist))) return inherited;
-  const ticked = textsOf(record.checklist.filter((item) => item.done));
-  const items = checklist.map(({ text }) => ({ text, done: ticked.includes(text) }));
-  return { ...inherited, checklist: items };
+  const items = paired(checklist, record.checklist).map(
+    ([{ text }, own]) => own ?? { text, done: false },
+  );
+  return { ...inherited, checklist: counted(items) };
 }
 
 /** The new times of an occurrence record that had not been moved and is not left behind. */
@@ -116,7 +154,7 @@ function inheritedTimes(record, series, next) {
   return unmoved && repeatsOn(next, day) ? timesOn(next, day) : {};
 }
 
-/** The plan that changes a stretch of a series. Times and repeat change in this date's part only. */
+/** The plan that changes a stretch of a series. */
 export function editMany(calendar, date, change, scope) {
   if (change.repeat?.kind === 'none') return stopRepeating(calendar, date, change, scope);
   const { events } = calendar;
@@ -127,33 +165,44 @@ export function editMany(calendar, date, change, scope) {
     ...details,
     ...(details.checklist && { checklist: unlived(details).checklist }),
   };
-  const form = reshape(series, date, change);
+  const form = reshape(events, series, date, change);
   const day = ownDayOf(form.shaped);
-  const saves = parts.filter((part) => part !== series).map(({ id }) => saveEvent(id, shared));
+  const [saves, deletes] = [[], []];
 
-  let next = series;
+  const reshaped = new Map();
+  const shapeOf = (part) =>
+    part === series
+      ? { ...timesOn(form.source, restartDay(series, form)), repeat: form.shaped.repeat }
+      : reshapeOther(part, change, form);
+  for (const part of parts) {
+    const shape = times || change.repeat ? shapeOf(part) : {};
+    if (shape) saves.push(saveEvent(part.id, { ...shared, ...shape }));
+    else deletes.push(part.id);
+    reshaped.set(part, shape && { ...part, ...shared, ...shape });
+  }
   if (!parts.includes(series)) {
     const fresh = { ...unlived(series), seriesId: date.seriesId, sourceUid: null };
-    next = { ...contentOf(series), ...fresh, ...shared, ...form.shaped };
+    const next = { ...contentOf(series), ...fresh, ...shared, ...form.shaped };
     const id = derivedId('following', series.id, date.occurrenceDay);
     saves.push(endBefore(series, date.occurrenceDay), saveEvent(id, next));
-  } else if (times || change.repeat) {
-    const start = restartDay(series, date, form);
-    next = { ...timesOn(form.source, start), repeat: form.shaped.repeat };
-    saves.push(saveEvent(series.id, { ...shared, ...next }));
-  } else saves.push(saveEvent(series.id, shared));
+    reshaped.set(series, next);
+  }
 
   for (const record of records.filter(({ id, skipped }) => id !== date.id && !skipped)) {
     const owner = seriesOf(events, record);
-    const retimed = times && owner === series && inheritedTimes(record, series, next);
+    const next = reshaped.get(owner);
+    const retimed = times && next && inheritedTimes(record, owner, next);
     saves.push(saveEvent(record.id, { ...inheritedDetails(record, owner, details), ...retimed }));
   }
   const inTheWay = indexOf(events).standIns.get(date.seriesId)?.get(day);
+  // An earlier delete of that day must not swallow the occurrence that now moves onto it.
   if (hasRecord(events, date)) {
     // The edited occurrence moves with its series, and takes its expenses along.
     const place = (!inTheWay || inTheWay.skipped) && { occurrenceDay: day };
     saves.push(saveEvent(date.id, { ...details, ...times, ...place }));
+    if (inTheWay?.skipped) deletes.push(inTheWay.id);
+  } else if (inTheWay?.skipped) {
+    saves.push(saveEvent(inTheWay.id, contentOf(occurrenceOn(reshaped.get(series), day))));
   }
-  // An earlier delete of that day must not swallow the occurrence that now moves onto it.
-  return { saves, deletes: inTheWay?.skipped ? [inTheWay.id] : [] };
+  return { saves, deletes };
 }

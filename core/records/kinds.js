@@ -2,7 +2,9 @@
  * Every kind of synced record: who owns it and what a new one starts with.
  * Kinds are listed so that a record comes after those it can point to.
  * `single` kinds have one record, whose id is its owner's, and exist before their first write.
+ * `groups` of fields merge as one. `combine` lets a field's later value keep parts of the earlier.
  */
+import { mergeChecklists } from '../calendar/checklist.js';
 import { EVENT_DEFAULTS, WHEN_FIELDS } from '../calendar/defaults.js';
 import { LOG_DEFAULTS, TRACKING_DEFAULTS } from '../cycle/defaults.js';
 
@@ -13,7 +15,12 @@ export const KINDS = {
     defaults: { closingDay: 25, timezone: 'Asia/Tokyo', togetherSince: null },
   },
   categories: { owner: 'couple', defaults: { icon: 'pricetag', archived: false, sortOrder: 0 } },
-  events: { owner: 'couple', defaults: EVENT_DEFAULTS, groups: { when: WHEN_FIELDS } },
+  events: {
+    owner: 'couple',
+    defaults: EVENT_DEFAULTS,
+    groups: { when: WHEN_FIELDS },
+    combine: { checklist: mergeChecklists },
+  },
   deposits: { owner: 'couple', defaults: { note: '' } },
   expenses: { owner: 'couple', defaults: { note: '', dateEventId: null } },
   preferences: {

@@ -28,8 +28,12 @@ function blank(kind, { id }, { userId, coupleId }) {
 function mergeFields(kind, record, { fields, updatedAt }) {
   const merged = { ...record, stamps: { ...record.stamps } };
   for (const [field, value] of Object.entries(fields)) {
-    if (updatedAt < stampOf(kind, record, field)) continue;
-    merged[field] = value;
+    const combine = KINDS[kind].combine?.[field] ?? ((winner) => winner);
+    if (updatedAt < stampOf(kind, record, field)) {
+      merged[field] = combine(record[field], value);
+      continue;
+    }
+    merged[field] = combine(value, record[field]);
     if (updatedAt !== record.stamps['*']) merged.stamps[stampKey(kind, field)] = updatedAt;
   }
   merged.updatedAt = later(record.updatedAt, updatedAt);

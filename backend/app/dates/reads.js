@@ -1,25 +1,48 @@
 /** A date's cost, and the occurrences in a range of days. */
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { familyOf, occurrencesBetween } from '@couple-wallet/core/calendar/occurrences';
+import { linkIdsOf } from '@couple-wallet/core/calendar/edits';
+import {
+  computedOccurrence,
+  familyOf,
+  occurrencesBetween,
+} from '@couple-wallet/core/calendar/occurrences';
 import { byStart } from '@couple-wallet/core/calendar/when';
 import { addDays } from '@couple-wallet/core/days';
+import { sumYen } from '@couple-wallet/core/money';
 import { Problem } from '@couple-wallet/core/problem';
-import { dateTotal } from '@couple-wallet/core/wallet/totals';
+import { dayInId } from '@couple-wallet/core/records/ids';
+import { notFound } from '../http/errors.js';
+import { rowsByKey } from '../sync/ledger.js';
 import { coupleFeed } from '../sync/reads.js';
-import { recordIn } from '../sync/rows.js';
+import { holdsLive, recordIn } from '../sync/rows.js';
 
 const MOST_OCCURRENCES = 50_000;
 
-/** The sum of the expenses linked to a date. */
-export async function readTotal(db, member, eventId) {
-  const expenses = await db
-    .selectFrom('records')
-    .select(['amount', 'dateEventId'])
-    .where('feed', '=', coupleFeed(member))
-    .where('dateEventId', '=', eventId)
-    .where('amount', 'is not', null)
-    .execute();
-  return dateTotal(expenses, eventId);
+/** Narrows a feed's rows to the live series and the records of their occurrences. */
+export const recurringRows = (rows) =>
+  rows
+    .where('kind', '=', 'events')
+    .where('sortKey', 'is not', null)
+    .where(({ eb, or }) =>
+      or([eb('body', 'like', '%"repeat":"%'), eb('body', 'like', '%"seriesId":"%')]),
+    );
+
+/** What narrows a feed's rows to a date's live expenses. */
+export const expenseRowsOf = (events, date) => (rows) =>
+  rows.where('dateEventId', 'in', linkIdsOf(events, date)).where('amount', 'is not', null);
+
+/** A record or a computed occurrence, with the `total` of its expenses. */
+export async function readDate(db, member, id) {
+  const feed = member.coupleId;
+  if (!feed) throw notFound();
+  const rows = db.selectFrom('records').selectAll().where('feed', '=', feed);
+  const [row] = await rowsByKey(db, { feed, kind: 'events', id });
+  const stored = holdsLive(row) && recordIn(row);
+  const mayRecur = stored ? stored.occurrenceDay : dayInId(id);
+  const events = mayRecur ? (await recurringRows(rows).execute()).map(recordIn) : [];
+  const date = stored || computedOccurrence(events, id);
+  if (!date || date.skipped) throw notFound();
+  return { ...date, total: sumYen(await expenseRowsOf(events, date)(rows).execute()) };
 }
 
 /** Sets of records that can be expanded apart: a series with its occurrences, or all the rest. */

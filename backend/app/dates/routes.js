@@ -4,7 +4,7 @@ import { day } from '@couple-wallet/core/fields';
 import { Problem } from '@couple-wallet/core/problem';
 import * as z from 'zod/mini';
 import { addRecordRoutes } from '../sync/recordRoutes.js';
-import { readOccurrences, readTotal } from './reads.js';
+import { readDate, readOccurrences } from './reads.js';
 
 const LONGEST_RANGE_DAYS = 3660;
 
@@ -27,6 +27,6 @@ export async function dateRoutes(app, context) {
       checkRange(query);
       return { items: await readOccurrences(db, member, query), next: null };
     },
-    extend: async (member, event) => ({ ...event, total: await readTotal(db, member, event.id) }),
+    read: (member, id) => readDate(db, member, id),
   });
 }

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { COPIED_AT } from '@couple-wallet/core/calendar/edits';
 import { occurrenceId } from '@couple-wallet/core/records/ids';
+import { contentOf } from '@couple-wallet/core/records/kinds';
 import { minutesAgo, onEachEngine, readChanges, refused } from '../../testing/onEachEngine.js';
 
 onEachEngine('dates', (server) => {
@@ -65,6 +67,51 @@ onEachEngine('dates', (server) => {
       );
     assert.deepEqual(await titles(a), ['Trip', 'Midnight', '2027-05-01']);
     assert.deepEqual(await titles(b), ['Trip', '2027-05-15']);
+  });
+
+  async function weeklyRun() {
+    const { a, b, categories } = await server.linkCouple();
+    const when = { startsAt: '2027-05-01T00:00:00Z', repeat: 'FREQ=WEEKLY' };
+    const run = await a.post('/events', { title: 'Run', ...when });
+    const list = async () => (await a.get('/events?from=2027-05-01&to=2027-05-22')).items;
+    const spend = (dateEventId, amount) =>
+      b.post('/expenses', { amount, on: '2027-03-06', categoryId: categories.dates, dateEventId });
+    return { a, b, run, list, spend, dates: await list() };
+  }
+
+  test("a listed occurrence's id can be read, linked, changed and deleted", async () => {
+    const { a, run, list, spend, dates } = await weeklyRun();
+    const [first, second, third, fourth] = dates.map(({ id }) => `/events/${id}`);
+    assert.deepEqual(await a.get(second), { ...dates[1], total: 0 });
+    await spend(run.id, 300);
+    const expense = await spend(dates[1].id, 800);
+    assert.deepEqual([(await a.get(first)).total, (await a.get(second)).total], [300, 800]);
+    assert.equal((await a.patch(third, { title: 'Race' })).startsAt, dates[2].startsAt);
+
+    for (const path of [second, second, fourth]) await a.delete(path);
+    assert.deepEqual(
+      (await list()).map(({ title }) => title),
+      ['Run', 'Race'],
+    );
+    assert.equal((await a.get(`/expenses/${expense.id}`)).dateEventId, null);
+    await refused(a.get(second), 404, 'not_found');
+    await refused(a.patch(`/events/${occurrenceId(run.id, '2027-05-09')}`, {}), 404, 'not_found');
+    await refused((await server.linkCouple()).a.get(first), 404, 'not_found');
+  });
+
+  test('what an occurrence only copied follows its series, whichever arrives first', async () => {
+    const { a, b, run, list, dates } = await weeklyRun();
+    const copy = (date) =>
+      b.post('/events', { ...contentOf(date), id: date.id, updatedAt: COPIED_AT });
+    await copy(dates[1]);
+    await b.patch(`/events/${dates[3].id}`, { title: 'Race' });
+    await a.patch(`/events/${run.id}`, { title: 'Jog', startsAt: '2027-05-01T02:00:00Z' });
+    assert.equal((await copy(dates[2])).title, 'Jog');
+    await copy(dates[3]);
+    assert.deepEqual(
+      (await list()).map(({ title, startsAt }) => `${title} ${startsAt.slice(11, 13)}`),
+      ['Jog 02', 'Jog 02', 'Jog 02', 'Race 02'],
+    );
   });
 
   test('a range needs both ends, in order, within ten years', async () => {

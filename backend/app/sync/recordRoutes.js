@@ -31,9 +31,9 @@ function idIn({ params }) {
 /**
  * Adds a kind's routes. A `single` kind has only GET and PATCH.
  * @param options `listQuery` adds to the list's query, `list(request)` may answer in place of the
- *   usual page, and `extend(member, record)` adds to a record that is read alone
+ *   usual page, and `read(member, id)` in place of the stored record
  */
-export function addRecordRoutes(app, context, kind, { listQuery = {}, list, extend } = {}) {
+export function addRecordRoutes(app, context, kind, { listQuery = {}, list, read } = {}) {
   const { db } = context.database;
   const [all, one] = [`/${kind}`, `/${kind}/:id`];
   const describe = (summary, schema) => ({
@@ -45,8 +45,8 @@ export function addRecordRoutes(app, context, kind, { listQuery = {}, list, exte
   const edit = z.extend(EDIT_SCHEMAS[kind], { updatedAt });
 
   app.get(one, describe('Read one'), async (request, reply) => {
-    const text = await readOne(db, request.member, kind, idIn(request));
-    return extend ? extend(request.member, JSON.parse(text)) : sendJson(reply, text);
+    if (read) return read(request.member, idIn(request));
+    return sendJson(reply, await readOne(db, request.member, kind, idIn(request)));
   });
 
   app.patch(one, writing('Change the fields sent', { body: edit }), (request, reply) => {

@@ -5,6 +5,7 @@ import { checkWrite } from '@couple-wallet/core/records/check';
 import { KINDS } from '@couple-wallet/core/records/kinds';
 import { applyWrite, isErased } from '@couple-wallet/core/records/merge';
 import { refuseIfCoupleChanged } from '../couples/reads.js';
+import { applyWithOccurrences } from '../dates/occurrences.js';
 import { eventRules } from '../dates/writes.js';
 import { followHealthWrites, idOfLog, logRules, partnersRecord } from '../health/writes.js';
 import { notFound } from '../http/errors.js';
@@ -116,7 +117,9 @@ export const writeRecord = (context, writer, write) =>
     const { kind } = write;
     refuseLateWrite(member, writer, kind);
     const id = await once(ledger.tx, writer, { kind, id: namedId(member, write) }, async () => {
-      const change = await apply(ledger, member, writer, write);
+      const change = await applyWithOccurrences(ledger, member, write, (each) =>
+        apply(ledger, member, writer, each),
+      );
       await followHealthWrites(ledger, member, [change]);
       return change.row.id;
     });

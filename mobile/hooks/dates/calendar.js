@@ -37,8 +37,8 @@ export function useOccurrences(from, to) {
   return useMemo(() => occurrencesBetween(events, from, to, zone), [events, from, to, zone]);
 }
 
-/** The date with this id, or null. An occurrence with no record is looked for around `day`. */
-export function useDate(id, day) {
-  const [events, today] = [useRecords('events'), useToday()];
-  return useMemo(() => findOccurrence(events, id, day ?? today), [events, id, day, today]);
+/** The date or occurrence with this id, or null. */
+export function useDate(id) {
+  const events = useRecords('events');
+  return useMemo(() => findOccurrence(events, id), [events, id]);
 }

@@ -1,5 +1,6 @@
 /** The form that adds or edits a date, an occurrence or an idea. */
-import { NO_REPEAT, choiceOf } from '@couple-wallet/core/calendar/choices';
+import { counted } from '@couple-wallet/core/calendar/checklist';
+import { NO_REPEAT, familyChoiceOf } from '@couple-wallet/core/calendar/choices';
 import { clockFieldsOf, timesFrom } from '@couple-wallet/core/calendar/clockFields';
 import { EVENT_DEFAULTS } from '@couple-wallet/core/calendar/defaults';
 import { addDate } from '@couple-wallet/core/calendar/edits';
@@ -7,7 +8,7 @@ import { findOccurrence, seriesOf } from '@couple-wallet/core/calendar/occurrenc
 import { addDays, daysBetween } from '@couple-wallet/core/days';
 import { parseYen } from '@couple-wallet/core/money';
 import { useState } from 'react';
-import { useDeviceZone, useToday } from '@/hooks/clock';
+import { useDeviceZone } from '@/hooks/clock';
 import { sameValue, useForm } from '@/hooks/form';
 import { readRecords } from '@/hooks/records';
 import { askAndPlanEdit, carryOut } from './changes';
@@ -27,7 +28,7 @@ function toValues(date, series, zone) {
     ...{ title, place, memo, emoji, checklist, anniversary },
     budget: budget === null ? '' : String(budget),
     ...clockFieldsOf(date, zone),
-    repeat: series ? choiceOf(series) : NO_REPEAT,
+    repeat: series ? familyChoiceOf(readRecords('events'), series) : NO_REPEAT,
   };
 }
 
@@ -35,7 +36,7 @@ function detailsFrom({ title, place, memo, emoji, budget, checklist, anniversary
   return {
     ...{ title, place, memo, emoji, anniversary },
     budget: parseYen(budget),
-    checklist: checklist.filter((item) => item.text.trim() !== ''),
+    checklist: counted(checklist.filter((item) => item.text.trim() !== '')),
   };
 }
 
@@ -54,9 +55,9 @@ function changeBetween(before, after) {
   };
 }
 
-function open({ id, day, draft }, zone) {
+function open({ id, draft }, zone) {
   const events = readRecords('events');
-  const date = id ? findOccurrence(events, id, day) : null;
+  const date = id ? findOccurrence(events, id) : null;
   const series = date && seriesOf(events, date);
   const drafted = { ...EVENT_DEFAULTS, title: '', ...date, ...draft };
   return {
@@ -69,14 +70,12 @@ function open({ id, day, draft }, zone) {
 
 /**
  * Returns what useForm does, with the `date` and `series` being edited and `moveTo(day)`.
- * @param day lies near an occurrence that has no record yet
  * @param draft record fields to start from
  * @param onSaved gets the saved form's values
  */
-export function useDateForm({ id, day, draft, onSaved }) {
-  const [zone, today] = [useDeviceZone(), useToday()];
-  const near = day ?? draft?.occurrenceDay ?? today;
-  const [{ date, series, stored, typed }] = useState(() => open({ id, day: near, draft }, zone));
+export function useDateForm({ id, draft, onSaved }) {
+  const zone = useDeviceZone();
+  const [{ date, series, stored, typed }] = useState(() => open({ id, draft }, zone));
 
   function planFor(values) {
     if (!date) {
@@ -84,7 +83,7 @@ export function useDateForm({ id, day, draft, onSaved }) {
     }
     const change = changeBetween(stored, values);
     if (sameValue(change, { details: {} })) return { saves: [], deletes: [] };
-    return askAndPlanEdit(findOccurrence(readRecords('events'), id, near) ?? date, change);
+    return askAndPlanEdit(findOccurrence(readRecords('events'), id) ?? date, change);
   }
 
   const form = useForm({

@@ -19,9 +19,8 @@ const isRoutine = (date) => date.seriesId && !date.anniversary;
  * The dates that an expense paid on `day` could link to, as `{id, title, emoji, day, sameDay}`.
  * Those on its day come first, then the nearest.
  * @param linkedId the date that it links to now, which is always listed
- * @param linkedDay that date's day, needed if it is an occurrence with no record yet
  */
-export function useLinkableDates(day, linkedId, linkedDay = day) {
+export function useLinkableDates(day, linkedId) {
   const [events, zone] = [useRecords('events'), useDeviceZone()];
   const nearby = useOccurrences(addDays(day, -DAYS_BEFORE), addDays(day, DAYS_AFTER));
   return useMemo(() => {
@@ -35,21 +34,20 @@ export function useLinkableDates(day, linkedId, linkedDay = day) {
       .filter((date) => isOn(date) && (!isRoutine(date) || touches(date, ...week, zone)))
       .map(toOption);
     const isListed = !linkedId || options.some(({ id }) => id === linkedId);
-    const linked = !isListed && findOccurrence(events, linkedId, linkedDay);
+    const linked = !isListed && findOccurrence(events, linkedId);
     if (linked) options.push({ ...toOption(linked), id: linkedId });
     const distance = (option) =>
       option.sameDay ? -1 : Math.abs(daysBetween(day, option.day ?? day));
     return options.sort((a, b) => distance(a) - distance(b));
-  }, [events, nearby, day, linkedId, linkedDay, zone]);
+  }, [events, nearby, day, linkedId, zone]);
 }
 
 /**
  * The edits to save together with, and before, an expense that links to a date. They give an
  * occurrence its own record; for any other date, or none, there are none.
- * @param day the date's day, as listed
  */
-export function editsToLink(dateEventId, day) {
+export function editsToLink(dateEventId) {
   const events = readRecords('events');
-  const date = dateEventId && day && findOccurrence(events, dateEventId, day);
+  const date = dateEventId && findOccurrence(events, dateEventId);
   return date && date.id === dateEventId ? ownRecord(events, date) : [];
 }

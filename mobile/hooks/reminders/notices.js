@@ -30,7 +30,7 @@ export function noticeFor(reminder, words, { discreet = false } = {}) {
 }
 
 const DESTINATIONS = {
-  dateReminder: ({ id, day }) => ['Dates', 'dateDetail', { id, day }],
+  dateReminder: ({ id }) => ['Dates', 'dateDetail', { id }],
   periodNotice: () => ['Health'],
   depositReminder: () => ['Wallet', 'entry', { kind: 'deposits' }],
   morningPrompt: ({ day }) =>

@@ -150,7 +150,7 @@ describe('with permission', () => {
     watchReminders()();
     expect(useTabStore.getState().tab).toBe('Dates');
     expect(useSheetStore.getState().sheets).toMatchObject([
-      { name: 'dateDetail', props: { id: DINNER.id, day: '2027-03-07' } },
+      { name: 'dateDetail', props: { id: DINNER.id } },
     ]);
     expect(phone.launchedBy).toBeNull();
   });

@@ -22,8 +22,8 @@ function refuseUntilComplete() {
   if (!readState().complete) throw new Problem('export_too_early', 'Records are still loading');
 }
 
-/** Saves every date as .ics, or the one with this id. `day` is a day near a computed occurrence. */
-export const exportDates = (id, day) =>
+/** Saves every date as .ics, or the one with this id. */
+export const exportDates = (id) =>
   save(id ? 'date' : 'dates', 'ics', async () => {
     refuseUntilComplete();
     const [{ writeCalendarFile }, { findOccurrence }] = await Promise.all([
@@ -31,7 +31,7 @@ export const exportDates = (id, day) =>
       import('@couple-wallet/core/calendar/occurrences'),
     ]);
     const events = readRecords('events');
-    const only = id && findOccurrence(events, id, day ?? dateToDay(new Date()));
+    const only = id && findOccurrence(events, id);
     if (id && !only) throw new Problem('export_failed', 'The date is gone');
     return writeCalendarFile(events, { now: Date.now(), only });
   });

@@ -9,7 +9,7 @@ import { saveRecords } from '@/hooks/writes';
 import { useWalletToday } from './months';
 
 // Text that is no amount becomes 0, whose refusal says which amounts are taken.
-const toRecord = ({ kind, dateDay, amount, ...fields }) => ({
+const toRecord = ({ kind, amount, ...fields }) => ({
   ...fields,
   amount: parseYen(amount) || 0,
 });
@@ -17,15 +17,14 @@ const toRecord = ({ kind, dateDay, amount, ...fields }) => ({
 /**
  * What useRecordForm returns. `values.kind` is 'expenses' or 'deposits'; a new entry can change it
  * and keep what was typed.
- * @param dateDay the day of the date that `draft` links to, which may have no record yet
  */
-export function useEntryForm({ kind, id, draft, dateDay, onSaved }) {
+export function useEntryForm({ kind, id, draft, onSaved }) {
   const { user } = useAccount();
   const today = useWalletToday();
   const [opened] = useState(() => readRecord(kind, id));
 
   async function save(fields, values) {
-    const link = values.kind === 'expenses' ? editsToLink(fields.dateEventId, values.dateDay) : [];
+    const link = values.kind === 'expenses' ? editsToLink(fields.dateEventId) : [];
     const entry = { kind: values.kind, id, values: fields, opened };
     const { records, problems } = await saveRecords([...link, entry]);
     return { record: records?.at(-1), problems };
@@ -42,7 +41,6 @@ export function useEntryForm({ kind, id, draft, dateDay, onSaved }) {
       amount: String(amount ?? ''),
       categoryId,
       dateEventId,
-      dateDay,
     }),
     toRecord,
     save,

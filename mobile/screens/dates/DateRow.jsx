@@ -16,9 +16,6 @@ import { lookOf } from './looks';
 import { Stars } from './Stars';
 import { anniversaryText, countdownText, hoursText, joined, whenText } from './wording';
 
-/** What a sheet needs in order to find a date, also one with no record yet. */
-export const addressOf = (date) => ({ id: date.id, day: date.occurrenceDay ?? undefined });
-
 function TripEstimate({ date, zone }) {
   const { t } = useText();
   const { colors } = useTheme();
@@ -61,7 +58,7 @@ export const DateRow = memo(function DateRow({ date, view, withinDay, countdown,
       value={total > 0 && formatYen(total)}
       detail={(countdown || date.anniversary) && countdownText(date, view, text)}
       trailing={trailing}
-      onPress={() => openSheet('dateDetail', addressOf(date))}
+      onPress={() => openSheet('dateDetail', { id: date.id })}
     >
       {Boolean(date.place) && (
         <Text variant="small" tone="muted" numberOfLines={1}>

@@ -8,7 +8,7 @@ import { SectionHeading } from '@/components/Screen';
 import { useCalendarView } from '@/hooks/dates/calendar';
 import { openSheet } from '@/hooks/sheets';
 import { useText } from '@/locales';
-import { DateRow, addressOf } from './DateRow';
+import { DateRow } from './DateRow';
 
 function NextDate({ view }) {
   const { t } = useText();
@@ -27,7 +27,7 @@ function NextDate({ view }) {
 
 function DayAfter({ date }) {
   const { t } = useText();
-  const opens = (name, label) => ({ label, onPress: () => openSheet(name, addressOf(date)) });
+  const opens = (name, label) => ({ label, onPress: () => openSheet(name, { id: date.id }) });
   return (
     <Notice
       tint="orange"

@@ -7,7 +7,6 @@ import { Row } from '@/components/Row';
 import { useTotal } from '@/hooks/dates/calendar';
 import { openSheet } from '@/hooks/sheets';
 import { useText } from '@/locales';
-import { addressOf } from './DateRow';
 import { joined } from './wording';
 
 export function LastTimeHere({ date, view }) {
@@ -21,7 +20,7 @@ export function LastTimeHere({ date, view }) {
       title={t('dates.lastTimeHere')}
       note={joined(formatDay(spanOf(visit, view.zone).first, 'year'), visit.title)}
       value={total > 0 && formatYen(total)}
-      onPress={() => openSheet('dateDetail', addressOf(visit))}
+      onPress={() => openSheet('dateDetail', { id: visit.id })}
     />
   );
 }

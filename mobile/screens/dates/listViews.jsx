@@ -15,7 +15,6 @@ import { readRecords } from '@/hooks/records';
 import { openSheet } from '@/hooks/sheets';
 import { useText } from '@/locales';
 import { DateList } from './DateList';
-import { addressOf } from './DateRow';
 import { LeftAfterDates } from './LeftAfterDates';
 
 function Empty({ name, values, ...look }) {
@@ -54,7 +53,7 @@ export function IdeasView({ onAdd }) {
       variant="text"
       small
       style={styles.pick}
-      onPress={() => openSheet('dateMove', addressOf(idea))}
+      onPress={() => openSheet('dateMove', { id: idea.id })}
     />
   );
   return (

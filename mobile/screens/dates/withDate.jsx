@@ -17,13 +17,13 @@ function Gone() {
 }
 
 /**
- * The sheet takes `{id, day?}`, and its content gets `{date, view, isGone, close}`. A date that is
+ * The sheet takes `{id}`, and its content gets `{date, view, isGone, close}`. A date that is
  * deleted meanwhile stays as it was last seen, so that nothing typed is lost.
  */
 export function withDate(Content) {
-  return function DateSheet({ id, day, close }) {
+  return function DateSheet({ id, close }) {
     const view = useCalendarView();
-    const found = useDate(id, day);
+    const found = useDate(id);
     const [last, setLast] = useState(found);
     if (found && found !== last) setLast(found);
     const date = found ?? last;

@@ -7,13 +7,13 @@ import { useText } from '@/locales';
 const MOST_OFFERS = 3;
 
 function useLink({ values, set }) {
-  const dates = useLinkableDates(values.on, values.dateEventId, values.dateDay);
+  const dates = useLinkableDates(values.on, values.dateEventId);
   const find = (id) => dates.find((date) => date.id === id);
   return {
     dates,
     // A link to a date that was deleted counts as none.
     linkedId: find(values.dateEventId)?.id ?? null,
-    link: (id) => set({ dateEventId: id, dateDay: find(id)?.day ?? undefined }),
+    link: (id) => set({ dateEventId: id }),
   };
 }
 

@@ -41,11 +41,11 @@ function CategoryField(field) {
   );
 }
 
-export default function EntrySheet({ kind: firstKind = 'expenses', id, draft, dateDay, close }) {
+export default function EntrySheet({ kind: firstKind = 'expenses', id, draft, close }) {
   const { t } = useText();
   const today = useWalletToday();
   const members = useMembers();
-  const form = useEntryForm({ kind: firstKind, id, draft, dateDay, onSaved });
+  const form = useEntryForm({ kind: firstKind, id, draft, onSaved });
   const { kind } = form.values;
   // With large text, each of the two pickers takes a line of its own.
   const half = {

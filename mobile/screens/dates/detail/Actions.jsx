@@ -10,11 +10,10 @@ import { openSheet } from '@/hooks/sheets';
 import { showProblem } from '@/hooks/toasts';
 import { exportDates } from '@/hooks/transfer/exports';
 import { useText } from '@/locales';
-import { addressOf } from '../DateRow';
 
 export function Actions({ date, view, close }) {
   const { t } = useText();
-  const { id, day } = addressOf(date);
+  const { id } = date;
   const isDated = !isIdea(date);
 
   async function duplicate() {
@@ -37,9 +36,9 @@ export function Actions({ date, view, close }) {
   );
   return (
     <Card style={styles.card}>
-      {isDated && action('move', 'calendar-outline', () => openSheet('dateMove', { id, day }))}
+      {isDated && action('move', 'calendar-outline', () => openSheet('dateMove', { id }))}
       {action('duplicate', 'copy-outline', duplicate)}
-      {isDated && action('export', 'share-outline', () => exportDates(id, day).catch(showProblem))}
+      {isDated && action('export', 'share-outline', () => exportDates(id).catch(showProblem))}
       {isDated && !date.cancelled && action('cancel', 'ban-outline', () => setCancelled(true))}
       {date.cancelled && action('restore', 'refresh', () => setCancelled(false))}
       {action('delete', 'trash-outline', remove, 'danger')}

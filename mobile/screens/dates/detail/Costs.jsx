@@ -18,7 +18,6 @@ import { useCategories } from '@/hooks/wallet/categories';
 import { useMemberName } from '@/hooks/wallet/members';
 import { useText } from '@/locales';
 import { EntryRow } from '../../wallet/EntryRow';
-import { addressOf } from '../DateRow';
 
 function Budget({ total, budget }) {
   const { t } = useText();
@@ -75,7 +74,7 @@ export function Costs({ date, view }) {
       on: likelyDay(date, view),
       ...(usual && { categoryId: usual.id }),
     };
-    openSheet('entry', { kind: 'expenses', draft, dateDay: addressOf(date).day });
+    openSheet('entry', { kind: 'expenses', draft });
   }
 
   const button = { variant: 'secondary', small: true, style: styles.button };
@@ -111,7 +110,7 @@ export function Costs({ date, view }) {
           {...button}
           label={t('dates.linkExpenses')}
           icon="link"
-          onPress={() => openSheet('dateLinks', addressOf(date))}
+          onPress={() => openSheet('dateLinks', { id: date.id })}
         />
       </Stack>
       {expenses.map((expense) => (

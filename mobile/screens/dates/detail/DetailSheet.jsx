@@ -1,5 +1,6 @@
 /** Everything about one date: its plan, its costs, and what the couple remembers of it. */
 import { anniversaryCount } from '@couple-wallet/core/calendar/anniversaries';
+import { flipped } from '@couple-wallet/core/calendar/checklist';
 import { findOccurrence, partsOf, seriesOf } from '@couple-wallet/core/calendar/occurrences';
 import { isIdea, ownDayOf, spanOf } from '@couple-wallet/core/calendar/when';
 import { addDays } from '@couple-wallet/core/days';
@@ -15,7 +16,6 @@ import { readRecords } from '@/hooks/records';
 import { openSheet } from '@/hooks/sheets';
 import { useMemberName } from '@/hooks/wallet/members';
 import { useText } from '@/locales';
-import { addressOf } from '../DateRow';
 import { LastTimeHere } from '../LastTimeHere';
 import { moveDate } from '../MoveSheet';
 import { PeriodNotice } from '../PeriodNotice';
@@ -29,9 +29,7 @@ import { Summary } from './Summary';
 function Checklist({ date }) {
   const { t } = useText();
   const toggle = (index) => {
-    const checklist = date.checklist.map((item, at) =>
-      at === index ? { ...item, done: !item.done } : item,
-    );
+    const checklist = flipped(date.checklist, index);
     carryOutAndTell(planEdit(date, { details: { checklist } }));
   };
   return (
@@ -55,7 +53,7 @@ function Checklist({ date }) {
 
 function Memory({ date, view }) {
   const { t } = useText();
-  const open = () => openSheet('dateMemory', addressOf(date));
+  const open = () => openSheet('dateMemory', { id: date.id });
   if (date.rating || date.memory) {
     return (
       <Card tint="orange" onPress={open} accessibilityHint={t('common.edit')}>
@@ -80,7 +78,7 @@ function Memory({ date, view }) {
 
 export default withDate(function DetailSheet({ date, view, isGone, close }) {
   const { t, formatDay } = useText();
-  const address = addressOf(date);
+  const { id } = date;
   const series = seriesOf(view.events, date);
   // An occurrence's own record is written by whoever touches it first, who need not have added it.
   const original = partsOf(view.events, date.seriesId).at(-1) ?? date;
@@ -88,10 +86,9 @@ export default withDate(function DetailSheet({ date, view, isGone, close }) {
   const title = fullTitle(date);
 
   async function edit() {
-    const saved = await openSheet('date', address);
+    const saved = await openSheet('date', { id });
     // Moving a whole series leaves no occurrence on this day.
-    const near = address.day ?? view.today;
-    if (saved && !findOccurrence(readRecords('events'), date.id, near)) close();
+    if (saved && !findOccurrence(readRecords('events'), id)) close();
   }
 
   if (isGone) {
@@ -110,7 +107,7 @@ export default withDate(function DetailSheet({ date, view, isGone, close }) {
     <Sheet title={title} action={editButton}>
       <Summary {...{ date, series, view }} />
       {isIdea(date) && (
-        <Button label={t('dates.pickDay')} onPress={() => openSheet('dateMove', address)} />
+        <Button label={t('dates.pickDay')} onPress={() => openSheet('dateMove', { id })} />
       )}
       <PeriodNotice date={date} view={view} onMove={moveBy} />
       {Boolean(date.memo) && <Text selectable>{date.memo}</Text>}

@@ -1,5 +1,5 @@
 /** The top of a date's detail: when, where and how often. */
-import { choiceOf } from '@couple-wallet/core/calendar/choices';
+import { familyChoiceOf } from '@couple-wallet/core/calendar/choices';
 import { readRule } from '@couple-wallet/core/calendar/rule';
 import { ownDayOf } from '@couple-wallet/core/calendar/when';
 import { wallClock } from '@couple-wallet/core/zones';
@@ -15,9 +15,9 @@ import { zoneCity } from '../../settings/ZoneField';
 import { lookOf } from '../looks';
 import { anniversaryText, countdownText, joined, patternText, whenText } from '../wording';
 
-function repeatText(series, text) {
+function repeatText(series, { events }, text) {
   const pattern = patternText(readRule(series.repeat), ownDayOf(series), text);
-  const { until } = choiceOf(series);
+  const { until } = familyChoiceOf(events, series);
   const day = until && text.formatDay(until, 'year');
   return until ? text.t('dates.repeatUntil', { pattern, day }) : pattern;
 }
@@ -41,7 +41,7 @@ export function Summary({ date, series, view }) {
   const lines = [
     ['globe-outline', ownZoneText(date, view, text)],
     ['location-outline', date.place],
-    ['repeat', series && repeatText(series, text)],
+    ['repeat', series && repeatText(series, view, text)],
   ];
   return (
     <Card tint={tint}>

@@ -49,10 +49,10 @@ function ExtraChips({ offered }) {
 }
 
 /** Closes with the saved form's values. */
-export default function DateSheet({ id, day, draft, close }) {
+export default function DateSheet({ id, draft, close }) {
   const { t } = useText();
   const view = useCalendarView();
-  const form = useDateForm({ id, day, draft, onSaved: close });
+  const form = useDateForm({ id, draft, onSaved: close });
   const extras = useExtras(form, view.zone);
   const planned = usePlanned(form);
   const { values, field, date } = form;
