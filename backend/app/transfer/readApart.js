@@ -10,7 +10,7 @@ import { withScratchFile } from './scratchFile.js';
 const READER = new URL('./readerProcess.js', import.meta.url);
 const WHOLE = { megabytes: 192, seconds: 60 };
 const STREAMED = { megabytes: 64, seconds: 600 };
-const COLLECT_EARLY = ['--max-semi-space-size=4', '--heap-growing-percent=50', '--expose-gc'];
+const COLLECT_EARLY = ['--max-semi-space-size=4', '--heap-growing-percent=10', '--expose-gc'];
 
 function runReader({ upload: { fd, ...upload }, ...job }, output, signal) {
   const { megabytes, seconds } = upload.streamed ? STREAMED : WHOLE;
