@@ -26,6 +26,15 @@ function repeating(times, repeat) {
 
 const startDays = (ledger, from, to) => ledger.between(from, to).map((date) => date.startDay);
 
+test('a rule may pick by position within a week, and mix plain and numbered weekdays', () => {
+  const days = (rule) =>
+    repeating({ startDay: '2027-04-23' }, rule).days('2027-04-24', '2027-05-10').join(' ');
+  assert.equal(days('FREQ=WEEKLY;BYDAY=TH,FR,SA;BYSETPOS=2'), '04-30 05-07');
+  assert.equal(days('FREQ=WEEKLY;BYDAY=FR,SA;BYSETPOS=-1;INTERVAL=2'), '04-24 05-08');
+  assert.equal(days('FREQ=DAILY;BYDAY=SU;BYSETPOS=1'), '04-25 05-02 05-09');
+  assert.equal(days('FREQ=MONTHLY;BYDAY=MO,1FR,1MO'), '04-26 05-03 05-07 05-10');
+});
+
 test('yearly from February 29 falls on the 28th, and on the 29th in a leap year', () => {
   const ledger = repeating({ startDay: '2028-02-29' }, { kind: 'yearly' });
   assert.deepEqual(startDays(ledger, '2029-01-01', '2032-12-31'), [
@@ -188,7 +197,11 @@ const REFUSED = {
   repeat_never: [
     ...['FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=30', 'FREQ=DAILY;BYMONTH=4;BYMONTHDAY=31'],
     ...['FREQ=DAILY;INTERVAL=7;BYDAY=MO', 'FREQ=MONTHLY;BYDAY=6SA', 'FREQ=WEEKLY;COUNT=0'],
-    ...['FREQ=MONTHLY;BYMONTHDAY=1;BYSETPOS=2', 'FREQ=MONTHLY;INTERVAL=12;BYMONTH=6'],
+    ...[
+      'FREQ=DAILY;BYSETPOS=2',
+      'FREQ=MONTHLY;BYMONTHDAY=1;BYSETPOS=2',
+      'FREQ=MONTHLY;INTERVAL=12;BYMONTH=6',
+    ],
   ],
   repeat_ended: ['FREQ=WEEKLY;UNTIL=20270430', 'FREQ=WEEKLY;UNTIL=20270430T235959Z'],
   bad_repeat: [

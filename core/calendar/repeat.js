@@ -40,13 +40,16 @@ function patternOf({ FREQ, BYDAY, BYMONTHDAY, BYYEARDAY, BYWEEKNO, BYMONTH, WKST
   };
 }
 
-function askLibrary(periodStart, { pattern, parts }) {
-  const days = new RRule({ ...pattern, dtstart: new Date(`${periodStart}T00:00:00Z`) }, true)
-    .all()
+function askLibrary(periodStart, { pattern }) {
+  const dtstart = new Date(`${periodStart}T00:00:00Z`);
+  const { byweekday: all = [] } = pattern;
+  // rrule wants a day to match both sorts of weekday in "MO,1FR"; RFC 5545 takes either.
+  const [numbered, plain] = [all.filter(({ n }) => n), all.filter(({ n }) => !n)];
+  const sorts = numbered.length > 0 && plain.length > 0 ? [numbered, plain] : [pattern.byweekday];
+  const days = sorts
+    .flatMap((byweekday) => new RRule({ ...pattern, byweekday, dtstart }, true).all())
     .map((date) => date.toISOString().slice(0, 10));
-  const positions = numbers(parts.BYSETPOS);
-  if (!positions) return days;
-  return days.filter((_, at) => positions.includes(at + 1) || positions.includes(at - days.length));
+  return [...new Set(days)].sort();
 }
 
 // Many series share a pattern, such as "Saturdays", and so share the library's answers.
@@ -61,21 +64,45 @@ function matchesFrom(periodStart, plan) {
   return answers.get(key);
 }
 
+/** Those of one period's days that BYSETPOS keeps. */
+const atPositions = (days, { positions }) =>
+  positions
+    ? days.filter((_, at) => positions.includes(at + 1) || positions.includes(at - days.length))
+    : days;
+
+function dailyOrWeeklyDaysIn(month, plan) {
+  const { parts, interval, origin, positions } = plan;
+  const days = matchesFrom(`${month}-01`, plan);
+  if (interval === 1 && !positions) return days;
+  const step = parts.FREQ === 'WEEKLY' ? 7 : 1;
+  const periodOf = (day) => Math.floor(daysBetween(origin, day) / step);
+  const inStep = days.filter((day) => periodOf(day) % interval === 0);
+  if (!positions) return inStep;
+  // A week can reach into the months on either side.
+  const around = [-1, 0, 1].flatMap((by) => matchesFrom(`${addMonths(month, by)}-01`, plan));
+  const periods = around.map(periodOf);
+  return inStep.filter((day) => {
+    const period = periodOf(day);
+    return atPositions(
+      around.filter((_, at) => periods[at] === period),
+      plan,
+    ).includes(day);
+  });
+}
+
 function patternDaysIn(month, plan) {
   const { parts, start, interval, pattern } = plan;
   if (pattern.bymonth && !pattern.bymonth.includes(Number(month.slice(5)))) return [];
   if (parts.FREQ === 'YEARLY') {
     const year = yearOf(month);
     if ((year - yearOf(start)) % interval !== 0) return [];
-    return matchesFrom(`${year}-01-01`, plan).filter((day) => day.startsWith(month));
+    return atPositions(matchesFrom(`${year}-01-01`, plan), plan).filter((day) =>
+      day.startsWith(month),
+    );
   }
-  if (parts.FREQ === 'MONTHLY' && (monthNumber(month) - monthNumber(start)) % interval !== 0) {
-    return [];
-  }
-  const days = matchesFrom(`${month}-01`, plan);
-  if (parts.FREQ === 'MONTHLY' || interval === 1) return days;
-  const step = parts.FREQ === 'WEEKLY' ? 7 : 1;
-  return days.filter((day) => Math.floor(daysBetween(plan.origin, day) / step) % interval === 0);
+  if (parts.FREQ !== 'MONTHLY') return dailyOrWeeklyDaysIn(month, plan);
+  if ((monthNumber(month) - monthNumber(start)) % interval !== 0) return [];
+  return atPositions(matchesFrom(`${month}-01`, plan), plan);
 }
 
 function makePlan(series) {
@@ -89,7 +116,8 @@ function makePlan(series) {
     origin: parts.FREQ === 'WEEKLY' ? addDays(start, -intoWeek) : start,
     interval: Number(parts.INTERVAL ?? 1),
     pattern,
-    patternKey: JSON.stringify([pattern, parts.BYSETPOS]),
+    patternKey: JSON.stringify(pattern),
+    positions: numbers(parts.BYSETPOS),
     last: untilDayOf(parts, series) ?? LAST_DAY,
     // How far COUNT has been followed. The first day always counts as one.
     counted: parts.COUNT && { month: monthOf(start), left: Number(parts.COUNT) - 1 },

@@ -42,12 +42,9 @@ export const repeatProblem = (code, reason, params) =>
 const badPart = (part) =>
   repeatProblem('bad_repeat', `has a part that is missing or cannot be used: ${part}`, { part });
 
-function checkCombination({ FREQ, BYDAY, BYSETPOS, BYYEARDAY, BYWEEKNO }) {
+function checkCombination({ FREQ, BYDAY, BYYEARDAY, BYWEEKNO }) {
   const short = FREQ === 'DAILY' || FREQ === 'WEEKLY';
-  const weekdays = BYDAY?.split(',') ?? [];
-  const numbered = weekdays.filter((code) => code.length > 2).length;
-  if (numbered > 0 && (short || numbered < weekdays.length)) throw badPart(`BYDAY=${BYDAY}`);
-  if (BYSETPOS && short) throw badPart('BYSETPOS');
+  if (short && /\d/.test(BYDAY)) throw badPart(`BYDAY=${BYDAY}`);
   if (FREQ !== 'YEARLY' && BYYEARDAY) throw badPart('BYYEARDAY');
   if (FREQ !== 'YEARLY' && BYWEEKNO) throw badPart('BYWEEKNO');
 }

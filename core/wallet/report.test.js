@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { totalOf } from '../calendar/edits.js';
 import { MAX_AMOUNT, sumYen } from '../money.js';
 import { monthlyReport } from './report.js';
-import { balanceOf, dateTotal } from './totals.js';
+import { balanceOf } from './totals.js';
 
 const spend = (on, categoryId, amount, more) => ({ on, categoryId, amount, ...more });
 const reportOf = (month, expenses, deposits = []) => monthlyReport(month, { expenses, deposits });
@@ -63,7 +64,8 @@ test("a hotel paid on April 10 for a May trip is in April's report and in the tr
   ];
   assert.equal(reportOf('2027-04', expenses).total, 24_000);
   assert.equal(reportOf('2027-05', expenses).total, 3800);
-  assert.equal(dateTotal(expenses, 'trip'), 27_000);
+  const expensesOf = (id) => expenses.filter(({ dateEventId }) => dateEventId === id);
+  assert.equal(totalOf({ events: [], expensesOf }, { id: 'trip' }), 27_000);
 });
 
 test('the balance may go negative', () => {

@@ -4,10 +4,6 @@ import { sumYen } from '../money.js';
 /** All deposits minus all expenses. */
 export const balanceOf = ({ deposits, expenses }) => sumYen(deposits) - sumYen(expenses);
 
-/** What a date cost: the expenses linked to it, whenever they were paid. */
-export const dateTotal = (expenses, eventId) =>
-  sumYen(expenses.filter(({ dateEventId }) => dateEventId === eventId));
-
 /**
  * One `{[field]: value, amount}` for each value of a field, the largest first.
  * Ties go by the value, so that every device and the server agree on the order.

@@ -179,7 +179,7 @@ export default {
   dateCount_one: '{{count}} date',
   dateCount_other: '{{count}} dates',
   spentInAll: 'Spent in all',
-  average: 'Average spend',
+  average: 'Average, free dates aside',
   spendingByMonth: 'Spending by month',
   favouritePlaces: 'Favourite places',
   visits_one: 'Once',

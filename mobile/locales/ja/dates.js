@@ -173,7 +173,7 @@ export default {
   dateCount_one: 'デート{{count}}回',
   dateCount_other: 'デート{{count}}回',
   spentInAll: '使ったお金',
-  average: '1回あたりの平均',
+  average: '支出のあった回の平均',
   spendingByMonth: '月ごとの支出',
   favouritePlaces: 'よく行った場所',
   visits_one: '{{count}}回',

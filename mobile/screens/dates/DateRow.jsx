@@ -28,13 +28,19 @@ function TripEstimate({ date, zone }) {
   );
 }
 
+/** A row has one line for this, so beside a day it leaves the end time to the date's page. */
+function briefWhen(date, view, text, withinDay) {
+  if (isTrip(date, view.zone)) return whenText(date, view, text);
+  if (withinDay) return hoursText(date, view.zone, text) || text.t('dates.allDay');
+  return whenText({ ...date, endsAt: null }, view, text);
+}
+
 function noteOf(date, view, text, withinDay) {
   if (isIdea(date)) return date.memo;
-  const short = withinDay && !isTrip(date, view.zone);
-  const when = short
-    ? hoursText(date, view.zone, text) || text.t('dates.allDay')
-    : whenText(date, view, text);
-  return joined(date.cancelled && text.t('dates.cancelled'), when);
+  return joined(
+    date.cancelled && text.t('dates.cancelled'),
+    briefWhen(date, view, text, withinDay),
+  );
 }
 
 /**

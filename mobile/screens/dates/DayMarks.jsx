@@ -24,7 +24,7 @@ function Bar({ date, days, begins, ends, lane, zone }) {
     <View aria-hidden style={[styles.span, place]}>
       <View style={[styles.bar, edges, { backgroundColor }]}>
         <NativeText numberOfLines={1} allowFontScaling={false} style={styles.barTitle}>
-          {days > 1 ? fullTitle(date) : date.emoji}
+          {days > 1 ? fullTitle(date) : date.emoji || date.title}
         </NativeText>
       </View>
     </View>
@@ -114,7 +114,7 @@ const useStyles = makeStyles((colors) => ({
   estimated: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.cycle.period },
   ring: { width: 16, height: 16, borderRadius: RADIUS.pill },
   span: { position: 'absolute', left: 0, height: BAR_HEIGHT, pointerEvents: 'none' },
-  bar: { flex: 1, justifyContent: 'center', paddingHorizontal: 6 },
+  bar: { flex: 1, justifyContent: 'center', paddingLeft: 5, paddingRight: 2 },
   begins: { marginLeft: 3, borderTopLeftRadius: 8, borderBottomLeftRadius: 8 },
   ends: { marginRight: 3, borderTopRightRadius: 8, borderBottomRightRadius: 8 },
   barTitle: { ...FONTS.bold, fontSize: 11, lineHeight: BAR_HEIGHT, color: colors.background },
