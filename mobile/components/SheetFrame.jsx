@@ -1,5 +1,5 @@
 /** The panel around a sheet: it slides in over a scrim, follows a drag, and slides away. */
-import { createContext, use, useEffect, useMemo, useRef } from 'react';
+import { createContext, use, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { Pressable, View, useWindowDimensions } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -52,15 +52,20 @@ export function SheetFrame({ title, onTop, leaving, onGone, children, ...control
   const dragged = useSharedValue(0);
   const travel = useSharedValue(height);
 
-  useSheetFocus(panel, onTop, leaving);
+  // In step with the page below, which takes focus again only once it is uncovered.
+  const left = useDeferredValue(leaving);
+
+  useSheetFocus(panel, onTop, left);
   useEffect(() => {
     shown.set(leaving ? withTiming(0, LEAVE) : withTiming(1, ENTER));
-    if (!leaving) return undefined;
     // Stops the spring back, so that a dragged sheet leaves from where it was let go.
-    dragged.set(dragged.get());
+    if (leaving) dragged.set(dragged.get());
+  }, [leaving, shown, dragged]);
+  useEffect(() => {
+    if (!left) return undefined;
     const timer = setTimeout(onGone, still ? 0 : LEAVE.duration);
     return () => clearTimeout(timer);
-  }, [leaving, onGone, shown, dragged, still]);
+  }, [left, onGone, still]);
 
   // The second half of a double tap lands here while the sheet is still coming in.
   const pressOutside = () => shown.get() === 1 && requestClose();
@@ -77,7 +82,7 @@ export function SheetFrame({ title, onTop, leaving, onGone, children, ...control
 
   return (
     <View
-      {...coveredProps(!onTop)}
+      {...coveredProps(leaving ? left : !onTop)}
       style={[styles.layer, { paddingTop: insets.top + SPACE.xl }, leaving && styles.untouchable]}
     >
       <Animated.View style={[styles.scrim, fading]}>

@@ -1,7 +1,7 @@
 /** Text in the app's type scale and colours. */
 import { Platform, Text as NativeText } from 'react-native';
 import { TYPE } from '@/constants/type';
-import { makeStyles, useTheme } from './theme';
+import { makeStyles, useTones } from './theme';
 
 // Large type needs less help from the system's text size, and would not fit a line with all of it.
 const MOST_SCALE = { figure: 1.3, title: 1.5, subtitle: 1.6 };
@@ -13,11 +13,11 @@ const MOST_SCALE = { figure: 1.3, title: 1.5, subtitle: 1.6 };
  */
 export function Text({ variant = 'body', tone = 'text', color, center, style, ...props }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const tones = useTones();
   return (
     <NativeText
       maxFontSizeMultiplier={MOST_SCALE[variant]}
-      style={[styles[variant], { color: color ?? colors[tone] }, center && styles.center, style]}
+      style={[styles[variant], color ? { color } : tones[tone], center && styles.center, style]}
       {...props}
     />
   );

@@ -31,3 +31,12 @@ export function makeStyles(describe) {
     return sheetFor(useTheme().colors);
   };
 }
+
+/** A text style for each named colour, which a browser applies faster than an inline one. */
+export const useTones = makeStyles((colors) =>
+  Object.fromEntries(
+    Object.entries(colors)
+      .filter(([, color]) => typeof color === 'string')
+      .map(([name, color]) => [name, { color }]),
+  ),
+);

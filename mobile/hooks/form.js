@@ -1,5 +1,5 @@
 /** The state of any form: what was typed, its errors, and one submit at a time. */
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { feelOutcome } from '@/components/haptics';
 import { useText } from '@/locales';
 
@@ -43,17 +43,19 @@ export function useForm({ initial, onSubmit, onDone, fieldFor = {} }) {
   async function submit() {
     if (submitting.current) return;
     submitting.current = true;
-    setBusy(true);
+    // Not urgent: a save on the device is over before the form would be drawn again.
+    startTransition(() => setBusy(true));
     const result = await attempt(() => onSubmit(values));
     const refusals = result.problems ?? [];
     submitting.current = false;
-    setBusy(false);
-    setProblems(refusals);
-    if (result.cancelled) return;
-    feelOutcome(refusals.length === 0);
-    if (refusals.length > 0) return;
-    setOpened(values);
-    onDone?.(result);
+    const done = !result.cancelled && refusals.length === 0;
+    startTransition(() => {
+      setBusy(false);
+      setProblems(refusals);
+      if (done) setOpened(values);
+    });
+    if (!result.cancelled) feelOutcome(done);
+    if (done) onDone?.(result);
   }
 
   function reset(fresh = opened) {

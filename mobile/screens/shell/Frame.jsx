@@ -1,6 +1,6 @@
 /** What surrounds every screen: colours, safe areas, the sheets over it and the toasts over those. */
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import {
   SafeAreaProvider,
@@ -35,9 +35,10 @@ function Layers({ children }) {
   const styles = useStyles();
   const theme = useTheme();
   const { language } = useText();
-  const toast = useToast();
+  // The toast and the covering wait a frame, so that what a tap changed is drawn first.
+  const toast = useDeferredValue(useToast());
   const anySheet = useSheetStore(({ sheets }) => sheets.length > 0);
-  const covered = useSheetStore(({ sheets }) => Boolean(topOf(sheets)));
+  const covered = useDeferredValue(useSheetStore(({ sheets }) => Boolean(topOf(sheets))));
   useEffect(() => dressWindow(theme, language), [theme, language]);
   return (
     <View style={styles.window}>

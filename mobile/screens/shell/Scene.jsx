@@ -14,7 +14,8 @@ export function Scene({ shown, children }) {
 const styles = StyleSheet.create({
   scene: { position: 'absolute', inset: 0, justifyContent: 'center' },
   away: Platform.select({
-    web: { visibility: 'hidden' },
+    // The second keeps the browser from restyling the page whenever a sheet covers it.
+    web: { visibility: 'hidden', contentVisibility: 'hidden' },
     default: { opacity: 0, pointerEvents: 'none' },
   }),
 });

@@ -2,7 +2,7 @@
  * Draws the open sheets. They are views in the app's own tree, not native modals, so any number
  * stack in order on iOS, and toasts stay above them.
  */
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
@@ -44,11 +44,11 @@ function OpenSheet({ sheet, onTop }) {
   useLeaveGuard(useCallback(() => !leaving && (dirty.current || unsaved), [leaving, unsaved]));
   useEffect(() => markShown(key), [key]);
 
+  const content = useMemo(() => <Content {...props} close={close} />, [Content, props, close]);
+
   return (
     <SheetFrame {...{ title, onTop, leaving, describe, close, requestClose, onGone }}>
-      <ErrorBoundary>
-        <Content {...props} close={close} />
-      </ErrorBoundary>
+      <ErrorBoundary>{content}</ErrorBoundary>
     </SheetFrame>
   );
 }

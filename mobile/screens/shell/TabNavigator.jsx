@@ -1,13 +1,14 @@
-/** The navigator behind the tab bar: it mounts tabs as they are visited and handles Android's Back. */
+/** The navigator behind the tab bar: it mounts the tabs and handles Android's Back. */
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   NavigationContainer,
   useIsFocused,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useTheme } from '@/components/theme';
 import { TABS, arriveAt, useTabStore } from '@/hooks/navigation';
+import { useComplete } from '@/hooks/sync';
 import { Scene } from './Scene';
 import { TAB_VIEWS } from './views';
 
@@ -17,7 +18,10 @@ const Tab = createBottomTabNavigator();
 const Nothing = () => null;
 
 function FocusedScene({ children }) {
-  return <Scene shown={useIsFocused()}>{children}</Scene>;
+  const focused = useIsFocused();
+  // A tab that is made ahead of its first visit renders in slices, which any tap interrupts.
+  const made = useDeferredValue(true, focused);
+  return <Scene shown={focused}>{(made || focused) && children}</Scene>;
 }
 
 const inScene = ({ children }) => <FocusedScene>{children}</FocusedScene>;
@@ -33,6 +37,11 @@ export default function TabNavigator() {
     follow(useTabStore.getState());
     return useTabStore.subscribe(follow);
   }, [navigation, ready]);
+
+  const complete = useComplete();
+  useEffect(() => {
+    if (ready && complete) Object.keys(TAB_VIEWS).forEach((name) => navigation.preload(name));
+  }, [navigation, ready, complete]);
 
   return (
     <NavigationContainer

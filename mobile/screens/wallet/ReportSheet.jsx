@@ -3,6 +3,7 @@ import { addMonths } from '@couple-wallet/core/days';
 import { formatYen } from '@couple-wallet/core/money';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { BelowFold } from '@/components/BelowFold';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { SectionHeading } from '@/components/Screen';
@@ -45,14 +46,16 @@ function Report({ month, report }) {
           <ReportTable rows={rows} />
         </>
       )}
-      <SectionHeading title={t('wallet.report.byPartner')} />
-      {report.deposits.length > 0 ? (
-        <DepositBars payers={payers} />
-      ) : (
-        <Text tone="muted">{t('wallet.report.noDeposits')}</Text>
-      )}
-      <SectionHeading title={t('wallet.report.trend')} />
-      <SpendingLine trend={report.trend} />
+      <BelowFold>
+        <SectionHeading title={t('wallet.report.byPartner')} />
+        {report.deposits.length > 0 ? (
+          <DepositBars payers={payers} />
+        ) : (
+          <Text tone="muted">{t('wallet.report.noDeposits')}</Text>
+        )}
+        <SectionHeading title={t('wallet.report.trend')} />
+        <SpendingLine trend={report.trend} />
+      </BelowFold>
     </>
   );
 }

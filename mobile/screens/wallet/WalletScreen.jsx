@@ -1,7 +1,7 @@
 /** The Wallet tab: the balance, and one month's deposits and expenses. */
 import { monthOf } from '@couple-wallet/core/days';
 import { formatYen } from '@couple-wallet/core/money';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { AddButton, Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -17,6 +17,8 @@ import { useWalletMonth, useWalletToday } from '@/hooks/wallet/months';
 import { useText } from '@/locales';
 import { EntryRow } from './EntryRow';
 import { MonthChooser } from './MonthChooser';
+
+const FIRST_SCREEN = 8;
 
 const renderEntry = ({ item }) => <EntryRow kind={item.kind} entry={item.entry} />;
 const keyOf = ({ kind, entry }) => `${kind}/${entry.id}`;
@@ -50,6 +52,8 @@ function Total({ label, amount }) {
 function MonthList({ month, onMonthChange, onAdd }) {
   const { t } = useText();
   const { entries, paidIn, spent } = useWalletMonth(month);
+  // A month that has just been turned to shows one screenful first.
+  const justTurned = useDeferredValue(month) !== month;
   const header = (
     <Stack gap="xs">
       <Balance />
@@ -64,10 +68,10 @@ function MonthList({ month, onMonthChange, onAdd }) {
   );
   return (
     <FlatList
-      data={entries}
+      data={justTurned ? entries.slice(0, FIRST_SCREEN) : entries}
       renderItem={renderEntry}
       keyExtractor={keyOf}
-      initialNumToRender={8}
+      initialNumToRender={FIRST_SCREEN}
       windowSize={3}
       contentContainerStyle={styles.list}
       ListHeaderComponent={header}
