@@ -13,7 +13,7 @@ test('the month turns by swipe, comes back by Today, and redraws for a scheme or
   const { page } = phone;
   const touch = await phone.context.newCDPSession(page);
   for (const month of ['June', 'July', 'August']) {
-    await page.getByTestId(/^day-/).first().waitFor();
+    await page.getByTestId(/^day-/).filter({ visible: true }).first().waitFor();
     for (const [at, x] of [320, 280, 200, 100, null].entries()) {
       const type = x ? (at === 0 ? 'touchStart' : 'touchMove') : 'touchEnd';
       await touch.send('Input.dispatchTouchEvent', { type, touchPoints: x ? [{ x, y: 300 }] : [] });
@@ -31,7 +31,11 @@ test('the month turns by swipe, comes back by Today, and redraws for a scheme or
   await a.patch(`/preferences/${a.id}`, { language: 'ja', firstWeekday: 1 });
   await phone.sees('2027年5月');
   assert.notEqual(await inkOf(), light);
-  const first = await page.getByTestId(/^day-/).first().getAttribute('aria-label');
+  const first = await page
+    .getByTestId(/^day-/)
+    .filter({ visible: true })
+    .first()
+    .getAttribute('aria-label');
   assert.equal(first, '2027年4月26日月曜日');
 });
 

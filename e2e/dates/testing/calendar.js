@@ -11,7 +11,7 @@ export async function openDates(world, t, { tab = 'Dates', ...options }) {
   const exactly = (name) => ({ name, exact: typeof name === 'string' });
   const sheet = (name) => page.getByRole('dialog', exactly(name));
   const press = (name) => page.getByRole('button', exactly(name)).last().click();
-  const cell = (day) => page.getByTestId(`day-${day}`).last();
+  const cell = (day) => page.getByTestId(`day-${day}`).filter({ visible: true }).last();
   /** Presses a button in a sheet, and waits until that sheet has gone. */
   async function leave(name, button) {
     await sheet(name).getByRole('button', exactly(button)).click();

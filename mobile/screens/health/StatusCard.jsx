@@ -124,13 +124,14 @@ function NoEstimate({ view: { editable, owner, tracking, cycles, today } }) {
   }
   const resumed = editable && cycles.length > 0;
   const isNew = editable && cycles.length === 0 && !tracking.askedForPastStarts;
+  const ownHint = isNew ? t('health.starts.question') : resumed && t('health.pause.waiting');
   return (
     <Card tint="pink" style={styles.empty}>
       <EmptyState
         icon="flower"
         tint="pink"
-        title={editable ? t('health.noStart') : t('health.partner.noStart', { name })}
-        text={isNew ? t('health.starts.question') : resumed && t('health.pause.waiting')}
+        title={t('health.noStart')}
+        text={editable ? ownHint : t('health.partner.noStart', { name })}
       />
       {isNew && (
         <Stack gap="xs" style={styles.choices}>
