@@ -24,7 +24,6 @@ const confirmDiscard = () =>
 
 function OpenSheet({ sheet, onTop }) {
   const { key, name, props, unsaved, leaving } = sheet;
-  const Content = SHEET_VIEWS[name];
   const [title, setTitle] = useState();
   const dirty = useRef(false);
 
@@ -44,7 +43,10 @@ function OpenSheet({ sheet, onTop }) {
   useLeaveGuard(useCallback(() => !leaving && (dirty.current || unsaved), [leaving, unsaved]));
   useEffect(() => markShown(key), [key]);
 
-  const content = useMemo(() => <Content {...props} close={close} />, [Content, props, close]);
+  const content = useMemo(() => {
+    const Content = SHEET_VIEWS[name];
+    return <Content {...props} close={close} />;
+  }, [name, props, close]);
 
   return (
     <SheetFrame {...{ title, onTop, leaving, describe, close, requestClose, onGone }}>
