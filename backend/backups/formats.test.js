@@ -1,23 +1,15 @@
 /** Every released format, as a database and as a backup, must open whole. */
 import assert from 'node:assert/strict';
-import { readFileSync, readdirSync, writeFileSync } from 'node:fs';
+import { readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { gunzipSync } from 'node:zlib';
 import Database from 'better-sqlite3';
 import { openConfigured } from '../cli/databases.js';
 import { ENGINES } from '../testing/databases.js';
 import { backupsFolder, databaseFile, makeDataFolder } from './dataFolder.js';
-import { FORMATS_FOLDER, temporaryFolder } from './testing/folders.js';
+import { temporaryFolder } from './testing/folders.js';
 import { startInstallation } from './testing/installation.js';
-
-/** `actual` without the fields that `expected` lacks, since a later release may add some. */
-function within(actual, expected) {
-  if (!actual || expected?.constructor !== Object) return actual;
-  return Object.fromEntries(
-    Object.keys(expected).map((key) => [key, within(actual[key], expected[key])]),
-  );
-}
+import { STORED_FORMATS, within } from './testing/storedFormats.js';
 
 function migrationsIn(file) {
   const database = new Database(file);
@@ -36,9 +28,7 @@ async function assertReadsAll(client, { changes: expected }, balance) {
   assert.equal((await client.get('/balance')).balance, balance);
 }
 
-for (const format of readdirSync(FORMATS_FOLDER)) {
-  const stored = (name) =>
-    gunzipSync(readFileSync(path.join(FORMATS_FOLDER, format, `${name}.gz`)));
+for (const { format, stored } of STORED_FORMATS) {
   const { users, balance } = JSON.parse(stored('expected.json'));
 
   test(`a database of ${format} opens with its records, sessions and cursors`, async (t) => {
@@ -74,3 +64,17 @@ for (const format of readdirSync(FORMATS_FOLDER)) {
     });
   }
 }
+
+test('a database that lacks a migration is copied as it was, then migrated', async () => {
+  const dataDir = temporaryFolder();
+  makeDataFolder(dataDir);
+  const file = databaseFile(dataDir);
+  writeFileSync(file, STORED_FORMATS[0].stored('wallet.db'));
+  new Database(file)
+    .exec("drop index records_categoryId; delete from kysely_migration where name like '002-%'")
+    .close();
+  await (await openConfigured({ dataDir })).close();
+  const [copy] = readdirSync(backupsFolder(dataDir));
+  assert.equal(migrationsIn(path.join(backupsFolder(dataDir), copy)), 1);
+  assert.ok(migrationsIn(file) > 1);
+});
