@@ -15,17 +15,24 @@ export const SHARING_SWITCHES = {
 
 const SWITCHES = Object.keys(SHARING_SWITCHES);
 
-const pick = (record, fields) => Object.fromEntries(fields.map((field) => [field, record[field]]));
+function pick(record, fields, into = {}) {
+  for (const field of fields) into[field] = record[field];
+  return into;
+}
 
 const isFilled = (log) => (field) =>
-  JSON.stringify(log[field]) !== JSON.stringify(LOG_DEFAULTS[field]);
+  Array.isArray(log[field]) ? log[field].length > 0 : log[field] !== LOG_DEFAULTS[field];
 
 // A copy is dated by its visible fields alone, so that it does not tell when a hidden one changed.
 const latestStamp = (kind, record, fields, otherwise) =>
-  fields
-    .map((field) => stampOf(kind, record, field))
-    .sort()
-    .pop() || otherwise;
+  fields.map((field) => stampOf(kind, record, field)).reduce((a, b) => (b > a ? b : a)) ||
+  otherwise;
+
+function shownFields(log, tracking) {
+  const shown = [...ALWAYS_SHARED];
+  for (const name of SWITCHES) if (tracking[name]) shown.push(...SHARING_SWITCHES[name]);
+  return log.notePrivate ? shown.filter((field) => field !== 'note') : shown;
+}
 
 /**
  * The partner's copy of a log, with hidden fields at their defaults.
@@ -34,19 +41,11 @@ const latestStamp = (kind, record, fields, otherwise) =>
 export function logForPartner(log, tracking, coupleId) {
   if (!isLive(log) || !coupleId) return null;
   if (log.coupleId !== coupleId && tracking.historySharedWith !== coupleId) return null;
-  const shown = SWITCHES.filter((name) => tracking[name])
-    .flatMap((name) => SHARING_SWITCHES[name])
-    .filter((field) => field !== 'note' || !log.notePrivate)
-    .concat(ALWAYS_SHARED);
+  const shown = shownFields(log, tracking);
   if (!shown.some(isFilled(log)) && Object.keys(LOG_DEFAULTS).some(isFilled(log))) return null;
-  return {
-    ...pick(log, ['id', 'userId', 'day']),
-    coupleId,
-    ...LOG_DEFAULTS,
-    ...pick(log, shown),
-    updatedAt: latestStamp('logs', log, shown, `${log.day}T00:00:00.000Z`),
-    stamps: {},
-  };
+  const { id, userId, day } = log;
+  const updatedAt = latestStamp('logs', log, shown, `${day}T00:00:00.000Z`);
+  return pick(log, shown, { id, userId, day, coupleId, ...LOG_DEFAULTS, updatedAt, stamps: {} });
 }
 
 /**
