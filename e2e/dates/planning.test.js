@@ -180,3 +180,49 @@ test('partners in Tokyo and Los Angeles each see dates by their own clock', asyn
   await away.sees('Sun, Mar 28');
   await tokyo.daySays('2027-03-28', 'Picnic');
 });
+
+test('both partners tick one occurrence offline while its series is renamed, and all is kept', async (t) => {
+  const { a, b } = await world.linkCouple();
+  const checklist = ['Water', 'Towel'].map((text) => ({ text, done: false }));
+  const run = { title: 'Run', startDay: '2027-05-08', repeat: 'FREQ=WEEKLY', checklist };
+  const { id } = await a.post('/events', run);
+  const item = ({ page }, name, checked) => page.getByRole('checkbox', { name, checked });
+  const phones = [];
+  for (const [user, name] of [
+    [a, 'Water'],
+    [b, 'Towel'],
+  ]) {
+    const phone = await openDates(world, t, { user, installed: true });
+    await phone.openDate('2027-05-15', 'Run');
+    await phone.goOffline();
+    await item(phone, name).click();
+    await item(phone, name, true).waitFor();
+    phones.push(phone);
+  }
+  await a.patch(`/events/${id}`, { title: 'Jog' });
+  for (const phone of phones) await phone.goOnline();
+  for (const phone of phones) {
+    await item(phone, 'Water', true).waitFor();
+    await item(phone, 'Towel', true).waitFor();
+    await phone.sheet('Jog').waitFor();
+  }
+});
+
+test('a date exported from its page comes back through the calendar options', async (t) => {
+  const { a } = await world.linkCouple();
+  await a.post('/events', { title: 'Zoo', startDay: '2027-05-08', repeat: 'FREQ=WEEKLY' });
+  const phone = await openDates(world, t, { user: a });
+  await phone.openDate('2027-05-15', 'Zoo');
+  const download = phone.page.waitForEvent('download');
+  await phone.press('Export as .ics');
+  const file = await (await download).path();
+
+  const other = await openDates(world, t, { user: (await world.linkCouple()).a });
+  await other.press('Calendar options');
+  await other.press('Import an .ics file');
+  const chooser = other.page.waitForEvent('filechooser');
+  await other.press(/^Choose/);
+  await (await chooser).setFiles(file);
+  await other.press('Import 1 date');
+  await other.daySays('2027-05-22', 'Zoo');
+});
