@@ -7,7 +7,7 @@ import {
   occurrencesBetween,
 } from '@couple-wallet/core/calendar/occurrences';
 import { byStart } from '@couple-wallet/core/calendar/when';
-import { addDays } from '@couple-wallet/core/days';
+import { LAST_DAY, addDays } from '@couple-wallet/core/days';
 import { sumYen } from '@couple-wallet/core/money';
 import { Problem } from '@couple-wallet/core/problem';
 import { dayInId } from '@couple-wallet/core/records/ids';
@@ -19,13 +19,7 @@ import { holdsLive, recordIn } from '../sync/rows.js';
 const MOST_OCCURRENCES = 50_000;
 
 /** Narrows a feed's rows to the live series and the records of their occurrences. */
-export const recurringRows = (rows) =>
-  rows
-    .where('kind', '=', 'events')
-    .where('sortKey', 'is not', null)
-    .where(({ eb, or }) =>
-      or([eb('body', 'like', '%"repeat":"%'), eb('body', 'like', '%"seriesId":"%')]),
-    );
+export const recurringRows = (rows) => rows.where('lastDay', '=', LAST_DAY);
 
 /** What narrows a feed's rows to a date's live expenses. */
 export const expenseRowsOf = (events, date) => (rows) =>
@@ -59,12 +53,13 @@ function families(events) {
 /** Each occurrence that touches these days in the member's zone, earliest first. */
 export async function readOccurrences(db, member, { from, to }) {
   const { timezone } = member.user;
-  // The column holds days in UTC, which is within a day of every zone.
+  // The columns hold days in UTC, which is within a day of every zone.
   const rows = await db
     .selectFrom('records')
     .select('body')
     .where('feed', '=', coupleFeed(member))
     .where('lastDay', '>=', addDays(from, -1))
+    .where((eb) => eb('sortKey', '<=', addDays(to, 1)).or('lastDay', '=', LAST_DAY))
     .execute();
   const found = [];
   for (const family of families(rows.map(recordIn))) {

@@ -66,6 +66,8 @@ export function openSqlite(file) {
   // Each write touches several indexes; rarer checkpoints copy each of their pages fewer times.
   writing.pragma('wal_autocheckpoint = 8000');
   const reading = writing.memory ? writing : new Database(file, { readonly: true });
+  // Every commit empties a reader's cache, so a large one would only hold memory.
+  if (!writing.memory) reading.pragma('cache_size = -4000');
   const writer = kyselyOver(writing);
   const { transact, drained } = groupCommit(writer);
   return {

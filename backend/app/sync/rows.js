@@ -6,7 +6,8 @@
  * - `eraseAt`: when a tombstone loses its content.
  * - `amount`, `payerId`, `categoryId`: of a live deposit or expense.
  * - `dateEventId`: an expense's date, remembered while that date is deleted.
- * - `lastDay`: the last day that a date can touch, give or take its zone.
+ * - `lastDay`: the last day that a date can touch, give or take its zone. For a series, and
+ *   the records of its occurrences, it is the calendar's last.
  * - `periodDay`: the day of one's own log, if it is part of a period.
  */
 import { isPeriodDay } from '@couple-wallet/core/cycle/cycles';
