@@ -26,7 +26,7 @@ const start = (user, day, fields) => user.post('/logs', { day, periodFlag: 'star
 
 onEachEngine('health', (server) => {
   test('both get the prediction, which follows logs and pauses', async () => {
-    const { a, b } = await server.linkCouple();
+    const { a, b, coupleId } = await server.linkCouple();
     assert.deepEqual(await b.get('/prediction'), { prediction: null });
     for (const day of ['2027-01-01', '2027-01-29']) await start(a, day);
     const { id } = await start(a, '2027-02-26');
@@ -36,7 +36,7 @@ onEachEngine('health', (server) => {
       [nextPeriodStart, ovulationDay, fertileStart, fertileEnd],
       ['2027-03-26', '2027-03-12', '2027-03-07', '2027-03-13'],
     );
-    assert.deepEqual(await a.get('/prediction'), { prediction });
+    assert.deepEqual(await a.get('/prediction'), { prediction: { ...prediction, coupleId } });
     await a.delete(`/logs/${id}`);
     assert.equal((await b.get('/prediction')).prediction.nextPeriodStart, '2027-02-26');
     await a.patch(`/tracking/${a.id}`, { pauses: [{ from: DAY, to: null, reason: 'pregnancy' }] });

@@ -117,6 +117,7 @@ onEachEngine('the write path', (server) => {
     await a.delete(`/deposits/${deleted.id}`);
     const first = await a.get('/deposits?limit=3');
     const second = await a.get(`/deposits?limit=3&after=${first.next}`);
+    assert.deepEqual(await a.get('/deposits?limit=3&after='), first);
     assert.equal(second.next, null);
     const inOrder = live.sort((x, y) => (x.on + x.id < y.on + y.id ? -1 : 1));
     assert.deepEqual([...first.items, ...second.items], inOrder);

@@ -1,6 +1,7 @@
 /** Imports and exports over HTTP, on each database. */
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
+import { addDays } from '@couple-wallet/core/days';
 import { packTicks } from '@couple-wallet/core/transfer/ticks';
 import { ENGINES } from '../../testing/databases.js';
 import { startServer } from '../../testing/startServer.js';
@@ -102,6 +103,36 @@ for (const engine of ENGINES) {
         ['2027-02-27', 'start', null, ''],
       ]);
       assert.equal((await send(a, '/logs/import?restore=1', HISTORY)).added, 1);
+    });
+
+    test('a history of many batches is shared, exported and taken back whole', async () => {
+      const { a, b } = await server.linkCouple();
+      const days = Array.from({ length: 600 }, (_, index) => addDays('2025-01-01', index));
+      const rows = days.map((day, index) => `${day},${index % 10 === 5 ? 'start' : 'none'},3`);
+      const file = ['day,periodFlag,mood', ...rows].join('\n');
+      assert.deepEqual(counts(await send(a, '/logs/import', file)), [600, 0]);
+      // Starts that the file itself marks close together stand, whichever batch they fall in.
+      assert.deepEqual(counts(await send(a, '/logs/import?share=1', file)), [0, 600]);
+      const seen = await items(b, '/logs?limit=1000');
+      assert.deepEqual(
+        seen.map(({ day }) => day),
+        days,
+      );
+      assert.equal((await b.get('/prediction')).prediction.nextPeriodStart, addDays(days[595], 28));
+      assert.equal((await a.get('/logs/export')).trim().split('\n').length, 601);
+      await a.patch(`/tracking/${a.id}`, { historySharedWith: null });
+      assert.deepEqual(await items(b, '/logs'), []);
+    });
+
+    test('ticks count through a long calendar', async () => {
+      const { a } = await server.linkCouple();
+      const titles = Array.from({ length: 450 }, (_, index) => `Tea ${index}`);
+      const file = calendar(
+        ...titles.map((title) => event(`SUMMARY:${title}`, 'DTSTART:20270703')),
+      );
+      const pick = packTicks(titles.map((title) => ['Tea 3', 'Tea 430'].includes(title)));
+      await send(a, `/events/import?pick=${pick}`, file);
+      assert.deepEqual((await july(a)).sort(), ['2027-07-03 Tea 3', '2027-07-03 Tea 430']);
     });
 
     test('only ticked events come in, and neither partner can add them twice', async () => {

@@ -269,3 +269,16 @@ describe('other apps', () => {
     await refuses(zipSync({ 'export.xml': Buffer.from(APPLE) }).slice(0, -30), 'file_damaged');
   });
 });
+
+test('a note that came out garbled is listed, and the rest of its row is kept', async () => {
+  const inWindows1252 = Buffer.from('date,mood,note\n2027-01-01,3,caf\xe9 \x96 ok', 'latin1');
+  const withControlCharacter = 'date,mood,note\n2027-01-01,3,café\x01';
+  for (const file of [inWindows1252, withControlCharacter]) {
+    const { logs, skipped } = await logsIn(file);
+    assert.deepEqual(logs, [{ day: '2027-01-01', mood: 3 }]);
+    assert.deepEqual(
+      skipped.map(({ where, code }) => [where, code]),
+      [['row 2', 'not_utf8']],
+    );
+  }
+});
