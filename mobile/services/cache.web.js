@@ -14,6 +14,9 @@ function database() {
   return opening;
 }
 
+// Opening takes a round trip, which can pass while the rest of the script runs.
+database();
+
 const begin = async (mode) => (await database()).transaction(STORE, mode);
 
 /** The cache of one user on one server, with the calls of `openKeyValueCache`. */
