@@ -22,19 +22,35 @@ async function copyFor(ledger, feed, id) {
   return copies.map(({ values, ...copy }) => ({ ...copy, fields: values }));
 }
 
+/** As with any record, the later of an edit and a delete wins. Undo sends no fields. */
+function editOrRevive(write) {
+  const isEdit = Object.keys(write.fields ?? {}).length > 0;
+  return isEdit ? { ...write, fields: { skipped: false, ...write.fields } } : write;
+}
+
 /** Removing an occurrence's record would bring the computed one back, so it is marked instead. */
-async function skipOrDelete(ledger, feed, write) {
-  const row = await ledger.find(feed, 'events', write.id);
-  const date = holdsLive(row) && recordIn(row);
-  if (!date.occurrenceDay) return [write];
+async function skipOrDelete(ledger, feed, write, date) {
   const events = (await readRecurring(ledger, feed)).filter(({ id }) => id !== date.id);
   if (!seriesOf(events, date) || hasRecord(events, date)) return [write];
   const edit = { action: 'edit', updatedAt: write.updatedAt };
-  const linked = await ledger.select(feed, expenseRowsOf(events, date));
+  // Those linked to the occurrence itself follow its life, as with any date.
+  const linked = (await ledger.select(feed, expenseRowsOf(events, date))).filter(
+    ({ dateEventId }) => dateEventId !== date.id,
+  );
   return [
     ...linked.map(({ kind, id }) => ({ ...edit, kind, id, fields: { dateEventId: null } })),
     { ...write, ...edit, fields: { skipped: true } },
   ];
+}
+
+/** The writes that a write to an event stands for. */
+async function writesFor(ledger, feed, write) {
+  const row = await ledger.find(feed, 'events', write.id);
+  const date = holdsLive(row) && recordIn(row);
+  if (!date.occurrenceDay) return [write];
+  return write.action === 'delete'
+    ? skipOrDelete(ledger, feed, write, date)
+    : [editOrRevive(write)];
 }
 
 /** A phone may copy a series that has changed, or change one without knowing of a copy. */
@@ -59,8 +75,7 @@ export async function applyWithOccurrences(ledger, { coupleId: feed }, write, ap
   if (!isEvent) return apply(write);
 
   let change;
-  const writes = write.action === 'delete' ? await skipOrDelete(ledger, feed, write) : [write];
-  for (const each of writes) change = await apply(each);
+  for (const each of await writesFor(ledger, feed, write)) change = await apply(each);
   const record = recordIn(change.row);
   const isNewSeries = !change.before && !record.seriesId;
   if (write.updatedAt === COPIED_AT || (record.repeat && !isNewSeries)) {

@@ -99,6 +99,20 @@ onEachEngine('dates', (server) => {
     await refused((await server.linkCouple()).a.get(first), 404, 'not_found');
   });
 
+  test('a deleted occurrence takes no expense, until a later edit brings it back', async () => {
+    const { a, b, list, spend, dates } = await weeklyRun();
+    const path = `/events/${dates[1].id}`;
+    await spend(dates[1].id, 800);
+    await a.delete(`${path}?updatedAt=${minutesAgo(5)}`);
+    assert.equal((await spend(dates[1].id, 100)).dateEventId, null);
+    await b.patch(path, { rating: 4, updatedAt: minutesAgo(6) });
+    assert.equal((await list()).length, 3);
+    await b.patch(path, { memory: 'Rain', updatedAt: minutesAgo(3) });
+    await a.delete(`${path}?updatedAt=${minutesAgo(4)}`);
+    const { rating, memory, total } = await a.get(path);
+    assert.deepEqual([rating, memory, total], [4, 'Rain', 900]);
+  });
+
   test('what an occurrence only copied follows its series, whichever arrives first', async () => {
     const { a, b, run, list, dates } = await weeklyRun();
     const copy = (date) =>

@@ -19,6 +19,7 @@ import { holdsLive, recordIn } from './rows.js';
  * What a kind adds to the path. Each part is optional.
  * - `recall(row)`: the record to merge into, where that is not just the row's body.
  * - `settle(ledger, member, {record, fields, row})`: `{record, columns?}` to store, or a refusal.
+ * - `lives(row)`: whether the record counts as there, where that is not just `holdsLive`.
  * - `onLifeChange(ledger, row)`: follows a delete, or a return from one.
  */
 const RULES = {
@@ -79,7 +80,7 @@ function checkedFields(ledger, member, { kind, action, fields = {} }, stored) {
 
 /** Applies one write, and returns `{before, row}`: the same row twice if nothing changed. */
 async function apply(ledger, member, writer, write) {
-  const { recall = recordIn, settle, onLifeChange } = RULES[write.kind] ?? {};
+  const { recall = recordIn, settle, lives = holdsLive, onLifeChange } = RULES[write.kind] ?? {};
   const { key, row: before } = await findTarget(ledger, member, write);
   const stored = before && recall(before);
   const fields = checkedFields(ledger, member, write, stored);
@@ -98,7 +99,7 @@ async function apply(ledger, member, writer, write) {
   const { record = merged, columns } =
     (await settle?.(ledger, member, { record: merged, fields, row: before })) ?? {};
   const row = await ledger.put(key, record, columns);
-  if (before && holdsLive(before) !== holdsLive(row)) await onLifeChange?.(ledger, row);
+  if (before && lives(before) !== lives(row)) await onLifeChange?.(ledger, row);
   return { before, row };
 }
 

@@ -3,6 +3,7 @@ import { Problem } from '@couple-wallet/core/problem';
 import { isLive } from '@couple-wallet/core/records/kinds';
 import { isErased } from '@couple-wallet/core/records/merge';
 import { defaultCategoryId } from '@couple-wallet/core/wallet/categories';
+import { holdsDate } from '../dates/writes.js';
 import { holdsLive, recordIn } from '../sync/rows.js';
 
 const unknown = (field, what) =>
@@ -37,7 +38,7 @@ export const expenseRules = {
       record: {
         ...record,
         categoryId: orphaned ? defaultCategoryId(coupleId, 'other') : categoryId,
-        dateEventId: holdsLive(date) ? dateEventId : null,
+        dateEventId: holdsDate(date) ? dateEventId : null,
       },
       columns: { dateEventId },
     };

@@ -29,7 +29,9 @@ export const dayText = (day, today, { formatDay }) =>
 /** '7:00 PM – 9:00 PM' as a zone's clocks show it, or '' for an all-day date. */
 export function hoursText({ startsAt, endsAt }, zone, { t, formatTime }) {
   if (!startsAt) return '';
-  const [from, to] = [startsAt, endsAt].map((at) => at && formatTime(wallClock(at, zone).time));
+  // A line must not break before "PM".
+  const clock = (at) => formatTime(wallClock(at, zone).time).replace(/ /g, '\u00a0');
+  const [from, to] = [startsAt, endsAt].map((at) => at && clock(at));
   return endsAt > startsAt ? t('dates.range', { from, to }) : from;
 }
 
