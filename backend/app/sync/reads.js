@@ -4,7 +4,7 @@ import { Problem } from '@couple-wallet/core/problem';
 import { prepared } from '../db/prepared.js';
 import { notFound } from '../http/errors.js';
 import { feedOf, rowsByKey } from './ledger.js';
-import { holdsLive, recordIn } from './rows.js';
+import { columnsOf, holdsLive, recordIn } from './rows.js';
 
 const PAGE_AMONG_MANY = 250;
 
@@ -18,7 +18,7 @@ export const liveRows = (db, feed, kind) =>
 
 const rowsAfter = prepared((db, $) =>
   liveRows(db, $.feed, $.kind)
-    .select(['id', 'sortKey', 'body'])
+    .select('body')
     .where(({ eb, refTuple, tuple }) => eb(refTuple('sortKey', 'id'), '>', tuple($.sortKey, $.id)))
     .orderBy('sortKey')
     .orderBy('id')
@@ -56,10 +56,10 @@ export async function readPage(db, member, kind, { limit, after = '' }) {
   const feed = feedOf(member, kind) ?? coupleFeed(member);
   const [sortKey, id = ''] = after.split('_');
   const rows = await rowsAfter(db, { feed, kind, sortKey, id, limit: limit + 1 });
-  const last = rows.length > limit && rows[limit - 1];
+  const last = rows.length > limit && recordIn(rows[limit - 1]);
   return {
     bodies: rows.slice(0, limit).map(({ body }) => body),
-    next: last ? `${last.sortKey}_${last.id}` : null,
+    next: last ? `${columnsOf(kind, last).sortKey}_${last.id}` : null,
   };
 }
 
