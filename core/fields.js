@@ -58,7 +58,7 @@ export const instant = z.iso.datetime({ offset: true, abort: true }).check(
 );
 
 /** The Problem for one zod issue. */
-export function problemFrom(issue) {
+function problemFrom(issue) {
   const field = issue.path.length > 0 ? String(issue.path[0]) : undefined;
   const refuse = (code, reason, params) =>
     new Problem(code, `${field ?? 'The input'} ${reason}`, { field, params });

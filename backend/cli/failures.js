@@ -13,7 +13,7 @@ function explainListening({ code, port, address, hostname }) {
 }
 
 /** One sentence or two that name the cause; undefined for a fault in the program itself. */
-export function explain(error) {
+function explain(error) {
   if (error instanceof Problem) return error.message;
   if (['listen', 'getaddrinfo'].includes(error.syscall)) return explainListening(error);
   if (FULL.test(error.code)) return 'The disk is full. Free some space, then try again.';

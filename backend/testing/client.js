@@ -1,7 +1,7 @@
 /** Calls a running server over HTTP, as a stranger or as a signed-in user. */
 import { randomUUID } from 'node:crypto';
 
-export const PASSWORD = 'correct horse battery';
+const PASSWORD = 'correct horse battery';
 
 /**
  * `call(method, path, body?, headers?)` gives `{status, headers, body}`; a string or bytes are sent

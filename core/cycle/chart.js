@@ -4,7 +4,7 @@ import { isPeriodDay } from './cycles.js';
 import { fertileDaysBefore } from './prediction.js';
 import { hasTemperature, shiftIn } from './temperature.js';
 
-export const CHART_DAYS = 60;
+const CHART_DAYS = 60;
 
 /** The first day of the chart that ends today. */
 export const chartStart = (today) => addDays(today, 1 - CHART_DAYS);

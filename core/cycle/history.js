@@ -5,11 +5,11 @@ import { CYCLES_AVERAGED, averagedCycles, logsInCycle } from './cycles.js';
 import { SYMPTOMS } from './defaults.js';
 import { expectedLength } from './prediction.js';
 
-export const CYCLES_FOR_PATTERNS = 3;
+const CYCLES_FOR_PATTERNS = 3;
 const LOW_MOOD = 2;
 
 /** `{count, average, shortest, longest}` of some lengths in days, or null if there are none. */
-export const spreadOf = (lengths) =>
+const spreadOf = (lengths) =>
   lengths.length === 0
     ? null
     : {

@@ -4,7 +4,7 @@ import { Problem } from '../problem.js';
 import { LONGEST_STEP_IN_PERIOD, SHORTEST_CYCLE, byDay, isPeriodDay } from './cycles.js';
 import { LOG_DEFAULTS } from './defaults.js';
 
-export const LONGEST_MARKED_PERIOD = 30;
+const LONGEST_MARKED_PERIOD = 30;
 
 /** Her answers about a cycle go with its start, or a later start on that day would inherit them. */
 export const NO_CYCLE_ANSWERS = { excludeCycle: false, longCycleKept: false };

@@ -4,7 +4,7 @@ import { day, id, rule, text, wholeNumber } from '../fields.js';
 import { Problem } from '../problem.js';
 import { FLOWS, OVULATION_TESTS, PERIOD_FLAGS, SYMPTOMS } from './defaults.js';
 
-export const LOG_NOTE_LIMIT = 2000;
+const LOG_NOTE_LIMIT = 2000;
 
 const basalTemp = z.number().check(
   rule((value) => value >= 35 && value <= 42, 'temperature_range', 'must be from 35.00 to 42.00'),

@@ -4,7 +4,7 @@ import { addDays, addMonths, addMonthsToDay, eachDay, firstDayOf, monthOf } from
 import { dayIn, instantAt, wallClock } from '../zones.js';
 
 // iOS keeps 64 pending notices and silently drops the rest.
-export const MOST_SCHEDULED = 60;
+const MOST_SCHEDULED = 60;
 // A year of repeats is expanded only when two months hold too few reminders.
 const NEAR_DAYS = 62;
 const FAR_DAYS = 366;

@@ -49,13 +49,13 @@ export function Button({
   );
 }
 
-/** A round button that shows only its icon; `filled` gives it a ground. */
-export function IconButton({ label, icon, tone, color, size = 24, filled, style, ...props }) {
+/** A round button that shows only its icon. */
+export function IconButton({ label, icon, tone, color, size = 24,  style, ...props }) {
   const styles = useStyles();
   return (
     <Tappable
       label={required(label)}
-      style={[styles.round, filled && styles.secondary, style]}
+      style={[styles.round,  style]}
       {...props}
     >
       <Icon name={icon} size={size} tone={tone} color={color} />
@@ -64,9 +64,9 @@ export function IconButton({ label, icon, tone, color, size = 24, filled, style,
 }
 
 /** The green circle at the bottom right. Pass it as a Screen's `floating`, which leaves it room. */
-export function AddButton({ icon = 'add', ...props }) {
+export function AddButton(props) {
   const styles = useStyles();
-  return <IconButton icon={icon} size={30} tone="onPrimary" style={styles.add} {...props} />;
+  return <IconButton icon="add" size={30} tone="onPrimary" style={styles.add} {...props} />;
 }
 
 const useStyles = makeStyles((colors) => ({

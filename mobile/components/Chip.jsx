@@ -8,13 +8,13 @@ import { Text } from './Text';
 import { makeStyles } from './theme';
 
 /** With `chosen` left out it is a plain button, as for a suggestion. */
-export function Chip({ label, spokenLabel, icon, chosen, role, ...props }) {
+export function Chip({ label,  icon, chosen, role, ...props }) {
   const styles = useStyles();
   const mark = chosen ? 'checkmark' : icon;
   return (
     <Tappable
       role={role ?? (chosen === undefined ? 'button' : 'checkbox')}
-      label={spokenLabel ?? label}
+      label={ label}
       aria-checked={chosen}
       style={styles.target}
       {...props}
@@ -35,7 +35,7 @@ export function ChipRow(props) {
 }
 
 /**
- * @param options `{value, label, icon?, spokenLabel?}`
+ * @param options `{value, label, icon?}`
  * @param multiple `value` is then an array
  * @param optional tapping the chosen chip clears the choice, and `onChange` gets null
  */

@@ -8,14 +8,9 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-/** Months are 'YYYY-MM'. With `onPressTitle` the name is a button, as for jumping to any month. */
+/** Months are 'YYYY-MM'. The name is a button, for jumping to any month. */
 export function MonthSwitcher({ month, onChange, min, max, onPressTitle, style }) {
   const { t, formatMonth } = useText();
-  const name = (
-    <Text variant="heading" center aria-live="polite" style={styles.name}>
-      {formatMonth(month)}
-    </Text>
-  );
   const arrow = (step, label, icon, disabled) => (
     <IconButton
       {...{ label, icon, disabled }}
@@ -26,14 +21,12 @@ export function MonthSwitcher({ month, onChange, min, max, onPressTitle, style }
   return (
     <View style={[styles.row, style]}>
       {arrow(-1, t('common.previousMonth'), 'chevron-back', month <= min)}
-      {onPressTitle ? (
-        <Tappable onPress={onPressTitle} style={styles.title}>
-          {name}
-          <Icon name="caret-down" size={14} tone="muted" />
-        </Tappable>
-      ) : (
-        <View style={styles.title}>{name}</View>
-      )}
+      <Tappable onPress={onPressTitle} style={styles.title}>
+<Text variant="heading" center aria-live="polite" style={styles.name}>
+{formatMonth(month)}
+</Text>
+<Icon name="caret-down" size={14} tone="muted" />
+</Tappable>
       {arrow(1, t('common.nextMonth'), 'chevron-forward', month >= max)}
     </View>
   );

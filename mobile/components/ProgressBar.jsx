@@ -4,11 +4,11 @@ import { RADIUS } from '@/constants/layout';
 import { makeStyles, useTheme } from './theme';
 
 /** `value` runs from 0 to 1; `label` is spoken. */
-export function ProgressBar({ label, value, tone = 'accent', color, style }) {
+export function ProgressBar({ label, value, tone = 'accent', style }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const percent = Math.round(Math.min(1, Math.max(0, value || 0)) * 100);
-  const backgroundColor = color ?? colors[tone];
+  const backgroundColor =  colors[tone];
   return (
     <View
       accessible

@@ -43,13 +43,12 @@ export function Sheet({
   action,
   full = false,
   scroll = true,
-  scrollRef,
   children,
 }) {
   const styles = useStyles();
   const { t } = useText();
   const { requestClose, describe, DragArea } = useSheet();
-  const [scroller, reveal] = useRevealer(scrollRef);
+  const [scroller, reveal] = useRevealer();
   useRevealTyping(reveal);
   useEffect(() => describe({ title, dirty }), [describe, title, dirty]);
   return (

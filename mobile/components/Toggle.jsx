@@ -7,15 +7,14 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 /** `onChange` gets the new value. */
-export function Toggle({ label, spokenLabel, hint, error, value, onChange, disabled, style }) {
+export function Toggle({ label,  hint, error, value, onChange,  style }) {
   return (
     <Labelled error={error} style={style}>
       <Tappable
         role="switch"
-        label={spokenLabel ?? label}
+        label={ label}
         accessibilityHint={hint}
         aria-checked={Boolean(value)}
-        disabled={disabled}
         onPress={() => onChange(!value)}
         style={styles.row}
       >

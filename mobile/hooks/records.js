@@ -63,5 +63,3 @@ export const readTracking = (userId) => single(readState(), 'tracking', userId);
 /** The shared balance in yen; null while a new device does not know it yet. */
 export const useBalance = () => useAppState(({ balance }) => balance);
 
-/** The tracker's prediction as the server last sent it. */
-export const useServerPrediction = () => useAppState(({ prediction }) => prediction);

@@ -5,7 +5,7 @@ const TIMEOUT_MS = 15_000;
 const TRY_AGAIN_STATUSES = [401, 408, 429];
 
 /** The Problem in one of our server's error replies. `refused` means that a retry cannot help. */
-export function problemFromReply(status, body) {
+function problemFromReply(status, body) {
   const { code = 'unreachable', message, field, params } = body?.error ?? {};
   const refused = Boolean(body?.error) && status < 500 && !TRY_AGAIN_STATUSES.includes(status);
   return Object.assign(new Problem(code, message, { field, params }), { status, refused });

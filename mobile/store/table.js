@@ -8,11 +8,9 @@ const INDEXES = {
   deposits: { month: byMonth },
   expenses: {
     month: byMonth,
-    day: (expense) => expense.on,
     dateEventId: (expense) => expense.dateEventId,
     categoryId: (expense) => expense.categoryId,
   },
-  events: { seriesId: (event) => event.seriesId },
   logs: {
     userId: (log) => log.userId,
     userMonth: (log) => `${log.userId}/${monthOf(log.day)}`,

@@ -6,7 +6,7 @@ import { openKeyValueCache } from '../../../mobile/services/keyValueCache.js';
 import { createAppStore } from '../../../mobile/store/createAppStore.js';
 
 /** An AsyncStorage in memory, which counts what is written and can be full. */
-export function memoryDisk() {
+function memoryDisk() {
   const disk = {
     texts: new Map(),
     written: [],

@@ -18,7 +18,7 @@ export function ActionRow({ busy, ...row }) {
 }
 
 /** Signs out, asking first if that would lose writes that have not reached the server. */
-export async function askAndSignOut() {
+async function askAndSignOut() {
   const { unsent } = readState();
   const sure =
     unsent === 0 ||

@@ -11,7 +11,7 @@ export function zoneCity(zone, t) {
 }
 
 /** `value` is an IANA name. */
-export function ZoneField({ label, hint, error, value, onChange, style }) {
+export function ZoneField({ label, hint, error, value, onChange }) {
   const { t } = useText();
   const city = zoneCity(value, t);
   async function choose() {
@@ -19,7 +19,7 @@ export function ZoneField({ label, hint, error, value, onChange, style }) {
     if (zone) onChange(zone);
   }
   return (
-    <Labelled {...{ label, hint, error, style }}>
+    <Labelled {...{ label, hint, error }}>
       <PickerBox
         label={`${label}: ${city}`}
         error={error}

@@ -33,7 +33,7 @@ export default function TabNavigator() {
 
   useEffect(() => {
     if (!ready) return undefined;
-    const follow = ({ move }) => move && navigation.navigate(move.tab, move.params);
+    const follow = ({ move }) => move && navigation.navigate(move);
     follow(useTabStore.getState());
     return useTabStore.subscribe(follow);
   }, [navigation, ready]);
