@@ -48,6 +48,12 @@ export const eachDay = (from, to) =>
 /** 0 for Sunday to 6 for Saturday. */
 export const weekdayOf = (day) => dayToDate(day).getDay();
 
+/** The year of a day or a month, as a number. */
+export const yearOf = (day) => Number(day.slice(0, 4));
+
+/** The day of the month, as a number. */
+export const dateOf = (day) => Number(day.slice(8));
+
 /** The month that holds a day. */
 export const monthOf = (day) => day.slice(0, 7);
 
@@ -59,3 +65,13 @@ export const lastDayOf = (month) => `${month}-${getDaysInMonth(dayToDate(firstDa
 
 /** The month `count` months later; a negative count goes back. */
 export const addMonths = (month, count) => monthOf(addMonthsToDay(firstDayOf(month), count));
+
+/** The month `first`, and every later one up to `last`. */
+export function monthsFrom(first, last) {
+  const months = [first];
+  while (months.at(-1) < last) months.push(addMonths(months.at(-1), 1));
+  return months;
+}
+
+/** A year's twelve months. */
+export const monthsOfYear = (year) => monthsFrom(`${year}-01`, `${year}-12`);

@@ -2,19 +2,14 @@
  * The only place where instants and wall clocks are converted.
  * It asks Intl for plain numeric fields, which Hermes has, so phones need no polyfill.
  */
+import { cached } from './values.js';
 
 const DAY_MS = 86_400_000;
 const MOST_REMEMBERED = 50_000;
 const formatters = new Map();
 const midnightOffsets = new Map();
 
-function remember(cache, key, compute) {
-  if (!cache.has(key)) {
-    if (cache.size >= MOST_REMEMBERED) cache.clear();
-    cache.set(key, compute());
-  }
-  return cache.get(key);
-}
+const remember = (cache, key, compute) => cached(cache, key, compute, MOST_REMEMBERED);
 
 const formatterFor = (timeZone) =>
   remember(

@@ -1,6 +1,6 @@
 /** Turns records, preferences and the time into the reminders that one person should get. */
 import { occurrencesBetween } from '../calendar/occurrences.js';
-import { addDays, addMonths, addMonthsToDay, eachDay, firstDayOf, monthOf } from '../days.js';
+import { addDays, addMonthsToDay, eachDay, firstDayOf, monthOf, monthsFrom } from '../days.js';
 import { dayIn, instantAt, wallClock } from '../zones.js';
 
 // iOS keeps 64 pending notices and silently drops the rest.
@@ -33,7 +33,7 @@ function periodNotices({ user, partner, prediction }) {
 function depositReminders({ user, deposits, closingDay }, from, to) {
   const paidOn = deposits.filter(({ payerId }) => payerId === user.id).map(({ on }) => on);
   const reminders = [];
-  for (let month = monthOf(from); month <= monthOf(addDays(to, 2)); month = addMonths(month, 1)) {
+  for (const month of monthsFrom(monthOf(from), monthOf(addDays(to, 2)))) {
     const closing = addDays(firstDayOf(month), closingDay - 1);
     const lastClosing = addMonthsToDay(closing, -1);
     if (!paidOn.some((on) => on > lastClosing && on <= closing)) {

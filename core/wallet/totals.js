@@ -1,5 +1,6 @@
 /** The wallet's sums. Each takes live records, or rows that already add several of them up. */
 import { sumYen } from '../money.js';
+import { cached } from '../values.js';
 
 /** All deposits minus all expenses. */
 export const balanceOf = ({ deposits, expenses }) => sumYen(deposits) - sumYen(expenses);
@@ -10,10 +11,7 @@ export const balanceOf = ({ deposits, expenses }) => sumYen(deposits) - sumYen(e
  */
 export function totalsBy(records, field) {
   const groups = new Map();
-  for (const record of records) {
-    if (!groups.has(record[field])) groups.set(record[field], []);
-    groups.get(record[field]).push(record);
-  }
+  for (const record of records) cached(groups, record[field], () => []).push(record);
   return [...groups]
     .map(([value, group]) => ({ [field]: value, amount: sumYen(group) }))
     .sort((a, b) => b.amount - a.amount || (a[field] < b[field] ? -1 : 1));

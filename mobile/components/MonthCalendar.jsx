@@ -1,5 +1,5 @@
 /** A month of days that the caller draws, with swiping, Today and a jump to any month. */
-import { FIRST_DAY, LAST_DAY, addMonths, firstDayOf, monthOf } from '@couple-wallet/core/days';
+import { addMonths, firstDayOf, monthOf } from '@couple-wallet/core/days';
 import { createContext, use, useMemo, useState } from 'react';
 import { PanResponder, Platform, StyleSheet, View } from 'react-native';
 // The package's index would also bundle its agenda and timeline, most of its weight.
@@ -8,13 +8,12 @@ import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { useText } from '@/locales';
 import { Button } from './Button';
 import { MonthCalendarJump } from './MonthCalendarJump';
-import { MonthSwitcher } from './MonthSwitcher';
+import { MONTHS, MonthSwitcher } from './MonthSwitcher';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 const SWIPE_BEGINS = 12;
 const SWIPE_TURNS = 48;
-const MONTHS = { min: monthOf(FIRST_DAY), max: monthOf(LAST_DAY) };
 
 // The library reads its theme only on mount, so it is given layout alone and the cells bring colour.
 const GRID_THEME = {
@@ -117,7 +116,6 @@ export function MonthCalendar({ onMonthChange, onToday, firstWeekday = 0, ...cel
     <View style={styles.calendar}>
       <View style={styles.header}>
         <MonthSwitcher
-          {...MONTHS}
           month={month}
           onChange={show}
           onPressTitle={() => setJumping(!jumping)}
@@ -135,7 +133,7 @@ export function MonthCalendar({ onMonthChange, onToday, firstWeekday = 0, ...cel
         />
       </View>
       {jumping ? (
-        <MonthCalendarJump month={month} onChoose={show} {...MONTHS} />
+        <MonthCalendarJump month={month} onChoose={show} />
       ) : (
         <View {...swipe} style={styles.grid}>
           <CellContext value={cells}>

@@ -1,5 +1,5 @@
 /** A year's twelve months, shown in place of the calendar's days for jumping to any of them. */
-import { addMonths } from '@couple-wallet/core/days';
+import { FIRST_DAY, LAST_DAY, monthsOfYear, yearOf } from '@couple-wallet/core/days';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
@@ -7,17 +7,14 @@ import { useText } from '@/locales';
 import { Button } from './Button';
 import { YearSwitcher } from './YearSwitcher';
 
-const yearOf = (month) => Number(month.slice(0, 4));
-
-export function MonthCalendarJump({ month, min, max, onChoose }) {
+export function MonthCalendarJump({ month, onChoose }) {
   const { formatMonth } = useText();
   const [year, setYear] = useState(yearOf(month));
-  const months = Array.from({ length: 12 }, (_, index) => addMonths(`${year}-01`, index));
   return (
     <View>
-      <YearSwitcher year={year} onChange={setYear} min={yearOf(min)} max={yearOf(max)} />
+      <YearSwitcher year={year} onChange={setYear} min={yearOf(FIRST_DAY)} max={yearOf(LAST_DAY)} />
       <View style={styles.months}>
-        {months.map((each) => (
+        {monthsOfYear(year).map((each) => (
           <Button
             key={each}
             label={formatMonth(each, 'short')}

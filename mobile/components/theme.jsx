@@ -1,4 +1,5 @@
 /** The colours in force, following the device's scheme, and styles made from them. */
+import { cached } from '@couple-wallet/core/values';
 import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { PALETTES, POSTER_COLORS } from '@/constants/palette';
@@ -23,10 +24,7 @@ export const useTheme = () => use(ThemeContext);
 /** Turns `(colors) => styles` into a hook. Each theme's sheet is made once. */
 export function makeStyles(describe) {
   const sheets = new Map();
-  const sheetFor = (colors) => {
-    if (!sheets.has(colors)) sheets.set(colors, StyleSheet.create(describe(colors)));
-    return sheets.get(colors);
-  };
+  const sheetFor = (colors) => cached(sheets, colors, () => StyleSheet.create(describe(colors)));
   return function useStyles() {
     return sheetFor(useTheme().colors);
   };

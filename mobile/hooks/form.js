@@ -1,10 +1,8 @@
 /** The state of any form: what was typed, its errors, and one submit at a time. */
+import { sameValue } from '@couple-wallet/core/values';
 import { startTransition, useRef, useState } from 'react';
 import { feelOutcome } from '@/components/haptics';
 import { useText } from '@/locales';
-
-/** Whether two form values hold the same. */
-export const sameValue = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 async function attempt(work) {
   try {

@@ -1,7 +1,8 @@
 /** One form for adding and editing any record. */
 import { KINDS, contentOf } from '@couple-wallet/core/records/kinds';
+import { sameValue } from '@couple-wallet/core/values';
 import { useState } from 'react';
-import { sameValue, useForm } from './form';
+import { useForm } from './form';
 import { readRecord } from './records';
 import { saveRecord } from './writes';
 

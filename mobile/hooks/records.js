@@ -1,5 +1,6 @@
 /** Reading records. A result keeps its identity until something in it changes. */
 import { KINDS } from '@couple-wallet/core/records/kinds';
+import { cached } from '@couple-wallet/core/values';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -41,8 +42,7 @@ function single({ tables }, kind, ownerId) {
   const { defaults } = KINDS[kind];
   const record = tables[kind].get(ownerId);
   if (!record) return defaults;
-  if (!withDefaults.has(record)) withDefaults.set(record, { ...defaults, ...record });
-  return withDefaults.get(record);
+  return cached(withDefaults, record, () => ({ ...defaults, ...record }));
 }
 
 const preferencesIn = (state) => single(state, 'preferences', state.me?.user.id);
@@ -62,4 +62,3 @@ export const readTracking = (userId) => single(readState(), 'tracking', userId);
 
 /** The shared balance in yen; null while a new device does not know it yet. */
 export const useBalance = () => useAppState(({ balance }) => balance);
-

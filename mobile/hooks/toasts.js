@@ -30,6 +30,12 @@ export const clearToasts = () => useToastStore.setState({ brief: null, lasting: 
 export const showProblem = (problem) =>
   showToast(getText().problemText(problem), { tone: 'error' });
 
+/** Says why a save outside a form was refused, if it was. Returns whether it was saved. */
+export function tellIfRefused({ problems: [problem] }) {
+  if (problem) showProblem(problem);
+  return !problem;
+}
+
 /** Says what was done, with an Undo button. */
 export function showUndo(text, undo) {
   const onPress = () => Promise.resolve(undo()).catch(showProblem);

@@ -11,6 +11,12 @@ export { loadChecks } from '@/store/writes';
  */
 export const saveRecords = (edits) => appStore.save(edits);
 
+/** The same, but it throws the first Problem. */
+export async function saveOrThrow(edits) {
+  const [problem] = (await saveRecords(edits)).problems;
+  if (problem) throw problem;
+}
+
 /** Saves one record: `{record, problems}`. */
 export async function saveRecord(kind, id, values, { opened } = {}) {
   const { records, problems } = await saveRecords([{ kind, id, values, opened }]);

@@ -1,5 +1,6 @@
 /** Days, times and months in a reader's language. Intl formatters are slow to make, so each is kept. */
-import { dayToDate, firstDayOf } from '@couple-wallet/core/days';
+import { dayToDate, firstDayOf, yearOf } from '@couple-wallet/core/days';
+import { cached } from '@couple-wallet/core/values';
 
 const DAY_STYLES = {
   short: { month: 'short', day: 'numeric' }, // Mar 26, 3月26日
@@ -9,6 +10,7 @@ const DAY_STYLES = {
   spoken: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
   numeric: { month: 'numeric', day: 'numeric' }, // 3/26
 };
+const WITH_YEAR = { short: 'year', weekday: 'weekdayYear' };
 const MONTH_STYLES = {
   year: { year: 'numeric', month: 'long' }, // March 2027, 2027年3月
   long: { month: 'long' },
@@ -21,20 +23,24 @@ const TIME_STYLE = { hour: 'numeric', minute: '2-digit' };
 const A_SUNDAY = Date.UTC(2023, 0, 1);
 const DAY_MS = 86_400_000;
 
+/** The parts that are there, with dots between them. */
+export const joined = (...parts) => parts.filter(Boolean).join(' · ');
+
 /** The formatters for one language. */
 export function formatsFor(language) {
   const formatters = new Map();
   // A kept formatter keeps its zone when the device's changes, so it only ever sees UTC.
   const format = (style, ms) => {
-    if (!formatters.has(style)) {
-      formatters.set(style, new Intl.DateTimeFormat(language, { ...style, timeZone: 'UTC' }));
-    }
-    return formatters.get(style).format(ms);
+    const make = () => new Intl.DateTimeFormat(language, { ...style, timeZone: 'UTC' });
+    return cached(formatters, style, make).format(ms);
   };
   const formatDay = (day, style = 'short') => format(DAY_STYLES[style], Date.parse(day));
   return {
     /** `style` is short, year, weekday, weekdayYear, spoken or numeric. */
     formatDay,
+    /** A day in the short or weekday style, with its year unless that is today's. */
+    nameDay: (day, today, style = 'short') =>
+      formatDay(day, yearOf(day) === yearOf(today) ? style : WITH_YEAR[style]),
     /** 'Mar 7–13', 'Mar 28 – Apr 2', '3月7日〜13日' */
     formatDayRange(from, to) {
       const [start, end] = [from, to].map(dayToDate);

@@ -36,7 +36,7 @@ const deviceLanguage = () =>
 const useWords = create(() => ({ words: WORDS[deviceLanguage()] }));
 
 /**
- * `{t, language, problemText, formatDay, formatDayRange, formatMonth, formatWeekday, formatTime}`.
+ * `{t, language, problemText}` with the formatters of formats.js.
  * The object is the same until the language changes.
  */
 export const useText = () => useWords((state) => state.words);

@@ -1,4 +1,5 @@
 /** The reminders as screens show them, and what this device remembers about them. */
+import { sameValue } from '@couple-wallet/core/values';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
@@ -12,9 +13,7 @@ export const useReminderStore = create(() => NO_REMINDERS);
 /** Replaces the parts that differ, so that an unchanged plan renders nothing. */
 export function showReminders(parts) {
   const shown = useReminderStore.getState();
-  const changed = Object.entries(parts).filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(shown[name]),
-  );
+  const changed = Object.entries(parts).filter(([name, value]) => !sameValue(value, shown[name]));
   if (changed.length > 0) useReminderStore.setState(Object.fromEntries(changed));
 }
 

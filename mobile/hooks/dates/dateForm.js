@@ -7,9 +7,10 @@ import { addDate } from '@couple-wallet/core/calendar/edits';
 import { findOccurrence, seriesOf } from '@couple-wallet/core/calendar/occurrences';
 import { addDays, daysBetween } from '@couple-wallet/core/days';
 import { parseYen } from '@couple-wallet/core/money';
+import { sameValue } from '@couple-wallet/core/values';
 import { useState } from 'react';
 import { useDeviceZone } from '@/hooks/clock';
-import { sameValue, useForm } from '@/hooks/form';
+import { useForm } from '@/hooks/form';
 import { readRecords } from '@/hooks/records';
 import { askAndPlanEdit, carryOut } from './changes';
 

@@ -12,7 +12,7 @@ import { readAccount } from '@/hooks/account';
 import { readRecord, readRecordsBy } from '@/hooks/records';
 import { confirm } from '@/hooks/sheets';
 import { showProblem, showUndo } from '@/hooks/toasts';
-import { deleteRecord, loadChecks, saveRecords } from '@/hooks/writes';
+import { deleteRecord, loadChecks, saveOrThrow, saveRecords } from '@/hooks/writes';
 import { getText, t } from '@/locales';
 
 const idOn = (day) => logId(readAccount().user.id, day);
@@ -38,8 +38,7 @@ export async function changeLogs(changes) {
   );
   const kept = changes.filter((change) => !empties.includes(change));
   const reversed = kept.map(reverseOf);
-  const { problems } = await saveRecords(kept.map(asEdit));
-  if (problems.length > 0) throw problems[0];
+  await saveOrThrow(kept.map(asEdit));
   const restores = await Promise.all(empties.map(({ day }) => deleteRecord('logs', idOn(day))));
   return () => Promise.all([changeLogs(reversed), ...restores.map((restore) => restore())]);
 }

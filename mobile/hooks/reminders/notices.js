@@ -2,11 +2,12 @@
 import { readAccount } from '@/hooks/account';
 import { goToTab } from '@/hooks/navigation';
 import { openSheet } from '@/hooks/sheets';
+import { joined } from '@/locales/formats';
 
 function wordFully({ kind, about }, { t, formatDay, formatTime }) {
   const day = formatDay(about.day, 'weekday');
   const details = [about.time ? `${day} ${formatTime(about.time)}` : day, about.place];
-  const replace = { ...about, day, details: details.filter(Boolean).join(' · ') };
+  const replace = { ...about, day, details: joined(...details) };
   return {
     title: t(`reminders.${kind}.title`, { replace }),
     body: t(`reminders.${kind}.body`, { replace }),

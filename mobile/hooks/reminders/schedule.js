@@ -1,5 +1,6 @@
 /** Brings the device's notices in line with the plan, whenever what the plan depends on changes. */
 import { planReminders } from '@couple-wallet/core/reminders/plan';
+import { sameValue } from '@couple-wallet/core/values';
 import { AppState, Platform } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { callServer, readAccount } from '@/hooks/account';
@@ -130,7 +131,7 @@ async function refresh() {
   const stillPlanned = (id) => [...plan.due, ...plan.upcoming].some((other) => other.id === id);
   const seen = granted ? plan.due.map(({ id }) => id) : recalled.seen.filter(stillPlanned);
   const memory = { ...recalled, asked: recalled.asked || ask, seen };
-  if (JSON.stringify(memory) !== JSON.stringify(await loadMemory())) await keepMemory(memory);
+  if (!sameValue(memory, await loadMemory())) await keepMemory(memory);
 
   cleared = false;
   showReminders({

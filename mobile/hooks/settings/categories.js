@@ -4,16 +4,14 @@ import { foldForSearch } from '@couple-wallet/core/text';
 import { useState } from 'react';
 import { useRecordForm } from '@/hooks/recordForm';
 import { readRecord } from '@/hooks/records';
-import { showProblem } from '@/hooks/toasts';
+import { tellIfRefused } from '@/hooks/toasts';
 import { categoryLabel, useCategories } from '@/hooks/wallet/categories';
 import { saveRecord } from '@/hooks/writes';
 import { useText } from '@/locales';
 
 /** Hides a category from new entries, or brings it back. */
-export async function setArchived(id, archived) {
-  const { problems } = await saveRecord('categories', id, { archived });
-  if (problems.length > 0) showProblem(problems[0]);
-}
+export const setArchived = (id, archived) =>
+  saveRecord('categories', id, { archived }).then(tellIfRefused);
 
 /** A category's form. A default opens with its translated name, which is saved only if changed. */
 export function useCategoryForm({ id, draft, onSaved }) {

@@ -1,6 +1,6 @@
 /** The cycle calendar with its legend, and the logs of the month on show. */
 import { calendarMarks, estimateFinder } from '@couple-wallet/core/cycle/status';
-import { addDays, eachDay, firstDayOf, lastDayOf, monthOf } from '@couple-wallet/core/days';
+import { addDays, dateOf, eachDay, firstDayOf, lastDayOf, monthOf } from '@couple-wallet/core/days';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -28,7 +28,7 @@ const Day = memo(function Day({ day, isToday, outside, logged, kind, ...mark }) 
     <View style={styles.day}>
       {kind && <DayMark kind={kind} size={MARK_SIZE} {...mark} />}
       <Text variant={isToday ? 'heading' : 'small'} color={color} maxFontSizeMultiplier={1.3}>
-        {Number(day.slice(8))}
+        {dateOf(day)}
       </Text>
       {logged && kind !== 'period' && <View style={styles.logged} />}
       {isToday && <View style={styles.today} />}

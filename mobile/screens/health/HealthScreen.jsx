@@ -14,7 +14,7 @@ import { useHealthView, useRecentLogs } from '@/hooks/health/view';
 import { useAppState } from '@/hooks/records';
 import { openSheet } from '@/hooks/sheets';
 import { useComplete } from '@/hooks/sync';
-import { showProblem } from '@/hooks/toasts';
+import { useTask } from '@/hooks/task';
 import { useText } from '@/locales';
 import { CycleCalendar } from './CycleCalendar';
 import { ForgottenPeriod } from './ForgottenPeriod';
@@ -62,13 +62,8 @@ function Records({ mode, onPreview }) {
 /** For a couple in which neither tracks a cycle. */
 function NoTracker({ hasOwnLogs }) {
   const { t } = useText();
-  const [busy, setBusy] = useState(false);
-  async function track() {
-    setBusy(true);
-    await updateProfile({ isTracker: true }).catch(showProblem);
-    setBusy(false);
-  }
-  const action = { label: t('health.noTracker.action'), busy, onPress: track };
+  const { busy, run } = useTask(() => updateProfile({ isTracker: true }));
+  const action = { label: t('health.noTracker.action'), busy, onPress: run };
   return hasOwnLogs ? (
     <Notice text={t('health.noTracker.ownLogs')} actions={[action]} />
   ) : (

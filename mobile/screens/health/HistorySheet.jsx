@@ -19,6 +19,7 @@ import { useHealthView } from '@/hooks/health/view';
 import { openSheet } from '@/hooks/sheets';
 import { showProblem } from '@/hooks/toasts';
 import { useText } from '@/locales';
+import { joined } from '@/locales/formats';
 import { Facts } from './Facts';
 import { Patterns } from './Patterns';
 import { cycleName, spreadFacts } from './wording';
@@ -55,7 +56,7 @@ function CycleBar({ view: { today, editable }, cycle, days, periodDays, scale })
             />
           </View>
           <Text variant="caption" tone="muted">
-            {details.filter(Boolean).join(' · ')}
+            {joined(...details)}
           </Text>
         </Stack>
         {editable && (

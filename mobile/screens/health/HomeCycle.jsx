@@ -14,7 +14,7 @@ import { goToTab } from '@/hooks/navigation';
 import { useTracking } from '@/hooks/records';
 import { useText } from '@/locales';
 import { PeriodButton } from './PeriodButton';
-import { dayName, headline } from './wording';
+import { headline } from './wording';
 
 function CycleCard({ tracker, own }) {
   const styles = useStyles();
@@ -37,7 +37,7 @@ function CycleCard({ tracker, own }) {
         tint="pink"
         title={own ? t('health.nextPeriod') : t('health.partner.nextPeriod', { name })}
         note={status ? headline(words, status.daysLeft, 'brief') : waiting}
-        value={prediction && dayName(words, prediction.nextPeriodStart, today)}
+        value={prediction && words.nameDay(prediction.nextPeriodStart, today)}
         onPress={() => goToTab('Health')}
       />
       {prediction && (

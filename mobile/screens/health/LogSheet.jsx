@@ -47,15 +47,12 @@ function DayDetails({ view, day, log, title }) {
 }
 
 export default function LogSheet({ mode, draft, close, ...props }) {
-  const { t, formatDay } = useText();
+  const { t, formatDay, nameDay } = useText();
   const view = useHealthView(mode);
   const complete = useComplete();
   const { day = view.today } = props;
   const log = useLogOn(view, day);
-  const name = formatDay(
-    day,
-    day.slice(0, 4) === view.today.slice(0, 4) ? 'weekday' : 'weekdayYear',
-  );
+  const name = nameDay(day, view.today, 'weekday');
   const title = day === view.today ? t('health.form.today', { day: formatDay(day) }) : name;
   // The form reads the log once, so it must not open before the log has loaded.
   if (!complete) {

@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import { useTemperatureEstimate } from '@/hooks/health/temperature';
 import { useHealthView } from '@/hooks/health/view';
 import { useText } from '@/locales';
-import { cycleName, dayName, formatTemperature, rangeName } from './wording';
+import { cycleName, formatTemperature, rangeName } from './wording';
 
 function Part({ title, text, children }) {
   return (
@@ -29,9 +29,9 @@ function Rule({ view: { prediction, today } }) {
   const count = prediction.basedOnCycles;
   const figures = {
     count,
-    start: dayName(words, lastStartOf(prediction), today),
+    start: words.nameDay(lastStartOf(prediction), today),
     average: prediction.avgCycleDays,
-    next: dayName(words, prediction.nextPeriodStart, today),
+    next: words.nameDay(prediction.nextPeriodStart, today),
   };
   const likely = {
     range: rangeName(words, prediction.likelyStart, prediction.likelyEnd, today),
@@ -64,10 +64,10 @@ function Temperature({ view }) {
   const text = t(
     estimate.basedOnCycles > 0 ? 'cycles.method.shiftOwn' : 'cycles.method.shiftUsual',
     {
-      rise: dayName(words, estimate.shift.riseDay, view.today),
+      rise: words.nameDay(estimate.shift.riseDay, view.today),
       line: formatTemperature(estimate.shift.coverLine),
       days: estimate.lutealDays,
-      next: dayName(words, estimate.nextPeriodStart, view.today),
+      next: words.nameDay(estimate.nextPeriodStart, view.today),
     },
   );
   return <Part title={t('health.fields.temperature')} text={text} />;

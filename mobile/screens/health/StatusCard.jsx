@@ -16,7 +16,7 @@ import { openSheet } from '@/hooks/sheets';
 import { useText } from '@/locales';
 import { CycleRing } from './CycleRing';
 import { Facts } from './Facts';
-import { dayName, headline, rangeName } from './wording';
+import { headline, rangeName } from './wording';
 
 // With less room than this beside the ring, as with large text, the headline goes under it.
 const HEADLINE_WIDTH = 140;
@@ -33,7 +33,7 @@ function TemperatureEstimate({ view }) {
       <Icon name="thermometer-outline" size={18} color={colors.cycle.temperature} />
       <Text variant="small" style={styles.grow}>
         {words.t(`health.fromTemperature.${key}`, {
-          day: dayName(words, estimate.nextPeriodStart, view.today),
+          day: words.nameDay(estimate.nextPeriodStart, view.today),
         })}
       </Text>
     </Stack>
@@ -68,14 +68,14 @@ function Estimates({ view, status }) {
           facts={[
             {
               name: t(status.daysLeft < 0 ? 'health.wasExpected' : 'health.nextPeriod'),
-              value: dayName(words, prediction.nextPeriodStart, today),
+              value: words.nameDay(prediction.nextPeriodStart, today),
               detail: t('health.likely', {
                 range: formatDayRange(prediction.likelyStart, prediction.likelyEnd),
               }),
             },
             {
               name: t('health.marks.ovulation'),
-              value: dayName(words, prediction.ovulationDay, today),
+              value: words.nameDay(prediction.ovulationDay, today),
             },
             {
               name: t('health.marks.fertile'),
@@ -110,7 +110,7 @@ function NoEstimate({ view: { editable, owner, tracking, cycles, today } }) {
           icon="pause"
           tint="purple"
           title={t('health.pause.paused')}
-          text={editable && t('health.pause.since', { day: dayName(words, pause.from, today) })}
+          text={editable && t('health.pause.since', { day: words.nameDay(pause.from, today) })}
           action={
             editable && {
               label: t('health.pause.resume'),

@@ -1,4 +1,5 @@
 /** Draws the temperature line over period and fertile bands. */
+import { sameValue } from '@couple-wallet/core/values';
 import { memo, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
@@ -74,7 +75,7 @@ function TemperatureChart({ days, width, description, chosenIndex, onChoose }) {
   const [plot, setPlot] = useState(null);
   const notePlot = useCallback(({ rects }) => {
     const found = rects.find(({ id }) => id === 'plot');
-    setPlot((old) => (JSON.stringify(old) === JSON.stringify(found) ? old : found));
+    setPlot((old) => (sameValue(old, found) ? old : found));
   }, []);
   const chart = useMemo(
     () => ({

@@ -2,12 +2,9 @@
 import { isPeriodDay } from '@couple-wallet/core/cycle/cycles';
 import { hasTemperature } from '@couple-wallet/core/cycle/temperature';
 import { addDays } from '@couple-wallet/core/days';
+import { joined } from '@/locales/formats';
 
 export const formatTemperature = (degrees) => `${degrees.toFixed(2)} °C`;
-
-/** A day, with its year unless that is this one. */
-export const dayName = ({ formatDay }, day, today) =>
-  formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'year');
 
 /** The plain line about the next period. `length` is 'headline', or 'brief' under a title. */
 export function headline({ t }, daysLeft, length = 'headline') {
@@ -28,7 +25,7 @@ export function rangeName({ t, formatDayRange }, first, last, today) {
 export const cycleName = (words, { start, nextStart }, today) =>
   nextStart
     ? rangeName(words, start, addDays(nextStart, -1), today)
-    : words.t('cycles.history.since', { day: dayName(words, start, today) });
+    : words.t('cycles.history.since', { day: words.nameDay(start, today) });
 
 export const listOf = ({ t }, items) => items.join(t('health.comma'));
 
@@ -60,14 +57,12 @@ export function logLines(words, log) {
 
 /** A log's period, flow, symptoms and test in one line. */
 export const logSummary = (words, log) =>
-  [
+  joined(
     isPeriodDay(log) && words.t(`health.periodDay.${log.periodFlag}`),
     log.flow !== 'none' && words.t(`health.flowOf.${log.flow}`),
     symptomsText(words, log),
     log.ovulationTest && words.t(`health.testOf.${log.ovulationTest}`),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
 /** The cycle days on which a symptom is usual. */
 export function usualDaysText(words, usualDays) {

@@ -5,8 +5,8 @@ import { Row } from '@/components/Row';
 import { useTheme } from '@/components/theme';
 import { signOut, useAccount } from '@/hooks/account';
 import { readState } from '@/hooks/records';
-import { useTask } from '@/hooks/settings/task';
 import { confirm, openSheet } from '@/hooks/sheets';
+import { useTask } from '@/hooks/task';
 import { exportAccount } from '@/hooks/transfer/exports';
 import { t, useText } from '@/locales';
 

@@ -4,8 +4,8 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useTask } from '@/hooks/settings/task';
 import { useSyncStatus } from '@/hooks/sync';
+import { useTask } from '@/hooks/task';
 import { exportAccount } from '@/hooks/transfer/exports';
 import { useText } from '@/locales';
 

@@ -1,22 +1,17 @@
 /** Changing the name that the partner sees. */
 import { profileSchema } from '@couple-wallet/core/accounts/schemas';
-import { checkInput } from '@couple-wallet/core/fields';
 import { Field } from '@/components/Field';
 import { Sheet } from '@/components/Sheet';
 import { readAccount, updateProfile } from '@/hooks/account';
 import { useForm } from '@/hooks/form';
 import { useText } from '@/locales';
-
-function save(typed) {
-  const { value, problems } = checkInput(profileSchema, typed);
-  return value ? updateProfile(value) : { problems };
-}
+import { checkedBy } from '../auth/parts';
 
 export default function DisplayNameSheet({ close }) {
   const { t } = useText();
   const form = useForm({
     initial: () => ({ displayName: readAccount().user.displayName }),
-    onSubmit: save,
+    onSubmit: checkedBy(profileSchema, updateProfile),
     onDone: close,
   });
   return (

@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useText } from '@/locales';
+import { joined } from '@/locales/formats';
 
 function describeWhen(event, zone, { t, formatDay, formatTime }) {
   const [first, last] = ['first', 'last'].map((end) => formatDay(spanOf(event, zone)[end], 'year'));
@@ -32,7 +33,7 @@ export const EventChoice = memo(function EventChoice({ event, zone, ticked, onTo
       icon={ticked ? 'checkbox' : 'square-outline'}
       tint={ticked ? 'blue' : undefined}
       title={event.title}
-      note={details.filter(Boolean).join(' · ')}
+      note={joined(...details)}
       onPress={() => onToggle(event.position)}
     >
       {warnings.map((warning) => (

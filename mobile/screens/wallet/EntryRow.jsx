@@ -6,6 +6,7 @@ import { openSheet } from '@/hooks/sheets';
 import { useCategories } from '@/hooks/wallet/categories';
 import { useMemberName } from '@/hooks/wallet/members';
 import { useText } from '@/locales';
+import { joined } from '@/locales/formats';
 
 /** Tapping it opens the editor. Other props go to the Row, and can replace that. */
 export const EntryRow = memo(function EntryRow({ kind, entry, ...props }) {
@@ -20,7 +21,7 @@ export const EntryRow = memo(function EntryRow({ kind, entry, ...props }) {
     <Row
       {...{ icon, tint }}
       title={label}
-      note={[nameOf(entry.payerId), entry.note].filter(Boolean).join(' · ')}
+      note={joined(nameOf(entry.payerId), entry.note)}
       value={formatYen(entry.amount, { signed: isDeposit })}
       valueTone={isDeposit ? 'positive' : 'text'}
       detail={formatDay(entry.on, 'weekday')}

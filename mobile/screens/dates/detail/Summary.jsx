@@ -2,6 +2,7 @@
 import { familyChoiceOf } from '@couple-wallet/core/calendar/choices';
 import { readRule } from '@couple-wallet/core/calendar/rule';
 import { ownDayOf } from '@couple-wallet/core/calendar/when';
+import { sameValue } from '@couple-wallet/core/values';
 import { wallClock } from '@couple-wallet/core/zones';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
@@ -9,7 +10,6 @@ import { Icon } from '@/components/Icon';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useTheme } from '@/components/theme';
-import { sameValue } from '@/hooks/form';
 import { useText } from '@/locales';
 import { zoneCity } from '../../settings/ZoneField';
 import { lookOf } from '../looks';

@@ -1,6 +1,6 @@
 /** Something slow that a tap starts. */
 import { useState } from 'react';
-import { showProblem } from '@/hooks/toasts';
+import { showProblem } from './toasts';
 
 /** `{busy, run}`. A run ignores taps until it ends, and a toast says why it failed. */
 export function useTask(work) {
