@@ -1,7 +1,6 @@
 /** The eleven acceptance checks, through the screens of two phones against the real server. */
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
-import { startWorld } from '../testing/world.js';
 import {
   addEntry,
   choose,
@@ -10,7 +9,8 @@ import {
   sheetsGone,
   type,
   upcomingReminders,
-} from '../wallet/testing/steps.js';
+} from '../testing/steps.js';
+import { startWorld } from '../testing/world.js';
 
 const inTokyo = (time) => `2027-${time}:00+09:00`;
 const LINK_SCREEN = 'Link with your partner';

@@ -1,5 +1,6 @@
 /** Filling in the health log, in a browser against the real server. */
 import { after, before, test } from 'node:test';
+import { sheetsGone } from '../testing/steps.js';
 import { startWorld } from '../testing/world.js';
 import { coupleWith, openHealth, serverHolds, starts } from './testing/tracker.js';
 
@@ -30,7 +31,7 @@ test('a usual morning is typing a temperature, tapping a mood and saving', async
   await phone.sees('Mood: Good');
   await serverHolds(a, 'basalTemp', { '2027-06-02': 36.4, '2027-06-03': 36.55 });
 
-  await phone.sheetsClosed();
+  await sheetsGone(phone);
   await phone.page.getByTestId('temperature-chart').tap();
   await phone.page.locator('[aria-live]', { hasText: '36.40 °CWed, Jun 2' }).waitFor();
 });

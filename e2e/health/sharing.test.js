@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { seededChance } from '../../backend/demo/chance.js';
 import { sampleLogs } from '../../backend/demo/sampleLogs.js';
+import { checkBothSchemes, sheetsGone, storedText } from '../testing/steps.js';
 import { startWorld } from '../testing/world.js';
 import { coupleWith, openHealth, starts } from './testing/tracker.js';
 
@@ -28,7 +29,7 @@ function watchDevice({ context }) {
   });
   return {
     received: async () => (await Promise.all(replies)).join(),
-    stored: async () => JSON.stringify(await context.storageState({ indexedDB: true })),
+    stored: () => storedText({ context }),
   };
 }
 
@@ -137,14 +138,8 @@ test('the summary for a doctor is one page, and a name in it stays text', async 
 test('the tab and its sheets pass axe-core in both schemes', async (t) => {
   const { a } = await coupleWith(world, aYearOfLogs());
   const phone = await openHealth(world, t, { user: a });
-  async function checkBothSchemes() {
-    for (const colorScheme of ['dark', 'light']) {
-      await phone.page.emulateMedia({ colorScheme });
-      await phone.checkAccess();
-    }
-  }
   await phone.page.getByTestId('temperature-chart').waitFor();
-  await checkBothSchemes();
+  await checkBothSchemes(phone);
   const sheets = [
     'Log today',
     'How this is estimated',
@@ -156,9 +151,9 @@ test('the tab and its sheets pass axe-core in both schemes', async (t) => {
   for (const name of sheets) {
     await phone.page.getByRole('button', { name }).click();
     await phone.control('button', 'Close').waitFor();
-    await checkBothSchemes();
+    await checkBothSchemes(phone);
     await phone.press('Close');
-    await phone.sheetsClosed();
+    await sheetsGone(phone);
   }
 });
 

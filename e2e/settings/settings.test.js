@@ -2,8 +2,8 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, before, test } from 'node:test';
+import { addEntry, checkBothSchemes, choose, field, pick, press, type } from '../testing/steps.js';
 import { startWorld } from '../testing/world.js';
-import { addEntry, choose, field, pick, press, type } from '../wallet/testing/steps.js';
 
 let world;
 before(async () => (world = await startWorld({ now: '2027-03-10T03:00:00Z' })));
@@ -13,13 +13,6 @@ async function openSettings(t, user, options) {
   const phone = await world.openPhone(t, { user, ...options });
   await phone.openTab('Settings');
   return phone;
-}
-
-async function checkBothSchemes(phone) {
-  for (const colorScheme of ['dark', 'light']) {
-    await phone.page.emulateMedia({ colorScheme });
-    await phone.checkAccess();
-  }
 }
 
 const statusOf = async (user) => (await user.call('GET', '/me')).status;

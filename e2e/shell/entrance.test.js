@@ -6,8 +6,8 @@ import { startMailServer } from '../../backend/testing/mailServer.js';
 import { startServer } from '../../backend/testing/startServer.js';
 import { WEB_DIR } from '../../scripts/web/build.js';
 import { openPhone } from '../testing/phone.js';
+import { choose, press, type } from '../testing/steps.js';
 import { startWorld } from '../testing/world.js';
-import { choose, press, type } from '../wallet/testing/steps.js';
 
 const DAY_MS = 86_400_000;
 

@@ -6,6 +6,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import { SHEETS } from '../../mobile/screens/sheets.js';
+import { checkBothSchemes, control } from '../testing/steps.js';
 import { startWorld } from '../testing/world.js';
 
 const TODAY = '2027-03-10';
@@ -65,11 +66,7 @@ after(() => world.close());
 async function check(phone) {
   const { page } = phone;
   await page.getByLabel('Loading', { exact: true }).first().waitFor({ state: 'hidden' });
-  for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
-    await page.evaluate(() => new Promise(requestAnimationFrame));
-    await phone.checkAccess();
-  }
+  await checkBothSchemes(phone);
   const shown = await page.locator('#root').textContent();
   assert.equal(await page.locator('#root b').count(), 0);
   assert.doesNotMatch(shown.replaceAll(MARKUP, ''), /<\/b>|&lt;|could not be shown/);
@@ -140,7 +137,7 @@ test('the supporting partner’s Home and Health', async (t) => {
 
 test('the screens of someone with no partner', async (t) => {
   const phone = await world.openPhone(t);
-  const press = (name) => phone.page.getByRole('button', { name, exact: true }).click();
+  const press = (name) => control(phone, 'button', name).click();
   for (const name of ['Sign up', 'Forgot password?']) {
     await press(name);
     await check(phone);

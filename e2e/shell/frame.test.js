@@ -5,6 +5,7 @@ import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { WEB_DIR } from '../../scripts/web/build.js';
+import { control, storedText } from '../testing/steps.js';
 import { startWorld } from '../testing/world.js';
 
 let world;
@@ -21,7 +22,7 @@ async function openHome(t, options) {
     ...phone,
     sheet: page.getByRole('dialog'),
     amount: page.getByLabel('Amount'),
-    button: (name) => page.getByRole('button', { name, exact: true }),
+    button: (name) => control(phone, 'button', name),
   };
 }
 
@@ -135,9 +136,7 @@ test('Home fills from the cache and 300 KB of script, with no server and no font
   await b.post('/deposits', { amount: 25500, on: '2027-03-01' });
   const { page, context, sees } = await world.openPhone(t, { user: a });
   await sees('¥25,500');
-  const isCached = async () =>
-    JSON.stringify(await context.storageState({ indexedDB: true })).includes('25500');
-  while (!(await isCached())) t.signal.throwIfAborted();
+  while (!(await storedText({ context })).includes('25500')) t.signal.throwIfAborted();
 
   const html = readFileSync(path.join(WEB_DIR, 'index.html'), 'utf8');
   const namedByPage = ({ pathname }) => pathname === '/' || html.includes(`"${pathname}"`);

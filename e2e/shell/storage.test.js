@@ -1,8 +1,8 @@
 /** The browser's own storage: shared by two tabs, full, and damaged. */
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { addEntry, field, press, sheetsGone, storedText, type } from '../testing/steps.js';
 import { startWorld } from '../testing/world.js';
-import { addEntry, field, press, sheetsGone, type } from '../wallet/testing/steps.js';
 
 const OFFLINE = 'Offline – changes will sync.';
 const API_CALLS = /\/(changes|deposits|expenses)\b/;
@@ -19,9 +19,7 @@ async function openHome(t) {
   await couple.b.post('/deposits', { amount: 30000, on: '2027-03-01' });
   const phone = await world.openPhone(t, { user: couple.a });
   await balanceIs(phone, '¥30,000');
-  const isCached = async () =>
-    JSON.stringify(await phone.context.storageState({ indexedDB: true })).includes('30000');
-  while (!(await isCached())) t.signal.throwIfAborted();
+  while (!(await storedText(phone)).includes('30000')) t.signal.throwIfAborted();
   return {
     ...couple,
     ...phone,

@@ -9,6 +9,7 @@ import {
   calendar,
   event,
 } from '../../backend/app/transfer/testing/files.js';
+import { press } from '../testing/steps.js';
 import { startWorld } from '../testing/world.js';
 
 let world;
@@ -18,14 +19,13 @@ after(() => world.close());
 async function openAs(t, user, options) {
   const phone = await world.openPhone(t, { user, ...options });
   const { page } = phone;
-  const press = (name) => page.getByRole('button', { name }).last().click();
   return {
     ...phone,
-    press,
+    press: (name) => press(phone, name),
     async chooseFile(name, content) {
       const [chooser] = await Promise.all([
         page.waitForEvent('filechooser'),
-        press('Choose a file'),
+        press(phone, 'Choose a file'),
       ]);
       await chooser.setFiles({
         name,
@@ -34,7 +34,7 @@ async function openAs(t, user, options) {
       });
     },
     async download(name) {
-      const [download] = await Promise.all([page.waitForEvent('download'), press(name)]);
+      const [download] = await Promise.all([page.waitForEvent('download'), press(phone, name)]);
       return readFile(await download.path(), 'utf8');
     },
   };

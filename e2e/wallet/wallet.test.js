@@ -2,8 +2,8 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { formatYen } from '../../core/money.js';
+import { choose, field, pick, press, reportRows, sheetsGone, type } from '../testing/steps.js';
 import { startWorld } from '../testing/world.js';
-import { choose, field, pick, press, reportRows, sheetsGone, type } from './testing/steps.js';
 
 let world;
 // March 31 in Los Angeles, and already April 1 in the couple's Tokyo.

@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
+import { control, dayCell } from '../../testing/steps.js';
 
 export const starts = (...days) => days.map((day) => ({ day, periodFlag: 'start' }));
 
@@ -20,16 +21,14 @@ export async function coupleWith(world, logs = []) {
 /** A signed-in phone on the Health tab, with `press`, `choose` and `openDay`. */
 export async function openHealth(world, t, options) {
   const phone = await world.openPhone(t, options);
-  const { page } = phone;
-  const control = (role, name) => page.getByRole(role, { name, exact: true });
   await phone.openTab('Health');
   return {
     ...phone,
-    control,
-    press: (name) => control('button', name).click(),
-    choose: (group, name) => control('radiogroup', group).getByRole('radio', { name }).click(),
-    openDay: (day) => page.getByTestId(`day-${day}`).filter({ visible: true }).click(),
-    sheetsClosed: () => page.getByRole('dialog').first().waitFor({ state: 'detached' }),
+    control: (role, name) => control(phone, role, name),
+    press: (name) => control(phone, 'button', name).click(),
+    choose: (group, name) =>
+      control(phone, 'radiogroup', group).getByRole('radio', { name }).click(),
+    openDay: (day) => dayCell(phone, day).click(),
   };
 }
 

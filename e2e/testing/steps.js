@@ -1,18 +1,36 @@
 /** What a person does on a phone, by the names that they see. A string must match whole. */
 
+export const control = ({ page }, role, name) => page.getByRole(role, { name, exact: true });
+
 // A sheet comes after the page under it, so its controls are the last of their name.
-const control = ({ page }, role, name) => page.getByRole(role, { name, exact: true }).last();
+const topmost = (phone, role, name) => control(phone, role, name).last();
 
-export const press = (phone, name) => control(phone, 'button', name).click();
+export const press = (phone, name) => topmost(phone, 'button', name).click();
 
-export const choose = (phone, name, role = 'radio') => control(phone, role, name).click();
+export const choose = (phone, name, role = 'radio') => topmost(phone, role, name).click();
 
 export const field = ({ page }, label) => page.getByLabel(label, { exact: true }).last();
 
 export const type = (phone, label, text) => field(phone, label).fill(text);
 
 export const pick = (phone, label, option) =>
-  control(phone, 'combobox', label).selectOption({ label: option });
+  topmost(phone, 'combobox', label).selectOption({ label: option });
+
+/** A day of each calendar that is showing. */
+export const dayCell = ({ page }, day) => page.getByTestId(`day-${day}`).filter({ visible: true });
+
+/** Checks what is showing with axe-core, in the dark scheme and then the light. */
+export async function checkBothSchemes({ page, checkAccess }) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await checkAccess();
+  }
+}
+
+/** All that the browser has stored, as text. */
+export const storedText = async ({ context }) =>
+  JSON.stringify(await context.storageState({ indexedDB: true }));
 
 /** Waits until every sheet has slid away. */
 export const sheetsGone = ({ page }) =>
