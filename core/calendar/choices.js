@@ -1,5 +1,5 @@
 /** The repeats that the form offers, `{kind, interval, until}`, and the rules that they stand for. */
-import { addDays, monthOf, weekdayOf } from '../days.js';
+import { addDays, dateOf, monthOf, weekdayOf } from '../days.js';
 import { familyOf, partsOf } from './occurrences.js';
 import { finalDayOf } from './repeat.js';
 import { WEEKDAY_CODES, endingOn, readRule, writeRule } from './rule.js';
@@ -7,7 +7,6 @@ import { ownDayOf } from './when.js';
 
 export const NO_REPEAT = { kind: 'none', interval: 1, until: null };
 
-const dateOf = (day) => Number(day.slice(8));
 const weekOfMonth = (day) => Math.ceil(dateOf(day) / 7);
 const isLastOfItsWeekday = (day) => monthOf(addDays(day, 7)) !== monthOf(day);
 

@@ -9,10 +9,11 @@
  *
  * Work is cached on the identity of the list and of its records, so neither may be mutated.
  */
-import { addDays, addMonths, daysBetween, firstDayOf, lastDayOf, monthOf } from '../days.js';
+import { addDays, daysBetween, firstDayOf, lastDayOf, monthOf, monthsFrom } from '../days.js';
 import { dayInId, occurrenceId } from '../records/ids.js';
+import { cached } from '../values.js';
 import { repeatDaysIn } from './repeat.js';
-import { byStart, isIdea, ownDayOf, spanOf, timesOn, touches } from './when.js';
+import { byStart, isIdea, ownDayOf, spanOf, startOf, timesOn, touches } from './when.js';
 
 // Two zones' calendars are never further apart than this.
 const ZONE_SLACK_DAYS = 2;
@@ -20,18 +21,7 @@ const ZONE_SLACK_DAYS = 2;
 /** The id that a series shares with its other parts and its occurrences. */
 export const familyOf = (series) => series.seriesId ?? series.id;
 
-function cached(cache, key, compute) {
-  if (!cache.has(key)) cache.set(key, compute());
-  return cache.get(key);
-}
-
 const append = (lists, key, item) => cached(lists, key, () => []).push(item);
-
-function monthsFrom(first, last) {
-  const months = [first];
-  while (months.at(-1) < last) months.push(addMonths(months.at(-1), 1));
-  return months;
-}
 
 function buildIndex(events) {
   const index = { byMonth: new Map(), series: [], ideas: [], standIns: new Map() };
@@ -44,7 +34,7 @@ function buildIndex(events) {
     if (isIdea(event)) index.ideas.push(event);
     else {
       // Filed by UTC month, which costs no zone conversion; readers allow for the difference.
-      const start = event.startDay ?? event.startsAt;
+      const start = startOf(event);
       const end = event.endDay ?? event.endsAt ?? start;
       for (const month of monthsFrom(monthOf(start), monthOf(end))) {
         append(index.byMonth, month, event);

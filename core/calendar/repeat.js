@@ -6,7 +6,8 @@
  * at a time; whether that period takes part (INTERVAL, COUNT, UNTIL) is arithmetic.
  */
 import * as rrule from 'rrule';
-import { LAST_DAY, addDays, addMonths, daysBetween, monthOf, weekdayOf } from '../days.js';
+import { LAST_DAY, addDays, addMonths, daysBetween, monthOf, weekdayOf, yearOf } from '../days.js';
+import { cached } from '../values.js';
 import { WEEKDAY_CODES, checkClockParts, readRule, repeatProblem, untilDayOf } from './rule.js';
 import { ownDayOf } from './when.js';
 
@@ -20,7 +21,6 @@ const YEARS_TO_FIRST_MATCH = 40;
 const MOST_ANSWERS = 5000;
 
 const numbers = (list) => list?.split(',').map(Number);
-const yearOf = (day) => Number(day.slice(0, 4));
 const monthNumber = (day) => yearOf(day) * 12 + Number(day.slice(5, 7));
 
 /** The options that pick a period's days, with what RFC 5545 takes from the first day spelt out. */
@@ -55,14 +55,8 @@ function askLibrary(periodStart, { pattern }) {
 // Many series share a pattern, such as "Saturdays", and so share the library's answers.
 const answers = new Map();
 
-function matchesFrom(periodStart, plan) {
-  const key = periodStart + plan.patternKey;
-  if (!answers.has(key)) {
-    if (answers.size >= MOST_ANSWERS) answers.clear();
-    answers.set(key, askLibrary(periodStart, plan));
-  }
-  return answers.get(key);
-}
+const matchesFrom = (periodStart, plan) =>
+  cached(answers, periodStart + plan.patternKey, () => askLibrary(periodStart, plan), MOST_ANSWERS);
 
 /** Those of one period's days that BYSETPOS keeps. */
 const atPositions = (days, { positions }) =>
@@ -126,10 +120,7 @@ function makePlan(series) {
 
 const plans = new WeakMap();
 
-function planOf(series) {
-  if (!plans.has(series)) plans.set(series, makePlan(series));
-  return plans.get(series);
-}
+const planOf = (series) => cached(plans, series, () => makePlan(series));
 
 /** Follows COUNT as far as a month, and lowers `plan.last` if it runs out on the way. */
 function countThrough(month, plan) {

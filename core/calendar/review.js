@@ -1,5 +1,5 @@
 /** A year of dates in figures. */
-import { addMonths, makeDay } from '../days.js';
+import { makeDay, monthsOfYear } from '../days.js';
 import { sumYen } from '../money.js';
 import { dayIn } from '../zones.js';
 import { occurrencesBetween } from './occurrences.js';
@@ -32,10 +32,10 @@ export function reviewYear(dates, amounts, year, zone) {
     count: dates.length,
     total,
     average: costs.length > 0 ? Math.round(total / costs.length) : 0,
-    months: Array.from({ length: 12 }, (_, index) => {
-      const month = addMonths(`${year}-01`, index);
-      return { month, amount: sumYen(costs.filter(({ day }) => day.startsWith(month))) };
-    }),
+    months: monthsOfYear(year).map((month) => ({
+      month,
+      amount: sumYen(costs.filter(({ day }) => day.startsWith(month))),
+    })),
     places: rankPlaces(dates).slice(0, FAVOURITES),
     best: rated.sort((a, b) => b.rating - a.rating)[0] ?? null,
   };

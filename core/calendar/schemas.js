@@ -7,8 +7,6 @@ import { EVENT_LIMITS, WHEN_FIELDS } from './defaults.js';
 import { checkRepeat } from './repeat.js';
 import { readRule, writeRule } from './rule.js';
 
-export { EVENT_LIMITS };
-
 const MOST_FLIPS = 1_000_000;
 
 export const eventSchema = z.object({

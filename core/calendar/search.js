@@ -1,43 +1,32 @@
 /** Finding dates by their words, and the places that the couple has been to. */
 import { addDays, addMonths, monthOf } from '../days.js';
 import { foldForSearch } from '../text.js';
+import { cached } from '../values.js';
 import { dayIn } from '../zones.js';
 import { currentOccurrence, familyOf, indexOf, occurrencesBetween } from './occurrences.js';
 import { finalDayOf, repeatDaysIn } from './repeat.js';
 import { MONTHS_OF_REPEATS } from './timeline.js';
-import { isIdea, isOn, ownDayOf } from './when.js';
+import { isIdea, isOn, ownDayOf, startOf } from './when.js';
 
 const texts = new WeakMap();
 const places = new WeakMap();
 const sortedLists = new WeakMap();
 
-function textOf(event) {
-  if (!texts.has(event)) {
-    texts.set(
-      event,
-      foldForSearch(`${event.title}\n${event.place}\n${event.memo}\n${event.memory}`),
-    );
-  }
-  return texts.get(event);
-}
+const textOf = (event) =>
+  cached(texts, event, () =>
+    foldForSearch(`${event.title}\n${event.place}\n${event.memo}\n${event.memory}`),
+  );
 
 /** A date's place, spelt so that two spellings of one place are equal. */
-function placeKeyOf(event) {
-  if (!places.has(event)) places.set(event, foldForSearch(event.place).trim());
-  return places.get(event);
-}
+const placeKeyOf = (event) => cached(places, event, () => foldForSearch(event.place).trim());
 
-const startOf = (event) => event.startDay ?? event.startsAt;
 const latestFirst = (a, b) => (startOf(a) < startOf(b) ? 1 : -1);
 
 /** Single dates and occurrence records, the latest first. */
-function storedDates(events) {
-  if (!sortedLists.has(events)) {
-    const dates = events.filter((event) => !event.repeat && !event.skipped && !isIdea(event));
-    sortedLists.set(events, dates.sort(latestFirst));
-  }
-  return sortedLists.get(events);
-}
+const storedDates = (events) =>
+  cached(sortedLists, events, () =>
+    events.filter((event) => !event.repeat && !event.skipped && !isIdea(event)).sort(latestFirst),
+  );
 
 const nearestDays = new WeakMap();
 

@@ -5,6 +5,7 @@
 import { addDays, addMonths, daysBetween, monthOf } from '../days.js';
 import { derivedId } from '../records/ids.js';
 import { contentOf } from '../records/kinds.js';
+import { sameValue } from '../values.js';
 import { counted, paired } from './checklist.js';
 import { choiceOf, ruleFor } from './choices.js';
 import { editOne, hasHistory, saveEvent } from './edits.js';
@@ -25,7 +26,6 @@ import { ownDayOf, timesOn } from './when.js';
 const MONTHLY_DRIFT_DAYS = 14;
 const MONTHS_TO_FIT = 120;
 
-const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 const textsOf = (checklist) => checklist.map((item) => item.text);
 const movesDay = (date, { times }) => Boolean(times) && ownDayOf(times) !== ownDayOf(date);
 
@@ -138,9 +138,13 @@ function reshapeOther(part, change, { shaped, keepsDays, endOf, shift, drift }) 
 
 /** The changed details in which a record still agrees with its series, keeping its own ticks. */
 function inheritedDetails(record, series, { checklist, ...details }) {
-  const untouched = Object.entries(details).filter(([field]) => same(record[field], series[field]));
+  const untouched = Object.entries(details).filter(([field]) =>
+    sameValue(record[field], series[field]),
+  );
   const inherited = Object.fromEntries(untouched);
-  if (!checklist || !same(textsOf(record.checklist), textsOf(series.checklist))) return inherited;
+  if (!checklist || !sameValue(textsOf(record.checklist), textsOf(series.checklist))) {
+    return inherited;
+  }
   const items = paired(checklist, record.checklist).map(
     ([{ text }, own]) => own ?? { text, done: false },
   );
@@ -150,7 +154,7 @@ function inheritedDetails(record, series, { checklist, ...details }) {
 /** The new times of an occurrence record that had not been moved and is not left behind. */
 function inheritedTimes(record, series, next) {
   const day = record.occurrenceDay;
-  const unmoved = same(timesOn(record, ownDayOf(record)), timesOn(series, day));
+  const unmoved = sameValue(timesOn(record, ownDayOf(record)), timesOn(series, day));
   return unmoved && repeatsOn(next, day) ? timesOn(next, day) : {};
 }
 

@@ -8,6 +8,9 @@ export const isIdea = (event) => !event.startsAt && !event.startDay;
 /** Whether a date is meant to happen, or did. */
 export const isOn = (event) => !event.cancelled;
 
+/** A date's first day, or its instant in UTC: text by which dates can be roughly ordered. */
+export const startOf = (event) => event.startDay ?? event.startsAt;
+
 /** The day on which a date starts in its own zone. */
 export const ownDayOf = (event) => event.startDay ?? dayIn(event.startsAt, event.timezone);
 

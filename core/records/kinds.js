@@ -46,7 +46,7 @@ export const KINDS = {
 };
 
 /** The fields that bookkeeping adds to a record; no write can send them. */
-export const SYSTEM_FIELDS = [
+const SYSTEM_FIELDS = [
   'id',
   'coupleId',
   'userId',

@@ -2,6 +2,7 @@
  * How a write changes a record: the later stamp wins, field by field, and a tie goes to the write.
  * `record.stamps` holds the stamp of each field or group written since creation; '*' covers the rest.
  */
+import { sameValue } from '../values.js';
 import { KINDS, contentOf, isLive } from './kinds.js';
 
 const later = (a, b) => (a > b ? a : b);
@@ -82,12 +83,10 @@ export function applyWrite(kind, record, write, origin) {
   return mergeFields(kind, record, write);
 }
 
-const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
-
 /** The values that differ from a record's, with the whole of any group that they touch. */
 export function changedFields(kind, record, values) {
   const touched = Object.keys(values)
-    .filter((field) => !same(values[field], record[field]))
+    .filter((field) => !sameValue(values[field], record[field]))
     .map((field) => stampKey(kind, field));
   return Object.fromEntries(
     Object.entries(contentOf({ ...record, ...values })).filter(([field]) =>

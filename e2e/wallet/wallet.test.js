@@ -2,7 +2,16 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { formatYen } from '../../core/money.js';
-import { choose, field, pick, press, reportRows, sheetsGone, type } from '../testing/steps.js';
+import {
+  checkBothSchemes,
+  choose,
+  field,
+  pick,
+  press,
+  reportRows,
+  sheetsGone,
+  type,
+} from '../testing/steps.js';
 import { startWorld } from '../testing/world.js';
 
 let world;
@@ -138,10 +147,7 @@ test('offline, the report agrees with GET /report', async (t) => {
   );
   await field(phone, 'Aoi ¥0; Ben ¥30,000').waitFor();
   await field(phone, /^November 2026 ¥900; .*March 2027 ¥9,500; April 2027 ¥3,000$/).waitFor();
-  for (const colorScheme of ['light', 'dark']) {
-    await phone.page.emulateMedia({ colorScheme });
-    await phone.checkAccess();
-  }
+  await checkBothSchemes(phone);
 
   await press(phone, 'Next month');
   await phone.sees('No records this month.');

@@ -50,14 +50,10 @@ export function Button({
 }
 
 /** A round button that shows only its icon. */
-export function IconButton({ label, icon, tone, color, size = 24,  style, ...props }) {
+export function IconButton({ label, icon, tone, color, size = 24, style, ...props }) {
   const styles = useStyles();
   return (
-    <Tappable
-      label={required(label)}
-      style={[styles.round,  style]}
-      {...props}
-    >
+    <Tappable label={required(label)} style={[styles.round, style]} {...props}>
       <Icon name={icon} size={size} tone={tone} color={color} />
     </Tappable>
   );

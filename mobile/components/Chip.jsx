@@ -8,13 +8,13 @@ import { Text } from './Text';
 import { makeStyles } from './theme';
 
 /** With `chosen` left out it is a plain button, as for a suggestion. */
-export function Chip({ label,  icon, chosen, role, ...props }) {
+export function Chip({ label, icon, chosen, role, ...props }) {
   const styles = useStyles();
   const mark = chosen ? 'checkmark' : icon;
   return (
     <Tappable
       role={role ?? (chosen === undefined ? 'button' : 'checkbox')}
-      label={ label}
+      label={label}
       aria-checked={chosen}
       style={styles.target}
       {...props}

@@ -8,7 +8,7 @@ export function ProgressBar({ label, value, tone = 'accent', style }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const percent = Math.round(Math.min(1, Math.max(0, value || 0)) * 100);
-  const backgroundColor =  colors[tone];
+  const backgroundColor = colors[tone];
   return (
     <View
       accessible

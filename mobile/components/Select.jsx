@@ -10,7 +10,7 @@ import { PickerBox } from './PickerBox';
 import { makeStyles, useTheme } from './theme';
 
 /** `options` are `{value, label}`. A value may be of any type, null included. */
-export function Select({ label,  hint, error, options, value, onChange, style }) {
+export function Select({ label, hint, error, options, value, onChange, style }) {
   const shared = useInputStyles();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -37,7 +37,7 @@ export function Select({ label,  hint, error, options, value, onChange, style })
     </Picker>
   );
   return (
-    <Labelled {...{ label,  hint, error, style }}>
+    <Labelled {...{ label, hint, error, style }}>
       {Platform.OS === 'ios' ? (
         <>
           <PickerBox

@@ -7,12 +7,12 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 /** `onChange` gets the new value. */
-export function Toggle({ label,  hint, error, value, onChange,  style }) {
+export function Toggle({ label, hint, error, value, onChange, style }) {
   return (
     <Labelled error={error} style={style}>
       <Tappable
         role="switch"
-        label={ label}
+        label={label}
         accessibilityHint={hint}
         aria-checked={Boolean(value)}
         onPress={() => onChange(!value)}

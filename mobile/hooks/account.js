@@ -30,7 +30,6 @@ export const readAccount = () => describe(readState().me);
 /** Any call to the server, with axios's options. It throws a Problem. */
 export const callServer = (options) => appStore.call(options);
 
-
 /** Takes in at once what a call has changed on the server. */
 export const catchUp = () => appStore.catchUp();
 

@@ -1,4 +1,5 @@
 /** The Dates tab as a person uses it. */
+import { control, dayCell, press, type } from '../../testing/steps.js';
 
 /** Noon in Tokyo on Thursday, May 6, which is the evening of the 5th in Los Angeles. */
 export const NOW = '2027-05-06T03:00:00Z';
@@ -8,23 +9,21 @@ export async function openDates(world, t, { tab = 'Dates', ...options }) {
   const phone = await world.openPhone(t, options);
   const { page } = phone;
   if (tab) await phone.openTab(tab);
-  const exactly = (name) => ({ name, exact: typeof name === 'string' });
-  const sheet = (name) => page.getByRole('dialog', exactly(name));
-  const press = (name) => page.getByRole('button', exactly(name)).last().click();
-  const cell = (day) => page.getByTestId(`day-${day}`).filter({ visible: true }).last();
+  const sheet = (name) => control(phone, 'dialog', name);
+  const cell = (day) => dayCell(phone, day).last();
   /** Presses a button in a sheet, and waits until that sheet has gone. */
   async function leave(name, button) {
-    await sheet(name).getByRole('button', exactly(button)).click();
+    await sheet(name).getByRole('button', { name: button, exact: true }).click();
     await sheet(name).waitFor({ state: 'detached' });
   }
   return {
     ...phone,
     sheet,
-    press,
+    press: (name) => press(phone, name),
     cell,
     leave,
-    type: (label, text) => page.getByLabel(label, { exact: true }).last().fill(text),
-    show: (view) => page.getByRole('radio', exactly(view)).click(),
+    type: (label, text) => type(phone, label, text),
+    show: (view) => control(phone, 'radio', view).click(),
     /** Waits until a day's cell is spoken with these words after its name. */
     daySays: (day, words) =>
       cell(day)
@@ -32,8 +31,8 @@ export async function openDates(world, t, { tab = 'Dates', ...options }) {
         .waitFor(),
     async openDate(day, title) {
       await cell(day).click();
-      await press(new RegExp(`^${title}`));
-      await page.getByRole('button', exactly('Edit')).waitFor();
+      await press(phone, new RegExp(`^${title}`));
+      await control(phone, 'button', 'Edit').waitFor();
     },
   };
 }

@@ -1,6 +1,6 @@
 /** The expenses that could be linked to a date, likeliest first. */
 import { isIdea, spanOf } from '@couple-wallet/core/calendar/when';
-import { addMonths, monthOf } from '@couple-wallet/core/days';
+import { addMonths, monthOf, monthsFrom } from '@couple-wallet/core/days';
 import { useMemo, useState } from 'react';
 import { readRecord, useRecordsByKeys } from '@/hooks/records';
 import { useCosts } from './calendar';
@@ -16,8 +16,7 @@ export const linkedDateOf = ({ dateEventId }) => {
 
 /** The months to look in: the date's own, then back from its end, or from today if it is ahead. */
 function monthsFor({ first, last }, today, count) {
-  const own = [monthOf(first)];
-  while (own.at(-1) < monthOf(last)) own.push(addMonths(own.at(-1), 1));
+  const own = monthsFrom(monthOf(first), monthOf(last));
   const latest = addMonths(monthOf(first < today ? first : today), 1);
   const earlier = Array.from({ length: count + 1 }, (_, back) => addMonths(latest, -back));
   return [...new Set([...own, ...earlier])];

@@ -5,14 +5,9 @@ import { editMany, removeMany, scopesFor } from '@couple-wallet/core/calendar/se
 import { readRecord } from '@/hooks/records';
 import { confirm } from '@/hooks/sheets';
 import { showProblem, showUndo } from '@/hooks/toasts';
-import { deleteRecord, saveRecords } from '@/hooks/writes';
+import { deleteRecord, saveOrThrow } from '@/hooks/writes';
 import { t } from '@/locales';
 import { readCalendar } from './calendar';
-
-async function saveOrThrow(saves) {
-  const [problem] = (await saveRecords(saves)).problems;
-  if (problem) throw problem;
-}
 
 /** Carries out a plan and resolves to the function that undoes it. Both throw a Problem. */
 export async function carryOut({ saves, deletes }) {
@@ -29,7 +24,7 @@ export async function carryOut({ saves, deletes }) {
 export async function carryOutAndTell(plan, doneText) {
   try {
     const undo = await carryOut(plan);
-    if (doneText) showUndo(doneText, () => undo().catch(showProblem));
+    if (doneText) showUndo(doneText, undo);
   } catch (problem) {
     showProblem(problem);
   }

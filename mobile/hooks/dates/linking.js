@@ -1,7 +1,7 @@
 /** What an expense's form needs in order to link it to a date. */
 import { ownRecord } from '@couple-wallet/core/calendar/edits';
 import { findOccurrence } from '@couple-wallet/core/calendar/occurrences';
-import { isOn, spanOf, touches } from '@couple-wallet/core/calendar/when';
+import { isIdea, isOn, spanOf, touches } from '@couple-wallet/core/calendar/when';
 import { addDays, daysBetween } from '@couple-wallet/core/days';
 import { useMemo } from 'react';
 import { useDeviceZone } from '@/hooks/clock';
@@ -25,7 +25,7 @@ export function useLinkableDates(day, linkedId) {
   const nearby = useOccurrences(addDays(day, -DAYS_BEFORE), addDays(day, DAYS_AFTER));
   return useMemo(() => {
     const toOption = (date) => {
-      const first = date.startsAt || date.startDay ? spanOf(date, zone).first : null;
+      const first = isIdea(date) ? null : spanOf(date, zone).first;
       const sameDay = Boolean(first) && touches(date, day, day, zone);
       return { id: date.id, title: date.title, emoji: date.emoji, day: first, sameDay };
     };

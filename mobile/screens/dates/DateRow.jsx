@@ -12,9 +12,10 @@ import { useTotal } from '@/hooks/dates/calendar';
 import { useCycleHints } from '@/hooks/dates/cycle';
 import { openSheet } from '@/hooks/sheets';
 import { useText } from '@/locales';
+import { joined } from '@/locales/formats';
 import { lookOf } from './looks';
 import { Stars } from './Stars';
-import { anniversaryText, countdownText, hoursText, joined, whenText } from './wording';
+import { anniversaryText, countdownText, hoursText, whenText } from './wording';
 
 function TripEstimate({ date, zone }) {
   const { t } = useText();

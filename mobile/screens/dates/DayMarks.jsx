@@ -1,4 +1,5 @@
 /** What one day of the dates calendar shows: its number, the bars of trips, and dots. */
+import { dateOf } from '@couple-wallet/core/days';
 import { Text as NativeText, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -75,7 +76,7 @@ export function DayMarks({ day, dots, bars, milestone, estimated, isWithin, zone
           tone={toneOf(state)}
           maxFontSizeMultiplier={1.3}
         >
-          {Number(day.slice(8))}
+          {dateOf(day)}
         </Text>
       </View>
       <View style={[styles.dots, { marginTop: 1 + bars.length * LANE_HEIGHT }]}>

@@ -9,7 +9,7 @@ import { useCalendarView } from '@/hooks/dates/calendar';
 import { useCoupleSettings } from '@/hooks/records';
 import { useText } from '@/locales';
 import { DateRow } from './DateRow';
-import { dayText, grouped } from './wording';
+import { grouped } from './wording';
 
 function DaysTogether({ today }) {
   const text = useText();
@@ -17,7 +17,7 @@ function DaysTogether({ today }) {
   if (!togetherSince || togetherSince > today) return null;
   const count = daysBetween(togetherSince, today);
   const next = nextMilestone(togetherSince, today);
-  const ahead = { number: grouped(next.days, text), day: dayText(next.day, today, text) };
+  const ahead = { number: grouped(next.days, text), day: text.nameDay(next.day, today, 'weekday') };
   return (
     <>
       <SectionHeading title={text.t('dates.us')} />

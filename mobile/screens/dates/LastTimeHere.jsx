@@ -7,7 +7,7 @@ import { Row } from '@/components/Row';
 import { useTotal } from '@/hooks/dates/calendar';
 import { openSheet } from '@/hooks/sheets';
 import { useText } from '@/locales';
-import { joined } from './wording';
+import { joined } from '@/locales/formats';
 
 export function LastTimeHere({ date, view }) {
   const { t, formatDay } = useText();

@@ -14,7 +14,7 @@ import { useText } from '@/locales';
 import { DateRow } from './DateRow';
 import { DatesCalendar } from './DatesCalendar';
 import { LeftAfterDates } from './LeftAfterDates';
-import { countdownTo, dayText, grouped } from './wording';
+import { countdownTo, grouped } from './wording';
 
 function DayList({ day, view, onAdd }) {
   const text = useText();
@@ -25,7 +25,7 @@ function DayList({ day, view, onAdd }) {
   return (
     <>
       <SectionHeading
-        title={dayText(day, view.today, text)}
+        title={text.nameDay(day, view.today, 'weekday')}
         action={
           holiday && (
             <Text variant="small" tone="danger">

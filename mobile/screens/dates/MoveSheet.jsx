@@ -7,7 +7,6 @@ import { carryOutAndTell, planEdit } from '@/hooks/dates/changes';
 import { t, getText, useText } from '@/locales';
 import { DayChooser } from './DayChooser';
 import { withDate } from './withDate';
-import { dayText } from './wording';
 
 /** The times for starting on a day as this reader sees it, which may not be the date's own day. */
 function timesFor(date, day, zone) {
@@ -18,7 +17,7 @@ function timesFor(date, day, zone) {
 /** Moves this date alone so that it starts on a day, and offers Undo. */
 export function moveDate(date, day, { today, zone }) {
   const plan = planEdit(date, { times: timesFor(date, day, zone) });
-  const words = { title: date.title, day: dayText(day, today, getText()) };
+  const words = { title: date.title, day: getText().nameDay(day, today, 'weekday') };
   return carryOutAndTell(plan, t(isIdea(date) ? 'dates.planned' : 'dates.moved', words));
 }
 

@@ -9,14 +9,12 @@ import { useAccount } from '@/hooks/account';
 import { useToday } from '@/hooks/clock';
 import { useCoupleSettings, usePreferences } from '@/hooks/records';
 import { openSheet } from '@/hooks/sheets';
-import { showProblem } from '@/hooks/toasts';
+import { showProblem, tellIfRefused } from '@/hooks/toasts';
 import { exportDates } from '@/hooks/transfer/exports';
 import { saveCoupleSettings, savePreferences } from '@/hooks/writes';
 import { useText } from '@/locales';
 
 const FIRST_WEEKDAYS = [0, 1, 6];
-
-const tell = ({ problems: [problem] }) => problem && showProblem(problem);
 
 export default function OptionsSheet() {
   const { t, formatWeekday } = useText();
@@ -27,7 +25,7 @@ export default function OptionsSheet() {
   const preference = (name) => ({
     label: t(`dates.fields.${name}`),
     value: preferences[name],
-    onChange: (value) => savePreferences({ [name]: value }).then(tell),
+    onChange: (value) => savePreferences({ [name]: value }).then(tellIfRefused),
   });
   return (
     <Sheet title={t('dates.options')}>
@@ -37,7 +35,7 @@ export default function OptionsSheet() {
         optional
         max={today}
         value={togetherSince}
-        onChange={(day) => saveCoupleSettings({ togetherSince: day }).then(tell)}
+        onChange={(day) => saveCoupleSettings({ togetherSince: day }).then(tellIfRefused)}
       />
       <ChipGroup
         {...preference('firstWeekday')}

@@ -1,7 +1,7 @@
 /** A year of dates: how many, what they cost month by month, and the favourite places. */
 import { totalOf } from '@couple-wallet/core/calendar/edits';
 import { datesOfYear, reviewYear } from '@couple-wallet/core/calendar/review';
-import { FIRST_DAY } from '@couple-wallet/core/days';
+import { FIRST_DAY, yearOf } from '@couple-wallet/core/days';
 import { formatYen } from '@couple-wallet/core/money';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -90,7 +90,7 @@ function Review({ review, view }) {
 export default function ReviewSheet() {
   const { t } = useText();
   const view = useCalendarView();
-  const thisYear = parseInt(view.today, 10);
+  const thisYear = yearOf(view.today);
   // In January the year worth looking back on is the one that has just ended.
   const [year, setYear] = useState(() => {
     const isJanuary = view.today.slice(5, 7) === '01';
@@ -102,7 +102,7 @@ export default function ReviewSheet() {
   const review = reviewYear(dates, amounts, year, view.zone);
   return (
     <Sheet title={t('dates.review')} full>
-      <YearSwitcher year={year} onChange={setYear} min={parseInt(FIRST_DAY, 10)} max={thisYear} />
+      <YearSwitcher year={year} onChange={setYear} min={yearOf(FIRST_DAY)} max={thisYear} />
       {dates.length > 0 ? (
         <Review review={review} view={view} />
       ) : (

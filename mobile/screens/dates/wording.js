@@ -5,9 +5,7 @@ import { isTrip } from '@couple-wallet/core/calendar/monthMarks';
 import { isIdea, spanOf } from '@couple-wallet/core/calendar/when';
 import { daysBetween } from '@couple-wallet/core/days';
 import { wallClock } from '@couple-wallet/core/zones';
-
-/** The parts that are there, with dots between them. */
-export const joined = (...parts) => parts.filter(Boolean).join(' · ');
+import { joined } from '@/locales/formats';
 
 /** A date's title after its emoji. */
 export const fullTitle = ({ emoji, title }) => (emoji ? `${emoji} ${title}` : title);
@@ -22,10 +20,6 @@ export function ordinal(number, { t }) {
   return t(`dates.ordinals.${form}`, { number });
 }
 
-/** 'Sat, May 8', with the year if it is not this one. */
-export const dayText = (day, today, { formatDay }) =>
-  formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'weekday' : 'weekdayYear');
-
 /** '7:00 PM – 9:00 PM' as a zone's clocks show it, or '' for an all-day date. */
 export function hoursText({ startsAt, endsAt }, zone, { t, formatTime }) {
   if (!startsAt) return '';
@@ -39,11 +33,10 @@ export function hoursText({ startsAt, endsAt }, zone, { t, formatTime }) {
 export function whenText(date, { today, zone }, text) {
   if (isIdea(date)) return text.t('dates.someDay');
   const { first, last } = spanOf(date, zone);
-  if (!isTrip(date, zone)) return joined(dayText(first, today, text), hoursText(date, zone, text));
+  const name = (day) => text.nameDay(day, today, 'weekday');
+  if (!isTrip(date, zone)) return joined(name(first), hoursText(date, zone, text));
   const edge = (day, at) =>
-    [dayText(day, today, text), at && hoursText({ startsAt: at }, zone, text)]
-      .filter(Boolean)
-      .join(' ');
+    [name(day), at && hoursText({ startsAt: at }, zone, text)].filter(Boolean).join(' ');
   const endsOnLast = date.endsAt && wallClock(date.endsAt, zone).day === last;
   return text.t('dates.range', {
     from: edge(first, date.startsAt),

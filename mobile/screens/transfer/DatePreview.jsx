@@ -1,5 +1,5 @@
 /** A calendar file's events, to tick those that come in. */
-import { hasEnded } from '@couple-wallet/core/calendar/when';
+import { hasEnded, startOf } from '@couple-wallet/core/calendar/when';
 import { foldForSearch } from '@couple-wallet/core/text';
 import { packTicks } from '@couple-wallet/core/transfer/ticks';
 import { useCallback, useMemo, useState } from 'react';
@@ -18,8 +18,6 @@ import { ConfirmFooter } from './ImportSteps';
 import { SkippedList } from './SkippedList';
 
 const SEARCH_FROM = 8;
-
-const startOf = (event) => event.startDay ?? event.startsAt;
 
 /** The events that are not here yet, latest first, each with its position in the file. */
 const offered = (events) =>

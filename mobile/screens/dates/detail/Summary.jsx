@@ -11,9 +11,10 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useTheme } from '@/components/theme';
 import { useText } from '@/locales';
+import { joined } from '@/locales/formats';
 import { zoneCity } from '../../settings/ZoneField';
 import { lookOf } from '../looks';
-import { anniversaryText, countdownText, joined, patternText, whenText } from '../wording';
+import { anniversaryText, countdownText, patternText, whenText } from '../wording';
 
 function repeatText(series, { events }, text) {
   const pattern = patternText(readRule(series.repeat), ownDayOf(series), text);

@@ -7,14 +7,13 @@ import { PickerBox } from '@/components/PickerBox';
 import { useToday } from '@/hooks/clock';
 import { useText } from '@/locales';
 import { DayChooser } from '../DayChooser';
-import { dayText } from '../wording';
 
 /** With `optional` it can be cleared, and `onChange` then gets null. */
 export function DayPicker({ label, placeholder, value, error, onChange, range, optional, opened }) {
   const text = useText();
   const today = useToday();
   const [open, setOpen] = useState(Boolean(opened));
-  const shown = value ? dayText(value, today, text) : undefined;
+  const shown = value ? text.nameDay(value, today, 'weekday') : undefined;
   const choose = (day) => {
     setOpen(false);
     onChange(day);
