@@ -5,7 +5,7 @@ import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { WEB_DIR } from '../../scripts/web/build.js';
-import { control, storedText } from '../testing/steps.js';
+import { control, sheetsGone, storedText } from '../testing/steps.js';
 import { startWorld } from '../testing/world.js';
 
 let world;
@@ -29,7 +29,7 @@ async function openHome(t, options) {
 const hasFocus = (locator) => locator.and(locator.page().locator(':focus')).waitFor();
 
 test('a sheet owns the keyboard, asks before losing text, and gives the focus back', async (t) => {
-  const { page, sheet, amount, button, sees, checkAccess } = await openHome(t, {
+  const { page, amount, button, sees, checkAccess } = await openHome(t, {
     viewport: { width: 1280, height: 800 },
     hasTouch: false,
     colorScheme: 'dark',
@@ -53,7 +53,7 @@ test('a sheet owns the keyboard, asks before losing text, and gives the focus ba
 
   await page.mouse.click(20, 20);
   await button('Discard').click();
-  await sheet.waitFor({ state: 'detached' });
+  await sheetsGone({ page });
   await hasFocus(button('Add expense'));
 });
 
