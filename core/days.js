@@ -72,6 +72,3 @@ export function monthsFrom(first, last) {
   while (months.at(-1) < last) months.push(addMonths(months.at(-1), 1));
   return months;
 }
-
-/** A year's twelve months. */
-export const monthsOfYear = (year) => monthsFrom(`${year}-01`, `${year}-12`);

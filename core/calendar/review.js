@@ -1,5 +1,5 @@
 /** A year of dates in figures. */
-import { makeDay, monthsOfYear } from '../days.js';
+import { makeDay, monthsFrom } from '../days.js';
 import { sumYen } from '../money.js';
 import { dayIn } from '../zones.js';
 import { occurrencesBetween } from './occurrences.js';
@@ -32,7 +32,7 @@ export function reviewYear(dates, amounts, year, zone) {
     count: dates.length,
     total,
     average: costs.length > 0 ? Math.round(total / costs.length) : 0,
-    months: monthsOfYear(year).map((month) => ({
+    months: monthsFrom(`${year}-01`, `${year}-12`).map((month) => ({
       month,
       amount: sumYen(costs.filter(({ day }) => day.startsWith(month))),
     })),

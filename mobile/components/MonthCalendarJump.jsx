@@ -1,5 +1,5 @@
 /** A year's twelve months, shown in place of the calendar's days for jumping to any of them. */
-import { FIRST_DAY, LAST_DAY, monthsOfYear, yearOf } from '@couple-wallet/core/days';
+import { FIRST_DAY, LAST_DAY, monthsFrom, yearOf } from '@couple-wallet/core/days';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
@@ -14,7 +14,7 @@ export function MonthCalendarJump({ month, onChoose }) {
     <View>
       <YearSwitcher year={year} onChange={setYear} min={yearOf(FIRST_DAY)} max={yearOf(LAST_DAY)} />
       <View style={styles.months}>
-        {monthsOfYear(year).map((each) => (
+        {monthsFrom(`${year}-01`, `${year}-12`).map((each) => (
           <Button
             key={each}
             label={formatMonth(each, 'short')}

@@ -37,7 +37,6 @@ async function authenticate(url, data, onRecoveryCode) {
   const { token, recoveryCode } = await callServer({ method: 'POST', url, data });
   if (recoveryCode) onRecoveryCode?.(recoveryCode);
   await appStore.beginSession(token);
-  return { recoveryCode };
 }
 
 /** Takes `{email, password}`. */

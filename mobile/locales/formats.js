@@ -16,9 +16,7 @@ const MONTH_STYLES = {
   long: { month: 'long' },
   short: { month: 'short' },
 };
-const WEEKDAY_STYLES = Object.fromEntries(
-  ['narrow', 'short', 'long'].map((weekday) => [weekday, { weekday }]),
-);
+const WEEKDAY_STYLES = { short: { weekday: 'short' }, long: { weekday: 'long' } };
 const TIME_STYLE = { hour: 'numeric', minute: '2-digit' };
 const A_SUNDAY = Date.UTC(2023, 0, 1);
 const DAY_MS = 86_400_000;
@@ -56,7 +54,7 @@ export function formatsFor(language) {
     /** `style` is year, long or short. */
     formatMonth: (month, style = 'year') =>
       format(MONTH_STYLES[style], Date.parse(firstDayOf(month))),
-    /** 0 is Sunday. `style` is narrow, short or long. */
+    /** 0 is Sunday. `style` is short or long. */
     formatWeekday: (weekday, style = 'short') =>
       format(WEEKDAY_STYLES[style], A_SUNDAY + weekday * DAY_MS),
     /** 'HH:mm' as '7:00 PM' or '19:00'. */
