@@ -46,7 +46,8 @@ function depositReminders({ user, deposits, closingDay }, from, to) {
 function morningPrompts({ user, logs, pauses }, from, to) {
   if (!user.isTracker) return [];
   const logged = new Set(logs.map(({ day }) => day));
-  const paused = (day) => pauses.some((pause) => pause.from <= day && day <= (pause.to ?? day));
+  const paused = (day) =>
+    pauses.some((pause) => pause.from <= day && (!pause.to || day < pause.to));
   return eachDay(from, to)
     .filter((day) => !logged.has(day) && !paused(day))
     .map((day) => ({ day, about: { day } }));

@@ -187,6 +187,10 @@ describe('the morning prompt', () => {
     assert.equal(next({ pauses: [{ from: '2027-02-01', to: '2027-02-20' }] }).length, 2);
   });
 
+  test('comes again on the day that a pause ends', () => {
+    assert.deepEqual(next({ pauses: [{ from: '2027-02-01', to: '2027-03-01' }] }), next());
+  });
+
   test('keeps its wall-clock time across a clock change, and runs at 03:30 for a skipped 02:30', () => {
     const instants = (preferences) =>
       plan(['morningPrompt'], {
