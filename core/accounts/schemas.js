@@ -8,7 +8,7 @@ export const email = text(254, { required: true }).check(
   rule((value) => z.regexes.html5Email.test(value), 'bad_email', 'must be an e-mail address'),
 );
 
-export const newPassword = text(128).check(
+const newPassword = text(128).check(
   rule((value) => countCharacters(value) >= 8, 'too_short', 'must be at least 8 characters', {
     min: 8,
   }),

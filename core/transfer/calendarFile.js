@@ -3,7 +3,7 @@ import ICAL from 'ical.js';
 import { familyOf, seriesOf } from '../calendar/occurrences.js';
 import { endingOn, readRule, untilDayOf, writeRule } from '../calendar/rule.js';
 import { isIdea, ownDayOf, timesOn } from '../calendar/when.js';
-import { addDays } from '../days.js';
+import { addDays, yearOf } from '../days.js';
 import { wallClock } from '../zones.js';
 import { uidOf } from './uids.js';
 import { zoneDefinition } from './zoneDefinition.js';
@@ -114,7 +114,7 @@ function withOccurrences(events) {
 function zonesOf(events) {
   const years = new Map();
   for (const event of events.filter((e) => e.repeat && e.startsAt && e.timezone !== 'UTC')) {
-    const year = Number(ownDayOf(event).slice(0, 4));
+    const year = yearOf(ownDayOf(event));
     years.set(event.timezone, Math.min(year, years.get(event.timezone) ?? year));
   }
   return years;

@@ -4,6 +4,7 @@ import { Problem } from '@couple-wallet/core/problem';
 import { checkWrite } from '@couple-wallet/core/records/check';
 import { KINDS } from '@couple-wallet/core/records/kinds';
 import { applyWrite, isErased } from '@couple-wallet/core/records/merge';
+import { sameValue } from '@couple-wallet/core/values';
 import { refuseIfCoupleChanged } from '../couples/reads.js';
 import { applyWithOccurrences } from '../dates/occurrences.js';
 import { eventRules } from '../dates/writes.js';
@@ -95,7 +96,7 @@ async function apply(ledger, member, writer, write) {
     },
     originFor(member, writer, write.kind),
   );
-  if (stored && JSON.stringify(merged) === JSON.stringify(stored)) return { before, row: before };
+  if (stored && sameValue(merged, stored)) return { before, row: before };
   const { record = merged, columns } =
     (await settle?.(ledger, member, { record: merged, fields, row: before })) ?? {};
   const row = await ledger.put(key, record, columns);
