@@ -132,6 +132,8 @@ export function createSync({ workspace, call, services, onTrouble, onRefusal }) 
 
     /** Reads, sends the queue and saves. `unattended`, a refused write waits until it can be told. */
     async once({ unattended = false } = {}) {
+      // An attempt from before must not stand in for this one.
+      await sending;
       keepRefused = unattended;
       await read(0);
       await send();

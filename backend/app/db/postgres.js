@@ -26,7 +26,7 @@ class PreparingClient extends pg.Client {
 }
 
 /** Keeps one connection listening, and makes a new one whenever it is lost. */
-function relay(config, onMessage) {
+function relay(config, onMessage, onListening) {
   let client;
   let retry;
   let stopped = false;
@@ -41,6 +41,7 @@ function relay(config, onMessage) {
     try {
       await attempt.connect();
       await attempt.query(`listen ${CHANNEL}`);
+      onListening();
     } catch {
       await attempt.end();
     }
@@ -72,10 +73,12 @@ export function openPostgres(url, wakeups) {
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
 
   const self = randomUUID();
-  const listener = relay(config, (payload) => {
+  function hear(payload) {
     const [sender, ...userIds] = payload.split(' ');
     if (sender !== self) wakeups.wake(userIds);
-  });
+  }
+  // Whatever was announced while nobody listened is lost, so every held poll looks again.
+  const listener = relay(config, hear, () => wakeups.wakeAll());
 
   async function transact(work, tries = 1) {
     try {

@@ -15,6 +15,10 @@ export class Wakeups {
     };
   }
 
+  wakeAll() {
+    this.wake([...this.#listeners.keys()]);
+  }
+
   wake(userIds) {
     this.count += 1;
     for (const userId of userIds) this.#listeners.get(userId)?.forEach((listener) => listener());
