@@ -41,6 +41,7 @@ const offsetAtMidnight = (dayNumber, zone) =>
 
 // Intl is slow, so it is asked about an exact instant only on a day when the clocks change.
 function offsetAt(ms, zone) {
+  if (zone === 'UTC') return 0;
   const dayNumber = Math.floor(ms / DAY_MS);
   const offset = offsetAtMidnight(dayNumber, zone);
   return offset === offsetAtMidnight(dayNumber + 1, zone) ? offset : askOffset(ms, zone);

@@ -1,4 +1,5 @@
 /** The app's wording, in the language chosen in Settings or else the device's. */
+import { cached } from '@couple-wallet/core/values';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { create } from 'zustand';
@@ -20,7 +21,11 @@ i18next.init({
 });
 
 function wordsFor(language) {
-  const t = i18next.getFixedT(language);
+  const translate = i18next.getFixedT(language);
+  // A calendar asks for the same few words hundreds of times, and each look-up is slow.
+  const plainWords = new Map();
+  const t = (key, values) =>
+    values ? translate(key, values) : cached(plainWords, key, () => translate(key));
   const problemText = (problem) =>
     t([`errors.${problem.code}`, 'errors.unknown'], { replace: problem.params ?? {} });
   return { language, t, problemText, ...formatsFor(language) };

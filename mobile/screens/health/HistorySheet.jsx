@@ -4,6 +4,7 @@ import { summarizeCycles } from '@couple-wallet/core/cycle/history';
 import { addDays, daysBetween } from '@couple-wallet/core/days';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { BelowFold } from '@/components/BelowFold';
 import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { SectionHeading } from '@/components/Screen';
@@ -146,7 +147,7 @@ export default function HistorySheet({ mode }) {
           onPress={() => setCount(count + PAGE)}
         />
       )}
-      {view.cycles && <Patterns view={view} />}
+      <BelowFold>{view.cycles && <Patterns view={view} />}</BelowFold>
     </Sheet>
   );
 }

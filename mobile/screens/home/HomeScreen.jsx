@@ -1,4 +1,5 @@
 /** The Home tab: the money at a glance, the three usual actions, and what is coming. */
+import { BelowFold } from '@/components/BelowFold';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/hooks/account';
@@ -11,7 +12,13 @@ import { BalanceCard } from './BalanceCard';
 import { CoupleBadge } from './CoupleBadge';
 import { QuickActions } from './QuickActions';
 
-const CARDS = [DueReminders, HomeDates, HomeCycle, HomeMemories];
+const Memories = () => (
+  <BelowFold>
+    <HomeMemories />
+  </BelowFold>
+);
+
+const CARDS = [DueReminders, HomeDates, HomeCycle, Memories];
 
 export default function HomeScreen() {
   const { t } = useText();
