@@ -14,8 +14,7 @@ export function Scene({ shown, children }) {
 const styles = StyleSheet.create({
   scene: { position: 'absolute', inset: 0, justifyContent: 'center' },
   away: Platform.select({
-    // The second keeps the browser from restyling the page whenever a sheet covers it.
-    web: { visibility: 'hidden', contentVisibility: 'hidden' },
+    web: { visibility: 'hidden' },
     default: { opacity: 0, pointerEvents: 'none' },
   }),
 });
