@@ -62,7 +62,7 @@ export async function authRoutes(app, context) {
     body: passwordChangeSchema,
   };
   app.post('/auth/password', replies.empty(changing), async (request, reply) => {
-    const session = { userId: request.member.user.id, sessionHash: request.sessionHash };
+    const session = { userId: request.userId, sessionHash: request.sessionHash };
     await throttled(context, 'password', callerOf(request), () =>
       changePassword(context, session, request.body),
     );

@@ -1,5 +1,5 @@
 /** Queries that run on every request, compiled once: building one costs more than running it. */
-import { SqliteAdapter } from 'kysely';
+import { SelectQueryNode, SqliteAdapter } from 'kysely';
 
 class Slot {
   constructor(name) {
@@ -9,6 +9,9 @@ class Slot {
 
 /** A name for each of these queries, by its text, under which PostgreSQL can keep its plan. */
 export const statementNames = new Map();
+
+/** By a Kysely adapter, a quicker way to read from its database (see directReads.js). */
+export const shortcuts = new WeakMap();
 
 const slots = new Proxy({}, { get: (_, name) => new Slot(name) });
 
@@ -30,11 +33,14 @@ export function prepared(build) {
   return async (db, values) => {
     const dialect = isSqlite(db);
     if (!byDialect.has(dialect)) byDialect.set(dialect, compile(build, db));
-    const query = byDialect.get(dialect);
-    const parameters = query.parameters.map((value) =>
+    const { query, queryId, sql, parameters: template } = byDialect.get(dialect);
+    const parameters = template.map((value) =>
       value instanceof Slot ? values[value.name] : value,
     );
-    const { rows } = await db.executeQuery({ ...query, parameters });
-    return rows;
+    const shortcut = SelectQueryNode.is(query) ? shortcuts.get(db.getExecutor().adapter) : null;
+    return (
+      shortcut?.(db, sql, parameters) ??
+      (await db.executeQuery({ query, queryId, sql, parameters })).rows
+    );
   };
 }

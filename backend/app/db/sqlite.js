@@ -1,7 +1,9 @@
 /** The embedded database: one connection that writes, and one that reads without waiting for it. */
 import Database from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
+import { directReads } from './directReads.js';
 import { groupCommit } from './groupCommit.js';
+import { shortcuts } from './prepared.js';
 
 const MOST_KEPT_STATEMENTS = 500;
 
@@ -35,7 +37,9 @@ function kyselyOver(handle) {
       return handle.inTransaction;
     },
   };
-  return new Kysely({ dialect: new Dialect({ database }) });
+  const db = new Kysely({ dialect: new Dialect({ database }) });
+  shortcuts.set(db.getExecutor().adapter, directReads(handle));
+  return db;
 }
 
 /** Empties the write-ahead log, unless that means waiting for a backup that is reading it. */

@@ -4,6 +4,11 @@ import { Problem } from '@couple-wallet/core/problem';
 import * as z from 'zod/mini';
 import { digest } from '../auth/secrets.js';
 import { memberBySession } from '../couples/reads.js';
+import { prepared } from '../db/prepared.js';
+
+const sessionRows = prepared((db, $) =>
+  db.selectFrom('sessions').select('userId').where('tokenHash', '=', $.tokenHash),
+);
 
 /** The headers that any write may carry. */
 export const writeHeaders = z.looseObject({
@@ -19,8 +24,8 @@ export const writeHeaders = z.looseObject({
 });
 
 /** Who is writing and under what terms, from a request that was checked by `writeHeaders`. */
-export const writerOf = ({ member, headers }) => ({
-  userId: member.user.id,
+export const writerOf = ({ userId, headers }) => ({
+  userId,
   key: headers['idempotency-key'],
   coupleId: headers['couple-id'],
   author: headers['restored-author'],
@@ -29,19 +34,30 @@ export const writerOf = ({ member, headers }) => ({
 /** The refusal for a session that has ended, or never was. */
 export const signedOut = () => new Problem('unauthorized', 'Sign in again');
 
-/** Gives each request its `member` (see couples/reads.js) and `sessionHash`. */
+/**
+ * Gives each request its `userId`, `sessionHash` and `member` (see couples/reads.js). A route that
+ * reads the member for itself, under a write's lock, is spared the last by the config `userIdOnly`.
+ */
 export function requireSessions(app, { database }) {
+  app.decorateRequest('userId', null);
   app.decorateRequest('member', null);
   app.decorateRequest('sessionHash', '');
   app.decorateRequest('wakeupsBeforeRead', 0);
   app.addHook('onRequest', async (request) => {
-    if (request.is404 || request.routeOptions.config.public) return;
+    const { config } = request.routeOptions;
+    if (request.is404 || config.public) return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw signedOut();
     request.sessionHash = digest(token);
     request.wakeupsBeforeRead = database.wakeups.count;
-    request.member = await memberBySession(database.db, request.sessionHash);
-    if (!request.member) throw signedOut();
+    if (config.userIdOnly) {
+      const [session] = await sessionRows(database.db, { tokenHash: request.sessionHash });
+      request.userId = session?.userId;
+    } else {
+      request.member = await memberBySession(database.db, request.sessionHash);
+      request.userId = request.member?.user.id;
+    }
+    if (!request.userId) throw signedOut();
   });
 }
 

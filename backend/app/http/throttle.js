@@ -110,6 +110,6 @@ export const limitRequests = (app, { requestsAMinute = REQUESTS_A_MINUTE }) =>
   app.register(rateLimit, {
     max: requestsAMinute,
     timeWindow: 60_000,
-    keyGenerator: (request) => request.member?.user.id ?? normalizeIP(request.ip),
+    keyGenerator: (request) => request.userId ?? normalizeIP(request.ip),
     errorResponseBuilder: (request, { ttl }) => wait('too_many_requests', Math.ceil(ttl / 1000)),
   });

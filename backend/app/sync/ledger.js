@@ -70,10 +70,18 @@ export class Ledger {
   #heads = new Map();
   #lastSteps = new Map();
   #steps = 0;
+  #member;
 
-  /** @param now the transaction's time in milliseconds */
-  constructor(tx, wake, now) {
-    Object.assign(this, { tx, wake, now, instant: new Date(now).toISOString() });
+  /**
+   * @param now the transaction's time in milliseconds
+   * @param member one just read under their lock, which spares reading their couple's counter
+   */
+  constructor(tx, wake, now, member) {
+    this.tx = tx;
+    this.wake = wake;
+    this.now = now;
+    this.instant = new Date(now).toISOString();
+    this.#member = member;
   }
 
   /** The row with this key, as this transaction has left it. */
@@ -114,9 +122,15 @@ export class Ledger {
     await this.tx.deleteFrom('feeds').where('id', '=', id).execute();
   }
 
+  async #headOf(id) {
+    if (id !== this.#member?.coupleId) return (await readHead(this.tx, { id }))[0];
+    const { heads, balance } = this.#member;
+    return { id, revision: heads.shared.revision, tag: heads.shared.tag, balance };
+  }
+
   /** Raises a feed's counter. Alone, it marks a change that a restore could undo. */
   async advance(id) {
-    if (!this.#heads.has(id)) this.#heads.set(id, (await readHead(this.tx, { id }))[0]);
+    if (!this.#heads.has(id)) this.#heads.set(id, await this.#headOf(id));
     const head = this.#heads.get(id);
     head.revision += 1;
     return head;
@@ -128,15 +142,8 @@ export class Ledger {
     const head = await this.advance(feed);
     const { revision } = head;
     const body = record && JSON.stringify({ ...record, revision });
-    const row = {
-      feed,
-      kind,
-      id,
-      revision,
-      body,
-      ...columnsOf(kind, record, this.now),
-      ...columns,
-    };
+    const row = { feed, kind, id, revision, body };
+    Object.assign(row, columnsOf(kind, record, this.now), columns);
     head.balance += effectOnBalance(row) - effectOnBalance(before);
     this.#rows.set(keyOf(feed, kind, id), row);
     this.#unsaved.set(keyOf(feed, kind, id), row);
@@ -168,7 +175,8 @@ export class Ledger {
     this.#unsaved.clear();
     while (rows.length > 0) {
       const [store, count] = rows.length >= BATCH ? [storeBatch, BATCH] : [storeOne, 1];
-      const values = rows.splice(0, count).flatMap((row) => COLUMNS.map((column) => row[column]));
+      const values = [];
+      for (const row of rows.splice(0, count)) for (const name of COLUMNS) values.push(row[name]);
       await store(this.tx, values);
     }
   }
@@ -196,7 +204,7 @@ export const inLedger = ({ database, now }, { userId, alsoLock }, work) =>
   database.transact(async (tx, wake) => {
     const member = await lockMember(tx, userId, alsoLock);
     if (!member) throw signedOut();
-    const ledger = new Ledger(tx, wake, now());
+    const ledger = new Ledger(tx, wake, now(), member);
     const result = await work(ledger, member);
     await ledger.close(member);
     return result;

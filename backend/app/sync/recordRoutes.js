@@ -39,7 +39,10 @@ export function addRecordRoutes(app, context, kind, { listQuery = {}, list, read
   const describe = (summary, schema) => ({
     schema: { summary, tags: [kind], returns: replies.record(kind), ...schema },
   });
-  const writing = (summary, schema) => describe(summary, { headers: writeHeaders, ...schema });
+  const writing = (summary, schema) => ({
+    config: { userIdOnly: true },
+    ...describe(summary, { headers: writeHeaders, ...schema }),
+  });
   const write = async (request, reply, details) =>
     sendJson(reply, await writeRecord(context, writerOf(request), { kind, ...details }));
   const edit = z.extend(EDIT_SCHEMAS[kind], { updatedAt });
