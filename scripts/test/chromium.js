@@ -4,7 +4,14 @@ import path from 'node:path';
 import { StepError, attempt, say, tool } from '../support/commands.js';
 import { findProgram } from '../support/programs.js';
 
-const PROGRAMS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+// The first has no window to draw, which makes the tests faster.
+const PROGRAMS = [
+  ...(process.env.HEADED ? [] : ['chromium-headless-shell']),
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+];
 const DEBIAN_PACKAGES = ['chromium', 'fonts-noto-cjk', 'fonts-noto-color-emoji'];
 
 async function findChromium() {

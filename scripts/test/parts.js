@@ -56,7 +56,8 @@ export const PARTS = [
     title: process.env.TEST_DATABASE_URL
       ? 'Testing the server on SQLite and PostgreSQL'
       : 'Testing the server on SQLite (set TEST_DATABASE_URL to add PostgreSQL)',
-    prepare: (paths) => nodeTests(testFiles('backend', paths)),
+    // These wait on databases for much of their time.
+    prepare: (paths) => nodeTests(testFiles('backend', paths), CORES + 1),
   },
   {
     name: 'mobile',
