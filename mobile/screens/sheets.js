@@ -2,35 +2,28 @@
  * Every sheet by the name that `openSheet` takes. Each file's default export gets the props given
  * there and `close(result)`, and renders a `<Sheet>`.
  */
+import auth from './auth/sheets.js';
+import dates from './dates/sheets.js';
+import health from './health/sheets.js';
+import link from './link/sheets.js';
+import lock from './lock/sheets.js';
+import photos from './photos/sheets.js';
+import settings from './settings/sheets.js';
+import shell from './shell/sheets.js';
+import sync from './sync/sheets.js';
+import transfer from './transfer/sheets.js';
+import wallet from './wallet/sheets.js';
+
 export const SHEETS = {
-  dateImport: () => import('./transfer/DateImportSheet'),
-  healthImport: () => import('./transfer/HealthImportSheet'),
-  confirm: () => import('./shell/ConfirmSheet'),
-  date: () => import('./dates/form/DateSheet'),
-  dateDetail: () => import('./dates/detail/DetailSheet'),
-  dateLinks: () => import('./dates/LinksSheet'),
-  dateMemory: () => import('./dates/MemorySheet'),
-  dateMove: () => import('./dates/MoveSheet'),
-  dateOptions: () => import('./dates/OptionsSheet'),
-  dateReview: () => import('./dates/ReviewSheet'),
-  log: () => import('./health/LogSheet'),
-  period: () => import('./health/PeriodSheet'),
-  pastStarts: () => import('./health/PastStartsSheet'),
-  cycleHistory: () => import('./health/HistorySheet'),
-  cycleMethod: () => import('./health/MethodSheet'),
-  cyclePause: () => import('./health/PauseSheet'),
-  healthSharing: () => import('./health/SharingSheet'),
-  doctorSummary: () => import('./health/SummarySheet'),
-  entry: () => import('./wallet/EntrySheet'),
-  report: () => import('./wallet/ReportSheet'),
-  ownAccount: () => import('./link/OwnAccountSheet'),
-  server: () => import('./auth/ServerSheet'),
-  categories: () => import('./settings/CategoriesSheet'),
-  category: () => import('./settings/CategorySheet'),
-  displayName: () => import('./settings/DisplayNameSheet'),
-  zone: () => import('./settings/ZoneSheet'),
-  upcomingReminders: () => import('./settings/UpcomingRemindersSheet'),
-  password: () => import('./settings/PasswordSheet'),
-  unlink: () => import('./settings/UnlinkSheet'),
-  deleteAccount: () => import('./settings/DeleteAccountSheet'),
+  ...auth,
+  ...dates,
+  ...health,
+  ...link,
+  ...lock,
+  ...photos,
+  ...settings,
+  ...shell,
+  ...sync,
+  ...transfer,
+  ...wallet,
 };

@@ -34,3 +34,22 @@ export default {
   serverHint: 'You and your partner must use the same server.',
   unencrypted: 'This connection is not encrypted. Use it only on a network that you trust.',
 };
+
+export const errors = {
+  bad_email: 'Enter an e-mail address, like name@example.com.',
+  bad_credentials: 'The e-mail address or password is wrong.',
+  wrong_password: 'That is not your current password.',
+  email_first: 'Enter your e-mail address above first.',
+  bad_code: 'This code is wrong, used or out of date.',
+  email_taken: 'This address already has an account. Sign in, or reset its password.',
+  signup_closed: 'This server takes no new accounts.',
+  too_many_attempts: 'Too many tries. Wait {{minutes}} min and try again.',
+  tracker_taken: 'Your partner is already the tracker.',
+  code_length: 'An invite code has 6 characters.',
+  expired: 'Code expired\nAsk your partner for a new one.',
+  invalid: 'Invalid code\nCheck it and try again.',
+  used: 'Code already used\nAsk your partner for a new one.',
+  full: 'Couple already full\nA couple has two members at most.',
+  bad_address: 'Enter the server’s address, like wallet.example.com.',
+  insecure_address: 'This address is not encrypted. Use one that begins with https://.',
+};

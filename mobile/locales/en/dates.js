@@ -192,3 +192,11 @@ export default {
   import: 'Import an .ics file',
   exportAll: 'Export all dates as .ics',
 };
+
+export const errors = {
+  date_too_long: 'A date can last {{max}} days at most.',
+  bad_repeat: 'This repeat cannot be used ({{part}}).',
+  repeat_too_frequent: 'A date cannot repeat more often than daily.',
+  repeat_never: 'This repeat can never occur.',
+  repeat_ended: 'The repeat cannot end before the date starts.',
+};

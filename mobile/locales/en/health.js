@@ -222,3 +222,10 @@ export default {
     endPreview: 'Back to my view',
   },
 };
+
+export const errors = {
+  temperature_range: 'Enter a temperature from 35.00 to 42.00 °C.',
+  day_ahead: 'Choose today or an earlier day.',
+  period_too_long: 'Mark up to {{max}} days at a time.',
+  starts_too_close: 'This is within 14 days of another start. Enter one day for each period.',
+};

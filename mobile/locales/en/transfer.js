@@ -119,3 +119,23 @@ export default {
     doneText: 'Your shared calendar is up to date.',
   },
 };
+
+export const errors = {
+  export_failed: 'The file could not be saved. Please try again.',
+  export_too_early: 'Your records are still loading. Try again in a moment.',
+  file_unopened: 'The file could not be opened. Choose it again.',
+  file_empty: 'This file is empty.',
+  file_too_large: 'This file is larger than {{limit}}. Split it, or export a shorter time.',
+  file_too_long: 'This file holds more than {{max}} records. Split it and import each part.',
+  file_too_complex: 'This file takes too much to read. Split it and import each part.',
+  file_damaged: 'This file is damaged or cut short. Export it again.',
+  file_open_quote: 'A quotation mark (") in row {{row}} is never closed. Correct it and try again.',
+  file_locked: 'This zip has a password. Unpack it and choose the file inside.',
+  file_in_zip: 'This zip cannot be read as it is. Unpack it and choose the file inside.',
+  file_workbook: 'This is a workbook. Save it as CSV, and choose that.',
+  file_not_health: 'This is not an export from Apple Health, Clue, Flo or drip.',
+  file_no_columns: 'No header was found. Name the columns, like Date and Flow, or Period start.',
+  file_not_calendar: 'This is not a calendar file. Choose one that ends in .ics.',
+  import_stopped: 'The import was stopped, and nothing was saved. Please try again.',
+  import_busy: 'Other imports are running. Try again in a minute.',
+};

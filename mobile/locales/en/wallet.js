@@ -49,3 +49,11 @@ export default {
     spokenRow: '{{label}}, {{amount}}, {{percent}}%, {{change}} on the month before',
   },
 };
+
+export const errors = {
+  amount_range: 'Enter a whole amount from ¥1 to ¥9,999,999.',
+  too_far_ahead: 'Choose a day no more than a year ahead.',
+  category_exists: 'There is already a category with this name.',
+  category_in_use: 'This category has expenses. Archive it instead.',
+  category_fixed: 'This category cannot be deleted.',
+};

@@ -34,3 +34,23 @@ export default {
   serverHint: 'パートナーと同じサーバーを指定してください。',
   unencrypted: 'この接続は暗号化されていません。信頼できるネットワークでのみ使ってください。',
 };
+
+export const errors = {
+  bad_email: 'name@example.com の形式で入力してください。',
+  bad_credentials: 'メールアドレスまたはパスワードが違います。',
+  wrong_password: 'パスワードが違います。',
+  email_first: '先に上の欄へメールアドレスを入力してください。',
+  bad_code: 'コードが違うか、使用済みまたは期限切れです。',
+  email_taken: 'このアドレスは登録済みです。ログインするか、パスワードを再設定してください。',
+  signup_closed: 'このサーバーは新規登録を受け付けていません。',
+  too_many_attempts: '試行回数が多すぎます。{{minutes}}分後にもう一度お試しください。',
+  tracker_taken: 'すでにパートナーが周期を記録しています。',
+  code_length: '招待コードは6文字です。',
+  expired: 'コードの有効期限が切れています\n新しいコードをもらってください。',
+  invalid: 'コードが正しくありません\nもう一度確認してください。',
+  used: 'このコードは使用済みです\n新しいコードをもらってください。',
+  full: 'すでに連携済みです\n連携できるのはふたりまでです。',
+  bad_address: 'wallet.example.com の形式でサーバーのアドレスを入力してください。',
+  insecure_address:
+    'このアドレスは暗号化されていません。https:// で始まるアドレスを使ってください。',
+};

@@ -186,3 +186,11 @@ export default {
   import: '.icsファイルを取り込む',
   exportAll: 'すべてのデートを.icsで書き出す',
 };
+
+export const errors = {
+  date_too_long: '予定の長さは{{max}}日までです。',
+  bad_repeat: 'この繰り返しは使えません（{{part}}）。',
+  repeat_too_frequent: '1日に2回以上の繰り返しは使えません。',
+  repeat_never: 'この繰り返しに当てはまる日がありません。',
+  repeat_ended: '繰り返しの終了日は、予定の開始日以降にしてください。',
+};

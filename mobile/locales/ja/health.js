@@ -224,3 +224,10 @@ export default {
     endPreview: '自分の表示に戻る',
   },
 };
+
+export const errors = {
+  temperature_range: '35.00〜42.00℃の範囲で入力してください。',
+  day_ahead: '今日以前の日付を選んでください。',
+  period_too_long: '一度に記録できるのは{{max}}日間までです。',
+  starts_too_close: 'ほかの開始日から14日以内です。1回の生理につき1日を入力してください。',
+};

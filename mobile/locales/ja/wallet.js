@@ -49,3 +49,11 @@ export default {
     spokenRow: '{{label}}、{{amount}}、{{percent}}%、前月比 {{change}}',
   },
 };
+
+export const errors = {
+  amount_range: '¥1から¥9,999,999までの金額を入力してください。',
+  too_far_ahead: '1年先までの日付を選んでください。',
+  category_exists: '同じ名前のカテゴリがすでにあります。',
+  category_in_use: '支出があるカテゴリは削除できません。アーカイブしてください。',
+  category_fixed: 'このカテゴリは削除できません。',
+};

@@ -1,0 +1,4 @@
+/** The screen lock. */
+export default {};
+
+export const errors = {};

@@ -1,0 +1,2 @@
+/** What the phone itself asks for or lacks. */
+export default {};

@@ -1,0 +1,4 @@
+/** A date's photos. */
+export default {};
+
+export const errors = {};

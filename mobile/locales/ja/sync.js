@@ -1,0 +1,2 @@
+/** Needs a look, and the state of sync. */
+export default {};
