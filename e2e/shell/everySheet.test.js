@@ -1,63 +1,43 @@
 /**
  * Visits every tab and every registered sheet of a couple whose texts are all markup. Each must pass
  * axe-core in both schemes, and show that markup as text.
+ *
+ * Each file of `visits/` exports `{place: [[sheet, press, ...sheets that open from it]]}`. A press is
+ * a button's name, or `async (phone, couple) => {}`. The places are those of TRACKER and SUPPORTER
+ * below, `Link`, `FirstHealth` (no partner and no logs) and `PhonesOnly`. A file may also export
+ * `seed({world, a, b, dateEventId, categoryId})`, to add the records that its sheets need.
  */
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { readdirSync } from 'node:fs';
 import { after, before, test } from 'node:test';
 import { SHEETS } from '../../mobile/screens/sheets.js';
 import { checkBothSchemes, control } from '../testing/steps.js';
 import { startWorld } from '../testing/world.js';
+import { DATE, MARKUP, TODAY } from './markup.js';
 
-const TODAY = '2027-03-10';
-// Also what the translation library would expand, if it were given the chance.
-const MARKUP = '<b>$t(x){{y}}$&</b>';
-const DATE = `Date ${MARKUP}`;
-
-/** Sheets as the presses lead to them: `[sheet, button, ...sheets that open from it]`. */
-const TABS = {
-  Home: [['entry', 'Add deposit']],
-  Wallet: [
-    ['entry', 'Hotel'],
-    ['report', 'Report'],
-  ],
-  Dates: [
-    ['date', 'Add date'],
-    [
-      'dateDetail',
-      DATE,
-      ['dateLinks', 'Link expenses'],
-      ['dateMemory', 'Add a memory'],
-      ['dateMove', 'Move to another day'],
-    ],
-    ['dateOptions', 'Calendar options', ['dateImport', 'Import an .ics file']],
-  ],
-  Health: [
-    ['log', 'Edit today’s log'],
-    ['cycleMethod', 'How this is estimated'],
-    ['cycleHistory', 'Cycle history'],
-    ['period', 'Mark a past period'],
-    ['doctorSummary', 'Summary for a doctor'],
-    ['healthSharing', 'What I share'],
-    ['cyclePause', 'Pause predictions'],
-    ['healthImport', 'Import from another app'],
-  ],
-  Settings: [
-    ['displayName', 'Display name'],
-    ['zone', 'Time zone'],
-    ['categories', 'Categories', ['category', 'Add category']],
-    ['upcomingReminders', 'Upcoming reminders'],
-    ['password', 'Change password'],
-    ['confirm', 'Sign out other devices'],
-    ['unlink', 'Unlink couple'],
-    ['deleteAccount', 'Delete account'],
-  ],
+// A tab, or a tab and the view chosen on it.
+const TRACKER = [
+  'Home',
+  'Wallet',
+  'Dates',
+  'Dates/Agenda',
+  'Dates/Ideas',
+  'Dates/Past dates',
+  'Health',
+  'Settings',
+];
+const SUPPORTER = {
+  SupporterHome: 'Home',
+  SupporterHealth: 'Health',
+  SupporterSettings: 'Settings',
 };
-const PAST_DATES = [['dateReview', 'Year in review']];
-const LINK = [['ownAccount', 'My account']];
-const FIRST_HEALTH = [['pastStarts', 'Add past starts']];
-// A browser's server is the one that its page came from.
-const PHONES_ONLY = [['server']];
+const ELSEWHERE = ['Link', 'FirstHealth', 'PhonesOnly'];
+
+const features = await Promise.all(
+  readdirSync(new URL('visits', import.meta.url)).map((file) => import(`./visits/${file}`)),
+);
+const sheetsAt = (place) => features.flatMap((feature) => feature.default[place] ?? []);
 
 let world;
 before(async () => (world = await startWorld({ now: `${TODAY}T03:00:00Z` })));
@@ -72,14 +52,18 @@ async function check(phone) {
   assert.doesNotMatch(shown.replaceAll(MARKUP, ''), /<\/b>|&lt;|could not be shown/);
 }
 
-async function visit(phone, sheets, depth = 0) {
+/** @param checked the sheets that this test has checked, which it then only passes through */
+async function visit(phone, sheets, { couple, checked = new Set(), depth = 0 } = {}) {
   const dialog = phone.page.getByRole('dialog', { includeHidden: true }).nth(depth);
   const within = depth > 0 ? phone.page.getByRole('dialog') : phone.page;
-  for (const [, name, ...further] of sheets) {
-    await within.getByRole('button', { name }).last().click();
+  for (const [sheet, press, ...further] of sheets) {
+    if (typeof press === 'function') await press(phone, couple);
+    else await within.getByRole('button', { name: press }).last().click();
     await dialog.getByRole('heading').first().waitFor();
-    await check(phone);
-    await visit(phone, further, depth + 1);
+    const way = `${sheet} by ${press}`;
+    if (!checked.has(way)) await check(phone);
+    checked.add(way);
+    await visit(phone, further, { couple, checked, depth: depth + 1 });
     await dialog.getByRole('button', { name: 'Close', exact: true }).click();
     await dialog.waitFor({ state: 'detached' });
   }
@@ -102,37 +86,48 @@ async function coupleOfMarkup() {
     ...['2027-01-01', '2027-01-29', '2027-02-26'].map((day) => log(day, { periodFlag: 'start' })),
     log(TODAY, { mood: 4, basalTemp: 36.55 }),
   ]);
+  for (const { seed } of features) await seed?.({ world, a, b, dateEventId, categoryId });
   return { a, b };
 }
 
 test('no registered sheet is left out here', () => {
   const namesIn = (sheets) => sheets.flatMap(([name, , ...further]) => [name, ...namesIn(further)]);
-  const all = [...Object.values(TABS), PAST_DATES, LINK, FIRST_HEALTH, PHONES_ONLY].flat();
+  const all = [...TRACKER, ...Object.keys(SUPPORTER), ...ELSEWHERE].flatMap(sheetsAt);
   assert.deepEqual(new Set(namesIn(all)), new Set(Object.keys(SHEETS)));
 });
 
-test('the tracker’s tabs and their sheets', async (t) => {
-  const phone = await world.openPhone(t, { user: (await coupleOfMarkup()).a });
+let tracker;
+async function openTracker() {
+  const couple = await coupleOfMarkup();
+  const phone = await world.openPhone(null, { user: couple.a });
   await phone.sees(`Hi, ${MARKUP}`);
-  for (const [tab, sheets] of Object.entries(TABS)) {
+  return { phone, couple, checked: new Set() };
+}
+
+for (const place of TRACKER) {
+  test(`the tracker’s ${place} and its sheets`, async () => {
+    tracker ??= await openTracker();
+    const { phone, ...options } = tracker;
+    const [tab, view] = place.split('/');
+    // A failed visit leaves its sheet open, which must not fail the next place too.
+    if (await phone.page.getByRole('dialog').count()) await phone.page.reload();
+    await phone.openTab(tab);
+    if (view) await phone.page.getByRole('radio', { name: view }).click();
+    await check(phone);
+    await visit(phone, sheetsAt(place), options);
+    assert.deepEqual(phone.faults, []);
+  });
+}
+
+test('the supporting partner’s tabs and their sheets', async (t) => {
+  const couple = await coupleOfMarkup();
+  const phone = await world.openPhone(t, { user: couple.b });
+  await phone.page.getByTestId('balance').getByText('¥').first().waitFor();
+  for (const [place, tab] of Object.entries(SUPPORTER)) {
     await phone.openTab(tab);
     await check(phone);
-    await visit(phone, sheets);
+    await visit(phone, sheetsAt(place), { couple });
   }
-  await phone.openTab('Dates');
-  for (const name of ['Agenda', 'Ideas', 'Past dates']) {
-    await phone.page.getByRole('radio', { name }).click();
-    await check(phone);
-  }
-  await visit(phone, PAST_DATES);
-});
-
-test('the supporting partner’s Home and Health', async (t) => {
-  const phone = await world.openPhone(t, { user: (await coupleOfMarkup()).b });
-  await phone.sees('¥24,800');
-  await check(phone);
-  await phone.openTab('Health');
-  await check(phone);
 });
 
 test('the screens of someone with no partner', async (t) => {
@@ -147,8 +142,8 @@ test('the screens of someone with no partner', async (t) => {
   await press('Create code');
   await phone.sees('Waiting for partner');
   await check(phone);
-  await visit(phone, LINK);
+  await visit(phone, sheetsAt('Link'));
   await press('My health log');
   await check(phone);
-  await visit(phone, FIRST_HEALTH);
+  await visit(phone, sheetsAt('FirstHealth'));
 });

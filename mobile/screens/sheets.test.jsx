@@ -1,4 +1,6 @@
 /** Every registered sheet renders under the phone presets. */
+import { existsSync, readdirSync } from 'node:fs';
+import path from 'node:path';
 import { addDays } from '@couple-wallet/core/days';
 import { dayIn } from '@couple-wallet/core/zones';
 import { screen } from '@testing-library/react-native';
@@ -16,17 +18,18 @@ const records = {
   logs: [-66, -38, -10].map((days) => ({ day: addDays(today, days), periodFlag: 'start' })),
 };
 
-/** What a sheet cannot open without. */
-const PROPS = {
-  confirm: { title: 'Sure?', choices: [] },
-  dateDetail: { id },
-  dateLinks: { id },
-  dateMemory: { id },
-  dateMove: { id },
-  log: { day: today },
-  report: { month: today.slice(0, 7) },
-  zone: { value: 'Asia/Tokyo' },
-};
+// Each folder's `testing/sheetProps.js` gives its sheets' props, and may export further `records`.
+const folders = readdirSync(__dirname)
+  .map((folder) => path.join(__dirname, folder, 'testing/sheetProps.js'))
+  .filter(existsSync)
+  .map((file) => require(file));
+
+const PROPS = Object.assign({}, ...folders.map((folder) => folder.default({ id, today })));
+for (const folder of folders) {
+  for (const [kind, more] of Object.entries(folder.records?.({ id, today }) ?? {})) {
+    records[kind] = [...(records[kind] ?? []), ...more];
+  }
+}
 
 test.each(Object.keys(SHEETS))('the sheet %s opens', async (name) => {
   await renderSheet(name, PROPS[name], { records });

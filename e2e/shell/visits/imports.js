@@ -1,0 +1,6 @@
+/** The presses that lead to the sheets of imports. `everySheet.test.js` describes the shape. */
+
+export default {
+  Dates: [['dateOptions', 'Calendar options', ['dateImport', 'Import an .ics file']]],
+  Health: [['healthImport', 'Import from another app']],
+};
