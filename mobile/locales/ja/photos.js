@@ -1,4 +1,6 @@
 /** A date's photos. */
-export default {};
+export default {
+  month: { us: 'ふたり' },
+};
 
 export const errors = {};

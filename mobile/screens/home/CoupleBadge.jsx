@@ -1,18 +1,18 @@
-/** The two partners' initials, side by side. */
+/** The two partners' initials, side by side, each in their own colour. */
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { makeStyles } from '@/components/theme';
+import { makeStyles, useTheme } from '@/components/theme';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
-import { ARTWORK } from '@/constants/palette';
+import { usePeople } from '@/hooks/people';
 import { useText } from '@/locales';
 
-const GROUNDS = [ARTWORK.yellow, ARTWORK.blush];
-
-export function CoupleBadge({ names }) {
+export function CoupleBadge() {
   const styles = useStyles();
   const { t } = useText();
-  const [first, second] = names;
+  const { colors } = useTheme();
+  const { people } = usePeople();
+  const [first, second] = people.map(({ name }) => name);
   if (!first || !second) return null;
   return (
     <View
@@ -21,16 +21,16 @@ export function CoupleBadge({ names }) {
       aria-label={t('home.couple', { first, second })}
       style={styles.pair}
     >
-      {names.map((name, place) => {
+      {people.map(({ id, name, tint }) => {
         const initial = name.match(/[\p{L}\p{N}]/u)?.[0].toUpperCase();
         return (
-          <View key={place} style={[styles.circle, { backgroundColor: GROUNDS[place] }]}>
+          <View key={id} style={[styles.circle, { backgroundColor: colors.tints[tint] }]}>
             {initial ? (
-              <Text variant="strong" color={ARTWORK.ink} allowFontScaling={false}>
+              <Text variant="strong" color={colors.inks[tint]} allowFontScaling={false}>
                 {initial}
               </Text>
             ) : (
-              <Icon name="happy-outline" color={ARTWORK.ink} />
+              <Icon name="happy-outline" color={colors.inks[tint]} />
             )}
           </View>
         );
