@@ -1,6 +1,6 @@
 /** One month of the wallet, read through the month index so that earlier years cost nothing. */
 import { sumYen } from '@couple-wallet/core/money';
-import { newestFirst } from '@couple-wallet/core/wallet/entries';
+import { listEntries } from '@couple-wallet/core/wallet/entries';
 import { monthlyReport, reportMonths } from '@couple-wallet/core/wallet/report';
 import { useMemo } from 'react';
 import { useToday } from '@/hooks/clock';
@@ -15,7 +15,7 @@ export function useWalletMonth(month) {
   const expenses = useRecordsBy('expenses', 'month', month);
   return useMemo(
     () => ({
-      entries: newestFirst({ deposits, expenses }),
+      entries: listEntries({ deposits, expenses }),
       paidIn: sumYen(deposits),
       spent: sumYen(expenses),
     }),
