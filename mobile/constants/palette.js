@@ -50,7 +50,20 @@ const light = {
     teal: '#00695C',
     yellow: '#6F5A00',
   },
-  chart: ['#4E8CFF', '#FFCA3A', '#8AC926', '#FF595E', '#1982C4', '#9B6BD3', '#FF924C', '#8A8A8A'],
+  chart: [
+    '#4E8CFF',
+    '#FFCA3A',
+    '#8AC926',
+    '#FF595E',
+    '#1982C4',
+    '#9B6BD3',
+    '#FF924C',
+    '#8A8A8A',
+    '#E05FB0',
+    '#00A896',
+    '#8D5B3C',
+    '#3F3D9E',
+  ],
   cycle: {
     period: '#C2185B',
     onPeriod: '#FFFFFF',
@@ -113,7 +126,20 @@ const dark = {
     teal: '#6FD9C8',
     yellow: '#EBD869',
   },
-  chart: ['#6FA2FF', '#FFCA3A', '#9BD43F', '#FF7A7E', '#45B4E0', '#B48CE6', '#FFA569', '#A0A6AD'],
+  chart: [
+    '#6FA2FF',
+    '#FFCA3A',
+    '#9BD43F',
+    '#FF7A7E',
+    '#45B4E0',
+    '#B48CE6',
+    '#FFA569',
+    '#A0A6AD',
+    '#F08CCB',
+    '#3FD0BE',
+    '#C49A7C',
+    '#C9C8FF',
+  ],
   cycle: {
     period: '#FF8FB3',
     onPeriod: '#33071A',
@@ -141,6 +167,10 @@ export const ARTWORK = {
 };
 
 export const PALETTES = { light, dark };
+
+/** A chart colour for any place from 0: the palette's own, then hues a golden angle apart, so that none repeats. */
+export const chartColor = ({ chart }, place) =>
+  chart[place] ?? `hsl(${((place * 137.508) % 360).toFixed(1)}, 55%, ${[42, 70, 54][place % 3]}%)`;
 
 /** What the full-colour screens before Home (welcome, profile, link) change. */
 export const POSTER_COLORS = {
