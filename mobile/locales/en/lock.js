@@ -1,4 +1,46 @@
 /** The screen lock. */
-export default {};
+export default {
+  section: 'Privacy',
+  title: 'App lock',
+  isOn: 'On for this device',
+  isOff: 'Off',
+  about: 'It locks the screen on this device, and does not encrypt your records.',
+  choose: 'Choose a 4-digit PIN',
+  repeat: 'Enter it again',
+  differed: 'They did not match. Start again.',
+  enter: 'Enter your PIN',
+  progress: '{{typed}} of {{length}} digits entered',
+  deleteDigit: 'Delete the last digit',
+  wrong: 'Wrong PIN. Try again.',
+  waitSeconds_one: 'Try again in a second.',
+  waitSeconds_other: 'Try again in {{count}} seconds.',
+  waitMinutes_one: 'Try again in a minute.',
+  waitMinutes_other: 'Try again in {{count}} minutes.',
+  forgot: 'Forgot your PIN?',
+  forgotText:
+    'Your account’s password turns the lock off. This needs a connection. Your records and unsent changes stay.',
+  cleared: 'The lock is off. You can choose a new PIN in Settings.',
+  after: 'Lock after leaving the app',
+  afterHint: 'It also locks each time the app starts.',
+  away: {
+    0: 'Immediately',
+    1: 'After 1 minute',
+    5: 'After 5 minutes',
+    15: 'After 15 minutes',
+    60: 'After 1 hour',
+  },
+  biometrics: 'Unlock with face or fingerprint',
+  biometricsHint: 'Any face or finger that this phone knows will open the app.',
+  biometricsPrompt: 'Unlock the app',
+  useBiometrics: 'Use face or fingerprint',
+  usePin: 'Use PIN',
+  change: 'Change PIN',
+  changed: 'PIN changed',
+  turnOff: 'Turn off the lock',
+  turnedOn: 'App lock is on',
+  turnedOff: 'App lock is off',
+  hideCycle: 'Hide the cycle on Home',
+  hideCycleHint: 'It stays in Health.',
+};
 
 export const errors = {};

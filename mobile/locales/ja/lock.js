@@ -1,4 +1,40 @@
 /** The screen lock. */
-export default {};
+export default {
+  section: 'プライバシー',
+  title: 'アプリのロック',
+  isOn: 'この端末でオン',
+  isOff: 'オフ',
+  about: 'この端末の画面をロックします。記録の暗号化は行いません。',
+  choose: '4桁の暗証番号を決めてください',
+  repeat: 'もう一度入力してください',
+  differed: '一致しません。やり直してください。',
+  enter: '暗証番号を入力',
+  progress: '{{length}}桁中{{typed}}桁を入力済み',
+  deleteDigit: '1桁消す',
+  wrong: '暗証番号が違います。',
+  waitSeconds_one: '{{count}}秒後にお試しください。',
+  waitSeconds_other: '{{count}}秒後にお試しください。',
+  waitMinutes_one: '{{count}}分後にお試しください。',
+  waitMinutes_other: '{{count}}分後にお試しください。',
+  forgot: '暗証番号を忘れたとき',
+  forgotText:
+    'アカウントのパスワードでロックをオフにできます（通信が必要です）。記録と未送信の変更はそのまま残ります。',
+  cleared: 'ロックをオフにしました。設定から新しい暗証番号を決められます。',
+  after: 'アプリを離れてからロックするまで',
+  afterHint: 'アプリの起動時にも毎回ロックします。',
+  away: { 0: 'すぐに', 1: '1分後', 5: '5分後', 15: '15分後', 60: '1時間後' },
+  biometrics: '顔や指紋でロックを解除',
+  biometricsHint: 'この端末に登録されているすべての顔・指紋で開けます。',
+  biometricsPrompt: 'アプリのロックを解除',
+  useBiometrics: '顔や指紋で解除',
+  usePin: '暗証番号を使う',
+  change: '暗証番号を変更',
+  changed: '暗証番号を変更しました',
+  turnOff: 'ロックをオフにする',
+  turnedOn: 'ロックをオンにしました',
+  turnedOff: 'ロックをオフにしました',
+  hideCycle: 'ホームに周期を表示しない',
+  hideCycleHint: '「体調」タブには表示されます。',
+};
 
 export const errors = {};

@@ -1,0 +1,3 @@
+/** On a phone, the keypad's own keys are the only ones. */
+
+export const useTypedKeys = () => {};
