@@ -1,6 +1,7 @@
 /** Turns records, preferences and the time into the reminders that one person should get. */
 import { occurrencesBetween } from '../calendar/occurrences.js';
-import { addDays, addMonthsToDay, eachDay, firstDayOf, monthOf, monthsFrom } from '../days.js';
+import { addDays, eachDay, firstDayOf, monthOf, monthsFrom } from '../days.js';
+import { payInStatus } from '../wallet/payingIn.js';
 import { dayIn, instantAt, wallClock } from '../zones.js';
 
 // iOS keeps 64 pending notices and silently drops the rest.
@@ -29,14 +30,12 @@ function periodNotices({ user, partner, prediction }) {
   return [{ day: addDays(start, -3), about: { day: start, name: partner.displayName } }];
 }
 
-// A deposit on a closing day counts for the month that it closes.
-function depositReminders({ user, deposits, closingDay }, from, to) {
-  const paidOn = deposits.filter(({ payerId }) => payerId === user.id).map(({ on }) => on);
+/** `{day, about: {day}}` for each closing day of those months that the user has not paid in for. */
+export function depositReminders({ user, deposits, shares = [], closingDay }, from, to) {
   const reminders = [];
   for (const month of monthsFrom(monthOf(from), monthOf(addDays(to, 2)))) {
     const closing = addDays(firstDayOf(month), closingDay - 1);
-    const lastClosing = addMonthsToDay(closing, -1);
-    if (!paidOn.some((on) => on > lastClosing && on <= closing)) {
+    if (!payInStatus({ deposits, shares }, user.id, closing).done) {
       reminders.push({ day: addDays(closing, -2), about: { day: closing } });
     }
   }

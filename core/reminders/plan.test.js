@@ -136,7 +136,9 @@ describe('the period notice', () => {
 
 describe('the deposit reminder', () => {
   const next = (facts) => upcoming('depositReminder', facts).slice(0, 2);
-  const paid = (on, payerId = 'ren') => ({ deposits: [{ on, payerId }] });
+  const paid = (on, payerId = 'ren') => ({
+    deposits: [{ on, payerId, amount: 1000, purpose: 'payIn' }],
+  });
 
   for (const [closingDay, days] of [
     [1, ['2027-01-30', '2027-02-27']],

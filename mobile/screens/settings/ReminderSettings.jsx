@@ -27,7 +27,8 @@ export function PermissionBanner() {
   );
 }
 
-function Reminder({ kind }) {
+/** One kind's switch, with its time while it is on. */
+export function Reminder({ kind }) {
   const { t } = useText();
   const on = usePreferenceField(kind);
   const time = usePreferenceField(`${kind}Time`);
@@ -49,9 +50,9 @@ export function ReminderSettings() {
   return (
     <Card>
       <Stack gap="lg">
-        <Reminder kind="dateReminder" />
-        <Reminder kind="depositReminder" />
-        {partner.isTracker && <Reminder kind="periodNotice" />}
+        {partner && <Reminder kind="dateReminder" />}
+        {partner && <Reminder kind="depositReminder" />}
+        {partner?.isTracker && <Reminder kind="periodNotice" />}
         {user.isTracker && <Reminder kind="morningPrompt" />}
         <Toggle label={t('reminders.details')} hint={t('reminders.detailsHint')} {...details} />
       </Stack>
