@@ -4,32 +4,39 @@ import { sumYen } from '../money.js';
 import { dayIn } from '../zones.js';
 import { occurrencesBetween } from './occurrences.js';
 import { rankPlaces } from './search.js';
-import { hasEnded, isOn, spanOf } from './when.js';
+import { hasEnded, isOurs, spanOf } from './when.js';
 
 const FAVOURITES = 5;
 
-/** The dates that began in a year and have ended. */
+/** The dates for both that began in a year and have ended. */
 export function datesOfYear(events, year, { now, zone }) {
   const [first, last] = [makeDay(year, 1, 1), makeDay(year, 12, 31)];
   const today = dayIn(now, zone);
   return occurrencesBetween(events, first, last < today ? last : today, zone).filter(
-    (date) => isOn(date) && spanOf(date, zone).first >= first && hasEnded(date, now, zone),
+    (date) => isOurs(date) && spanOf(date, zone).first >= first && hasEnded(date, now, zone),
   );
 }
 
 /**
  * `{count, total, average, months, places, best}` for a year's dates. A date's whole cost counts in
- * the month that it began, and the average is over the dates that have expenses.
- * @param amounts what each of the dates cost
+ * the month that it began, and the average is over the dates that have expenses. A trip and its
+ * parts count as one date.
+ * @param amounts what each of the dates cost by itself
  */
 export function reviewYear(dates, amounts, year, zone) {
-  const costs = dates
-    .map((date, at) => ({ day: spanOf(date, zone).first, amount: amounts[at] }))
+  const byId = new Map(dates.map((date) => [date.id, date]));
+  const wholes = new Map();
+  dates.forEach((date, at) => {
+    const whole = byId.get(date.tripId) ?? date;
+    wholes.set(whole, (wholes.get(whole) ?? 0) + amounts[at]);
+  });
+  const costs = [...wholes]
+    .map(([date, amount]) => ({ day: spanOf(date, zone).first, amount }))
     .filter(({ amount }) => amount > 0);
   const total = sumYen(costs);
   const rated = dates.filter((date) => date.rating).reverse();
   return {
-    count: dates.length,
+    count: wholes.size,
     total,
     average: costs.length > 0 ? Math.round(total / costs.length) : 0,
     months: monthsFrom(`${year}-01`, `${year}-12`).map((month) => ({

@@ -2,7 +2,7 @@
 import { addMonths, monthOf } from '../days.js';
 import { dayIn } from '../zones.js';
 import { indexOf, occurrencesIn } from './occurrences.js';
-import { hasEnded, isOn, ownDayOf, spanOf } from './when.js';
+import { hasEnded, isOurs, ownDayOf, spanOf } from './when.js';
 
 /** How far ahead repeats are followed. It reaches the next February 29. */
 export const MONTHS_OF_REPEATS = 96;
@@ -46,17 +46,17 @@ function take(dates, limit, keep) {
 export const comingDates = (events, { now, zone, limit, keep = () => true }) =>
   take(walkForward(events, now, zone), limit, keep);
 
-/** The dates that have ended, newest first, without the cancelled ones. */
+/** The dates for both that have ended, newest first, without the cancelled ones. */
 export const pastDates = (events, { now, zone, limit }) =>
-  take(walkBack(events, now, zone), limit, isOn);
+  take(walkBack(events, now, zone), limit, isOurs);
 
-/** The next date that will happen. One that began earlier today gives way to a later one today. */
+/** The next date for both. One that began earlier today gives way to a later one today. */
 export function nextDate(events, { now, zone }) {
   const today = dayIn(now, zone);
-  const coming = comingDates(events, { now, zone, limit: 1, keep: isOn });
+  const coming = comingDates(events, { now, zone, limit: 1, keep: isOurs });
   const hasBegun = (date) => date.startsAt && !date.endsAt && Date.parse(date.startsAt) < now;
   if (!coming[0] || !hasBegun(coming[0])) return coming[0] ?? null;
-  const keep = (date) => isOn(date) && !hasBegun(date);
+  const keep = (date) => isOurs(date) && !hasBegun(date);
   const [later] = comingDates(events, { now, zone, limit: 1, keep });
   return later && spanOf(later, zone).first <= today ? later : coming[0];
 }

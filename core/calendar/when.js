@@ -8,6 +8,9 @@ export const isIdea = (event) => !event.startsAt && !event.startDay;
 /** Whether a date is meant to happen, or did. */
 export const isOn = (event) => !event.cancelled;
 
+/** Whether a date is for both partners, and not cancelled. */
+export const isOurs = (event) => isOn(event) && !event.who;
+
 /** A date's first day, or its instant in UTC: text by which dates can be roughly ordered. */
 export const startOf = (event) => event.startDay ?? event.startsAt;
 

@@ -30,12 +30,19 @@ ICAL.foldLength = 74;
 const { icalendar } = ICAL.design;
 const DESIGN = { ...icalendar, value: { ...icalendar.value, recur: {} } };
 
-const stringify = (jCal) => `${ICAL.stringify.component(jCal, DESIGN)}\r\n`;
+/** A jCal component as lines of the file. */
+export const stringify = (jCal) => `${ICAL.stringify.component(jCal, DESIGN)}\r\n`;
 
-const text = (name, value) =>
+/** A jCal text property; nothing for empty text. */
+export const text = (name, value) =>
   value && [name, {}, 'text', value.replace(/\r\n?/g, '\n').replace(CONTROL_CHARACTERS, '')];
-const day = (name, value) => [name, {}, 'date', value];
-const utc = (name, instant) => instant && [name, {}, 'date-time', `${instant.slice(0, 19)}Z`];
+
+/** A jCal property that holds a day. */
+export const day = (name, value) => [name, {}, 'date', value];
+
+/** A jCal property that holds an instant; nothing for none. */
+export const utc = (name, instant) =>
+  instant && [name, {}, 'date-time', `${instant.slice(0, 19)}Z`];
 
 function zoned(name, instant, zone) {
   if (!instant || zone === 'UTC') return utc(name, instant);

@@ -28,6 +28,7 @@ export default {
     found: { title: 'Nothing found', text: 'No date has “{{query}}”. Try another word.' },
   },
 
+  aSurprise: 'A surprise',
   allDay: 'All day',
   someDay: 'Some day',
   cancelled: 'Cancelled',
@@ -57,6 +58,7 @@ export default {
     zone: 'Time zone',
     place: 'Place',
     memo: 'Memo',
+    who: 'Whose plan',
     repeat: 'Repeat',
     interval: 'Once every',
     until: 'Repeat until (optional)',

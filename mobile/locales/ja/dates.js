@@ -31,6 +31,7 @@ export default {
     },
   },
 
+  aSurprise: 'サプライズ',
   allDay: '終日',
   someDay: '日にち未定',
   cancelled: '中止',
@@ -55,6 +56,7 @@ export default {
     zone: 'タイムゾーン',
     place: '場所',
     memo: 'メモ',
+    who: 'だれの予定',
     repeat: '繰り返し',
     interval: '間隔',
     until: '繰り返しの終了日（任意）',

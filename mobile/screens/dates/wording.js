@@ -7,8 +7,12 @@ import { daysBetween } from '@couple-wallet/core/days';
 import { wallClock } from '@couple-wallet/core/zones';
 import { joined } from '@/locales/formats';
 
+/** A date's title; the partner's surprise has none but "A surprise". */
+export const titleOf = (date, { t }) => (date.withheld ? t('dates.aSurprise') : date.title);
+
 /** A date's title after its emoji. */
-export const fullTitle = ({ emoji, title }) => (emoji ? `${emoji} ${title}` : title);
+export const fullTitle = (date, text) =>
+  [date.emoji, titleOf(date, text)].filter(Boolean).join(' ');
 
 /** '1,000' */
 export const grouped = (count, { language }) => count.toLocaleString(language);

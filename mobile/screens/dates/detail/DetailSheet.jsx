@@ -83,7 +83,7 @@ export default withDate(function DetailSheet({ date, view, isGone, close }) {
   // An occurrence's own record is written by whoever touches it first, who need not have added it.
   const original = partsOf(view.events, date.seriesId).at(-1) ?? date;
   const author = useMemberName()(original.createdBy);
-  const title = fullTitle(date);
+  const title = fullTitle(date, { t });
 
   async function edit() {
     const saved = await openSheet('date', { id });
