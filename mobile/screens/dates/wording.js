@@ -8,7 +8,7 @@ import { wallClock } from '@couple-wallet/core/zones';
 import { joined } from '@/locales/formats';
 
 /** A date's title; the partner's surprise has none but "A surprise". */
-export const titleOf = (date, { t }) => (date.withheld ? t('dates.aSurprise') : date.title);
+export const titleOf = (date, text) => (date.withheld ? text.t('dates.aSurprise') : date.title);
 
 /** A date's title after its emoji. */
 export const fullTitle = (date, text) =>
