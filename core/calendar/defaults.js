@@ -30,10 +30,6 @@ export const EVENT_DEFAULTS = {
   cancelled: false,
   rating: null,
   memory: '',
-  // Null for both partners, or the member whose own plan it is.
-  who: null,
-  tripId: null,
-  surprise: false,
   // An occurrence with a record of its own names its series and the day that it stands in for.
   // A series that continues another names that one, and no day.
   seriesId: null,
