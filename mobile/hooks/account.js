@@ -1,6 +1,7 @@
 /** The session, the profile and the couple. Unlike records, these need the server's answer. */
 import { useMemo } from 'react';
-import { checkServerAddress } from '@/services/serverAddress';
+import { newId } from '@/services/ids';
+import { checkServerAddress, isOnThisDevice } from '@/services/serverAddress';
 import { appStore } from '@/store';
 import { readDeviceZone } from './clock';
 import { readState, useAppState } from './records';
@@ -33,16 +34,29 @@ export const callServer = (options) => appStore.call(options);
 /** Takes in at once what a call has changed on the server. */
 export const catchUp = () => appStore.catchUp();
 
-async function authenticate(url, data, onRecoveryCode) {
-  const { token, recoveryCode } = await callServer({ method: 'POST', url, data });
-  if (recoveryCode) onRecoveryCode?.(recoveryCode);
-  await appStore.beginSession(token);
+let retryKey = null;
+
+/**
+ * Runs `work(headers)` with an Idempotency-Key that stays the same until some such work succeeds.
+ * Submitting a form again after a lost reply therefore finishes what the first try began.
+ */
+export async function withRetryKey(work) {
+  retryKey ??= newId();
+  await work({ 'Idempotency-Key': retryKey });
+  retryKey = null;
 }
+
+const authenticate = (url, data, onRecoveryCode) =>
+  withRetryKey(async (headers) => {
+    const { token, recoveryCode } = await callServer({ method: 'POST', url, data, headers });
+    if (recoveryCode) onRecoveryCode?.(recoveryCode);
+    await appStore.beginSession(token);
+  });
 
 /** Takes `{email, password}`. */
 export const signIn = (credentials) => authenticate('/auth/login', credentials);
 
-/** Takes `{email, password}`. `onRecoveryCode` is called before the status turns to signed in. */
+/** Takes `{email, password, code?}`. `onRecoveryCode` is called before the user is signed in. */
 export const signUp = (credentials, onRecoveryCode) =>
   authenticate('/auth/signup', { ...credentials, timezone: readDeviceZone() }, onRecoveryCode);
 
@@ -82,12 +96,13 @@ export async function deleteAccount(password) {
   await wipe();
 }
 
-/** `{address, unencrypted, problem}` of the server in use; `problem` says why it cannot be. */
+/** `{address, unencrypted, onThisDevice, problem}` of the server in use; `problem` says why it cannot be. */
 export function useServerAddress() {
   const server = useAppState((state) => state.server);
   return useMemo(() => {
     try {
-      return checkServerAddress(server ?? '');
+      const checked = checkServerAddress(server ?? '');
+      return { ...checked, onThisDevice: isOnThisDevice(checked.address) };
     } catch (problem) {
       return { address: server ?? '', unencrypted: false, problem };
     }

@@ -27,6 +27,9 @@ function parse(text) {
   }
 }
 
+/** Whether a checked address means the device itself, and so leads nowhere from another. */
+export const isOnThisDevice = (address) => THIS_DEVICE.test(new URL(address).hostname);
+
 /** Reads a typed address: `{address, unencrypted}`. Throws a Problem if it is wrong or unsafe. */
 export function checkServerAddress(typed, { allowPrivateNetwork = Boolean(trialPort) } = {}) {
   const refuse = (code, message) => new Problem(code, message, { field: 'server' });

@@ -1,8 +1,16 @@
-/** The account's password and sessions. Both calls need the server, and throw a Problem. */
-import { callServer } from '@/hooks/account';
+/** The account's password, recovery code and sessions. Each call throws a Problem if it fails. */
+import { callServer, withRetryKey } from '@/hooks/account';
+import { holdRecoveryCode } from '@/hooks/recoveryCode';
 
 /** Takes `{password, newPassword}`, and signs out every other device. */
-export const changePassword = (data) => callServer({ method: 'POST', url: '/auth/password', data });
+export const changePassword = (data) =>
+  withRetryKey((headers) => callServer({ method: 'POST', url: '/auth/password', data, headers }));
+
+/** Takes `{password}`, voids the recovery code, and holds a new one for the user to save. */
+export async function replaceRecoveryCode(data) {
+  const { recoveryCode } = await callServer({ method: 'POST', url: '/auth/recovery-code', data });
+  holdRecoveryCode(recoveryCode);
+}
 
 /** Ends every session but this one. */
 export const signOutOtherDevices = () => callServer({ method: 'POST', url: '/auth/logout-others' });

@@ -11,6 +11,7 @@ export default {
 
   title: 'Link with your partner',
   text: 'One of you creates a code, and the other enters it.',
+  waitingText: 'Have your partner scan this, or send it as a link.',
   take: 'Enter code',
   takeTitle: 'Enter your partner’s code',
   create: 'Create code',
@@ -20,13 +21,24 @@ export default {
   ranOut: 'Your last code has expired.',
   waiting: 'Waiting for partner',
   share: 'Share code',
-  message: 'Link with me in Couple Shared Wallet. My invite code, good for 24 hours: {{code}}',
+  message:
+    'Link with me in Couple Shared Wallet. My invite code, good for 24 hours: {{code}}\n{{link}}',
+  qrCode: 'QR code of your invite',
+  onlyHere: 'This server’s address works only on this device, so the link opens nowhere else.',
+  invitedTitle: 'You have an invite',
+  invitedText: 'Linking shares your wallet, dates and cycle with whoever sent it.',
+  alreadyLinked: 'You are already linked, so this invite was not used.',
+  ownInvite: 'That is your own invite. Send it to your partner.',
   inviteCode: 'Invite code',
-  inviteCodeHint: 'The 6 characters on your partner’s screen.',
+  inviteCodeHint: 'The 6 characters on your partner’s screen, or paste their whole message.',
   join: 'Link',
   roleLost:
     '{{name}} already tracks a cycle, and a couple has one tracker, so you joined as the supporting partner. Your own logs are kept.',
   ended: 'You are no longer linked with your partner. Your own health log is kept.',
+  partnerLeft: {
+    unlinked: 'Your partner unlinked on {{day}}',
+    deleted: 'Your partner deleted their account on {{day}}',
+  },
   health: 'My health log',
   account: 'My account',
 };

@@ -76,8 +76,45 @@ export default {
     title: 'Change password',
     current: 'Current password',
     new: 'New password',
-    hint: 'At least 8 characters. Your other devices will be signed out.',
+    hint: 'At least 8 characters. Your other devices will be signed out, and your calendar feed ends.',
     done: 'Password changed',
+  },
+  recoveryCode: {
+    title: 'New recovery code',
+    text: 'A recovery code lets you back in if you forget your password. Making a new one voids the old.',
+    confirm: 'Make the code',
+  },
+  setUp: {
+    cardTitle: 'You are linked!',
+    cardText: 'Take a minute to set your first day together, the closing day and reminders.',
+    open: 'Set up',
+    title: 'A quick set-up',
+    text: 'All of it is optional, and can be changed later.',
+    reminders: 'Your reminders',
+  },
+  feed: {
+    title: 'Reminders in your calendar',
+    note: 'They ring even when this app is closed',
+    text: 'Subscribe your phone’s calendar to a private feed, and it rings even when this app is closed.',
+    holds: 'Your dates’ titles and times, and the deposit reminder.',
+    leavesOut: 'No amounts, places, memos or surprise details, and nothing about the cycle.',
+    caveats: 'Good to know',
+    late: 'Calendars refresh late, some only once a day. A last-minute change may not arrive in time.',
+    iphone:
+      'On an iPhone, switch off “Remove Alerts” when you subscribe, and keep the calendar’s “Event Alerts” on.',
+    google:
+      'Google Calendar fetches the feed through Google, which can then read it. Add it on Google’s website under “From URL”, and set its notifications there.',
+    secret: 'Anyone with the address can read the feed. A new password or an unlink ends it.',
+    create: 'Make my feed',
+    shownOnce: 'Your private address. It is shown only now.',
+    subscribe: 'Subscribe on this device',
+    copy: 'Copy the address',
+    active:
+      'Your feed is on\nIts address cannot be shown again. For another calendar, make a new one.',
+    replace: 'Make a new address',
+    revoke: 'Turn the feed off',
+    oldStops:
+      'The present address stops working. Remove it from your calendar too, which keeps what it last fetched.',
   },
   otherDevices: {
     title: 'Sign out other devices',

@@ -4,10 +4,11 @@ import { Text } from '@/components/Text';
 import { makeStyles } from '@/components/theme';
 import { RADIUS, SPACE } from '@/constants/layout';
 
-export function CodeCard({ label, code, long, testID, children }) {
+export function CodeCard({ label, code, long, testID, picture, children }) {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
+      {picture}
       <Text variant="label" tone="muted" center>
         {label}
       </Text>

@@ -1,10 +1,12 @@
 /** The way in: sign in, keep the recovery code, set up a profile, and link with the partner. */
 import { useEffect, useState } from 'react';
-import { useAccount, useSessionStatus } from '@/hooks/account';
+import { useAccount, useServerAddress, useSessionStatus } from '@/hooks/account';
+import { useHeldInvite } from '@/hooks/invite';
 import { useRecoveryCode } from '@/hooks/recoveryCode';
 import { LinkScreen } from '../link/LinkScreen';
 import { ProfileScreen } from '../link/ProfileScreen';
 import { preloadViews } from '../shell/views';
+import { OtherServerScreen } from './OtherServerScreen';
 import { RecoveryCodeScreen } from './RecoveryCodeScreen';
 import { ResetScreen } from './ResetScreen';
 import { SignUpScreen } from './SignUpScreen';
@@ -13,8 +15,8 @@ import { WelcomeScreen } from './WelcomeScreen';
 const PAGES = { welcome: WelcomeScreen, signUp: SignUpScreen, reset: ResetScreen };
 
 // The e-mail address goes along from page to page, so it is typed once.
-function SignedOut() {
-  const [{ page, email }, setPlace] = useState({ page: 'welcome', email: '' });
+function SignedOut({ firstPage }) {
+  const [{ page, email }, setPlace] = useState({ page: firstPage, email: '' });
   const Page = PAGES[page];
   return <Page email={email} go={(next, typed) => setPlace({ page: next, email: typed })} />;
 }
@@ -23,12 +25,17 @@ export default function Entrance() {
   const status = useSessionStatus();
   const { user } = useAccount();
   const recoveryCode = useRecoveryCode();
+  const invite = useHeldInvite();
+  const { address } = useServerAddress();
   useEffect(() => {
     preloadViews();
   }, []);
 
   // The code comes first: even if the connection drops now, it is the only copy.
   if (recoveryCode) return <RecoveryCodeScreen code={recoveryCode} />;
-  if (status !== 'signedIn') return <SignedOut />;
+  if (invite && invite.server !== address) return <OtherServerScreen server={invite.server} />;
+  if (status !== 'signedIn') {
+    return <SignedOut key={invite?.code} firstPage={invite ? 'signUp' : 'welcome'} />;
+  }
   return user.displayName ? <LinkScreen /> : <ProfileScreen />;
 }

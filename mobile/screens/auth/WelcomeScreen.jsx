@@ -6,7 +6,9 @@ import { Notice } from '@/components/Notice';
 import { Stack } from '@/components/Stack';
 import { signIn, useSessionExpired } from '@/hooks/account';
 import { useForm } from '@/hooks/form';
+import { phoneBrowser } from '@/hooks/homeScreen';
 import { useText } from '@/locales';
+import HomeScreenHint from './HomeScreenHint';
 import { WalletPicture } from './Pictures';
 import { Poster } from './Poster';
 import { ServerLine } from './ServerLine';
@@ -23,6 +25,7 @@ export function WelcomeScreen({ email, go }) {
   return (
     <Poster picture={<WalletPicture />} title={t('common.appName')} text={t('auth.tagline')}>
       {expired && <Notice text={t('auth.sessionEnded')} />}
+      {phoneBrowser === 'iphone' && <HomeScreenHint />}
       <ServerLine />
       <EmailField form={form} next={password} />
       <PasswordField form={form} ref={password} />

@@ -1,8 +1,10 @@
 /** Linking with the partner by an invite code. Without one, it still leads to one's own things. */
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Stack } from '@/components/Stack';
+import { useAccount } from '@/hooks/account';
+import { dropInvite, useHeldInvite } from '@/hooks/invite';
 import { openSheet } from '@/hooks/sheets';
 import { useText } from '@/locales';
 import { LinkPicture } from '../auth/Pictures';
@@ -10,22 +12,31 @@ import { Poster } from '../auth/Poster';
 import { Banners } from '../shell/Banners';
 import { GiveCode } from './GiveCode';
 import { OwnHealth } from './OwnHealth';
+import { PartnerLeft } from './PartnerLeft';
 import { TakeCode } from './TakeCode';
 
 export function LinkScreen() {
   const { t } = useText();
   const [page, setPage] = useState(null);
-  const back = useCallback(() => setPage(null), []);
+  const invite = useHeldInvite();
+  const waiting = Boolean(useAccount().couple?.invite);
+  function back() {
+    dropInvite();
+    setPage(null);
+  }
 
+  if (invite || page === 'take') {
+    return <TakeCode key={invite?.code} invite={invite} onBack={back} />;
+  }
   if (page === 'health') return <OwnHealth onBack={back} />;
-  if (page === 'take') return <TakeCode onBack={back} />;
   return (
     <Poster
-      picture={<LinkPicture />}
+      picture={!waiting && <LinkPicture />}
       title={t('link.title')}
-      text={t('link.text')}
+      text={t(waiting ? 'link.waitingText' : 'link.text')}
       banners={<Banners />}
     >
+      <PartnerLeft />
       <Stack>
         <GiveCode />
         <Button label={t('link.take')} variant="secondary" onPress={() => setPage('take')} />

@@ -3,32 +3,18 @@ import { ActivityIndicator } from 'react-native';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { useTheme } from '@/components/theme';
-import { signOut, useAccount } from '@/hooks/account';
-import { readState } from '@/hooks/records';
-import { confirm, openSheet } from '@/hooks/sheets';
+import { useAccount } from '@/hooks/account';
+import { askAndSignOut } from '@/hooks/settings/signOut';
+import { openSheet } from '@/hooks/sheets';
 import { useTask } from '@/hooks/task';
 import { exportAccount } from '@/hooks/transfer/exports';
-import { t, useText } from '@/locales';
+import { useText } from '@/locales';
 
 /** A row of a settings card. `busy` adds a spinner. */
 export function ActionRow({ busy, ...row }) {
   const { colors } = useTheme();
   const spinner = busy && <ActivityIndicator aria-hidden color={colors.accent} />;
   return <Row plain aria-busy={busy} trailing={spinner} {...row} />;
-}
-
-/** Signs out, asking first if that would lose writes that have not reached the server. */
-async function askAndSignOut() {
-  const { unsent } = readState();
-  const sure =
-    unsent === 0 ||
-    (await confirm({
-      title: t('settings.signOut.unsentTitle'),
-      text: t('settings.signOut.unsent', { count: unsent }),
-      confirmLabel: t('settings.signOut.anyway'),
-      danger: true,
-    }));
-  if (sure) await signOut();
 }
 
 export function AccountActions() {

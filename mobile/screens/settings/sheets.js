@@ -6,6 +6,9 @@ export default {
   zone: () => import('./ZoneSheet'),
   upcomingReminders: () => import('./UpcomingRemindersSheet'),
   password: () => import('./PasswordSheet'),
+  recoveryCode: () => import('./RecoveryCodeSheet'),
+  calendarFeed: () => import('./CalendarFeedSheet'),
+  setUp: () => import('./SetUpSheet'),
   unlink: () => import('./UnlinkSheet'),
   deleteAccount: () => import('./DeleteAccountSheet'),
 };
