@@ -6,6 +6,10 @@ import { holdRecoveryCode } from '@/hooks/recoveryCode';
 export const changePassword = (data) =>
   withRetryKey((headers) => callServer({ method: 'POST', url: '/auth/password', data, headers }));
 
+/** Resolves if this is the account's password, and changes nothing. */
+export const checkPassword = (password) =>
+  callServer({ method: 'POST', url: '/auth/password/check', data: { password } });
+
 /** Takes `{password}`, voids the recovery code, and holds a new one for the user to save. */
 export async function replaceRecoveryCode(data) {
   const { recoveryCode } = await callServer({ method: 'POST', url: '/auth/recovery-code', data });

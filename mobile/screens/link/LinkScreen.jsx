@@ -9,6 +9,7 @@ import { openSheet } from '@/hooks/sheets';
 import { useText } from '@/locales';
 import { LinkPicture } from '../auth/Pictures';
 import { Poster } from '../auth/Poster';
+import DueReminders from '../settings/DueReminders';
 import { Banners } from '../shell/Banners';
 import { GiveCode } from './GiveCode';
 import { OwnHealth } from './OwnHealth';
@@ -41,6 +42,7 @@ export function LinkScreen() {
         <GiveCode />
         <Button label={t('link.take')} variant="secondary" onPress={() => setPage('take')} />
       </Stack>
+      <DueReminders />
       <Stack row wrap gap="sm" style={styles.links}>
         <Button
           label={t('link.health')}

@@ -1,10 +1,13 @@
 /** The settings that need no partner, for a user who has no Settings tab yet. */
+import { SectionHeading } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useAccount } from '@/hooks/account';
 import { useText } from '@/locales';
+import { LockSettings } from '../lock/LockSettings';
 import { AccountActions } from '../settings/AccountActions';
 import { Profile } from '../settings/Profile';
+import { PermissionBanner, ReminderSettings } from '../settings/ReminderSettings';
 import { Security } from '../settings/Security';
 
 export default function OwnAccountSheet() {
@@ -18,6 +21,16 @@ export default function OwnAccountSheet() {
         {t('settings.signedInAs', { email: user.email })}
       </Text>
       <Profile />
+      {user.isTracker && (
+        <>
+          <SectionHeading title={t('reminders.title')} />
+          <PermissionBanner />
+          <ReminderSettings />
+        </>
+      )}
+      <SectionHeading title={t('lock.section')} />
+      <LockSettings />
+      <SectionHeading title={t('settings.account')} />
       <Security />
       <AccountActions />
     </Sheet>

@@ -10,6 +10,7 @@ import { useCoupleField } from '@/hooks/settings/instantField';
 import { openSheet } from '@/hooks/sheets';
 import { useComplete } from '@/hooks/sync';
 import { useText } from '@/locales';
+import { LockSettings } from '../lock/LockSettings';
 import { AccountActions, ActionRow } from './AccountActions';
 import { CalendarFeedRow } from './CalendarFeedRow';
 import { ClosingDayField, TogetherSinceField } from './CoupleFields';
@@ -62,6 +63,8 @@ export default function SettingsScreen() {
       ) : (
         <Loading />
       )}
+      <SectionHeading title={t('lock.section')} />
+      <LockSettings />
       <SectionHeading title={t('settings.account')} />
       <Text variant="small" tone="muted">
         {t('settings.signedInAs', { email: user?.email })}
