@@ -14,6 +14,11 @@ export const SYMPTOMS = [
   'spotting',
 ];
 
+// Her own signs: how many are on offer at once, how many with the archived ones, and a name's length.
+export const MOST_SIGNS = 30;
+export const MOST_SIGNS_KEPT = 100;
+export const SIGN_NAME_LIMIT = 20;
+
 export const LOG_DEFAULTS = {
   periodFlag: 'none',
   flow: 'none',

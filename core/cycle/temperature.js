@@ -9,7 +9,7 @@ const LOW_READINGS = 6;
 const STEPS_PER_DEGREE = 20;
 const CLEAR_RISE = 0.2 * STEPS_PER_DEGREE;
 
-/** The number in a typed temperature: null if it is blank, NaN if it is no number. */
+/** The number in a typed temperature: null if it is blank, NaN if it is no number. 3652 is 36.52. */
 export function parseTemperature(typed) {
   const text = typed
     .normalize('NFKC')
@@ -17,6 +17,7 @@ export function parseTemperature(typed) {
     .replace(/[,、。]/, '.')
     .trim();
   if (text === '') return null;
+  if (/^\d{4}$/.test(text)) return Number(text) / 100;
   return /^\d+(\.\d*)?$/.test(text) ? Number(text) : NaN;
 }
 

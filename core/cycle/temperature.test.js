@@ -13,7 +13,15 @@ describe('a typed temperature', () => {
   const check = (typed) =>
     checkInput(logSchema, logOn('2027-03-01', { basalTemp: parseTemperature(typed) }));
 
-  for (const typed of ['36.55', '36,55', '３６．５５', '３６。５５', ' 36.55℃ ']) {
+  for (const typed of [
+    '36.55',
+    '36,55',
+    '３６．５５',
+    '３６。５５',
+    ' 36.55℃ ',
+    '3655',
+    '３６５５',
+  ]) {
     test(`${typed} is 36.55`, () => assert.equal(check(typed).value.basalTemp, 36.55));
   }
   for (const typed of ['365', '34.9', '42.01']) {

@@ -2,8 +2,10 @@
 import Papa from 'papaparse';
 import { byDay } from '../cycle/cycles.js';
 import { LOG_DEFAULTS } from '../cycle/defaults.js';
+import { signNamesOf } from '../cycle/signs.js';
 
-const COLUMNS = ['day', ...Object.keys(LOG_DEFAULTS)];
+const COLUMNS = ['day', ...Object.keys(LOG_DEFAULTS).filter((field) => field !== 'signs')];
+const BETWEEN_SIGNS = '|';
 // Without this mark, Excel reads the file in the computer's own code page.
 const BYTE_ORDER_MARK = '\ufeff';
 // Apostrophes already in front count too, so that taking one off always gives back the note.
@@ -26,27 +28,49 @@ export function cellToNote(cell) {
   return text.replace(SPELT_OUT, (_, code) => String.fromCharCode(parseInt(code, 16)));
 }
 
-function toRow(log) {
-  const whole = { ...LOG_DEFAULTS, ...log };
-  const cells = {
+function signsToCell(names) {
+  const escaped = names.map((name) => noteToCell(name).replaceAll(BETWEEN_SIGNS, spellOut));
+  return escaped.join(` ${BETWEEN_SIGNS} `);
+}
+
+/** The names of her own signs that an exported cell stands for. */
+export const cellToSigns = (cell) =>
+  cell
+    .split(BETWEEN_SIGNS)
+    .map((name) => cellToNote(name.trim()))
+    .filter(Boolean);
+
+function cellsOf(log, signs) {
+  const whole = { signs: [], ...LOG_DEFAULTS, ...log };
+  return {
     ...whole,
     basalTemp: whole.basalTemp?.toFixed(2),
     symptoms: whole.symptoms.join(' '),
     note: noteToCell(whole.note),
+    signs: signsToCell(Object.values(signNamesOf(whole, signs)).sort()),
   };
-  return COLUMNS.map((column) => cells[column]);
 }
 
 // Excel in some countries splits on semicolons, which would start a new cell inside a note.
 const quotes = (cell) => /[;\t]/.test(cell);
 const toLine = (cells) => `${Papa.unparse([cells], { quotes })}\r\n`;
 
-/** How the file begins. */
-export const LOG_CSV_HEADER = BYTE_ORDER_MARK + toLine(COLUMNS);
+/** `{header, line(log)}` of a file. It has a last column for her own `signs` only if she has any. */
+export function logCsvWriter(signs = []) {
+  const columns = signs.length > 0 ? [...COLUMNS, 'signs'] : COLUMNS;
+  return {
+    header: BYTE_ORDER_MARK + toLine(columns),
+    line(log) {
+      const cells = cellsOf(log, signs);
+      return toLine(columns.map((column) => cells[column]));
+    },
+  };
+}
 
-/** One log's row. */
-export const logCsvLine = (log) => toLine(toRow(log));
+export const { header: LOG_CSV_HEADER, line: logCsvLine } = logCsvWriter();
 
 /** The file for these logs, oldest first. */
-export const writeLogCsv = (logs) =>
-  LOG_CSV_HEADER + [...logs].sort(byDay).map(logCsvLine).join('');
+export function writeLogCsv(logs, signs) {
+  const { header, line } = logCsvWriter(signs);
+  return header + [...logs].sort(byDay).map(line).join('');
+}
