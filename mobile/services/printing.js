@@ -4,6 +4,9 @@ import { printAsync } from 'expo-print';
 // iOS reports a closed dialog as this error.
 const DIALOG_CLOSED = 'ERR_PRINT_INCOMPLETE';
 
+/** Only a browser keeps a printed page. */
+export function discardPrintedPage() {}
+
 /** Prints `body`, which is HTML whose text is already escaped, styled by `css`. */
 export async function printPage({ language, css, body }) {
   const head = `<meta charset="utf-8"><meta name="viewport" content="width=device-width"><style>${css}</style>`;

@@ -2,9 +2,15 @@
 
 let frame;
 
+/**
+ * Removes the last printed page. Call it when the sheet that printed closes, and not on `afterprint`,
+ * which a phone's browser can fire before it has drawn the page.
+ */
+export const discardPrintedPage = () => frame?.remove();
+
 /** Prints `body`, which is HTML whose text is already escaped, styled by `css`. */
 export async function printPage({ language, css, body }) {
-  frame?.remove();
+  discardPrintedPage();
   frame = Object.assign(document.createElement('iframe'), { inert: true });
   // It has no size rather than no display, which some browsers would print blank.
   Object.assign(frame.style, { position: 'fixed', width: 0, height: 0, border: 0 });
@@ -16,6 +22,6 @@ export async function printPage({ language, css, body }) {
   page.document.adoptedStyleSheets = [sheet];
   page.document.documentElement.lang = language;
   page.document.body.innerHTML = body;
-  page.addEventListener('afterprint', () => page.document.body.replaceChildren());
+  await Promise.allSettled([...page.document.images].map((image) => image.decode()));
   page.print();
 }
