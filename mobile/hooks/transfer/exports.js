@@ -8,7 +8,8 @@ const TYPES = { ics: 'text/calendar', csv: 'text/csv', json: 'application/json' 
 // Ten years of records can take longer than a usual call.
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
-async function save(subject, extension, write) {
+/** Saves the text that `write` resolves to as a file named after its subject and today. */
+export async function save(subject, extension, write) {
   try {
     const [{ saveFile }, text] = await Promise.all([import('@/services/files'), write()]);
     const name = `${subject}-${dateToDay(new Date())}.${extension}`;
@@ -18,7 +19,8 @@ async function save(subject, extension, write) {
   }
 }
 
-function refuseUntilComplete() {
+/** Refuses while old months are still being read, since the file would lack them. */
+export function refuseUntilComplete() {
   if (!readState().complete) throw new Problem('export_too_early', 'Records are still loading');
 }
 

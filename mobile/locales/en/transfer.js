@@ -118,9 +118,14 @@ export default {
     done_other: '{{count}} dates imported',
     doneText: 'Your shared calendar is up to date.',
   },
+  wallet: {
+    open: 'Import from a file',
+    offset: 'Offsets imported history',
+  },
 };
 
 export const errors = {
+  imported_own_pocket: 'An imported entry cannot be paid from your own pocket.',
   export_failed: 'The file could not be saved. Please try again.',
   export_too_early: 'Your records are still loading. Try again in a moment.',
   file_unopened: 'The file could not be opened. Choose it again.',

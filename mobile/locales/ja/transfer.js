@@ -119,9 +119,14 @@ export default {
     done_other: '{{count}}件の予定を取り込みました',
     doneText: 'ふたりのカレンダーに追加されました。',
   },
+  wallet: {
+    open: 'ファイルから取り込む',
+    offset: '取り込んだ履歴の相殺',
+  },
 };
 
 export const errors = {
+  imported_own_pocket: '取り込んだ明細は立て替えにできません。',
   export_failed: 'ファイルを保存できませんでした。もう一度お試しください。',
   export_too_early: '記録を読み込み中です。少し待ってからお試しください。',
   file_unopened: 'ファイルを開けませんでした。もう一度選んでください。',
