@@ -10,7 +10,7 @@ services:
       DATABASE_URL: postgres://wallet@postgres/wallet
       PGPASSWORD: ${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}
       TRUST_PROXY: uniquelocal
-      SIGN_UP: ${SIGN_UP:-open}
+      SIGN_UP: ${SIGN_UP:-}
       SMTP_URL: ${SMTP_URL:-}
       MAIL_FROM: ${MAIL_FROM:-}
     volumes:
@@ -35,11 +35,14 @@ services:
   https:
     image: caddy:2
     restart: unless-stopped
-    command: [caddy, reverse-proxy, --from, '${DOMAIN:?Set DOMAIN in .env}', --to, 'wallet:4300']
+    environment:
+      DOMAIN: ${DOMAIN:?Set DOMAIN in .env}
+      UPSTREAM: wallet:4300
     ports:
       - '80:80'
       - '443:443'
     volumes:
+      - ./hosting/Caddyfile:/etc/caddy/Caddyfile:ro
       - certificates:/data
     depends_on:
       - wallet

@@ -3,14 +3,19 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-/** It has a `url`, and emits 'mail' with `{to, from, code, accept}`. It closes with the test `t`. */
-export async function startMailServer(t) {
+/**
+ * It has a `url`, emits 'login' with `{encrypted}` and 'mail' with `{to, from, code, accept}`, and
+ * closes with the test `t`. With `startTls` it offers encryption, under an untrusted certificate.
+ */
+export async function startMailServer(t, { startTls = false } = {}) {
   const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
+    disabledCommands: startTls ? [] : ['STARTTLS'],
     allowInsecureAuth: true,
     disableReverseLookup: true,
-    onAuth: ({ password }, session, done) =>
-      password === 'p@ss' ? done(null, { user: 1 }) : done(new Error('Refused')),
+    onAuth({ password }, { secure }, done) {
+      smtp.emit('login', { encrypted: secure });
+      return password === 'p@ss' ? done(null, { user: 1 }) : done(new Error('Refused'));
+    },
     async onData(stream, { envelope }, accept) {
       const [head, ...body] = (await text(stream)).split('\r\n\r\n');
       const encoding = /Encoding: base64/.test(head) ? 'base64' : 'utf8';

@@ -1,6 +1,7 @@
 /** Mails a reset code through the operator's own SMTP server. */
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { createTransport } from 'nodemailer';
+import { isLoopback } from '../http/addresses.js';
 import { loggable } from '../http/errors.js';
 import { issueResetCode } from './writes.js';
 
@@ -18,6 +19,11 @@ const message = (code) => ({
   ].join('\n\n'),
 });
 
+const failure = ({ code }) =>
+  code === 'ETLS'
+    ? 'A reset code was not mailed: the server in SMTP_URL would not encrypt the connection'
+    : 'A reset code was not mailed';
+
 /**
  * Returns `mailCode(email)`, or undefined if no SMTP server is set.
  * It does all its work after the reply, whose timing therefore says nothing of the account.
@@ -25,8 +31,10 @@ const message = (code) => ({
 export function createResetMail(app, context) {
   const { smtpUrl, mailFrom } = context.settings;
   if (!smtpUrl) return undefined;
-  const transport = createTransport({ url: smtpUrl, ...TIMEOUTS });
   const { username, hostname } = new URL(smtpUrl);
+  // Left to itself, the library sends the password and the code in clear if it is offered no TLS.
+  const requireTLS = !isLoopback(hostname);
+  const transport = createTransport({ url: smtpUrl, requireTLS, ...TIMEOUTS });
   const login = decodeURIComponent(username);
   const from = mailFrom ?? (login.includes('@') ? login : `no-reply@${hostname}`);
   const sending = new Set();
@@ -44,7 +52,7 @@ export function createResetMail(app, context) {
 
   return (email) => {
     const job = send(email)
-      .catch((error) => app.log.error({ cause: loggable(error) }, 'A reset code was not mailed'))
+      .catch((error) => app.log.error({ cause: loggable(error) }, failure(error)))
       .finally(() => sending.delete(job));
     sending.add(job);
   };

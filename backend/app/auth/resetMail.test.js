@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { test } from 'node:test';
 import { startMailServer } from '../../testing/mailServer.js';
 import { refused } from '../../testing/onEachEngine.js';
@@ -52,6 +52,36 @@ test('asking is throttled alike for known and unknown addresses', async (t) => {
     while (statuses.length < 6) statuses.push((await ask(server, email)).status);
     assert.deepEqual(statuses, [200, 200, 200, 200, 200, 429]);
   }
+});
+
+// This reaches the test's own SMTP server as well, but is no loopback address.
+const asIfElsewhere = (url) => url.replace('127.0.0.1', '0.0.0.0');
+
+test('an SMTP server elsewhere that offers no STARTTLS gets no password and no code', async (t) => {
+  const smtp = await startMailServer(t);
+  const received = [];
+  for (const event of ['login', 'mail']) smtp.on(event, () => received.push(event));
+  const log = new EventEmitter();
+  const logger = { level: 'error', stream: { write: (line) => log.emit('line', line) } };
+  const server = await startServer({ settings: { smtpUrl: asIfElsewhere(smtp.url), logger } });
+  t.after(server.close);
+  const { email } = await server.signUp();
+  const [[line]] = await Promise.all([once(log, 'line'), ask(server, email)]);
+  assert.match(line, /SMTP_URL would not encrypt/);
+  assert.deepEqual(received, []);
+});
+
+test('an SMTP server elsewhere that offers STARTTLS gets them encrypted', async (t) => {
+  const smtp = await startMailServer(t, { startTls: true });
+  const smtpUrl = `${asIfElsewhere(smtp.url)}?tls.rejectUnauthorized=false`;
+  const server = await startServer({ settings: { smtpUrl } });
+  t.after(server.close);
+  const { email } = await server.signUp();
+  const arrived = Promise.all([once(smtp, 'login'), once(smtp, 'mail')]);
+  await ask(server, email);
+  const [[login], [mail]] = await arrived;
+  mail.accept();
+  assert.deepEqual(login, { encrypted: true });
 });
 
 test('a server with no SMTP says so', async (t) => {

@@ -7,7 +7,7 @@ import { digest } from '../auth/secrets.js';
 
 const WINDOW_MS = 15 * 60_000;
 const REQUESTS_A_MINUTE = 30_000;
-const WRONG_GUESSES = ['bad_credentials', 'wrong_password', 'bad_code', 'invalid'];
+const WRONG_GUESSES = ['bad_credentials', 'wrong_password', 'bad_code', 'invalid', 'signup_closed'];
 
 /** How many tries an account, and a network address, has in each window. */
 export const ALLOWANCES = {
