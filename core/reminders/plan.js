@@ -1,33 +1,51 @@
 /** Turns records, preferences and the time into the reminders that one person should get. */
 import { occurrencesBetween } from '../calendar/occurrences.js';
+import { NOTICE_DAYS_AHEAD, startToAnnounce } from '../cycle/support.js';
 import { addDays, eachDay, firstDayOf, monthOf, monthsFrom } from '../days.js';
 import { payInStatus } from '../wallet/payingIn.js';
 import { dayIn, instantAt, wallClock } from '../zones.js';
 
-// iOS keeps 64 pending notices and silently drops the rest.
-const MOST_SCHEDULED = 60;
+const MOST_PLANNED = 60;
 // A year of repeats is expanded only when two months hold too few reminders.
 const NEAR_DAYS = 62;
 const FAR_DAYS = 366;
 
-function dateReminders({ events, zone }, from, to) {
+function dateReminders({ user, events, zone }, from, to) {
   return occurrencesBetween(events, from, addDays(to, 1), zone)
-    .filter(({ cancelled }) => !cancelled)
-    .map(({ id, title, place, startsAt, startDay }) => {
+    .filter(({ cancelled, who }) => !cancelled && (!who || who === user.id))
+    .map(({ id, title, place, startsAt, startDay, who, withheld, hiddenBy }) => {
       const start = startsAt ? wallClock(startsAt, zone) : { day: startDay, time: null };
+      const details = withheld ? { withheld } : { title, place, secret: Boolean(hiddenBy) };
       return {
         key: `${id}:${start.day}`,
         day: addDays(start.day, -1),
         until: startsAt,
-        about: { eventId: id, title, place, ...start },
+        about: { eventId: id, alone: Boolean(who), ...details, ...start },
       };
     });
 }
 
-function periodNotices({ user, partner, prediction }) {
-  if (user.isTracker || !partner.isTracker || !prediction) return [];
+function beforePeriod(prediction, about) {
+  if (!prediction) return [];
   const start = prediction.nextPeriodStart;
-  return [{ day: addDays(start, -3), about: { day: start, name: partner.displayName } }];
+  return [{ day: addDays(start, -NOTICE_DAYS_AHEAD), about: { ...about, day: start } }];
+}
+
+const periodNotices = ({ partner, prediction }) =>
+  beforePeriod(prediction, { name: partner.displayName });
+
+const ownPeriodNotices = ({ prediction }) => beforePeriod(prediction);
+
+// Due as soon as this device learns of it, also where her day is ahead of this zone's.
+function periodStarts({ coupleId, partner, partnerTracking, partnerPeriodLogs }, today) {
+  const day = startToAnnounce({
+    tracking: partnerTracking,
+    coupleId,
+    logs: partnerPeriodLogs,
+    today,
+  });
+  if (!day) return [];
+  return [{ day: today, time: '00:00', lastDay: today, about: { day, name: partner.displayName } }];
 }
 
 /** `{day, about: {day}}` for each closing day of those months that the user has not paid in for. */
@@ -42,8 +60,7 @@ export function depositReminders({ user, deposits, shares = [], closingDay }, fr
   return reminders;
 }
 
-function morningPrompts({ user, logs, pauses }, from, to) {
-  if (!user.isTracker) return [];
+function morningPrompts({ logs, pauses }, from, to) {
   const logged = new Set(logs.map(({ day }) => day));
   const paused = (day) =>
     pauses.some((pause) => pause.from <= day && (!pause.to || day < pause.to));
@@ -52,51 +69,84 @@ function morningPrompts({ user, logs, pauses }, from, to) {
     .map((day) => ({ day, about: { day } }));
 }
 
-// Each kind is also the name of its switch in the preferences, and with "Time", of its time.
+const hasPartner = ({ partner }) => Boolean(partner);
+const tracks = ({ user }) => user.isTracker;
+const partnerTracks = ({ user, partner }) => Boolean(partner?.isTracker) && !user.isTracker;
+
+// A kind's name is also that of its switch in the preferences, and with "Time", of its time.
 const SOURCES = {
-  dateReminder: dateReminders,
-  periodNotice: periodNotices,
-  depositReminder: depositReminders,
-  morningPrompt: morningPrompts,
+  dateReminder: { isFor: hasPartner, list: dateReminders },
+  depositReminder: { isFor: hasPartner, list: depositReminders },
+  periodNotice: { isFor: partnerTracks, list: periodNotices },
+  periodStarted: { isFor: partnerTracks, list: periodStarts, switchedBy: 'periodNotice' },
+  ownPeriodNotice: { isFor: tracks, list: ownPeriodNotices },
+  morningPrompt: { isFor: tracks, list: morningPrompts },
 };
 
-export const REMINDER_KINDS = Object.keys(SOURCES);
+/** The switches that apply to `{user, partner}`, by their names in the preferences. */
+export const reminderSwitchesFor = (people) =>
+  Object.keys(SOURCES).filter((kind) => !SOURCES[kind].switchedBy && SOURCES[kind].isFor(people));
 
-function planDays(facts, dayCount) {
+/** Whether a reminder is the daily prompt, which must never take the place of another. */
+export const isPrompt = ({ kind }) => kind === 'morningPrompt';
+
+const byTime = (a, b) => (a.at + a.id < b.at + b.id ? -1 : 1);
+
+function planKinds(kinds, facts, dayCount) {
   const { preferences, zone } = facts;
   const now = new Date(facts.now).toISOString();
   const today = dayIn(now, zone);
   const last = addDays(today, dayCount);
-  const reminders = REMINDER_KINDS.filter((kind) => preferences[kind])
+  const reminders = kinds
     .flatMap((kind) =>
-      SOURCES[kind](facts, today, last).map(({ key, day, until, about }) => ({
-        id: `${kind}:${key ?? about.day}`,
-        kind,
-        day,
-        time: preferences[`${kind}Time`],
-        at: instantAt(day, preferences[`${kind}Time`], zone),
-        until: until ?? instantAt(addDays(about.day, 1), '00:00', zone),
-        about,
-      })),
+      SOURCES[kind]
+        .list(facts, today, last)
+        .map(({ key, day, time = preferences[`${kind}Time`], until, about, lastDay }) => ({
+          id: `${kind}:${key ?? about.day}`,
+          kind,
+          day,
+          time,
+          at: instantAt(day, time, zone),
+          until: until ?? instantAt(addDays(lastDay ?? about.day, 1), '00:00', zone),
+          about,
+        })),
     )
     .filter(({ day, until }) => day <= last && until > now)
-    .sort((a, b) => (a.at + a.id < b.at + b.id ? -1 : 1));
+    .sort(byTime);
   return {
     due: reminders.filter(({ at }) => at <= now),
-    upcoming: reminders.filter(({ at }) => at > now).slice(0, MOST_SCHEDULED),
+    upcoming: reminders.filter(({ at }) => at > now).slice(0, MOST_PLANNED),
   };
+}
+
+function planNearest(kinds, facts) {
+  const near = planKinds(kinds, facts, NEAR_DAYS);
+  return near.upcoming.length < MOST_PLANNED ? planKinds(kinds, facts, FAR_DAYS) : near;
 }
 
 /**
  * `{due, upcoming}`, each earliest first: the reminders whose time has come and that still matter,
- * and the nearest sixty of the coming year. Someone with no partner has none.
+ * and of the coming year the nearest sixty prompts and the nearest sixty others.
  * A reminder is `{id, kind, day, time, at, until, about}`: `day` and `time` are local, `at` is that
  * instant, it matters until the instant `until`, and `about.day` is the day that it speaks of.
- * @param facts `{now, zone, user, partner, preferences, closingDay, events, deposits, prediction,
- *   logs, pauses}`, with live records, the user's own logs and pauses, and the device's zone
+ * @param facts `{now, zone, user, partner, coupleId, preferences, closingDay, events, deposits, shares,
+ *   prediction, logs, pauses, partnerTracking, partnerPeriodLogs}`, with live records, the user's
+ *   own logs and pauses, and the device's zone
  */
 export function planReminders(facts) {
-  if (!facts.partner) return { due: [], upcoming: [] };
-  const near = planDays(facts, NEAR_DAYS);
-  return near.upcoming.length < MOST_SCHEDULED ? planDays(facts, FAR_DAYS) : near;
+  const kinds = Object.keys(SOURCES).filter(
+    (kind) => SOURCES[kind].isFor(facts) && facts.preferences[SOURCES[kind].switchedBy ?? kind],
+  );
+  const prompts = planNearest(
+    kinds.filter((kind) => isPrompt({ kind })),
+    facts,
+  );
+  const others = planNearest(
+    kinds.filter((kind) => !isPrompt({ kind })),
+    facts,
+  );
+  return {
+    due: [...prompts.due, ...others.due].sort(byTime),
+    upcoming: [...prompts.upcoming, ...others.upcoming].sort(byTime),
+  };
 }

@@ -4,10 +4,17 @@ import { EVENT_DEFAULTS } from '../calendar/defaults.js';
 import { occurrenceId } from '../records/ids.js';
 import { KINDS } from '../records/kinds.js';
 import { instantAt } from '../zones.js';
-import { REMINDER_KINDS, planReminders } from './plan.js';
+import { planReminders, reminderSwitchesFor } from './plan.js';
 
 const TOKYO = 'Asia/Tokyo';
 const LOS_ANGELES = 'America/Los_Angeles';
+const REMINDER_KINDS = [
+  'dateReminder',
+  'depositReminder',
+  'periodNotice',
+  'ownPeriodNotice',
+  'morningPrompt',
+];
 const aki = { id: 'aki', displayName: 'Aki', isTracker: true };
 const ren = { id: 'ren', displayName: 'Ren', isTracker: false };
 const inTokyo = (day, time) => instantAt(day, time, TOKYO);
@@ -28,9 +35,13 @@ const plan = (kinds, { preferences, ...facts } = {}) =>
     prediction: null,
     logs: [],
     pauses: [],
+    coupleId: 'couple',
+    partnerTracking: {},
+    partnerPeriodLogs: [],
     ...facts,
     preferences: {
       ...KINDS.preferences.defaults,
+      ownPeriodNoticeTime: '09:00',
       ...Object.fromEntries(REMINDER_KINDS.map((kind) => [kind, kinds.includes(kind)])),
       ...preferences,
     },
@@ -67,6 +78,19 @@ describe('the date reminder', () => {
         upcoming: [],
       },
     );
+  });
+
+  test('a plan of one partner is reminded to that partner alone', () => {
+    const events = [timed('2027-03-07', '12:00', { who: 'aki' })];
+    assert.deepEqual(remind(events), []);
+    assert.deepEqual(remind(events, { user: aki, partner: ren }), ['2027-03-06 19:00']);
+  });
+
+  test('a withheld surprise carries its time and nothing else', () => {
+    const events = [timed('2027-03-07', '12:00', { withheld: true, place: 'Hakone' })];
+    const [{ about }] = plan(['dateReminder'], { events }).upcoming;
+    assert.doesNotMatch(JSON.stringify(about), /Dinner|Hakone/);
+    assert.equal(about.time, '12:00');
   });
 
   test('ideas and cancelled dates have none', () => {
@@ -134,10 +158,41 @@ describe('the period notice', () => {
   });
 });
 
+describe('the notices that the tracker chooses', () => {
+  const prediction = { nextPeriodStart: '2027-03-26' };
+  const started = (day, startNoticeFor = 'couple') => ({
+    partnerTracking: { startNoticeFor },
+    partnerPeriodLogs: [{ day, periodFlag: 'start' }],
+  });
+  const dueIds = (kinds, facts) => plan(kinds, facts).due.map(({ id }) => id);
+
+  test('her own comes three days before, to her alone, with or without a partner', () => {
+    for (const partner of [ren, null]) {
+      assert.deepEqual(upcoming('ownPeriodNotice', { user: aki, partner, prediction }), [
+        '2027-03-23 09:00',
+      ]);
+    }
+    assert.deepEqual(upcoming('ownPeriodNotice', { prediction }), []);
+  });
+
+  test('he is told of a start at once, under one id, also when her day is ahead of his', () => {
+    for (const day of ['2027-02-28', '2027-03-01', '2027-03-02']) {
+      assert.deepEqual(dueIds(['periodNotice'], started(day)), [`periodStarted:${day}`]);
+    }
+  });
+
+  test('but not of an old one, nor unless she chose it for this couple, nor with his switch off', () => {
+    assert.deepEqual(dueIds(['periodNotice'], started('2027-02-27')), []);
+    assert.deepEqual(dueIds(['periodNotice'], started('2027-03-01', null)), []);
+    assert.deepEqual(dueIds(['periodNotice'], started('2027-03-01', 'earlier couple')), []);
+    assert.deepEqual(dueIds([], started('2027-03-01')), []);
+  });
+});
+
 describe('the deposit reminder', () => {
   const next = (facts) => upcoming('depositReminder', facts).slice(0, 2);
-  const paid = (on, payerId = 'ren') => ({
-    deposits: [{ on, payerId, amount: 1000, purpose: 'payIn' }],
+  const paid = (on, payerId = 'ren', fields) => ({
+    deposits: [{ on, payerId, amount: 1000, purpose: 'payIn', ...fields }],
   });
 
   for (const [closingDay, days] of [
@@ -164,6 +219,15 @@ describe('the deposit reminder', () => {
     assert.equal(next(paid('2027-02-25'))[0], '2027-03-23 20:00');
     assert.equal(next(paid('2027-03-01', 'aki'))[0], '2027-03-23 20:00');
     assert.deepEqual(next(paid('2027-03-26')), ['2027-03-23 20:00', '2027-05-23 20:00']);
+  });
+
+  test('is not silenced by a refund, a correction, or part of the monthly amount', () => {
+    for (const purpose of ['refund', 'correction']) {
+      assert.equal(next(paid('2027-03-01', 'ren', { purpose }))[0], '2027-03-23 20:00');
+    }
+    const owing = (amount) => ({ ...paid('2027-03-01'), shares: [{ payerId: 'ren', amount }] });
+    assert.equal(next(owing(1001))[0], '2027-03-23 20:00');
+    assert.equal(next(owing(1000))[0], '2027-04-23 20:00');
   });
 
   test('once due, it matters through the closing day, also across the end of a month', () => {
@@ -229,18 +293,37 @@ describe('the whole plan', () => {
     );
   });
 
-  test('holds the nearest sixty, in order, each with an id of its own', () => {
+  test('holds the nearest sixty prompts and sixty others, in order, each with an id of its own', () => {
     const events = [timed('2027-03-01', '09:00', { repeat: 'FREQ=DAILY' })];
     const reminders = plan(REMINDER_KINDS, { user: aki, partner: ren, events }).upcoming;
     const instants = reminders.map(({ at }) => at);
-    assert.equal(new Set(reminders.map(({ id }) => id)).size, 60);
+    assert.equal(new Set(reminders.map(({ id }) => id)).size, 120);
     assert.deepEqual(instants, [...instants].sort());
-    assert.equal(times(reminders).at(-1), '2027-03-30 19:00');
+    assert.equal(times(reminders).at(-1), '2027-04-30 08:00');
   });
 
-  test('is empty with every switch off, and with no partner', () => {
+  test('daily prompts never crowd out a date three months off', () => {
+    const facts = { user: aki, partner: ren, events: [timed('2027-06-05', '12:00')] };
+    const dates = plan(REMINDER_KINDS, facts).upcoming.filter(
+      ({ kind }) => kind === 'dateReminder',
+    );
+    assert.deepEqual(times(dates), ['2027-06-04 19:00']);
+  });
+
+  test('with no partner, a tracker keeps her own reminders and gets no others', () => {
+    const alone = { user: aki, partner: null };
+    const events = [timed('2027-03-07', '12:00')];
+    const reminders = plan(REMINDER_KINDS, { ...alone, prediction, events }).upcoming;
+    assert.deepEqual(
+      [...new Set(reminders.map(({ kind }) => kind))],
+      ['morningPrompt', 'ownPeriodNotice'],
+    );
+    assert.deepEqual(reminderSwitchesFor(alone), ['ownPeriodNotice', 'morningPrompt']);
+  });
+
+  test('is empty with every switch off, and for someone alone who does not track', () => {
     const nothing = { due: [], upcoming: [] };
     assert.deepEqual(plan([], { prediction }), nothing);
-    assert.deepEqual(plan(REMINDER_KINDS, { user: aki, partner: null }), nothing);
+    assert.deepEqual(plan(REMINDER_KINDS, { partner: null }), nothing);
   });
 });

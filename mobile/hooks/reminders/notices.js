@@ -2,46 +2,75 @@
 import { readAccount } from '@/hooks/account';
 import { goToTab } from '@/hooks/navigation';
 import { openSheet } from '@/hooks/sheets';
+import { getText } from '@/locales';
 import { joined } from '@/locales/formats';
+
+const CYCLE_KINDS = ['periodNotice', 'periodStarted', 'ownPeriodNotice'];
 
 function wordFully({ kind, about }, { t, formatDay, formatTime }) {
   const day = formatDay(about.day, 'weekday');
   const details = [about.time ? `${day} ${formatTime(about.time)}` : day, about.place];
-  const replace = { ...about, day, details: joined(...details) };
+  const title = about.withheld ? t('dates.aSurprise') : about.title;
+  const replace = { ...about, day, title, details: joined(...details) };
   return {
     title: t(`reminders.${kind}.title`, { replace }),
     body: t(`reminders.${kind}.body`, { replace }),
   };
 }
 
+// The words are fixed, so they name no period, title or place.
+const wordDiscreetly = ({ kind, about }, { t }, body) => ({
+  title: t(`reminders.${kind}.${about.alone ? 'discreetAlone' : 'discreet'}`),
+  body,
+  discreet: true,
+});
+
+const toNotice = ({ about, ...timing }, text) => ({
+  ...timing,
+  ...text,
+  target: { day: about.day, ...(about.eventId && { id: about.eventId }) },
+});
+
 /**
- * A planned reminder with its words: `{id, kind, day, time, at, until, title, body, target}`.
- * @param discreet for a lock screen: the words are fixed, so they name no period, title or place
+ * The three ways to turn a planned reminder into a notice,
+ * `{id, kind, day, time, at, until, title, body, target}`, as this user's preferences have them.
  */
-export function noticeFor(reminder, words, { discreet = false } = {}) {
-  const { about, ...timing } = reminder;
-  const text = discreet
-    ? { title: words.t(`reminders.${timing.kind}.discreet`), body: words.t('reminders.openApp') }
-    : wordFully(reminder, words);
+export function wordsFor({ preferences }) {
+  const text = getText(preferences.language);
+  const worded = (isDiscreet, discreetBody) => (reminder) =>
+    toNotice(
+      reminder,
+      isDiscreet(reminder)
+        ? wordDiscreetly(reminder, text, discreetBody)
+        : wordFully(reminder, text),
+    );
   return {
-    ...timing,
-    ...text,
-    target: { day: about.day, ...(about.eventId && { id: about.eventId }) },
+    channelName: text.t('reminders.title'),
+    full: worded(() => false),
+    inApp: worded(
+      ({ kind }) => preferences.hideCycleOnHome && CYCLE_KINDS.includes(kind),
+      text.t('reminders.openToSee'),
+    ),
+    // The partner may see the planner's phone light up, so a surprise is never named there.
+    onLockScreen: worded(
+      ({ about }) => !preferences.noticeDetails || about.secret,
+      text.t('reminders.openApp'),
+    ),
   };
 }
 
 const DESTINATIONS = {
   dateReminder: ({ id }) => ['Dates', 'dateDetail', { id }],
-  periodNotice: () => ['Health'],
   depositReminder: () => ['Wallet', 'entry', { kind: 'deposits' }],
   morningPrompt: ({ day }) =>
     readAccount().user.isTracker ? ['Health', 'log', { day }] : ['Health'],
 };
 
-/** Shows a notice's tab, with its sheet if it has one. */
+/** Shows a notice's tab, with its sheet if it has one. With no partner, only her own log opens. */
 export function openNotice({ kind, target }) {
-  if (!readAccount().linked) return;
-  const [tab, sheet, props] = DESTINATIONS[kind](target);
-  goToTab(tab);
-  if (sheet) openSheet(sheet, props);
+  const { user, linked } = readAccount();
+  if (!user) return;
+  const [tab, sheet, props] = DESTINATIONS[kind]?.(target) ?? ['Health'];
+  if (linked) goToTab(tab);
+  if (sheet && (linked || tab === 'Health')) openSheet(sheet, props);
 }

@@ -1,4 +1,4 @@
-/** The four reminders. `discreet` is all that a lock screen shows unless details are on. */
+/** The reminders. `discreet` is all that a lock screen shows unless details are on. */
 export default {
   title: 'Reminders',
   open: 'Open',
@@ -9,11 +9,24 @@ export default {
     title: 'Coming up: {{title}}',
     body: '{{details}}',
     discreet: 'You have a date tomorrow',
+    discreetAlone: 'You have a plan tomorrow',
   },
   periodNotice: {
     name: 'Period notice',
     when: "Three days before your partner's estimated period",
     title: "{{name}}'s period may start soon",
+    body: 'Around {{day}}. Estimate only.',
+    discreet: 'A note about the coming days',
+  },
+  periodStarted: {
+    title: "{{name}}'s period has started",
+    body: 'Since {{day}}.',
+    discreet: 'A note about today',
+  },
+  ownPeriodNotice: {
+    name: 'My period notice',
+    when: 'Three days before your estimated period',
+    title: 'Your period may start soon',
     body: 'Around {{day}}. Estimate only.',
     discreet: 'A note about the coming days',
   },
@@ -37,7 +50,12 @@ export default {
   denied: 'Notifications are turned off',
   deniedText: 'Reminders show only inside the app until you allow them.',
   systemSettings: 'Open system settings',
-  inBrowser: 'In a browser, reminders show inside the app, on Home.',
+  inexact: 'Reminders may come late',
+  inexactText: 'Android rings on the minute only for apps that are allowed “Alarms & reminders”.',
+  allowExact: 'Allow exact times',
+  inBrowser: 'In a browser, reminders show only inside the app.',
+  everyMorning: 'Then each morning, unless the day is already logged.',
+  openToSee: 'Open it to see more.',
   upcoming: 'Upcoming reminders',
   noneUpcoming: 'Nothing is scheduled',
   noneUpcomingHint: 'Plan a date, or switch a reminder on.',

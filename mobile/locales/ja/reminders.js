@@ -1,4 +1,4 @@
-/** The four reminders. `discreet` is all that a lock screen shows unless details are on. */
+/** The reminders. `discreet` is all that a lock screen shows unless details are on. */
 export default {
   title: 'リマインダー',
   open: '開く',
@@ -9,11 +9,24 @@ export default {
     title: 'もうすぐ「{{title}}」',
     body: '{{details}}',
     discreet: '明日はデートの予定があります',
+    discreetAlone: '明日は予定があります',
   },
   periodNotice: {
     name: '生理予定のお知らせ',
     when: 'パートナーの生理予定日の3日前',
     title: '{{name}}さんの生理予定日が近づいています',
+    body: '予定日は{{day}}です（あくまで目安です）。',
+    discreet: 'これから数日についてのお知らせ',
+  },
+  periodStarted: {
+    title: '{{name}}さんの生理が始まりました',
+    body: '開始日は{{day}}です。',
+    discreet: '今日についてのお知らせ',
+  },
+  ownPeriodNotice: {
+    name: '自分の生理予定のお知らせ',
+    when: '自分の生理予定日の3日前',
+    title: '生理予定日が近づいています',
     body: '予定日は{{day}}です（あくまで目安です）。',
     discreet: 'これから数日についてのお知らせ',
   },
@@ -37,7 +50,12 @@ export default {
   denied: '通知がオフになっています',
   deniedText: '通知を許可するまで、リマインダーはアプリ内にだけ表示されます。',
   systemSettings: '端末の設定を開く',
-  inBrowser: 'ブラウザでは、リマインダーはアプリのホームに表示されます。',
+  inexact: '通知が遅れることがあります',
+  inexactText: 'Androidでは「アラームとリマインダー」を許可すると、時刻どおりに届きます。',
+  allowExact: '時刻どおりの通知を許可',
+  inBrowser: 'ブラウザでは、リマインダーはアプリ内にだけ表示されます。',
+  everyMorning: '以降は毎朝届きます（記録済みの日を除く）。',
+  openToSee: '開くと詳細を確認できます。',
   upcoming: '今後のリマインダー',
   noneUpcoming: '予定されている通知はありません',
   noneUpcomingHint: 'デートを追加するか、お知らせをオンにしてください。',

@@ -2,14 +2,14 @@
 import { Notice } from '@/components/Notice';
 import { dismissReminder, openReminder, useDueReminders } from '@/hooks/reminders';
 import { useText } from '@/locales';
-import { REMINDER_LOOKS } from './reminderLooks';
+import { DISCREET_LOOK, REMINDER_LOOKS } from './reminderLooks';
 
 export default function DueReminders() {
   const { t } = useText();
   return useDueReminders().map((reminder) => (
     <Notice
       key={reminder.id}
-      {...REMINDER_LOOKS[reminder.kind]}
+      {...(reminder.discreet ? DISCREET_LOOK : REMINDER_LOOKS[reminder.kind])}
       title={reminder.title}
       text={reminder.body}
       actions={[

@@ -1,5 +1,6 @@
 /** The reminders' switches and times, and the banner for when the system forbids notices. */
-import { Linking } from 'react-native';
+import { reminderSwitchesFor } from '@couple-wallet/core/reminders/plan';
+import { Linking, Platform } from 'react-native';
 import { Card } from '@/components/Card';
 import { TimeField } from '@/components/DayField';
 import { Notice } from '@/components/Notice';
@@ -7,9 +8,10 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Toggle } from '@/components/Toggle';
 import { useAccount } from '@/hooks/account';
-import { useNoticePermission } from '@/hooks/reminders';
+import { allowExactAlarms, useNoticePermission, useOfferExactAlarms } from '@/hooks/reminders';
 import { usePreferenceField } from '@/hooks/settings/instantField';
 import { openSheet } from '@/hooks/sheets';
+import { useTask } from '@/hooks/task';
 import { useText } from '@/locales';
 import { ActionRow } from './AccountActions';
 
@@ -23,6 +25,20 @@ export function PermissionBanner() {
       title={t('reminders.denied')}
       text={t('reminders.deniedText')}
       actions={[{ label: t('reminders.systemSettings'), onPress: () => Linking.openSettings() }]}
+    />
+  );
+}
+
+function ExactAlarmsOffer() {
+  const { t } = useText();
+  const allowing = useTask(allowExactAlarms);
+  if (!useOfferExactAlarms()) return null;
+  return (
+    <Notice
+      icon="alarm"
+      title={t('reminders.inexact')}
+      text={t('reminders.inexactText')}
+      actions={[{ label: t('reminders.allowExact'), onPress: allowing.run }]}
     />
   );
 }
@@ -44,16 +60,15 @@ export function Reminder({ kind }) {
 /** Only the reminders that this user's role can get are shown. */
 export function ReminderSettings() {
   const { t } = useText();
-  const { user, partner } = useAccount();
-  const inBrowser = useNoticePermission() === 'unavailable';
+  const account = useAccount();
   const details = usePreferenceField('noticeDetails');
   return (
     <Card>
       <Stack gap="lg">
-        {partner && <Reminder kind="dateReminder" />}
-        {partner && <Reminder kind="depositReminder" />}
-        {partner?.isTracker && <Reminder kind="periodNotice" />}
-        {user.isTracker && <Reminder kind="morningPrompt" />}
+        <ExactAlarmsOffer />
+        {reminderSwitchesFor(account).map((kind) => (
+          <Reminder key={kind} kind={kind} />
+        ))}
         <Toggle label={t('reminders.details')} hint={t('reminders.detailsHint')} {...details} />
       </Stack>
       <ActionRow
@@ -62,7 +77,7 @@ export function ReminderSettings() {
         chevron
         onPress={() => openSheet('upcomingReminders')}
       />
-      {inBrowser && (
+      {Platform.OS === 'web' && (
         <Text variant="small" tone="muted">
           {t('reminders.inBrowser')}
         </Text>

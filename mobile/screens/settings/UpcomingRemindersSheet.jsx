@@ -1,4 +1,5 @@
-/** The reminders that this device has scheduled, earliest first. */
+/** The coming reminders, earliest first, with the morning prompts as one row. */
+import { isPrompt } from '@couple-wallet/core/reminders/plan';
 import { FlatList, StyleSheet } from 'react-native';
 import { EmptyState, Loading } from '@/components/EmptyState';
 import { Row } from '@/components/Row';
@@ -21,11 +22,13 @@ export default function UpcomingRemindersSheet() {
     >
       <Text variant="small">{title}</Text>
       <Text variant="small" tone="muted">
-        {body}
+        {isPrompt({ kind }) ? t('reminders.everyMorning') : body}
       </Text>
     </Row>
   );
-  const reminders = useUpcomingReminders();
+  const upcoming = useUpcomingReminders();
+  const nextPrompt = upcoming.find(isPrompt);
+  const reminders = upcoming.filter((reminder) => !isPrompt(reminder) || reminder === nextPrompt);
   const none = (
     <EmptyState
       icon="notifications"

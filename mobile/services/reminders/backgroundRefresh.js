@@ -24,10 +24,12 @@ export function defineRefresh(work) {
 // Expo Go has no background tasks, and the user can forbid them.
 const isAvailable = async () => (await getStatusAsync()) === BackgroundTaskStatus.Available;
 
+/** Asks to be woken. */
 export async function enableRefresh() {
   if (await isAvailable()) await registerTaskAsync(TASK, { minimumInterval: MINUTES_APART });
 }
 
+/** Asks not to be woken any more. */
 export async function disableRefresh() {
   if (await isAvailable()) await unregisterTaskAsync(TASK);
 }

@@ -8,33 +8,71 @@ import emitter from 'expo-notifications/build/NotificationsEmitterModule';
 import taskManager from 'expo-task-manager/build/ExpoTaskManager';
 
 /**
- * Resets the native modules. `pending` holds what is scheduled, `steps` the calls that set things up.
- * @param answer what the user says to the system's question
+ * A new phone. As in ExpoSchedulingDelegate.kt, `pending` is the saved requests, which are what the
+ * library lists, and `alarms` is what will really ring. `steps` are the calls that set things up.
+ * @param options `answer` is what the user says to the system's question; `broken` names the native
+ *   calls that throw
  */
-export function resetPhoneSystem({ answer = 'granted', launchedBy = null } = {}) {
-  const phone = { pending: new Map(), steps: [], permission: null, launchedBy };
+export const newPhone = ({ answer = 'granted', exact = true, broken = [] } = {}) => ({
+  answer,
+  exact,
+  broken,
+  permission: null,
+  launchedBy: null,
+  pending: new Map(),
+  alarms: new Map(),
+  shown: [],
+  steps: [],
+  tasks: new Set(),
+});
+
+/** Rings the alarms whose time has come. */
+export function ringAlarms(phone) {
+  for (const [id, { timestamp }] of phone.alarms) {
+    if (timestamp > Date.now()) continue;
+    phone.shown.push(phone.pending.get(id));
+    phone.alarms.delete(id);
+    phone.pending.delete(id);
+  }
+}
+
+/** Puts a phone under the native modules. */
+export function installPhone(phone) {
   const step = (name) => async () => void phone.steps.push(name);
   // As on Android 13, the status is 'denied' until the user is asked.
   const permission = async () => ({
     status: phone.permission ?? 'denied',
     canAskAgain: phone.permission !== 'granted',
   });
-  const tasks = new Set();
+  const exactAlarms = async () => ({ granted: phone.exact, canAskAgain: true });
+  const { tasks } = phone;
   Object.assign(scheduler, {
     async scheduleNotificationAsync(identifier, content, trigger) {
-      phone.pending.set(identifier, { identifier, content, trigger });
+      const request = { identifier, content, trigger };
       phone.steps.push('schedule');
+      if (trigger?.type === 'date') {
+        phone.pending.set(identifier, request);
+        phone.alarms.set(identifier, { timestamp: trigger.timestamp, exact: phone.exact });
+      } else phone.shown.push(request);
       return identifier;
     },
-    cancelScheduledNotificationAsync: async (identifier) => void phone.pending.delete(identifier),
+    async cancelScheduledNotificationAsync(identifier) {
+      phone.pending.delete(identifier);
+      phone.alarms.delete(identifier);
+    },
     getAllScheduledNotificationsAsync: async () => [...phone.pending.values()],
   });
   Object.assign(permissions, {
     getPermissionsAsync: permission,
     requestPermissionsAsync() {
       phone.steps.push('ask');
-      phone.permission = answer;
+      phone.permission = phone.answer;
       return permission();
+    },
+    getExactAlarmPermissionsAsync: exactAlarms,
+    requestExactAlarmPermissionsAsync() {
+      phone.exact = true;
+      return exactAlarms();
     },
   });
   Object.assign(presenter, { dismissAllNotificationsAsync: step('dismiss delivered') });
@@ -54,5 +92,9 @@ export function resetPhoneSystem({ answer = 'granted', launchedBy = null } = {})
   });
   Object.assign(taskManager, { isTaskRegisteredAsync: async (name) => tasks.has(name) });
   channels.setNotificationChannelAsync = step('channel');
-  return Object.assign(phone, { tasks });
+  for (const name of phone.broken) {
+    const module = [channels, permissions, scheduler].find((each) => name in each);
+    module[name] = () => Promise.reject(new Error(`${name} failed`));
+  }
+  return phone;
 }

@@ -8,7 +8,7 @@ const LONGEST_WAIT_MS = 30_000;
  * A PushService, with `fire(id)` to deliver a notice ahead of its time.
  * @param onNotice called with `{kind, at, ...payload}` for each notice delivered
  */
-export function createMemoryPush(onNotice) {
+export function createInAppPush(onNotice) {
   const notices = new Map();
   let timer;
 
@@ -17,7 +17,7 @@ export function createMemoryPush(onNotice) {
     if (notices.delete(id)) onNotice(notice);
   }
 
-  function wait() {
+  function setTimer() {
     clearTimeout(timer);
     if (notices.size === 0) return;
     const next = Math.min(...[...notices.values()].map(({ at }) => Date.parse(at)));
@@ -26,21 +26,21 @@ export function createMemoryPush(onNotice) {
 
   function fireDue() {
     for (const { id, at } of [...notices.values()]) if (Date.parse(at) <= Date.now()) fire(id);
-    wait();
+    setTimer();
   }
 
   return {
     fire,
     registerDevice: async () => 'granted',
-    scheduled: async () => [...notices.values()],
+    scheduled: async () => [...notices.values()].map((notice) => ({ ...notice, armed: true })),
     async schedule(kind, { day, time, zone }, payload) {
       notices.set(payload.id, { kind, at: instantAt(day, time, zone), ...payload });
-      wait();
+      setTimer();
       return payload.id;
     },
     async cancel(id) {
       notices.delete(id);
-      wait();
+      setTimer();
     },
   };
 }

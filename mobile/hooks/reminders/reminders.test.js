@@ -1,3 +1,4 @@
+import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
 import { signOut } from '@/hooks/account';
@@ -5,14 +6,21 @@ import { useTabStore } from '@/hooks/navigation';
 import { closeAllSheets, useSheetStore } from '@/hooks/sheets';
 import { showToast } from '@/hooks/toasts';
 import { savePreferences, saveRecord } from '@/hooks/writes';
+import { systemPush } from '@/services/reminders/systemPush';
+import { installPhone, newPhone, ringAlarms } from '@/services/reminders/testing/phoneSystem';
 import { appStore } from '@/store';
 import * as clock from '@/store/clock';
 import { useReminderStore } from '@/store/reminders';
 import { signInOffline, startSignedOut } from '@/store/testing/signInOffline';
-import { AS_AKI, AS_BEN, BEN } from '@/testing/renderScreen';
+import { AKI, AS_AKI, AS_BEN, BEN, COUPLE_ID } from '@/testing/renderScreen';
 import { startReminders } from './index';
-import { resetPhoneSystem } from './testing/phoneSystem';
-import { dismiss, inAppPush, refreshReminders, watchReminders } from './schedule';
+import {
+  allowExactAlarms,
+  dismiss,
+  inAppPush,
+  refreshReminders,
+  watchReminders,
+} from './scheduling';
 
 // The preset lacks Android's channels, and the last two only serve remote pushes.
 jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
@@ -51,9 +59,14 @@ const pendingOf = (kind) => [...phone.pending.values()].filter((n) => n.content.
 const timesOf = (kind) => pendingOf(kind).map(({ trigger }) => trigger.timestamp);
 const dueKinds = () => useReminderStore.getState().due.map(({ kind }) => kind);
 
-async function open(me, system) {
-  phone = resetPhoneSystem(system);
-  await signInOffline({ me, records: { events: [DINNER] }, prediction: PREDICTION });
+const dueTitles = () => useReminderStore.getState().due.map(({ title }) => title);
+const lockScreenText = () =>
+  JSON.stringify([...phone.pending.values()].map(({ content: c }) => c.title + c.body));
+const androidTest = Platform.OS === 'android' ? test : () => {};
+
+async function open(me, system, records = { events: [DINNER] }) {
+  phone = installPhone(newPhone(system));
+  await signInOffline({ me, records, prediction: PREDICTION });
   await refreshReminders();
 }
 
@@ -95,14 +108,70 @@ describe('with permission', () => {
   });
 
   test('the lock screen names no period, title or place until details are on', async () => {
-    const allText = () =>
-      JSON.stringify([...phone.pending.values()].map(({ content: c }) => c.title + c.body));
     await open(AS_BEN);
-    expect(allText()).not.toMatch(/period|Aki|Dinner|Sushi/i);
+    expect(lockScreenText()).not.toMatch(/period|Aki|Dinner|Sushi/i);
     await savePreferences({ noticeDetails: true });
     await refreshReminders();
-    expect(allText()).toMatch(/Dinner.*Sushi Kan/);
-    expect(allText()).toMatch(/Aki's period/);
+    expect(lockScreenText()).toMatch(/Dinner.*Sushi Kan/);
+    expect(lockScreenText()).toMatch(/Aki's period/);
+  });
+
+  test('a surprise is named on neither lock screen, even with details on', async () => {
+    const hidden = { ...DINNER, surprise: true, hiddenBy: AKI.id };
+    const preferences = (user) => [{ id: user.id, noticeDetails: true }];
+    await open(AS_AKI, {}, { events: [hidden], preferences: preferences(AKI) });
+    expect(pendingOf('dateReminder')[0].content.title).toBe('You have a date tomorrow');
+    expect(JSON.stringify([...phone.pending.values()])).not.toMatch(/Dinner|Sushi/);
+
+    await open(
+      AS_BEN,
+      {},
+      { events: [{ ...hidden, withheld: true }], preferences: preferences(BEN) },
+    );
+    expect(pendingOf('dateReminder')[0].content.title).toBe('Coming up: A surprise');
+    expect(JSON.stringify([...phone.pending.values()])).not.toMatch(/Dinner|Sushi/);
+  });
+
+  test('sixty prompts leave room for a date three months off', async () => {
+    await open(AS_AKI, {}, { events: [{ ...DINNER, startsAt: '2027-06-05T09:00:00.000Z' }] });
+    expect(timesOf('dateReminder')).toEqual([inTokyo('06-04T19:00')]);
+    expect(phone.pending.size).toBe(60);
+  });
+
+  test('a tracker with no partner gets her prompt, and it opens her log', async () => {
+    await open({ user: { ...AKI, coupleId: null }, partner: null, couple: null }, {}, {});
+    expect(pendingOf('morningPrompt')).toHaveLength(60);
+    const stop = watchReminders();
+    phone.tap(pendingOf('morningPrompt')[0]);
+    stop();
+    expect(useSheetStore.getState().sheets).toMatchObject([{ name: 'log' }]);
+  });
+
+  test("an unlink takes the couple's notices off her phone, and leaves her prompts", async () => {
+    await open(AS_AKI);
+    appStore.state.setState({ me: { user: AKI, couple: null, partner: null } });
+    await refreshReminders();
+    expect(phone.steps).toContain('dismiss delivered');
+    expect(pendingOf('morningPrompt')).toHaveLength(phone.pending.size);
+    expect(phone.pending.size).toBe(60);
+  });
+
+  test('what the system has shown is not repeated on Home, even if permission then goes', async () => {
+    await open(AS_BEN);
+    jest.setSystemTime(inTokyo('03-06T20:00'));
+    ringAlarms(phone);
+    await refreshReminders();
+    phone.permission = 'denied';
+    await refreshReminders();
+    expect([phone.shown.length, dueKinds()]).toEqual([1, []]);
+  });
+
+  test('a date that arrives after its reminder was due waits on Home', async () => {
+    await open(AS_BEN, {}, {});
+    await reopenAt('03-06T21:00');
+    await saveRecord('events', null, { title: 'Picnic', startDay: '2027-03-07' });
+    await refreshReminders();
+    expect(dueTitles()).toEqual(['Coming up: Picnic']);
   });
 
   test('logging today cancels its prompt, and the next day takes the free place', async () => {
@@ -179,6 +248,104 @@ describe('with permission', () => {
     expect([phone.pending.size, phone.tasks.size]).toEqual([0, 0]);
     expect(phone.steps.at(-1)).toBe('dismiss delivered');
   });
+});
+
+describe('a start that she wants him told of', () => {
+  const records = {
+    tracking: [{ id: AKI.id, userId: AKI.id, startNoticeFor: COUPLE_ID }],
+    logs: [{ userId: AKI.id, day: '2027-03-02', periodFlag: 'start' }],
+  };
+  async function wakeAt(time) {
+    AppState.currentState = 'background';
+    jest.setSystemTime(inTokyo(time));
+    jest.spyOn(appStore, 'syncOnce').mockResolvedValueOnce();
+    await wakeInBackground();
+  }
+  beforeEach(() => jest.setSystemTime(inTokyo('02-27T12:00')));
+
+  test('rings once at a wake-up, discreetly, and not at night', async () => {
+    await open(AS_BEN, {}, records);
+    await wakeAt('03-02T03:00');
+    expect(phone.shown).toEqual([]);
+    await wakeAt('03-02T09:00');
+    await wakeAt('03-02T10:00');
+    expect(phone.shown.map(({ content }) => content.title)).toEqual(['A note about today']);
+    expect(dueKinds()).toEqual([]);
+  });
+
+  test('does not ring after he has had it on Home', async () => {
+    await open(AS_BEN, {}, records);
+    await reopenAt('03-02T09:00');
+    expect(dueTitles()).toEqual(["Aki's period has started"]);
+    await wakeAt('03-02T10:00');
+    expect(phone.shown).toEqual([]);
+  });
+
+  test('names no period on Home while the cycle is hidden there', async () => {
+    await open(AS_BEN, {}, { ...records, preferences: [{ id: BEN.id, hideCycleOnHome: true }] });
+    await reopenAt('03-02T09:00');
+    expect(useReminderStore.getState().due).toMatchObject([
+      { title: 'A note about today', body: 'Open it to see more.', discreet: true },
+    ]);
+  });
+});
+
+describe('when the system falls short', () => {
+  /** Ends the app and its alarms, but not the library's saved list; then starts the app at `time`. */
+  async function forceStopUntil(time) {
+    phone.alarms.clear();
+    jest.setSystemTime(inTokyo(time));
+    let relaunched;
+    jest.isolateModules(() => {
+      jest.doMock('expo-notifications', () => Notifications);
+      relaunched = jest.requireActual('@/services/reminders/systemPush').systemPush;
+    });
+    Object.assign(systemPush, relaunched);
+    await refreshReminders();
+  }
+
+  androidTest('after a force-stop every alarm is set again, once', async () => {
+    await open(AS_AKI);
+    await forceStopUntil('03-01T07:00');
+    expect([phone.pending.size, phone.alarms.size]).toEqual([60, 60]);
+    phone.steps.length = 0;
+    await refreshReminders();
+    expect(phone.steps).not.toContain('schedule');
+  });
+
+  androidTest('what a force-stop kept from ringing waits on Home until dismissed', async () => {
+    await open(AS_BEN);
+    await forceStopUntil('03-06T21:00');
+    await refreshReminders();
+    expect(dueTitles()).toEqual(['Coming up: Dinner']);
+    await dismiss(useReminderStore.getState().due[0]);
+    expect([dueKinds(), pendingOf('dateReminder')]).toEqual([[], []]);
+  });
+
+  androidTest('exact alarms are offered, and allowing them sets every alarm again', async () => {
+    const exactness = () => [...new Set([...phone.alarms.values()].map(({ exact }) => exact))];
+    await open(AS_BEN, { exact: false });
+    expect([useReminderStore.getState().offerExactAlarms, exactness()]).toEqual([true, [false]]);
+    await allowExactAlarms();
+    expect([useReminderStore.getState().offerExactAlarms, exactness()]).toEqual([false, [true]]);
+  });
+
+  androidTest('with no channel, as in Expo Go, notices are still scheduled', async () => {
+    await open(AS_BEN, { broken: ['setNotificationChannelAsync'] });
+    expect(timesOf('dateReminder')).toEqual([inTokyo('03-06T19:00')]);
+  });
+
+  test.each(['getPermissionsAsync', 'scheduleNotificationAsync'])(
+    'if %s throws, reminders still show in the app',
+    async (call) => {
+      console.warn.mockImplementation(() => {});
+      await open(AS_BEN, { broken: [call] });
+      await reopenAt('03-06T19:00');
+      expect(dueTitles()).toEqual(['Coming up: Dinner']);
+      expect(console.warn).toHaveBeenCalledWith(new Error(`${call} failed`));
+      console.warn.mockClear();
+    },
+  );
 });
 
 describe('with permission denied', () => {

@@ -1,6 +1,6 @@
 /**
  * The phone's PushService: local notices through expo-notifications, with no push vendor.
- * `scheduled()` stands beside the three calls so that a schedule is mended, not made again.
+ * `scheduled()` stands beside the spec's three calls so that a schedule is mended, not made again.
  */
 import { instantAt } from '@couple-wallet/core/zones';
 import * as Notifications from 'expo-notifications';
@@ -8,15 +8,29 @@ import { Platform } from 'react-native';
 
 const CHANNEL = 'reminders';
 
+// Android lists saved requests, not alarms, and a force-stop takes only the alarms. So only those
+// that were set since this launch are known to be live.
+const setSinceLaunch = new Set();
+const isArmed = (id) => Platform.OS !== 'android' || setSinceLaunch.has(id);
+let alarmsAreExact = false;
+
+const request = ({ id, title, body, ...data }, trigger) =>
+  Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, data },
+    trigger: { ...trigger, channelId: CHANNEL },
+  });
+
 export const systemPush = {
   /** 'granted' or 'denied'. It shows the system's question only with `ask`. */
   async registerDevice({ ask, channelName }) {
-    // Android 13 shows no question until a channel exists.
+    // Android 13 shows no question until a channel exists. Expo Go may fail to make one, and the
+    // library then delivers on a channel of its own.
     if (Platform.OS === 'android') {
       await Notifications.setNotificationChannelAsync(CHANNEL, {
         name: channelName,
         importance: Notifications.AndroidImportance.DEFAULT,
-      });
+      }).catch(() => {});
     }
     // Android answers 'denied' before it was ever asked, so `canAskAgain` decides, not the status.
     let permission = await Notifications.getPermissionsAsync();
@@ -27,30 +41,41 @@ export const systemPush = {
   },
 
   /** Schedules a notice for `{day, time, zone}`, in place of any with the same `payload.id`. */
-  schedule(kind, { day, time, zone }, { id, title, body, ...rest }) {
+  async schedule(kind, { day, time, zone }, payload) {
     const at = instantAt(day, time, zone);
-    return Notifications.scheduleNotificationAsync({
-      identifier: id,
-      content: { title, body, sound: true, data: { kind, at, ...rest } },
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date: new Date(at),
-        channelId: CHANNEL,
-      },
-    });
+    const trigger = { type: Notifications.SchedulableTriggerInputTypes.DATE, date: new Date(at) };
+    const id = await request({ kind, at, ...payload }, trigger);
+    setSinceLaunch.add(id);
+    return id;
+  },
+
+  /** Shows a notice at once. */
+  deliver: (notice) => request(notice),
+
+  /** Whether Android rings only at about the right time, and the user can change that. */
+  async checkExactAlarms() {
+    const { granted, canAskAgain } = await Notifications.getExactAlarmPermissionsAsync();
+    // An alarm stays as inexact as it was when it was set.
+    if (granted && !alarmsAreExact) setSinceLaunch.clear();
+    alarmsAreExact = granted;
+    return !granted && canAskAgain;
   },
 
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
-  /** The pending notices, each as `{kind, at, ...payload}`. */
+  /** The pending notices, each as `{kind, at, armed, ...payload}`. */
   async scheduled() {
-    return (await Notifications.getAllScheduledNotificationsAsync()).map(noticeFrom);
+    const requests = await Notifications.getAllScheduledNotificationsAsync();
+    return requests.map(noticeFrom).map((notice) => ({ ...notice, armed: isArmed(notice.id) }));
   },
 };
 
 function noticeFrom({ identifier, content: { title, body, data } }) {
   return { ...data, id: identifier, title, body };
 }
+
+/** Opens Android's "Alarms & reminders" for the app, and resolves on the way back. */
+export const askForExactAlarms = () => Notifications.requestExactAlarmPermissionsAsync();
 
 /** Takes the notices that were already delivered off the lock screen. */
 export const dismissDelivered = () => Notifications.dismissAllNotificationsAsync();
