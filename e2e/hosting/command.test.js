@@ -8,9 +8,10 @@ import path from 'node:path';
 import { test } from 'node:test';
 import Database from 'better-sqlite3';
 import { createClient, signUp } from '../../backend/testing/client.js';
+import { npm } from '../../scripts/support/commands.js';
 import { findProgram } from '../../scripts/support/programs.js';
 import { inProject } from '../../scripts/support/project.js';
-import { install } from './testing/command.js';
+import { addressOf, install } from './testing/command.js';
 import { until } from './testing/writing.js';
 
 async function assertRefused(running, message, status = 1) {
@@ -86,6 +87,16 @@ test('a newer, damaged or vanished database stops it with the reason', async (t)
   rmSync(file);
   await assertRefused(wallet.run([]), /missing.*couple-wallet restore.*daily\.db/);
   await assertRefused(wallet.run([], { DATA_DIR: inProject('package.json') }), /^DATA_DIR must/);
+});
+
+test('SIGTERM to npm stops the server that `npm start` began', async (t) => {
+  const wallet = install(t);
+  const running = wallet.begin(npm('start'));
+  const url = await addressOf(running);
+  // The output closes only once the server, which shares it, has ended too.
+  await running.stop('SIGTERM');
+  await assert.rejects(fetch(`${url}/status`));
+  assert.ok(!readdirSync(wallet.dataDir).includes('wallet.db-wal'), 'the database was closed');
 });
 
 const skip = !findProgram('openssl') && 'openssl is not installed';

@@ -6,7 +6,11 @@ import path from 'node:path';
 import { start } from '../../../scripts/support/commands.js';
 import { inProject } from '../../../scripts/support/project.js';
 
-const COMMAND = [process.execPath, inProject('backend/cli/couple-wallet.js')];
+// WALLET_COMMAND names an installed `couple-wallet` to test in place of the checkout's.
+const COMMAND = [
+  process.execPath,
+  process.env.WALLET_COMMAND ?? inProject('backend/cli/couple-wallet.js'),
+];
 // The settings of whoever runs the tests must not lead these to real data.
 const UNSET = ['HOST', 'DATABASE_URL', 'TLS_CERT', 'TLS_KEY', 'TRUST_PROXY', 'SIGN_UP', 'SMTP_URL'];
 
@@ -20,7 +24,8 @@ function launch(command, env) {
   return running;
 }
 
-async function addressOf(running) {
+/** The address that a starting server prints. */
+export async function addressOf(running) {
   for (;;) {
     const address = /is at (\S+)\n/.exec(running.output)?.[1];
     if (address) return address;
@@ -30,8 +35,8 @@ async function addressOf(running) {
 }
 
 /**
- * An installation that lasts as long as the test `t`: `{folder, dataDir, run, serve}`.
- * Both functions take settings to add to those given here.
+ * An installation that lasts as long as the test `t`: `{folder, dataDir, begin, run, serve}`.
+ * The functions take settings to add to those given here.
  */
 export function install(t, settings) {
   const folder = mkdtempSync(path.join(tmpdir(), 'wallet-command-'));
@@ -57,6 +62,8 @@ export function install(t, settings) {
   return {
     folder,
     dataDir,
+    /** Starts any program: `{child, output, ended, stop}`. */
+    begin,
     /** Runs a command to its end: `{status, output}`. */
     run: (args, more) => begin([...COMMAND, ...args], more).ended,
     /** Starts the server, perhaps through a `wrapper` command: `{url, port, pid, stop}`. */
