@@ -49,7 +49,7 @@ export default [
     rules: { 'import/no-restricted-paths': ['error', { zones: IMPORT_DIRECTIONS }] },
   },
   { ignores: ['core/**', 'mobile/**'], languageOptions: { globals: globals.node } },
-  { files: TESTS, languageOptions: { globals: globals.node } },
+  { files: [...TESTS, '**/*.cjs'], languageOptions: { globals: globals.node } },
   { files: TESTS.map((glob) => `mobile/${glob}`), languageOptions: { globals: globals.jest } },
   {
     files: ['core/**'],

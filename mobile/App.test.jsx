@@ -3,21 +3,20 @@ import { dayIn } from '@couple-wallet/core/zones';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { goToTab } from '@/hooks/navigation';
 import { holdRecoveryCode } from '@/hooks/recoveryCode';
-import { Entrance, SHEET_VIEWS, SheetStack, TAB_VIEWS, TabNavigator } from '@/screens/shell/views';
+import { SHEET_VIEWS, TAB_VIEWS } from '@/screens/shell/views';
 import { signInOffline, startSignedOut } from '@/store/testing/signInOffline';
 import { AKI, AS_AKI, AS_BEN } from '@/testing/renderScreen';
 import App from './App';
 
 // Loading every screen ahead of time would only slow these tests.
-jest.mock('@/screens/shell/views', () => ({
-  ...jest.requireActual('@/screens/shell/views'),
-  preloadViews: () => new Promise(() => {}),
-}));
+jest.mock('@/screens/shell/preload');
 
 const button = (name) => screen.findByRole('button', { name });
 
-const VISITED = [Entrance, SheetStack, SHEET_VIEWS.server, TabNavigator, TAB_VIEWS.Settings];
-beforeAll(() => Promise.all(VISITED.map((view) => view.preload())));
+const VISITED = [SHEET_VIEWS.server, TAB_VIEWS.Settings];
+beforeAll(() =>
+  Promise.all([import('@/screens/auth/Entrance'), ...VISITED.map((view) => view.preload())]),
+);
 
 async function openApp(me, records) {
   await (me ? signInOffline({ me, records }) : startSignedOut());

@@ -1,25 +1,37 @@
-/** Every test runs twice, as on iOS and as on Android. */
+/** Every test runs as on iOS, and those of code that differs by platform as on Android too. */
+
+const ON_ANDROID_TOO = [
+  'App',
+  'components/**/*',
+  'hooks/reminders/**/*',
+  'screens/{lock,shell}/**/*',
+  'screens/sheets',
+  'services/**/*',
+];
 
 // Packages that ship only ES modules, or syntax that Node cannot run.
 const UNBUILT = ['react-native', '@react-native', 'expo', '@expo', '@react-navigation', 'uuid'];
 
-const project = (platform) => ({
+const babel = (caller) => [
+  'babel-jest',
+  {
+    caller: { name: 'metro', bundler: 'metro', ...caller },
+    presets: ['babel-preset-expo'],
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+  },
+];
+
+const project = (platform, tests) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/**/*.test.{js,jsx}'],
+  testMatch: tests.map((pattern) => `<rootDir>/${pattern}.test.{js,jsx}`),
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {
-        caller: { name: 'metro', bundler: 'metro', platform },
-        presets: ['babel-preset-expo'],
-        plugins: ['@babel/plugin-transform-dynamic-import'],
-      },
-    ],
+    // As in the app, our own code goes through the React Compiler.
+    '\\.[jt]sx?$': babel({ platform, supportsReactCompiler: true }),
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNBUILT.join('|')}|standard-navigation|recyclerlistview)`,
@@ -27,5 +39,8 @@ const project = (platform) => ({
   ],
 });
 
-// With no cache, a test also pays for compiling the screens that it loads.
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios', ['**/*']), project('android', ON_ANDROID_TOO)],
+  // With no cache, a test also pays for compiling the screens that it loads.
+  testTimeout: 120_000,
+};

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { WEB_DIR } from '../../scripts/web/build.js';
 import { control, sheetsGone, storedText } from '../testing/steps.js';
 import { startWorld } from '../testing/world.js';
@@ -72,6 +73,93 @@ test('a sheet closes on a long drag and stays on a short one', async (t) => {
   await button('Save').hover();
   await drag(160);
   await sheet.waitFor({ state: 'detached' });
+});
+
+async function doubleTap({ page }, target, gapMs) {
+  await target.hover();
+  const { x, y, width, height } = await target.boundingBox();
+  // The events are sent on time, however long the page takes over the first.
+  const first = page.touchscreen.tap(x + width / 2, y + height / 2);
+  await sleep(gapMs);
+  await Promise.all([first, page.touchscreen.tap(x + width / 2, y + height / 2)]);
+}
+
+const amountsOn = async (user) => (await user.get('/deposits')).items.map(({ amount }) => amount);
+
+test('Enter twice, or a double tap on Save, makes one entry and stays on the tab', async (t) => {
+  const phone = await openHome(t, { reducedMotion: 'no-preference' });
+  const { page, b, amount, button } = phone;
+  for (const gapMs of [0, 50, 150]) {
+    await button('Add deposit').click();
+    await amount.fill('100');
+    await page.keyboard.press('Enter');
+    await sleep(gapMs);
+    await page.keyboard.press('Enter');
+    await sheetsGone(phone);
+    await button('Add deposit').click();
+    await amount.fill('2000');
+    await doubleTap(phone, button('Save'), gapMs + 50);
+    await sheetsGone(phone);
+    assert.equal(await control(phone, 'tab', 'Home').getAttribute('aria-selected'), 'true');
+  }
+  await page.getByTestId('balance').getByText('¥6,300').waitFor();
+  while ((await amountsOn(b)).length < 6) await sleep(50, null, { signal: t.signal });
+  assert.deepEqual(await b.get('/balance'), { balance: 6300 });
+
+  await doubleTap(phone, button('Add deposit'), 120);
+  await hasFocus(amount);
+  assert.equal(await page.getByRole('dialog', { includeHidden: true }).count(), 1);
+});
+
+test('two deletes in a row can both be undone, and a toast leaves a sheet usable', async (t) => {
+  const phone = await openHome(t, { viewport: { width: 320, height: 568 } });
+  const { page, b, sheet, button } = phone;
+  for (const amount of [111, 222]) await b.post('/deposits', { amount, on: '2027-03-09' });
+  await phone.openTab('Wallet');
+  const row = (amount) => page.getByRole('button', { name: amount });
+  await row('¥111').click();
+  await button('Delete').click();
+  await row('¥222').click();
+
+  await button('Undo').hover();
+  await sheet.getByRole('heading').first().hover();
+  await button('Close').hover();
+  const toast = await page.getByRole('alert').filter({ hasText: 'Undo' }).boundingBox();
+  assert.ok(toast.y + toast.height <= (await sheet.boundingBox()).y);
+
+  await button('Delete').click();
+  await sheetsGone(phone);
+  await button('Undo').nth(1).click();
+  await row('¥222').waitFor();
+  await button('Undo').click();
+  await row('¥111').waitFor();
+});
+
+test('where the keyboard covers the page, as in Safari, a sheet stands above it', async (t) => {
+  const { page, sheet, button } = await openHome(t);
+  await button('Add expense').click();
+  for (const [offsetTop, height] of [
+    [0, 500],
+    [200, 500],
+    [0, 844],
+  ]) {
+    await page.evaluate(
+      (seen) => {
+        for (const [name, value] of Object.entries(seen)) {
+          Object.defineProperty(visualViewport, name, { value, configurable: true });
+        }
+        visualViewport.dispatchEvent(new Event('resize'));
+      },
+      { offsetTop, height },
+    );
+    await page.waitForFunction(
+      (bottom) => document.querySelector('[role=dialog]').getBoundingClientRect().bottom === bottom,
+      offsetTop + height,
+    );
+    const save = await button('Save').boundingBox();
+    assert.ok(save.y + save.height <= offsetTop + height);
+    assert.ok((await sheet.boundingBox()).y >= offsetTop);
+  }
 });
 
 test('on a screen that the keyboard has made short, Save and an error are in view', async (t) => {

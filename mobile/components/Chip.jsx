@@ -5,11 +5,20 @@ import { Icon } from './Icon';
 import { Labelled } from './Labelled';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { makeStyles } from './theme';
+import { makeStyles, useTheme } from './theme';
 
-/** With `chosen` left out it is a plain button, as for a suggestion. */
-export function Chip({ label, icon, chosen, role, ...props }) {
+/**
+ * With `chosen` left out it is a plain button, as for a suggestion.
+ * @param tint the name of one of the palette's tints; grey if left out
+ */
+export function Chip({ label, icon, tint, chosen, role, ...props }) {
   const styles = useStyles();
+  const { colors } = useTheme();
+  const ink = colors.inks[tint];
+  const tinted = ink && {
+    backgroundColor: colors.tints[tint],
+    ...(chosen && { borderColor: ink }),
+  };
   const mark = chosen ? 'checkmark' : icon;
   return (
     <Tappable
@@ -19,8 +28,8 @@ export function Chip({ label, icon, chosen, role, ...props }) {
       style={styles.target}
       {...props}
     >
-      <View style={[styles.pill, chosen && styles.chosen]}>
-        {mark && <Icon name={mark} size={16} tone={chosen ? 'text' : 'muted'} />}
+      <View style={[styles.pill, chosen && styles.chosen, tinted]}>
+        {mark && <Icon name={mark} size={16} tone={chosen ? 'text' : 'muted'} color={ink} />}
         <Text variant="small" style={styles.label}>
           {label}
         </Text>
@@ -35,7 +44,7 @@ export function ChipRow(props) {
 }
 
 /**
- * @param options `{value, label, icon?}`
+ * @param options `{value, label, icon?, tint?}`
  * @param multiple `value` is then an array
  * @param optional tapping the chosen chip clears the choice, and `onChange` gets null
  */

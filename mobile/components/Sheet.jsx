@@ -18,8 +18,8 @@ const KEYBOARD_DISMISS = Platform.OS === 'ios' ? 'on-drag' : 'none';
 export const SheetContext = createContext({
   close: nothing,
   requestClose: nothing,
-  describe: nothing,
-  DragArea: View,
+  setDirty: nothing,
+  DragHandle: View,
 });
 
 /** `{close(result), requestClose()}` of the sheet around. Only the second asks about typed text. */
@@ -47,22 +47,29 @@ export function Sheet({
 }) {
   const styles = useStyles();
   const { t } = useText();
-  const { requestClose, describe, DragArea } = useSheet();
+  const { titleId, requestClose, setDirty, DragHandle } = useSheet();
   const [scroller, reveal] = useRevealer();
   useRevealTyping(reveal);
-  useEffect(() => describe({ title, dirty }), [describe, title, dirty]);
+  useEffect(() => setDirty(dirty), [setDirty, dirty]);
   return (
     <View style={[styles.sheet, (full || !scroll) && styles.full]}>
-      <DragArea>
+      <DragHandle>
         <View style={styles.grip} />
         <View style={styles.header}>
           <View style={styles.action}>{action}</View>
-          <Text variant="subtitle" tone="primary" center role="heading" style={styles.title}>
+          <Text
+            id={titleId}
+            variant="subtitle"
+            tone="primary"
+            center
+            role="heading"
+            style={styles.title}
+          >
             {title}
           </Text>
           <IconButton label={t('common.close')} icon="close" tone="muted" onPress={requestClose} />
         </View>
-      </DragArea>
+      </DragHandle>
       {scroll ? (
         <ScrollView
           ref={scroller}

@@ -4,6 +4,12 @@ import { startTransition, useRef, useState } from 'react';
 import { feelOutcome } from '@/components/haptics';
 import { useText } from '@/locales';
 
+// A second Enter or tap can follow a save that is already over.
+const REPEAT_MS = 1000;
+
+const isRepeat = (saved, values) =>
+  saved?.values === values && performance.now() - saved.at < REPEAT_MS;
+
 async function attempt(work) {
   try {
     return (await work()) ?? {};
@@ -29,6 +35,7 @@ export function useForm({ initial, onSubmit, onDone, fieldFor = {} }) {
   const [problems, setProblems] = useState([]);
   const [busy, setBusy] = useState(false);
   const submitting = useRef(false);
+  const lastSaved = useRef(null);
 
   const placeOf = ({ code, field }) =>
     [fieldFor[code], fieldFor[field], field].find((name) => name in values);
@@ -39,7 +46,7 @@ export function useForm({ initial, onSubmit, onDone, fieldFor = {} }) {
   }
 
   async function submit() {
-    if (submitting.current) return;
+    if (submitting.current || isRepeat(lastSaved.current, values)) return;
     submitting.current = true;
     // Not urgent: a save on the device is over before the form would be drawn again.
     startTransition(() => setBusy(true));
@@ -47,6 +54,7 @@ export function useForm({ initial, onSubmit, onDone, fieldFor = {} }) {
     const refusals = result.problems ?? [];
     submitting.current = false;
     const done = !result.cancelled && refusals.length === 0;
+    if (done) lastSaved.current = { values, at: performance.now() };
     startTransition(() => {
       setBusy(false);
       setProblems(refusals);
@@ -57,6 +65,7 @@ export function useForm({ initial, onSubmit, onDone, fieldFor = {} }) {
   }
 
   function reset(fresh = opened) {
+    lastSaved.current = null;
     setOpened(fresh);
     setValues(fresh);
     setProblems([]);

@@ -1,16 +1,23 @@
-/** Which tab is showing, and moving between tabs from anywhere, also from outside React. */
-import { create } from 'zustand';
+/** Moving between tabs from anywhere, also from outside React. */
+import { createNavigationContainerRef } from '@react-navigation/native';
 
-export const TABS = ['Home', 'Wallet', 'Dates', 'Health', 'Settings'];
+/** The `ref` of the app's NavigationContainer. */
+export const navigationRef = createNavigationContainerRef();
 
-/** `tab` follows the navigator; `move` names a tab that it has yet to go to. */
-export const useTabStore = create(() => ({ tab: 'Home', move: null }));
+let requestedTab;
 
 /**
- * Shows one of TABS.
+ * Shows 'Home', 'Wallet', 'Dates', 'Health' or 'Settings'.
  * A call made before the tabs are up, as by a reminder that starts the app, waits for them.
  */
-export const goToTab = (tab) => useTabStore.setState({ tab, move: tab });
+export function goToTab(tab) {
+  if (navigationRef.isReady()) navigationRef.navigate(tab);
+  else requestedTab = tab;
+}
 
-/** Notes where the navigator now is. */
-export const arriveAt = (tab) => useTabStore.setState({ tab, move: null });
+/** The tab that was asked for before the tabs were up, if any. It is given only once. */
+export function takeRequestedTab() {
+  const tab = requestedTab;
+  requestedTab = undefined;
+  return tab;
+}

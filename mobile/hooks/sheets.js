@@ -4,7 +4,6 @@ import { openSheet } from '@/store/sheets';
 export {
   closeAllSheets,
   closeSheet,
-  markShown,
   openSheet,
   removeSheet,
   topOf,

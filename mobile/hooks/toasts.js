@@ -1,30 +1,51 @@
 /** Brief messages over everything else. */
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { getText, t } from '@/locales';
 
-/** A newer brief toast replaces an older one. Lasting ones wait their turn until dismissed. */
-const useToastStore = create(() => ({ brief: null, lasting: [] }));
+const MOST_SHOWN = 2;
 
-/** The toast to show now, if any. */
-export const useToast = () => useToastStore(({ brief, lasting }) => brief ?? lasting[0]);
+/**
+ * A newer brief toast replaces the older ones, but for those with an Undo, which keep their time.
+ * Lasting ones wait their turn, and stay until dismissed.
+ */
+const useToastStore = create(() => ({ brief: [], lasting: [] }));
+
+let made = 0;
+
+/** The toasts to show now, oldest first. */
+export const useToasts = () =>
+  useToastStore(
+    useShallow(({ brief, lasting }) =>
+      brief.length > 0 ? brief.slice(-MOST_SHOWN) : lasting.slice(0, 1),
+    ),
+  );
 
 /** `options` are `{tone: 'success' | 'error' | 'info', action: {label, onPress}, stay}`. */
 export function showToast(text, { tone = 'success', action, stay = false } = {}) {
-  const toast = { text, tone, action, stay };
-  useToastStore.setState(({ lasting }) =>
-    stay ? { brief: null, lasting: [...lasting, toast] } : { brief: toast },
-  );
+  made += 1;
+  const toast = { key: made, text, tone, action, stay };
+  useToastStore.setState(({ brief, lasting }) => {
+    const undoable = brief.filter((older) => older.action?.undoes);
+    return stay
+      ? { brief: undoable, lasting: [...lasting, toast] }
+      : { brief: [...undoable, toast] };
+  });
 }
 
-/** Takes away a toast that has had its time. */
+/** Takes away one toast. */
 export const dismissToast = (toast) =>
   useToastStore.setState(({ brief, lasting }) => ({
-    brief: brief === toast ? null : brief,
+    brief: brief.filter((other) => other !== toast),
     lasting: lasting.filter((other) => other !== toast),
   }));
 
+/** Takes away every toast that has an Undo, once the newest has had its time. */
+export const expireUndos = () =>
+  useToastStore.setState(({ brief }) => ({ brief: brief.filter(({ action }) => !action?.undoes) }));
+
 /** Takes away every toast, so that none outlives the session that it is about. */
-export const clearToasts = () => useToastStore.setState({ brief: null, lasting: [] });
+export const clearToasts = () => useToastStore.setState({ brief: [], lasting: [] });
 
 /** Says why something failed. */
 export const showProblem = (problem) =>
@@ -36,8 +57,8 @@ export function tellIfRefused({ problems: [problem] }) {
   return !problem;
 }
 
-/** Says what was done, with an Undo button. */
+/** Says what was done, with an Undo button. Several in a row can each be undone. */
 export function showUndo(text, undo) {
   const onPress = () => Promise.resolve(undo()).catch(showProblem);
-  showToast(text, { action: { label: t('common.undo'), onPress } });
+  showToast(text, { action: { label: t('common.undo'), onPress, undoes: true } });
 }

@@ -9,8 +9,6 @@ async function install() {
   document.addEventListener('visibilitychange', () => {
     if (!document.hidden) registration?.update().catch(() => {});
   });
-  // Asks the browser not to evict the queue. Outside an installed app, some would prompt for this.
-  if (matchMedia('(display-mode: standalone)').matches) await navigator.storage.persist();
 }
 
 function installSoon() {

@@ -1,4 +1,5 @@
 /** The stack of open sheets, lowest first. A sheet stays in it, `leaving`, while it slides away. */
+import { sameValue } from '@couple-wallet/core/values';
 import { create } from 'zustand';
 
 export const useSheetStore = create(() => ({ sheets: [] }));
@@ -17,24 +18,18 @@ export const topOf = (sheets) => sheets.findLast((sheet) => !sheet.leaving);
 export function openSheet(name, props = {}, { unsaved = false } = {}) {
   const top = topOf(useSheetStore.getState().sheets);
   // The second tap of a double tap can land before the first one's sheet covers the button.
-  if (top?.name === name && !top.shown && !unsaved) return Promise.resolve();
+  if (top?.name === name && sameValue(top.props, props) && !unsaved) return Promise.resolve();
   return new Promise((resolve) => {
     opened += 1;
     update((sheets) => [...sheets, { key: opened, name, props, unsaved, resolve }]);
   });
 }
 
-const mark = (key, flags) =>
-  update((sheets) => sheets.map((sheet) => (sheet.key === key ? { ...sheet, ...flags } : sheet)));
-
-/** Notes that a sheet is on screen. */
-export const markShown = (key) => mark(key, { shown: true });
-
 /** Starts a sheet's way out. */
 export function closeSheet(key, result) {
   const { sheets } = useSheetStore.getState();
   sheets.find((sheet) => sheet.key === key)?.resolve(result);
-  mark(key, { leaving: true });
+  update(() => sheets.map((sheet) => (sheet.key === key ? { ...sheet, leaving: true } : sheet)));
 }
 
 /** Forgets a sheet that has slid away. */

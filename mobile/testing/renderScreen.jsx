@@ -5,7 +5,7 @@ import { closeAllSheets, openSheet } from '@/hooks/sheets';
 import { clearToasts } from '@/hooks/toasts';
 import { setLanguage } from '@/locales';
 import { Frame } from '@/screens/shell/Frame';
-import { SHEET_VIEWS, SheetStack, Toasts } from '@/screens/shell/views';
+import { LAZY_SHEETS, Toasts } from '@/screens/shell/views';
 import { signInOffline, startSignedOut } from '@/store/testing/signInOffline';
 
 export const COUPLE_ID = 'c0000000-0000-4000-8000-000000000000';
@@ -47,7 +47,7 @@ export async function renderScreen(screen, { me = AS_AKI, language = 'en', ...he
 
 /** Renders one sheet from the registry, with the same options. */
 export async function renderSheet(name, props, options) {
-  await Promise.all([SheetStack.preload(), SHEET_VIEWS[name].preload()]);
+  await LAZY_SHEETS[name].preload();
   const view = await renderScreen(null, options);
   await act(async () => {
     openSheet(name, props);

@@ -3,6 +3,9 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: async () => ({ execAsync: async () => {} }),
+}));
 jest.mock('expo-sqlite/kv-store', () => require('@react-native-async-storage/async-storage'));
 jest.mock(
   'react-native-safe-area-context',

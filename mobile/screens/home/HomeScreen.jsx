@@ -4,10 +4,12 @@ import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/hooks/account';
 import { useText } from '@/locales';
+import HomeScreenHint from '../auth/HomeScreenHint';
 import HomeDates from '../dates/HomeDates';
 import HomeMemories from '../dates/HomeMemories';
 import HomeCycle from '../health/HomeCycle';
 import DueReminders from '../settings/DueReminders';
+import SetUpCard from '../settings/SetUpCard';
 import { BalanceCard } from './BalanceCard';
 import { CoupleBadge } from './CoupleBadge';
 import { QuickActions } from './QuickActions';
@@ -18,16 +20,16 @@ const Memories = () => (
   </BelowFold>
 );
 
-const CARDS = [DueReminders, HomeDates, HomeCycle, Memories];
+const CARDS = [SetUpCard, DueReminders, HomeDates, HomeCycle, Memories, HomeScreenHint];
 
 export default function HomeScreen() {
   const { t } = useText();
-  const { user, partner } = useAccount();
+  const { user } = useAccount();
   const name = user?.displayName;
   return (
     <Screen
       title={name ? t('home.greeting', { name }) : t('common.tabs.Home')}
-      actions={<CoupleBadge names={[name, partner?.displayName]} />}
+      actions={<CoupleBadge />}
     >
       <BalanceCard />
       <QuickActions tracks={user?.isTracker} />

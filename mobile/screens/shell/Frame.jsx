@@ -1,53 +1,50 @@
 /** What surrounds every screen: colours, safe areas, the sheets over it and the toasts over those. */
 import { StatusBar } from 'expo-status-bar';
-import { useDeferredValue, useEffect } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  initialWindowMetrics,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { useDeferredValue, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '@/components/AboveKeyboard';
+import { DoubleTapShield } from '@/components/DoubleTapShield';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { coveredProps } from '@/components/focus';
 import { ThemeProvider, makeStyles, useTheme } from '@/components/theme';
+import { noteInput } from '@/hooks/idle';
 import { topOf, useSheetStore } from '@/hooks/sheets';
-import { useToast } from '@/hooks/toasts';
+import { useToasts } from '@/hooks/toasts';
 import { useText } from '@/locales';
-import { SheetStack, Toasts } from './views';
-import { dressWindow } from './window';
+import { LockGate } from '../lock/LockGate';
+import { SheetStack } from './SheetStack';
+import { Toasts } from './views';
+import { applyWindowTheme } from './window';
 
-// Mounted all the time, since it learns only of a keyboard that opens after it. A sheet's room for
-// the home bar goes under the keyboard.
-function AboveKeyboard({ children }) {
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={useStyles().layer}
-    >
-      {children}
-    </KeyboardAvoidingView>
-  );
-}
+// These see every touch and key on its way to a control, and take none.
+const WATCH_INPUT = {
+  onStartShouldSetResponderCapture: noteInput,
+  onMoveShouldSetResponderCapture: noteInput,
+  onKeyDownCapture: noteInput,
+};
 
 function Layers({ children }) {
   const styles = useStyles();
   const theme = useTheme();
   const { language } = useText();
-  // The toast and the covering wait a frame, so that what a tap changed is drawn first.
-  const toast = useDeferredValue(useToast());
-  const anySheet = useSheetStore(({ sheets }) => sheets.length > 0);
+  // The toasts and the covering wait a frame, so that what a tap changed is drawn first.
+  const toasts = useDeferredValue(useToasts());
   const covered = useDeferredValue(useSheetStore(({ sheets }) => Boolean(topOf(sheets))));
-  useEffect(() => dressWindow(theme, language), [theme, language]);
+  const anySheet = useSheetStore(({ sheets }) => sheets.length > 0);
+  const [toastRoom, setToastRoom] = useState(0);
+  useEffect(() => applyWindowTheme(theme, language), [theme, language]);
   return (
-    <View style={styles.window}>
+    <View style={styles.window} {...WATCH_INPUT}>
       <StatusBar style="auto" />
       <View style={styles.page} {...coveredProps(covered)}>
         <ErrorBoundary>{children}</ErrorBoundary>
       </View>
-      <AboveKeyboard>{anySheet && <SheetStack />}</AboveKeyboard>
-      {toast && <Toasts toast={toast} overSheet={covered} />}
+      <AboveKeyboard>
+        {anySheet && <SheetStack toastRoom={toastRoom} />}
+        {toasts.length > 0 && <Toasts toasts={toasts} overSheet={covered} onRoom={setToastRoom} />}
+      </AboveKeyboard>
+      <DoubleTapShield />
     </View>
   );
 }
@@ -56,7 +53,9 @@ export function Frame({ children }) {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ThemeProvider>
-        <Layers>{children}</Layers>
+        <LockGate>
+          <Layers>{children}</Layers>
+        </LockGate>
       </ThemeProvider>
     </SafeAreaProvider>
   );
@@ -64,6 +63,5 @@ export function Frame({ children }) {
 
 const useStyles = makeStyles((colors) => ({
   window: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   page: { flex: 1, justifyContent: 'center' },
 }));

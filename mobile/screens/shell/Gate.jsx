@@ -1,16 +1,19 @@
 /** Shows the tabs to a linked couple, and the way in to everyone else. */
 import { useEffect, useLayoutEffect } from 'react';
+import { lazyView } from '@/components/lazyView';
 import { useAccount, useSessionStatus } from '@/hooks/account';
+import { useAccountEffects } from '@/hooks/accountEffects';
 import { usePreferences } from '@/hooks/records';
 import { useRecoveryCode } from '@/hooks/recoveryCode';
 import { useRefusalToasts } from '@/hooks/refusals';
 import { closeAllSheets } from '@/hooks/sheets';
 import { clearToasts } from '@/hooks/toasts';
-import { useUnlinkToast } from '@/hooks/unlinkToast';
 import { setLanguage } from '@/locales';
 import { Tabs } from './Tabs';
-import { Entrance } from './views';
-import { revealWindow } from './window';
+import { preloadCode } from './preload';
+import { hideSplashScreen } from './window';
+
+const Entrance = lazyView(() => import('../auth/Entrance'), null);
 
 export function Gate() {
   const status = useSessionStatus();
@@ -20,13 +23,15 @@ export function Gate() {
   const started = status !== 'starting';
 
   useRefusalToasts();
-  useUnlinkToast();
+  useAccountEffects();
   useLayoutEffect(() => setLanguage(language), [language]);
   // A sheet or a toast must not show one user's or couple's records to the next.
   useEffect(() => closeAllSheets, [user?.id, linked]);
   useEffect(() => clearToasts, [user?.id]);
   useEffect(() => {
-    if (started) revealWindow();
+    if (!started) return;
+    hideSplashScreen();
+    preloadCode(Entrance);
   }, [started]);
 
   if (!started) return null;

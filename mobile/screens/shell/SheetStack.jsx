@@ -2,14 +2,13 @@
  * Draws the open sheets. They are views in the app's own tree, not native modals, so any number
  * stack in order on iOS, and toasts stay above them.
  */
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { SheetFrame } from '@/components/SheetFrame';
 import { useBackAction } from '@/components/backAction';
 import { useLeaveGuard } from '@/components/leaveGuard';
-import { closeSheet, confirm, markShown, removeSheet, topOf, useSheetStore } from '@/hooks/sheets';
+import { closeSheet, confirm, removeSheet, topOf, useSheetStore } from '@/hooks/sheets';
 import { t } from '@/locales';
 import { SHEET_VIEWS } from './views';
 
@@ -22,48 +21,54 @@ const confirmDiscard = () =>
     danger: true,
   });
 
-function OpenSheet({ sheet, onTop }) {
+function OpenSheet({ sheet, onTop, toastRoom }) {
   const { key, name, props, unsaved, leaving } = sheet;
-  const [title, setTitle] = useState();
+  const Content = SHEET_VIEWS[name];
   const dirty = useRef(false);
+  // Room made for a toast stays, so that the sheet does not jump under a finger when it goes.
+  const [roomAbove, setRoomAbove] = useState(toastRoom);
+  if (toastRoom > roomAbove && !leaving) setRoomAbove(toastRoom);
 
-  const describe = useCallback((description) => {
-    dirty.current = description.dirty;
-    setTitle(description.title);
-  }, []);
-  const close = useCallback((result) => closeSheet(key, result), [key]);
-  const requestClose = useCallback(async () => {
+  const setDirty = (isDirty) => {
+    dirty.current = isDirty;
+  };
+  const close = (result) => closeSheet(key, result);
+  async function requestClose() {
     Keyboard.dismiss();
     if ((dirty.current || unsaved) && !(await confirmDiscard())) return;
     close();
-  }, [close, unsaved]);
-  const onGone = useCallback(() => removeSheet(key), [key]);
+  }
 
   useBackAction(onTop ? requestClose : null);
-  useLeaveGuard(useCallback(() => !leaving && (dirty.current || unsaved), [leaving, unsaved]));
-  useEffect(() => markShown(key), [key]);
-
-  const content = useMemo(() => {
-    const Content = SHEET_VIEWS[name];
-    return <Content {...props} close={close} />;
-  }, [name, props, close]);
+  useLeaveGuard(() => !leaving && (dirty.current || unsaved));
 
   return (
-    <SheetFrame {...{ title, onTop, leaving, describe, close, requestClose, onGone }}>
-      <ErrorBoundary>{content}</ErrorBoundary>
+    <SheetFrame
+      onTop={onTop}
+      leaving={leaving}
+      roomAbove={roomAbove}
+      setDirty={setDirty}
+      close={close}
+      requestClose={requestClose}
+      onGone={() => removeSheet(key)}
+    >
+      <ErrorBoundary>
+        <Content {...props} close={close} />
+      </ErrorBoundary>
     </SheetFrame>
   );
 }
 
-export default function SheetStack() {
+/** `toastRoom` is the height that toasts take at the top of the screen. */
+export function SheetStack({ toastRoom }) {
   const sheets = useSheetStore((state) => state.sheets);
   const top = topOf(sheets);
   return (
-    <GestureHandlerRootView style={styles.stack}>
+    <View style={styles.stack}>
       {sheets.map((sheet) => (
-        <OpenSheet key={sheet.key} sheet={sheet} onTop={sheet === top} />
+        <OpenSheet key={sheet.key} sheet={sheet} onTop={sheet === top} toastRoom={toastRoom} />
       ))}
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -3,11 +3,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import { confirm, openSheet } from '@/hooks/sheets';
 import { renderScreen } from '@/testing/renderScreen';
-import { SHEET_VIEWS, SheetStack } from './views';
+import { SHEET_VIEWS } from './views';
 
 const QUESTION = { title: 'Delete this date?', choices: [{ value: 'all', label: 'All of them' }] };
 
-beforeAll(() => Promise.all([SheetStack.preload(), SHEET_VIEWS.confirm.preload()]));
+beforeAll(() => SHEET_VIEWS.confirm.preload());
 
 async function ask(open) {
   let answer;

@@ -1,12 +1,10 @@
 /** The bar of five tabs. */
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { makeStyles } from '@/components/theme';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
-import { TABS, goToTab } from '@/hooks/navigation';
 import { useText } from '@/locales';
 
 const ICONS = {
@@ -17,14 +15,14 @@ const ICONS = {
   Settings: 'settings',
 };
 
-export function TabBar({ current }) {
+/** Takes the props that React Navigation gives a `tabBar`. */
+export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   const { t } = useText();
-  const { bottom } = useSafeAreaInsets();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: bottom }]}>
-      {TABS.map((tab) => {
-        const active = tab === current;
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ name: tab, key }, index) => {
+        const active = index === state.index;
         const tone = active ? 'accent' : 'muted';
         const label = t(`common.tabs.${tab}`);
         const icon = ICONS[tab];
@@ -34,7 +32,10 @@ export function TabBar({ current }) {
             role="tab"
             label={label}
             aria-selected={active}
-            onPress={() => goToTab(tab)}
+            onPress={() => {
+              navigation.emit({ type: 'tabPress', target: key });
+              navigation.navigate(tab);
+            }}
             style={styles.tab}
           >
             <View style={[styles.pill, active && styles.active]}>

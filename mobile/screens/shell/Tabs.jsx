@@ -1,45 +1,54 @@
-/**
- * The five tabs of a linked couple. Home and the bar stand outside the navigator, whose code is a
- * third of what would otherwise load before Home can show.
- */
-import { memo, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { arriveAt, useTabStore } from '@/hooks/navigation';
+/** The five tabs of a linked couple. */
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { NavigationContainer, useIsFocused } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
+import { useTheme } from '@/components/theme';
+import { goToTab, navigationRef, takeRequestedTab } from '@/hooks/navigation';
 import HomeScreen from '../home/HomeScreen';
 import { Column } from './Column';
 import { Scene } from './Scene';
 import { TabBar } from './TabBar';
-import { TabNavigator, preloadViews } from './views';
+import { useTabsDrawnAhead } from './preload';
+import { TAB_VIEWS } from './views';
 
-const Home = memo(HomeScreen);
-const OtherTabs = memo(TabNavigator);
+const Tab = createBottomTabNavigator();
+
+function TabScene({ children }) {
+  const focused = useIsFocused();
+  // A tab that is drawn ahead of its first visit renders in slices, which any tap interrupts.
+  const drawn = useDeferredValue(true, focused);
+  return <Scene shown={focused}>{(drawn || focused) && children}</Scene>;
+}
+
+const inScene = ({ children }) => <TabScene>{children}</TabScene>;
+const tabBar = (props) => <TabBar {...props} />;
+
+function showRequestedTab() {
+  const tab = takeRequestedTab();
+  if (tab) goToTab(tab);
+}
 
 export function Tabs() {
-  const tab = useTabStore((state) => state.tab);
-  const [navigating, setNavigating] = useState(false);
-  const atHome = tab === 'Home';
-  if (!atHome && !navigating) setNavigating(true);
-
-  useEffect(() => {
-    preloadViews().then(() => setNavigating(true));
-    return () => arriveAt('Home');
-  }, []);
-
+  const { colors } = useTheme();
+  useTabsDrawnAhead();
   return (
     <Column>
-      <View style={styles.pages}>
-        <Scene shown={atHome}>
-          <Home />
-        </Scene>
-        {navigating && (
-          <Scene shown={!atHome}>
-            <OtherTabs />
-          </Scene>
-        )}
-      </View>
-      <TabBar current={tab} />
+      <NavigationContainer
+        ref={navigationRef}
+        documentTitle={{ enabled: false }}
+        onReady={showRequestedTab}
+      >
+        <Tab.Navigator
+          tabBar={tabBar}
+          screenLayout={inScene}
+          screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
+        >
+          <Tab.Screen name="Home" component={HomeScreen} />
+          {Object.entries(TAB_VIEWS).map(([name, component]) => (
+            <Tab.Screen key={name} name={name} component={component} />
+          ))}
+        </Tab.Navigator>
+      </NavigationContainer>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ pages: { flex: 1 } });

@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { makeStyles } from '@/components/theme';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
-import { dismissToast } from '@/hooks/toasts';
+import { dismissToast, expireUndos } from '@/hooks/toasts';
 import { useText } from '@/locales';
 
 const ICONS = { success: 'checkmark-circle', error: 'alert-circle', info: 'information-circle' };
@@ -51,31 +51,68 @@ function ToastCard({ toast }) {
   );
 }
 
-const LOOKS = { message: ({ isVisible, props }) => isVisible && <ToastCard toast={props} /> };
+function ToastList({ toasts, onRoom }) {
+  const styles = useStyles();
+  return (
+    <View
+      onLayout={({ nativeEvent }) =>
+        onRoom(toasts.length === 1 ? nativeEvent.layout.height + 2 * SPACE.sm : 0)
+      }
+      style={styles.list}
+    >
+      {toasts.map((toast) => (
+        <ToastCard key={toast.key} toast={toast} />
+      ))}
+    </View>
+  );
+}
 
 const ABOVE_ADD_BUTTON = SIZE.tabBar + SIZE.addButton + SPACE.xl;
 
-/** A toast keeps clear of the banners and the add button, and over a sheet of its form. */
-export default function Toasts({ toast, overSheet }) {
+/** Takes a toast away after its time. A run of Undos lasts as long as its newest. */
+function useExpiry(toasts) {
+  const undo = toasts.findLast(({ action }) => action?.undoes);
+  const message = toasts.findLast(({ action, stay }) => !action?.undoes && !stay);
+  useEffect(() => {
+    if (!undo) return undefined;
+    const timer = setTimeout(expireUndos, LONG_MS);
+    return () => clearTimeout(timer);
+  }, [undo]);
+  useEffect(() => {
+    if (!message) return undefined;
+    const isShort = message.tone === 'success' && !message.action;
+    const timer = setTimeout(() => dismissToast(message), isShort ? SHORT_MS : LONG_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
+}
+
+/**
+ * Toasts keep clear of the banners and the add button. Over a sheet only the newest shows, at the
+ * top, and `onRoom` gets the height that the sheet must leave it.
+ */
+export default function Toasts({ toasts, overSheet, onRoom }) {
   const { top, bottom } = useSafeAreaInsets();
+  const newest = toasts.at(-1);
+  useExpiry(toasts);
+  useEffect(() => () => onRoom(0), [onRoom]);
   useEffect(() => {
     AccessibilityInfo.isReduceMotionEnabled().then((still) =>
       Toast.show({
-        props: toast,
         animationConfig: { type: 'timing', duration: still ? 0 : SLIDE_MS },
         position: overSheet ? 'top' : 'bottom',
-        autoHide: !toast.stay,
-        visibilityTime: toast.tone === 'success' && !toast.action ? SHORT_MS : LONG_MS,
-        onHide: () => dismissToast(toast),
+        autoHide: false,
+        // A swipe takes away all that shows.
+        onHide: () => toasts.forEach(dismissToast),
       }),
     );
-  }, [toast, overSheet]);
+  }, [toasts, overSheet]);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.text);
-  }, [toast]);
+    AccessibilityInfo.announceForAccessibility(newest.text);
+  }, [newest]);
+  const list = <ToastList toasts={overSheet ? [newest] : toasts} onRoom={onRoom} />;
   return (
     <Toast
-      config={LOOKS}
+      config={{ message: ({ isVisible }) => isVisible && list }}
       type="message"
       topOffset={top + SPACE.sm}
       bottomOffset={bottom + ABOVE_ADD_BUTTON}
@@ -84,6 +121,7 @@ export default function Toasts({ toast, overSheet }) {
 }
 
 const useStyles = makeStyles((colors) => ({
+  list: { width: '100%', alignItems: 'center', gap: SPACE.sm, pointerEvents: 'box-none' },
   toast: {
     width: '92%',
     maxWidth: SIZE.column - 2 * SPACE.lg,

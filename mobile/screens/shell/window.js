@@ -5,9 +5,9 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 preventAutoHideAsync();
 
 /** Takes the splash screen away. */
-export const revealWindow = () => hide();
+export const hideSplashScreen = () => hide();
 
 /** Gives the window the theme's ground, which shows while the keyboard moves. */
-export function dressWindow({ colors }) {
+export function applyWindowTheme({ colors }) {
   setBackgroundColorAsync(colors.background);
 }

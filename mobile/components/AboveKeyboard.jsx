@@ -1,0 +1,18 @@
+/** A layer over the whole screen that ends where the keyboard begins. */
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** Keep it mounted, since it learns only of a keyboard that opens after it. */
+export function AboveKeyboard({ children }) {
+  // A sheet's room for the home bar goes under the keyboard.
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.layer}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});

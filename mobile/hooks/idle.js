@@ -1,0 +1,2 @@
+/** Background work in screens. */
+export { noteInput, whenIdle } from '@/services/idle';

@@ -1,1 +1,0 @@
-export { useAccountEffects as useUnlinkToast } from './accountEffects';
