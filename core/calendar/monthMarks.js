@@ -48,3 +48,15 @@ export function markDays(dates, from, to, zone) {
   }
   return new Map(days.map((day, at) => [day, marks[at]]));
 }
+
+/**
+ * What a day has room to name: `{shown, more, spare}`, the last being the lines left empty. Trips'
+ * bars take their lines first.
+ * @param room `{lines, linesWithMore}`: how many fit, and how many if "+2" must go under them
+ */
+export function fitDay({ dots, bars }, { lines, linesWithMore }) {
+  const spare = lines - bars.length - dots.length;
+  if (spare >= 0) return { shown: dots, more: 0, spare };
+  const shown = dots.slice(0, Math.max(0, linesWithMore - bars.length));
+  return { shown, more: dots.length - shown.length, spare: 0 };
+}

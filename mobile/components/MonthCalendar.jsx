@@ -1,7 +1,7 @@
 /** A month of days that the caller draws, with swiping, Today and a jump to any month. */
 import { addMonths, firstDayOf, monthOf } from '@couple-wallet/core/days';
-import { createContext, use, useMemo, useState } from 'react';
-import { PanResponder, Platform, StyleSheet, View } from 'react-native';
+import { createContext, use, useState } from 'react';
+import { Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
 // The package's index would also bundle its agenda and timeline, most of its weight.
 import Calendar from 'react-native-calendars/src/calendar';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
@@ -9,11 +9,9 @@ import { useText } from '@/locales';
 import { Button } from './Button';
 import { MonthCalendarJump } from './MonthCalendarJump';
 import { MONTHS, MonthSwitcher } from './MonthSwitcher';
+import { Swipe } from './Swipe';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-
-const SWIPE_BEGINS = 12;
-const SWIPE_TURNS = 48;
 
 // The library reads its theme only on mount, so it is given layout alone and the cells bring colour.
 const GRID_THEME = {
@@ -77,22 +75,7 @@ function Weekdays({ firstDay }) {
   );
 }
 
-// The library's own swipe also claims vertical drags, which would stop the page from scrolling.
-const useSwipe = (month, onMonthChange) =>
-  useMemo(
-    () =>
-      PanResponder.create({
-        onMoveShouldSetPanResponder: (_, { dx, dy }) =>
-          Math.abs(dx) > SWIPE_BEGINS && Math.abs(dx) > 2 * Math.abs(dy),
-        onPanResponderTerminationRequest: () => false,
-        onPanResponderRelease(_, { dx }) {
-          const next = addMonths(month, -Math.sign(dx));
-          const exists = next >= MONTHS.min && next <= MONTHS.max;
-          if (Math.abs(dx) >= SWIPE_TURNS && exists) onMonthChange(next);
-        },
-      }).panHandlers,
-    [month, onMonthChange],
-  );
+const NoHeader = () => null;
 
 /**
  * Days are 'YYYY-MM-DD' and `month` is 'YYYY-MM'.
@@ -101,19 +84,32 @@ const useSwipe = (month, onMonthChange) =>
  * @param renderOver draws over a day, outside its button, and may reach across the days after it
  * @param describeDay gives what is spoken after a day's name
  * @param onToday what Today does besides showing this month
+ * @param renderGrid gets the weeks, to put something around them
  */
-export function MonthCalendar({ onMonthChange, onToday, firstWeekday = 0, ...cells }) {
+export function MonthCalendar({
+  onMonthChange,
+  onToday,
+  firstWeekday = 0,
+  renderGrid = (grid) => grid,
+  style,
+  ...cells
+}) {
   const { month, today, selected } = cells;
   const { t } = useText();
   const [jumping, setJumping] = useState(false);
-  const swipe = useSwipe(month, onMonthChange);
   const show = (next) => {
     setJumping(false);
     onMonthChange(next);
   };
+  const turn = (step) => {
+    const next = addMonths(month, step);
+    if (next >= MONTHS.min && next <= MONTHS.max) onMonthChange(next);
+  };
+  // On the narrowest phones it reaches into the gutters, so that each day stays wide enough to tap.
+  const minWidth = Math.min(7 * SIZE.target, useWindowDimensions().width);
   const atToday = month === monthOf(today) && (!onToday || selected === today);
   return (
-    <View style={styles.calendar}>
+    <View style={[styles.calendar, { minWidth }, style]}>
       <View style={styles.header}>
         <MonthSwitcher
           month={month}
@@ -135,30 +131,33 @@ export function MonthCalendar({ onMonthChange, onToday, firstWeekday = 0, ...cel
       {jumping ? (
         <MonthCalendarJump month={month} onChoose={show} />
       ) : (
-        <View {...swipe} style={styles.grid}>
-          <CellContext value={cells}>
-            <Calendar
-              key={month}
-              current={firstDayOf(month)}
-              firstDay={firstWeekday}
-              theme={GRID_THEME}
-              customHeader={Weekdays}
-              dayComponent={DayCell}
-            />
-          </CellContext>
-        </View>
+        <>
+          <Weekdays firstDay={firstWeekday} />
+          {renderGrid(
+            <Swipe onSwipe={turn}>
+              <CellContext value={cells}>
+                <Calendar
+                  key={month}
+                  current={firstDayOf(month)}
+                  firstDay={firstWeekday}
+                  theme={GRID_THEME}
+                  customHeader={NoHeader}
+                  dayComponent={DayCell}
+                />
+              </CellContext>
+            </Swipe>,
+          )}
+        </>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // On the narrowest phones it reaches into the gutters, so that each day stays wide enough to tap.
-  calendar: { width: '100%', minWidth: 7 * SIZE.target, alignSelf: 'center', gap: SPACE.xs },
+  calendar: { width: '100%', alignSelf: 'center', gap: SPACE.xs },
   header: { flexDirection: 'row', alignItems: 'center' },
   switcher: { flex: 1 },
-  grid: Platform.select({ web: { touchAction: 'pan-y', userSelect: 'none' }, default: {} }),
-  weekdays: { flexDirection: 'row', paddingBottom: SPACE.xs },
+  weekdays: { flexDirection: 'row' },
   grow: { flex: 1 },
   cell: { flexGrow: 1, minHeight: SIZE.target, borderRadius: RADIUS.row },
 });

@@ -3,70 +3,147 @@ import { holidayOn } from '@couple-wallet/core/calendar/holidays';
 import { gridRange, markDays } from '@couple-wallet/core/calendar/monthMarks';
 import { milestoneOn } from '@couple-wallet/core/calendar/together';
 import { isOn } from '@couple-wallet/core/calendar/when';
-import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MonthCalendar } from '@/components/MonthCalendar';
-import { Stack } from '@/components/Stack';
+import { PersonMark } from '@/components/PersonMark';
 import { Text } from '@/components/Text';
+import { SPACE } from '@/constants/layout';
 import { useDeviceZone, useToday } from '@/hooks/clock';
 import { useOccurrences } from '@/hooks/dates/calendar';
 import { useCycleHints } from '@/hooks/dates/cycle';
+import { usePeople } from '@/hooks/people';
 import { useCoupleSettings, usePreferences } from '@/hooks/records';
 import { useText } from '@/locales';
 import { DayMarks, EstimateRing, TripBars } from './DayMarks';
-import { grouped } from './wording';
+import { grouped, titleOf } from './wording';
 
 const NO_MARKS = { dates: [], dots: [], bars: [] };
 
-/** Takes MonthCalendar's props. `range` is `{first, last}`, the days of a date being chosen. */
-export function DatesCalendar({ range, ...calendar }) {
+function Key({ mark, label }) {
+  return (
+    <View style={styles.key}>
+      {mark}
+      <Text variant="caption" tone="muted" style={styles.keyLabel}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** Says what the marks mean. The two people join it once either has a plan of their own in view. */
+function Legend({ hasOwnPlans, hasEstimate }) {
+  const { t } = useText();
+  const { us, people } = usePeople();
+  const estimate = t('dates.estimateLegend', { label: t('health.estimateLabel') });
+  if (!hasOwnPlans && !hasEstimate) return null;
+  return (
+    <View style={styles.legend}>
+      {hasOwnPlans &&
+        [us, ...people].map((person) => (
+          <Key key={person.id} mark={<PersonMark person={person} size={8} />} label={person.name} />
+        ))}
+      {hasEstimate && <Key mark={<EstimateRing />} label={estimate} />}
+    </View>
+  );
+}
+
+const stacked = (grid, legend) => (
+  <>
+    {grid}
+    {legend}
+  </>
+);
+
+/**
+ * Takes MonthCalendar's props.
+ * @param range `{first, last}`, the days of a date being chosen
+ * @param hasTitles names the plans in days of `dayHeight`; without it, they are dots
+ * @param arrange gets the weeks and the legend, and lays them out
+ */
+export function DatesCalendar({ range, dayHeight, hasTitles, arrange = stacked, ...calendar }) {
   const text = useText();
   const { t, language } = text;
   const [today, zone] = [useToday(), useDeviceZone()];
   const { firstWeekday } = usePreferences();
   const { togetherSince } = useCoupleSettings();
   const { isEstimatedDay } = useCycleHints();
+  const { whose } = usePeople();
   const [from, to] = gridRange(calendar.month, firstWeekday);
   const dates = useOccurrences(from, to);
-  const marks = useMemo(() => markDays(dates, from, to, zone), [dates, from, to, zone]);
+  const marks = markDays(dates, from, to, zone);
+  const marksOn = (day) => marks.get(day) ?? NO_MARKS;
 
-  const factsOf = (day) => ({
-    ...(marks.get(day) ?? NO_MARKS),
-    holiday: holidayOn(day),
-    milestone: milestoneOn(togetherSince, day),
-    estimated: isEstimatedDay(day),
-    isWithin: Boolean(range) && day >= range.first && day <= range.last,
-  });
+  function planOf(date) {
+    const { tint, shape } = whose(date.who);
+    const title = titleOf(date, text);
+    // A person's mark is never replaced, as it is all that says whose plan it is besides colour.
+    if (date.who) return { title, tint, shape };
+    return { title, tint: date.anniversary ? 'pink' : tint, shape, emoji: date.emoji };
+  }
+
+  function spokenTitle(date) {
+    const { title } = planOf(date);
+    return date.who ? t('photos.month.planOf', { title, name: whose(date.who).name }) : title;
+  }
+
+  function milestoneText(day) {
+    const count = milestoneOn(togetherSince, day);
+    return count && t('dates.daysTogether', { count, number: grouped(count, text) });
+  }
 
   function describeDay(day) {
-    const { dates: onDay, holiday, milestone, estimated } = factsOf(day);
     const parts = [
-      holiday?.[language],
-      milestone && t('dates.daysTogether', { count: milestone, number: grouped(milestone, text) }),
-      ...onDay.filter(isOn).map((date) => date.title),
-      estimated && t('dates.estimatedPeriod'),
+      holidayOn(day)?.[language],
+      milestoneText(day),
+      ...marksOn(day).dates.filter(isOn).map(spokenTitle),
+      isEstimatedDay(day) && t('dates.estimatedPeriod'),
     ];
     return parts.filter(Boolean).join(', ');
   }
 
-  return (
-    <Stack gap="xs">
-      <MonthCalendar
-        {...calendar}
-        {...{ today, firstWeekday, describeDay }}
-        renderDay={(state) => <DayMarks {...state} {...factsOf(state.day)} zone={zone} />}
-        renderOver={(day) => <TripBars bars={(marks.get(day) ?? NO_MARKS).bars} zone={zone} />}
+  function renderDay(state) {
+    const { day } = state;
+    const [holiday, milestone] = [holidayOn(day), milestoneText(day)];
+    return (
+      <DayMarks
+        {...state}
+        {...{ hasTitles, planOf }}
+        height={dayHeight}
+        marks={marksOn(day)}
+        occasion={milestone || holiday?.[language]}
+        isHoliday={Boolean(holiday)}
+        isMilestone={Boolean(milestone)}
+        isEstimated={isEstimatedDay(day)}
+        isWithin={Boolean(range) && day >= range.first && day <= range.last}
       />
-      {[...marks.keys()].some(isEstimatedDay) && (
-        <Stack row gap="sm">
-          <EstimateRing />
-          <Text variant="caption" tone="muted" style={styles.legend}>
-            {t('dates.estimateLegend', { label: t('health.estimateLabel') })}
-          </Text>
-        </Stack>
-      )}
-    </Stack>
+    );
+  }
+
+  const legend = (
+    <Legend
+      hasOwnPlans={dates.some((date) => date.who && isOn(date))}
+      hasEstimate={[...marks.keys()].some(isEstimatedDay)}
+    />
+  );
+  return (
+    <MonthCalendar
+      {...calendar}
+      {...{ today, firstWeekday, describeDay, renderDay }}
+      renderOver={(day) => <TripBars bars={marksOn(day).bars} planOf={planOf} />}
+      renderGrid={(grid) => arrange(grid, legend)}
+    />
   );
 }
 
-const styles = StyleSheet.create({ legend: { flex: 1 } });
+const styles = StyleSheet.create({
+  legend: {
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.md,
+    rowGap: 2,
+  },
+  key: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACE.xs + 2 },
+  keyLabel: { flexShrink: 1 },
+});

@@ -44,6 +44,7 @@ export default function DatesScreen() {
     // A repeat that began years ago is not looked for back there.
     const beganEarlier = saved?.day < today && saved.repeat.kind !== 'none';
     if (saved?.day && !beganEarlier) chosen.onShow({ day: saved.day });
+    return saved;
   }
 
   const Content = searching ? SearchView : VIEWS[shown];
@@ -67,7 +68,7 @@ export default function DatesScreen() {
     <Screen
       title={t('common.tabs.Dates')}
       actions={actions}
-      floating={complete && !searching && addButton}
+      floating={complete && !searching && shown !== 'month' && addButton}
       scroll={false}
     >
       <View style={styles.top}>

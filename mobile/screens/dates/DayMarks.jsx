@@ -1,90 +1,190 @@
-/** What one day of the dates calendar shows: its number, the bars of trips, and dots. */
+/** What one day of the dates calendar shows: its number, the bars of trips, and its plans. */
+import { fitDay } from '@couple-wallet/core/calendar/monthMarks';
 import { dateOf } from '@couple-wallet/core/days';
-import { Text as NativeText, View } from 'react-native';
+import { Text as NativeText, Platform, View } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { PersonMark } from '@/components/PersonMark';
 import { Text } from '@/components/Text';
 import { makeStyles, useTheme } from '@/components/theme';
 import { RADIUS } from '@/constants/layout';
 import { FONTS } from '@/constants/type';
-import { lookOf } from './looks';
-import { fullTitle } from './wording';
 
 const MOST_DOTS = 3;
-const NUMBER_SIZE = 30;
-const BAR_HEIGHT = 16;
-const LANE_HEIGHT = BAR_HEIGHT + 1;
-const BARS_TOP = NUMBER_SIZE + 4;
+const MOST_LINES = 3;
+const NUMBER_SIZE = 22;
+const MARK_SIZE = 6;
+const TEXT_HEIGHT = 12;
+const LINE_HEIGHT = TEXT_HEIGHT + 3;
+const LINES_TOP = NUMBER_SIZE + 4;
+// A single word reads better cut short than broken in two.
+const ONE_WORD = /^[!-~]+$/;
 
-function Bar({ date, days, begins, ends, lane, zone }) {
+/** The height of a day with room for two titles and "+2". */
+export const LEAST_TITLED_HEIGHT = LINES_TOP + 2 * LINE_HEIGHT + TEXT_HEIGHT;
+
+/** What fits in a day of this height, as fitDay takes it. */
+function roomIn(height) {
+  const linesIn = (space) => Math.min(MOST_LINES, Math.floor((space - LINES_TOP) / LINE_HEIGHT));
+  return { lines: linesIn(height), linesWithMore: linesIn(height - TEXT_HEIGHT) };
+}
+
+// A day is too narrow to spend three letters on an ellipsis, so its words are cut at the edge.
+const CUT = Platform.select({
+  // A browser would cut through a letter, so there the rest wraps out of sight.
+  web: () => ({}),
+  default: (numberOfLines) => ({ numberOfLines, ellipsizeMode: 'clip' }),
+});
+
+function Words({ color, wraps, style, children }) {
+  const styles = useStyles();
+  return (
+    <NativeText
+      {...CUT(wraps ? 2 : 1)}
+      allowFontScaling={false}
+      style={[styles.words, wraps ? styles.twoLines : styles.oneLine, { color }, style]}
+    >
+      {children}
+    </NativeText>
+  );
+}
+
+function Bar({ plan, days, begins, ends, lane }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const place = { top: BARS_TOP + lane * LANE_HEIGHT, width: `${days * 100}%` };
+  const place = { top: LINES_TOP + lane * LINE_HEIGHT, width: `${days * 100}%` };
   const edges = [begins && styles.begins, ends && styles.ends];
-  const backgroundColor = colors.inks[lookOf(date, zone).tint];
   return (
     <View aria-hidden style={[styles.span, place]}>
-      <View style={[styles.bar, edges, { backgroundColor }]}>
-        <NativeText numberOfLines={1} allowFontScaling={false} style={styles.barTitle}>
-          {days > 1 ? fullTitle(date) : date.emoji || date.title}
-        </NativeText>
+      <View style={[styles.bar, edges, { backgroundColor: colors.inks[plan.tint] }]}>
+        <PersonMark person={plan} size={MARK_SIZE} color={colors.background} />
+        <Words color={colors.background} style={styles.bold}>
+          {plan.title}
+        </Words>
       </View>
     </View>
   );
 }
 
-/** A trip is drawn once for each week, from its first day there, over the days that follow. */
-export const TripBars = ({ bars, zone }) =>
-  bars.map((bar, lane) => bar.days > 0 && <Bar key={lane} {...bar} lane={lane} zone={zone} />);
+/**
+ * A trip is drawn once for each week, from its first day there, over the days that follow.
+ * @param planOf gives a date's `{title, tint, shape, emoji}`
+ */
+export const TripBars = ({ bars, planOf }) =>
+  bars.map(
+    (bar, lane) => bar.days > 0 && <Bar key={lane} {...bar} plan={planOf(bar.date)} lane={lane} />,
+  );
 
-function Dot({ date, zone }) {
+function Mark({ plan, size }) {
   const styles = useStyles();
-  const { colors } = useTheme();
-  return date.emoji ? (
+  if (!plan.emoji) return <PersonMark person={plan} size={size} />;
+  return (
     <NativeText allowFontScaling={false} style={styles.emoji}>
-      {date.emoji}
+      {plan.emoji}
     </NativeText>
-  ) : (
-    <View style={[styles.dot, { backgroundColor: colors.inks[lookOf(date, zone).tint] }]} />
   );
 }
 
-function toneOf({ isSelected, isToday, holiday, outside }) {
+function Plan({ plan, wraps }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.line, { backgroundColor: colors.tints[plan.tint] }]}>
+      <View style={styles.mark}>
+        <Mark plan={plan} size={MARK_SIZE} />
+      </View>
+      <Words color={colors.text} wraps={wraps && !ONE_WORD.test(plan.title)}>
+        {plan.title}
+      </Words>
+    </View>
+  );
+}
+
+function Titles({ marks, height, occasion, planOf }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { shown, more, spare } = fitDay(marks, roomIn(height));
+  const showsOccasion = Boolean(occasion) && spare > 0;
+  // Spare lines go to the first titles, as a second line each.
+  const wrapping = spare - Number(showsOccasion);
+  return (
+    <>
+      {shown.map((date, at) => (
+        <Plan key={date.id} plan={planOf(date)} wraps={at < wrapping} />
+      ))}
+      {more > 0 && (
+        <NativeText allowFontScaling={false} style={styles.more}>
+          +{more}
+        </NativeText>
+      )}
+      {showsOccasion && (
+        <View style={styles.line}>
+          <Words color={colors.danger} wraps={wrapping > shown.length} style={styles.occasion}>
+            {occasion}
+          </Words>
+        </View>
+      )}
+    </>
+  );
+}
+
+function Dots({ marks, planOf }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.dots}>
+      {marks.dots.slice(0, MOST_DOTS).map((date) => (
+        <Mark key={date.id} plan={planOf(date)} size={MARK_SIZE + 2} />
+      ))}
+      {marks.dots.length > MOST_DOTS && <Icon name="add" size={10} tone="muted" />}
+    </View>
+  );
+}
+
+function toneOf({ isSelected, isToday, isHoliday, outside }) {
   if (isSelected) return 'onAccent';
-  if (holiday) return 'danger';
+  if (isHoliday) return 'danger';
   if (isToday) return 'link';
   return outside ? 'muted' : 'text';
 }
 
-/** `isWithin` marks the further days of a date being chosen. */
-export function DayMarks({ day, dots, bars, milestone, estimated, isWithin, zone, ...state }) {
+/**
+ * @param marks the day's, from markDays
+ * @param hasTitles false for dots alone
+ * @param occasion a holiday's or a milestone's name, shown if the plans leave a line for it
+ * @param isWithin marks the further days of a date being chosen
+ */
+export function DayMarks({ day, marks, hasTitles, height, occasion, planOf, ...state }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { isSelected, isToday, outside } = state;
+  const { isSelected, isToday, isWithin, isEstimated, isMilestone, outside } = state;
   return (
-    <View aria-hidden style={styles.cell}>
+    <View aria-hidden style={[styles.cell, { height }]}>
       <View
         style={[
           styles.number,
           isToday && styles.today,
           isWithin && styles.within,
           isSelected && styles.selected,
-          estimated && styles.estimated,
+          isEstimated && styles.estimated,
+          { marginBottom: 1 + marks.bars.length * LINE_HEIGHT },
         ]}
       >
         <Text
           variant={outside && !isSelected ? 'small' : 'label'}
           tone={toneOf(state)}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.2}
+          style={styles.digits}
         >
           {dateOf(day)}
         </Text>
       </View>
-      <View style={[styles.dots, { marginTop: 1 + bars.length * LANE_HEIGHT }]}>
-        {Boolean(milestone) && <Icon name="sparkles" size={12} color={colors.inks.pink} />}
-        {dots.slice(0, MOST_DOTS - Number(Boolean(milestone))).map((date) => (
-          <Dot key={date.id} date={date} zone={zone} />
-        ))}
-      </View>
+      {isMilestone && (
+        <Icon name="sparkles" size={10} color={colors.inks.pink} style={styles.milestone} />
+      )}
+      {hasTitles ? (
+        <Titles {...{ marks, height, occasion, planOf }} />
+      ) : (
+        <Dots {...{ marks, planOf }} />
+      )}
     </View>
   );
 }
@@ -96,30 +196,64 @@ export function EstimateRing() {
 }
 
 const useStyles = makeStyles((colors) => ({
-  cell: {
-    alignItems: 'center',
-    paddingVertical: 2,
-    borderTopWidth: 1,
-    borderColor: colors.divider,
-  },
+  cell: { paddingTop: 2, borderTopWidth: 1, borderColor: colors.divider },
   number: {
-    width: NUMBER_SIZE,
+    minWidth: NUMBER_SIZE,
     height: NUMBER_SIZE,
+    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
+  digits: { fontSize: 13, lineHeight: 16 },
   today: { backgroundColor: colors.tints.blue, borderWidth: 1.5, borderColor: colors.accent },
   within: { backgroundColor: colors.chosen },
   selected: { backgroundColor: colors.accent },
   estimated: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.cycle.period },
-  ring: { width: 16, height: 16, borderRadius: RADIUS.pill },
-  span: { position: 'absolute', left: 0, height: BAR_HEIGHT, pointerEvents: 'none' },
-  bar: { flex: 1, justifyContent: 'center', paddingLeft: 5, paddingRight: 2 },
-  begins: { marginLeft: 3, borderTopLeftRadius: 8, borderBottomLeftRadius: 8 },
-  ends: { marginRight: 3, borderTopRightRadius: 8, borderBottomRightRadius: 8 },
-  barTitle: { ...FONTS.bold, fontSize: 11, lineHeight: BAR_HEIGHT, color: colors.background },
-  dots: { height: 14, flexDirection: 'row', alignItems: 'center' },
-  dot: { marginHorizontal: 1.5, width: 6, height: 6, borderRadius: 3 },
-  emoji: { fontSize: 11, lineHeight: 14, color: colors.text },
+  ring: { width: 14, height: 14, borderRadius: RADIUS.pill },
+  milestone: { position: 'absolute', top: 3, right: 0 },
+  span: { position: 'absolute', left: 0, height: LINE_HEIGHT - 1, pointerEvents: 'none' },
+  bar: { flex: 1, paddingLeft: 3, flexDirection: 'row', alignItems: 'center', gap: 3 },
+  begins: { marginLeft: 1, borderTopLeftRadius: 4, borderBottomLeftRadius: 4 },
+  ends: { marginRight: 1, borderTopRightRadius: 4, borderBottomRightRadius: 4 },
+  line: {
+    marginHorizontal: 1,
+    marginBottom: 1,
+    paddingLeft: 2,
+    paddingVertical: 1,
+    flexDirection: 'row',
+    gap: 2,
+    borderRadius: 4,
+  },
+  words: {
+    ...FONTS.regular,
+    flex: 1,
+    fontSize: 10,
+    lineHeight: TEXT_HEIGHT,
+    letterSpacing: -0.3,
+    marginRight: -1,
+    overflow: 'hidden',
+  },
+  oneLine: { height: TEXT_HEIGHT, ...Platform.select({ web: { lineBreak: 'anywhere' } }) },
+  twoLines: { maxHeight: 2 * TEXT_HEIGHT },
+  occasion: { fontSize: 9, textAlign: 'center' },
+  mark: { height: TEXT_HEIGHT, justifyContent: 'center' },
+  emoji: { fontSize: 9, lineHeight: TEXT_HEIGHT, color: colors.text },
+  bold: { ...FONTS.bold, letterSpacing: 0 },
+  more: {
+    ...FONTS.bold,
+    fontSize: 10,
+    lineHeight: TEXT_HEIGHT,
+    textAlign: 'center',
+    color: colors.muted,
+  },
+  dots: {
+    minHeight: 14,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
 }));

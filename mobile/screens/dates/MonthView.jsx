@@ -1,101 +1,94 @@
-/** The month, and under it the chosen day's dates. */
-import { holidayOn } from '@couple-wallet/core/calendar/holidays';
-import { milestoneOn } from '@couple-wallet/core/calendar/together';
-import { monthOf } from '@couple-wallet/core/days';
-import { useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Row } from '@/components/Row';
-import { LIST_PADDING, SectionHeading } from '@/components/Screen';
-import { Text } from '@/components/Text';
-import { SPACE } from '@/constants/layout';
-import { useCalendarView, useOccurrences } from '@/hooks/dates/calendar';
-import { useCoupleSettings } from '@/hooks/records';
-import { useText } from '@/locales';
-import { DateRow } from './DateRow';
+/** The month, filling the screen's height, over the chosen day's bar. */
+import { gridRange } from '@couple-wallet/core/calendar/monthMarks';
+import { daysBetween } from '@couple-wallet/core/days';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useToday } from '@/hooks/clock';
+import { usePreferences } from '@/hooks/records';
 import { DatesCalendar } from './DatesCalendar';
-import { LeftAfterDates } from './LeftAfterDates';
-import { countdownTo, grouped } from './wording';
+import { LEAST_TITLED_HEIGHT } from './DayMarks';
+import { DayPanel } from './DayPanel';
 
-function DayList({ day, view, onAdd }) {
-  const text = useText();
-  const { t, language } = text;
-  const dates = useOccurrences(day, day);
-  const holiday = holidayOn(day);
-  const count = milestoneOn(useCoupleSettings().togetherSince, day);
-  return (
-    <>
-      <SectionHeading
-        title={text.nameDay(day, view.today, 'weekday')}
-        action={
-          holiday && (
-            <Text variant="small" tone="danger">
-              {holiday[language]}
-            </Text>
-          )
-        }
-      />
-      {Boolean(count) && (
-        <Row
-          tint="pink"
-          icon="sparkles"
-          title={t('dates.daysTogether', { count, number: grouped(count, text) })}
-          detail={countdownTo(day, view.today, text)}
-        />
-      )}
-      {dates.map((date) => (
-        <DateRow key={date.id} date={date} view={view} withinDay />
-      ))}
-      {dates.length === 0 && (
-        <Row icon="add" title={t('dates.freeDay')} note={t('dates.freeDayHint')} onPress={onAdd} />
-      )}
-    </>
-  );
-}
+// Titles cannot grow with the system's text size, so from here on they give way to dots.
+const LARGE_TEXT = 1.3;
+const NARROWEST_FOR_TITLES = 300;
+// What the title, the switches and the bars take, until the real room has been measured.
+const USUAL_SURROUNDINGS = 314;
 
-// The day's heading and its first row.
-const LIST_PEEK = 140;
-
-/** On a short screen, scrolls just far enough for a tapped day's list to show. */
-function useListPeek() {
-  const scroller = useRef(null);
-  const sizes = useRef({ offset: 0, window: 0, calendar: 0 });
-  const note = (changes) => Object.assign(sizes.current, changes);
-  return {
-    scrollProps: {
-      ref: scroller,
-      scrollEventThrottle: 100,
-      onScroll: ({ nativeEvent }) => note({ offset: nativeEvent.contentOffset.y }),
-      onLayout: ({ nativeEvent }) => note({ window: nativeEvent.layout.height }),
-    },
-    onCalendarLayout: ({ nativeEvent }) => note({ calendar: nativeEvent.layout.height }),
-    peek() {
-      const y = sizes.current.calendar + LIST_PEEK - sizes.current.window;
-      if (y > sizes.current.offset) scroller.current.scrollTo({ y });
-    },
-  };
-}
+const heightOf = ({ nativeEvent }) => nativeEvent.layout.height;
 
 export function MonthView({ month, day, onShow, onAdd }) {
-  const view = useCalendarView();
-  const { scrollProps, onCalendarLayout, peek } = useListPeek();
-  return (
-    <ScrollView {...scrollProps} contentContainerStyle={styles.content}>
-      <View onLayout={onCalendarLayout}>
-        <DatesCalendar
-          month={month}
-          selected={day}
-          onMonthChange={(next) => onShow({ month: next })}
-          onDayPress={(next) => {
-            onShow({ day: next });
-            peek();
-          }}
-          onToday={() => onShow({ day: view.today })}
-        />
-      </View>
-      <DayList day={day} view={view} onAdd={onAdd} />
-      {month === monthOf(view.today) && <LeftAfterDates view={view} />}
+  const today = useToday();
+  const screen = useWindowDimensions();
+  const [isOpen, setOpen] = useState(false);
+  const [room, setRoom] = useState(screen.height - USUAL_SURROUNDINGS);
+  const [visibleHeight, setVisibleHeight] = useState(room);
+  const [legendHeight, setLegendHeight] = useState(0);
+  const scroller = useRef(null);
+  const scrolled = useRef(0);
+
+  const [from, to] = gridRange(month, usePreferences().firstWeekday);
+  const weeks = (daysBetween(from, to) + 1) / 7;
+  const hasTitles = screen.fontScale < LARGE_TEXT && screen.width >= NARROWEST_FOR_TITLES;
+  const dayHeight = Math.max(LEAST_TITLED_HEIGHT, Math.floor((room - legendHeight) / weeks));
+
+  // The weeks keep their height while the list is open, and scroll to keep the chosen day in sight.
+  const weekTop = Math.floor(daysBetween(from, day) / 7) * dayHeight;
+  useEffect(() => {
+    const y = Math.min(weekTop, Math.max(scrolled.current, weekTop + dayHeight - visibleHeight));
+    if (y !== scrolled.current) scroller.current?.scrollTo({ y, animated: false });
+  }, [weekTop, dayHeight, visibleHeight]);
+
+  function measure(event) {
+    // A hidden tab has no height.
+    if (heightOf(event) === 0) return;
+    setVisibleHeight(heightOf(event));
+    if (!isOpen) setRoom(heightOf(event));
+  }
+
+  const arrange = (grid, legend) => (
+    <ScrollView
+      ref={scroller}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
+      onLayout={measure}
+      style={styles.fill}
+    >
+      {grid}
+      <View onLayout={(event) => setLegendHeight(heightOf(event))}>{legend}</View>
     </ScrollView>
+  );
+
+  function turnTo(next) {
+    setOpen(false);
+    onShow({ month: next });
+  }
+
+  function choose(next) {
+    setOpen(true);
+    onShow({ day: next });
+  }
+
+  async function add() {
+    if (await onAdd()) setOpen(true);
+  }
+
+  return (
+    <View style={styles.fill}>
+      <DatesCalendar
+        {...{ month, dayHeight, hasTitles, arrange }}
+        selected={day}
+        onMonthChange={turnTo}
+        onDayPress={choose}
+        onToday={() => onShow({ day: today })}
+        style={styles.calendar}
+      />
+      <DayPanel {...{ day, isOpen }} onToggle={() => setOpen(!isOpen)} onAdd={add} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ content: { ...LIST_PADDING, gap: SPACE.md } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  calendar: { flex: 1, paddingHorizontal: 2, overflow: 'hidden' },
+});
