@@ -1,16 +1,17 @@
 /** A sideways swipe in a browser, where the phones' gesture library is a megabyte of script. */
-import { PanResponder, StyleSheet, View } from 'react-native';
-import { SIZE, SPACE } from '@/constants/layout';
+import { StyleSheet, View } from 'react-native';
+import { useSwipeable } from 'react-swipeable';
+import { SIZE } from '@/constants/layout';
 
 /** `onSwipe` gets 1 for a swipe to the left, and -1 for one to the right. */
 export function Swipe({ onSwipe, children }) {
-  const { panHandlers } = PanResponder.create({
-    onMoveShouldSetPanResponder: (_, { dx, dy }) => Math.abs(dx) > SPACE.md + Math.abs(dy),
-    onPanResponderTerminationRequest: () => false,
-    onPanResponderRelease: (_, { dx }) => Math.abs(dx) >= SIZE.target && onSwipe(-Math.sign(dx)),
+  const handlers = useSwipeable({
+    delta: SIZE.target,
+    onSwipedLeft: () => onSwipe(1),
+    onSwipedRight: () => onSwipe(-1),
   });
   return (
-    <View {...panHandlers} style={styles.area}>
+    <View {...handlers} style={styles.area}>
       {children}
     </View>
   );

@@ -14,9 +14,10 @@ import { useCycleHints } from '@/hooks/dates/cycle';
 import { usePeople } from '@/hooks/people';
 import { useCoupleSettings, usePreferences } from '@/hooks/records';
 import { useText } from '@/locales';
-import { DayMarks, EstimateRing, TripBars } from './DayMarks';
+import { DayNumber, DayPlans, EstimateRing } from './DayMarks';
 import { grouped, titleOf } from './wording';
 
+const PICKER_DAY_HEIGHT = 54;
 const NO_MARKS = { dates: [], dots: [], bars: [] };
 
 function Key({ mark, label }) {
@@ -60,7 +61,13 @@ const stacked = (grid, legend) => (
  * @param hasTitles names the plans in days of `dayHeight`; without it, they are dots
  * @param arrange gets the weeks and the legend, and lays them out
  */
-export function DatesCalendar({ range, dayHeight, hasTitles, arrange = stacked, ...calendar }) {
+export function DatesCalendar({
+  range,
+  dayHeight = PICKER_DAY_HEIGHT,
+  hasTitles,
+  arrange = stacked,
+  ...calendar
+}) {
   const text = useText();
   const { t, language } = text;
   const [today, zone] = [useToday(), useDeviceZone()];
@@ -101,23 +108,26 @@ export function DatesCalendar({ range, dayHeight, hasTitles, arrange = stacked, 
     return parts.filter(Boolean).join(', ');
   }
 
-  function renderDay(state) {
-    const { day } = state;
-    const [holiday, milestone] = [holidayOn(day), milestoneText(day)];
-    return (
-      <DayMarks
-        {...state}
-        {...{ hasTitles, planOf }}
-        height={dayHeight}
-        marks={marksOn(day)}
-        occasion={milestone || holiday?.[language]}
-        isHoliday={Boolean(holiday)}
-        isMilestone={Boolean(milestone)}
-        isEstimated={isEstimatedDay(day)}
-        isWithin={Boolean(range) && day >= range.first && day <= range.last}
-      />
-    );
-  }
+  const renderDay = ({ day, ...state }) => (
+    <DayNumber
+      {...state}
+      day={day}
+      height={dayHeight}
+      isHoliday={Boolean(holidayOn(day))}
+      isMilestone={Boolean(milestoneText(day))}
+      isEstimated={isEstimatedDay(day)}
+      isWithin={Boolean(range) && day >= range.first && day <= range.last}
+    />
+  );
+
+  const renderOver = (day) => (
+    <DayPlans
+      {...{ hasTitles, planOf }}
+      marks={marksOn(day)}
+      height={dayHeight}
+      occasion={milestoneText(day) || holidayOn(day)?.[language]}
+    />
+  );
 
   const legend = (
     <Legend
@@ -128,8 +138,7 @@ export function DatesCalendar({ range, dayHeight, hasTitles, arrange = stacked, 
   return (
     <MonthCalendar
       {...calendar}
-      {...{ today, firstWeekday, describeDay, renderDay }}
-      renderOver={(day) => <TripBars bars={marksOn(day).bars} planOf={planOf} />}
+      {...{ today, firstWeekday, describeDay, renderDay, renderOver }}
       renderGrid={(grid) => arrange(grid, legend)}
     />
   );

@@ -10,7 +10,7 @@ import { Segmented } from '@/components/Segmented';
 import { SPACE } from '@/constants/layout';
 import { useToday } from '@/hooks/clock';
 import { openSheet } from '@/hooks/sheets';
-import { useComplete } from '@/hooks/sync';
+import { useComplete, usePartial } from '@/hooks/sync';
 import { useText } from '@/locales';
 import { AgendaView, IdeasView, PastView, SearchView } from './listViews';
 import { MonthView } from './MonthView';
@@ -31,6 +31,7 @@ function useChosenDay() {
 export default function DatesScreen() {
   const { t } = useText();
   const complete = useComplete();
+  const isPartial = usePartial();
   const today = useToday();
   const chosen = useChosenDay();
   const [shown, setShown] = useState('month');
@@ -47,6 +48,9 @@ export default function DatesScreen() {
     return saved;
   }
 
+  // Straight after launch, older months are still being read from the cache.
+  const showsRecentMonth = !searching && shown === 'month' && chosen.month >= monthOf(today);
+  const isReady = complete || (showsRecentMonth && !isPartial);
   const Content = searching ? SearchView : VIEWS[shown];
   const actions = (
     <>
@@ -95,7 +99,7 @@ export default function DatesScreen() {
           />
         )}
       </View>
-      {complete ? <Content {...chosen} query={query} onAdd={add} /> : <Loading />}
+      {isReady ? <Content {...chosen} query={query} onAdd={add} /> : <Loading />}
     </Screen>
   );
 }

@@ -51,10 +51,10 @@ function Words({ color, wraps, style, children }) {
 function Bar({ plan, days, begins, ends, lane }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const place = { top: LINES_TOP + lane * LINE_HEIGHT, width: `${days * 100}%` };
+  const place = { top: lane * LINE_HEIGHT, width: `${days * 100}%` };
   const edges = [begins && styles.begins, ends && styles.ends];
   return (
-    <View aria-hidden style={[styles.span, place]}>
+    <View style={[styles.span, place]}>
       <View style={[styles.bar, edges, { backgroundColor: colors.inks[plan.tint] }]}>
         <PersonMark person={plan} size={MARK_SIZE} color={colors.background} />
         <Words color={colors.background} style={styles.bold}>
@@ -64,15 +64,6 @@ function Bar({ plan, days, begins, ends, lane }) {
     </View>
   );
 }
-
-/**
- * A trip is drawn once for each week, from its first day there, over the days that follow.
- * @param planOf gives a date's `{title, tint, shape, emoji}`
- */
-export const TripBars = ({ bars, planOf }) =>
-  bars.map(
-    (bar, lane) => bar.days > 0 && <Bar key={lane} {...bar} plan={planOf(bar.date)} lane={lane} />,
-  );
 
 function Mark({ plan, size }) {
   const styles = useStyles();
@@ -147,12 +138,33 @@ function toneOf({ isSelected, isToday, isHoliday, outside }) {
 }
 
 /**
+ * Drawn over a day and outside its button, whose name already says it all. A trip is drawn once for
+ * each week, from its first day there, over the days that follow.
  * @param marks the day's, from markDays
  * @param hasTitles false for dots alone
  * @param occasion a holiday's or a milestone's name, shown if the plans leave a line for it
- * @param isWithin marks the further days of a date being chosen
+ * @param planOf gives a date's `{title, tint, shape, emoji}`
  */
-export function DayMarks({ day, marks, hasTitles, height, occasion, planOf, ...state }) {
+export function DayPlans({ marks, hasTitles, height, occasion, planOf }) {
+  const styles = useStyles();
+  if (marks.dates.length === 0 && !occasion) return null;
+  return (
+    <View aria-hidden style={[styles.plans, { paddingTop: marks.bars.length * LINE_HEIGHT }]}>
+      {marks.bars.map(
+        (bar, lane) =>
+          bar.days > 0 && <Bar key={lane} {...bar} plan={planOf(bar.date)} lane={lane} />,
+      )}
+      {hasTitles ? (
+        <Titles {...{ marks, height, occasion, planOf }} />
+      ) : (
+        <Dots {...{ marks, planOf }} />
+      )}
+    </View>
+  );
+}
+
+/** `isWithin` marks the further days of a date being chosen. */
+export function DayNumber({ day, height, ...state }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { isSelected, isToday, isWithin, isEstimated, isMilestone, outside } = state;
@@ -165,7 +177,6 @@ export function DayMarks({ day, marks, hasTitles, height, occasion, planOf, ...s
           isWithin && styles.within,
           isSelected && styles.selected,
           isEstimated && styles.estimated,
-          { marginBottom: 1 + marks.bars.length * LINE_HEIGHT },
         ]}
       >
         <Text
@@ -179,11 +190,6 @@ export function DayMarks({ day, marks, hasTitles, height, occasion, planOf, ...s
       </View>
       {isMilestone && (
         <Icon name="sparkles" size={10} color={colors.inks.pink} style={styles.milestone} />
-      )}
-      {hasTitles ? (
-        <Titles {...{ marks, height, occasion, planOf }} />
-      ) : (
-        <Dots {...{ marks, planOf }} />
       )}
     </View>
   );
@@ -212,7 +218,8 @@ const useStyles = makeStyles((colors) => ({
   estimated: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.cycle.period },
   ring: { width: 14, height: 14, borderRadius: RADIUS.pill },
   milestone: { position: 'absolute', top: 3, right: 0 },
-  span: { position: 'absolute', left: 0, height: LINE_HEIGHT - 1, pointerEvents: 'none' },
+  span: { position: 'absolute', left: 0, height: LINE_HEIGHT - 1 },
+  plans: { position: 'absolute', top: LINES_TOP, left: 0, right: 0, pointerEvents: 'none' },
   bar: { flex: 1, paddingLeft: 3, flexDirection: 'row', alignItems: 'center', gap: 3 },
   begins: { marginLeft: 1, borderTopLeftRadius: 4, borderBottomLeftRadius: 4 },
   ends: { marginRight: 1, borderTopRightRadius: 4, borderBottomRightRadius: 4 },

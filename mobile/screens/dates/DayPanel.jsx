@@ -36,7 +36,7 @@ function DayList({ day, dates, view, onAdd }) {
         />
       )}
       {dates.map((date) => (
-        <DateRow key={date.id} date={date} view={view} withinDay />
+        <DateRow key={date.id} date={date} view={view} withinDay={day} />
       ))}
       {dates.length === 0 && (
         <Row icon="add" title={t('dates.freeDay')} note={t('dates.freeDayHint')} onPress={onAdd} />
