@@ -27,6 +27,14 @@ export function refuseImportedEdit(records, record) {
   }
 }
 
+/** Refuses a plain edit or delete of a correction that is worked out from imported rows. */
+export function refuseOffsetWrite(records, kind, id) {
+  if (isImportOffset(records.find(kind, id))) {
+    const message = 'This correction follows its import; change the rows, or undo the import';
+    throw new Problem('import_offset', message, { status: 409 });
+  }
+}
+
 /**
  * The corrections, each `{kind, id, fields, derived}`, that cancel a month of an import.
  * @param net the month's spending less its refunds
@@ -55,7 +63,7 @@ function storeOffset(records, { kind, id, fields, derived }) {
 }
 
 /** Makes an import's corrections for a month agree with its rows. */
-export function offsetMonth(records, importId, month) {
+function offsetMonth(records, importId, month) {
   const [expenses, deposits] = ENTRY_KINDS.map((kind) =>
     records
       .between(kind, firstDayOf(month), lastDayOf(month))
@@ -74,11 +82,13 @@ export function offsetMonth(records, importId, month) {
 
 /** Keeps the corrections in step once an imported row has been edited, deleted or brought back. */
 export function offsetImportedMonths(records, record, before) {
-  // An import writes its own corrections after its last row, and so does its undo.
-  if (!before || ![record, before].some(isImportedHistory)) return;
+  // An import makes its own corrections after its last row, and its undo removes them by rule.
+  if (!before || record.deletedByRule) return;
+  // Undoing an edit deletes a correction that it had added, which a later edit may still need.
+  const lostOffset = isImportOffset(before) && record.deletedAt;
+  if (!lostOffset && ![record, before].some(isImportedHistory)) return;
   const importId = record.importId ?? before.importId;
-  const made = records.get('imports', importId);
-  if (!made?.keepsBalance || made.busy) return;
+  if (!records.get('imports', importId)?.keepsBalance) return;
   const months = [record, before].filter(({ on }) => on).map(({ on }) => monthOf(on));
   for (const month of new Set(months)) offsetMonth(records, importId, month);
 }

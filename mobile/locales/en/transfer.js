@@ -125,6 +125,8 @@ export default {
 };
 
 export const errors = {
+  import_offset:
+    'This correction follows its import. Change the imported entries, or undo the import.',
   imported_own_pocket: 'An imported entry cannot be paid from your own pocket.',
   export_failed: 'The file could not be saved. Please try again.',
   export_too_early: 'Your records are still loading. Try again in a moment.',

@@ -126,6 +126,8 @@ export default {
 };
 
 export const errors = {
+  import_offset:
+    'この残高調整は取り込んだ明細に連動しています。明細を変更するか、取り込みを取り消してください。',
   imported_own_pocket: '取り込んだ明細は立て替えにできません。',
   export_failed: 'ファイルを保存できませんでした。もう一度お試しください。',
   export_too_early: '記録を読み込み中です。少し待ってからお試しください。',
