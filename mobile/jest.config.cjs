@@ -5,6 +5,7 @@ const ON_ANDROID_TOO = [
   'components/**/*',
   'hooks/reminders/**/*',
   'screens/{lock,shell}/**/*',
+  'screens/settings/ReminderSettings',
   'screens/sheets',
   'services/**/*',
 ];

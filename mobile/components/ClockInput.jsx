@@ -78,6 +78,7 @@ export function ClockInput({ mode, label, value, onChange, min, max, error, chil
           themeVariant={scheme}
           onValueChange={choose}
           onDismiss={dismiss}
+          onError={dismiss}
           style={styles.wheel}
         />
       )}

@@ -3,6 +3,7 @@ import axios, { AxiosHeaders } from 'axios';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { EXPORTS, removeFileCopies } from './fileCopies';
 
 /** Asks for one file of any type: `{name, size, source}`, or null if none was chosen. */
 export async function pickFile() {
@@ -23,6 +24,8 @@ export function fileAsBody({ source }, onProgress) {
   async function adapter(config) {
     const { status, headers, body } = await source.upload(axios.getUri(config), {
       headers: { ...config.headers.toJSON(true), 'Content-Type': 'application/octet-stream' },
+      // iOS's default, a background session, waits for days for a server that cannot be reached.
+      sessionType: 'foreground',
       signal: config.signal,
       onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
     });
@@ -32,10 +35,13 @@ export function fileAsBody({ source }, onProgress) {
   return { adapter };
 }
 
-/** Offers text as a file to save or send on. It stays until the next export, for the app that takes it. */
+/**
+ * Offers text as a file to save or send on. Android's receiving app may read it much later, so it
+ * stays until the next export or sign-out.
+ */
 export async function saveFile({ name, type, text }) {
-  const folder = new Directory(Paths.cache, 'exports');
-  if (folder.exists) folder.delete();
+  removeFileCopies([EXPORTS]);
+  const folder = new Directory(Paths.cache, EXPORTS);
   folder.create();
   const file = new File(folder, name);
   file.create();

@@ -1,13 +1,14 @@
+/** Reminders from the store to the phone's notices, with the library's own JavaScript between. */
+import { installPhone, newPhone, ringAlarms } from '@/services/reminders/testing/phoneSystem';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
 import { signOut } from '@/hooks/account';
-import { useTabStore } from '@/hooks/navigation';
+import { takeRequestedTab } from '@/hooks/navigation';
 import { closeAllSheets, useSheetStore } from '@/hooks/sheets';
 import { showToast } from '@/hooks/toasts';
 import { savePreferences, saveRecord } from '@/hooks/writes';
 import { systemPush } from '@/services/reminders/systemPush';
-import { installPhone, newPhone, ringAlarms } from '@/services/reminders/testing/phoneSystem';
 import { appStore } from '@/store';
 import * as clock from '@/store/clock';
 import { useReminderStore } from '@/store/reminders';
@@ -22,12 +23,6 @@ import {
   watchReminders,
 } from './scheduling';
 
-// The preset lacks Android's channels, and the last two only serve remote pushes.
-jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
-jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
-jest.mock('expo-notifications/build/TopicSubscriptionModule', () => ({}));
-jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-task-manager', () => {
   const library = jest.requireActual('expo-task-manager');
   return { ...library, defineTask: jest.fn(library.defineTask) };
@@ -217,7 +212,7 @@ describe('with permission', () => {
     await open(AS_BEN);
     [phone.launchedBy] = pendingOf('dateReminder');
     watchReminders()();
-    expect(useTabStore.getState().tab).toBe('Dates');
+    expect(takeRequestedTab()).toBe('Dates');
     expect(useSheetStore.getState().sheets).toMatchObject([
       { name: 'dateDetail', props: { id: DINNER.id } },
     ]);
@@ -229,7 +224,7 @@ describe('with permission', () => {
     const stop = watchReminders();
     phone.tap(pendingOf('morningPrompt')[0]);
     stop();
-    expect(useTabStore.getState().tab).toBe('Health');
+    expect(takeRequestedTab()).toBe('Health');
     expect(useSheetStore.getState().sheets).toMatchObject([
       { name: 'log', props: { day: '2027-03-01' } },
     ]);

@@ -1,4 +1,7 @@
-/** Stands in for the phone below expo-notifications, so that the library's own JavaScript runs. */
+/**
+ * Stands in for the phone below expo-notifications, so that the library's own JavaScript runs.
+ * Import it before anything that loads the library.
+ */
 import backgroundTask from 'expo-background-task/build/ExpoBackgroundTaskModule';
 import channels from 'expo-notifications/build/NotificationChannelManager';
 import permissions from 'expo-notifications/build/NotificationPermissionsModule';
@@ -6,6 +9,13 @@ import presenter from 'expo-notifications/build/NotificationPresenterModule';
 import scheduler from 'expo-notifications/build/NotificationScheduler';
 import emitter from 'expo-notifications/build/NotificationsEmitterModule';
 import taskManager from 'expo-task-manager/build/ExpoTaskManager';
+
+// The preset lacks Android's channels, and the last two only serve remote pushes.
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
+jest.mock('expo-notifications/build/TopicSubscriptionModule', () => ({}));
+jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
 /**
  * A new phone. As in ExpoSchedulingDelegate.kt, `pending` is the saved requests, which are what the
