@@ -13,10 +13,13 @@ import { appStore } from '.';
 
 const KEY = 'locks';
 
-/** `locks` is by user id, and null until it has been read. Every launch starts locked. */
+// The only way on from there is the password, which outranks the PIN.
+const isSignedOut = ({ status }) => status === 'signedOut';
+
+/** `locks` is by user id, and null until it has been read. A kept session starts locked. */
 export const useLockStore = create(() => ({
   locks: null,
-  unlocked: false,
+  unlocked: isSignedOut(appStore.state.getState()),
   presence: readPresence(),
 }));
 
@@ -78,7 +81,6 @@ function followPresence(presence) {
 loadLocks();
 watchOtherTabs(loadLocks);
 watchPresence(followPresence);
-// The only way on from being signed out is the password, which outranks the PIN.
-appStore.state.subscribe(({ status }, before) => {
-  if (status === 'signedOut' && before.status !== status) useLockStore.setState({ unlocked: true });
+appStore.state.subscribe((state, before) => {
+  if (isSignedOut(state) && !isSignedOut(before)) useLockStore.setState({ unlocked: true });
 });

@@ -21,8 +21,8 @@ export function ForgottenPin() {
   return (
     <>
       <Text center>{t('lock.forgotText')}</Text>
-      {/* Whoever holds the phone must not be handed the saved password. */}
-      <PasswordField form={form} autoFocus autoComplete="off" />
+      {/* Whoever holds the phone must not be handed the saved password, and browsers ignore "off". */}
+      <PasswordField form={form} autoFocus autoComplete="one-time-code" />
       <Submit form={form} label={t('lock.turnOff')} />
     </>
   );
