@@ -132,8 +132,6 @@ test('6. Cycle prediction', async (t) => {
 
 test('7. Partner notice', async (t) => {
   const { a, b } = await coupleWithThreeStarts();
-  // Her daily prompts would fill the list before it reaches March 23.
-  await a.patch(`/preferences/${a.id}`, { morningPrompt: false });
   const [tracker, supporter] = await openPhones(t, a, b);
   const periodNotices = async (phone) =>
     (await upcomingReminders(phone)).filter((text) => text.includes('period'));

@@ -203,6 +203,24 @@ test('a write that the server refuses is named, and what was typed reopens', asy
   assert.deepEqual(await b.get('/balance'), { balance: 30000 });
 });
 
+test('the manifest’s shortcuts open their forms, offline too, and only once', async (t) => {
+  const phone = await openHome(t, { installed: true });
+  const { page, sheet, amount, sees } = phone;
+  const { shortcuts } = await world.stranger.get('/manifest.json');
+  assert.deepEqual(
+    shortcuts.map(({ name }) => name),
+    ['Add expense', 'Log today'],
+  );
+  await phone.goOffline();
+  await page.goto(world.url + shortcuts[0].url);
+  await hasFocus(amount);
+  await page.goto(world.url + shortcuts[1].url);
+  await page.getByLabel('Basal temperature').first().waitFor();
+  await page.reload();
+  await sees('Shared balance');
+  assert.equal(await sheet.count(), 0);
+});
+
 test('the partner who did not unlink is told why the tabs have gone', async (t) => {
   const { b, sees } = await openHome(t);
   await b.post('/couples/unlink');

@@ -1,8 +1,8 @@
 /** A layer over the whole screen that ends where the keyboard begins. */
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** Keep it mounted, since it learns only of a keyboard that opens after it. */
 export function AboveKeyboard({ children }) {
   // A sheet's room for the home bar goes under the keyboard.
   const { bottom } = useSafeAreaInsets();

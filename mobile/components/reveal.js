@@ -31,7 +31,10 @@ export function useRevealer(givenRef) {
   return [scrollRef, reveal];
 }
 
-/** Reveals the field that the keyboard opens for. Android and browsers do so by themselves. */
+/**
+ * Reveals the field that the keyboard opens for. Android and browsers do so by themselves, and
+ * KeyboardAwareScrollView cannot, since it takes its scroll view to stay where it is.
+ */
 export function useRevealTyping(reveal) {
   useEffect(() => {
     if (Platform.OS !== 'ios') return undefined;

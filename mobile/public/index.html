@@ -61,6 +61,7 @@
         }
       }
     </style>
+    <script async src="/warmUp.js"></script>
     <script async fetchpriority="low" src="/offline.js" data-release="%RELEASE%"></script>
   </head>
   <body>

@@ -2,6 +2,8 @@
 import { createHash } from 'node:crypto';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import en from '../../mobile/locales/en/home.js';
+import ja from '../../mobile/locales/ja/home.js';
 import { filesUnder, fingerprint, inProject } from '../support/project.js';
 
 const PAGE_ICONS = [48, 180];
@@ -19,12 +21,20 @@ async function writeIcons(folder, { icon }) {
   }
 }
 
+const shortcut = (id, key) => ({
+  name: en[key],
+  name_localized: { ja: ja[key] },
+  url: `/?open=${id}`,
+  icons: [{ src: '/icons/192.png', sizes: '192x192', type: 'image/png' }],
+});
+
 const manifestOf = ({ name, web }) => ({
   name,
   short_name: web.shortName ?? name,
   id: '/',
   start_url: '/',
   display: 'standalone',
+  shortcuts: [shortcut('expense', 'addExpense'), shortcut('log', 'logToday')],
   theme_color: web.themeColor,
   background_color: web.backgroundColor,
   icons: MANIFEST_ICONS.flatMap((size) =>

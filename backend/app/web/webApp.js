@@ -3,7 +3,7 @@ import fastifyStatic from '@fastify/static';
 
 // Everything in these folders has its content's hash in its name.
 const HASHED_FOLDERS = ['_expo', 'assets'];
-const NAMED_FILES = ['manifest.json', 'offline.js', 'worker.js'];
+const NAMED_FILES = ['manifest.json', 'offline.js', 'warmUp.js', 'worker.js'];
 
 const ROUTE = { config: { public: true, web: true }, schema: { hide: true }, compress: false };
 const FOR_GOOD = { immutable: true, maxAge: '1y' };

@@ -7,6 +7,7 @@ import { AboveKeyboard } from '@/components/AboveKeyboard';
 import { DoubleTapShield } from '@/components/DoubleTapShield';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { coveredProps } from '@/components/focus';
+import { KeyboardProvider } from '@/components/keyboardAware';
 import { ThemeProvider, makeStyles, useTheme } from '@/components/theme';
 import { noteInput } from '@/hooks/idle';
 import { topOf, useSheetStore } from '@/hooks/sheets';
@@ -52,11 +53,13 @@ function Layers({ children }) {
 export function Frame({ children }) {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <ThemeProvider>
-        <LockGate>
-          <Layers>{children}</Layers>
-        </LockGate>
-      </ThemeProvider>
+      <KeyboardProvider>
+        <ThemeProvider>
+          <LockGate>
+            <Layers>{children}</Layers>
+          </LockGate>
+        </ThemeProvider>
+      </KeyboardProvider>
     </SafeAreaProvider>
   );
 }

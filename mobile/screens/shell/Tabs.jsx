@@ -4,6 +4,7 @@ import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { useTheme } from '@/components/theme';
 import { goToTab, navigationRef, takeRequestedTab } from '@/hooks/navigation';
+import { useShortcuts } from '@/hooks/shortcuts';
 import HomeScreen from '../home/HomeScreen';
 import { Column } from './Column';
 import { Scene } from './Scene';
@@ -31,6 +32,7 @@ function showRequestedTab() {
 export function Tabs() {
   const { colors } = useTheme();
   useTabsDrawnAhead();
+  useShortcuts();
   return (
     <Column>
       <NavigationContainer
