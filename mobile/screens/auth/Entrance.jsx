@@ -1,11 +1,10 @@
 /** The way in: sign in, keep the recovery code, set up a profile, and link with the partner. */
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useAccount, useServerAddress, useSessionStatus } from '@/hooks/account';
 import { useHeldInvite } from '@/hooks/invite';
 import { useRecoveryCode } from '@/hooks/recoveryCode';
 import { LinkScreen } from '../link/LinkScreen';
 import { ProfileScreen } from '../link/ProfileScreen';
-import { preloadViews } from '../shell/views';
 import { OtherServerScreen } from './OtherServerScreen';
 import { RecoveryCodeScreen } from './RecoveryCodeScreen';
 import { ResetScreen } from './ResetScreen';
@@ -27,9 +26,6 @@ export default function Entrance() {
   const recoveryCode = useRecoveryCode();
   const invite = useHeldInvite();
   const { address } = useServerAddress();
-  useEffect(() => {
-    preloadViews();
-  }, []);
 
   // The code comes first: even if the connection drops now, it is the only copy.
   if (recoveryCode) return <RecoveryCodeScreen code={recoveryCode} />;

@@ -1,9 +1,10 @@
 /** The full-colour page of the screens before Home: a picture, a title, and a short form. */
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { useBackAction } from '@/components/backAction';
+import { KeyboardAwareScrollView } from '@/components/keyboardAware';
 import { ThemeProvider, makeStyles } from '@/components/theme';
 import { SPACE } from '@/constants/layout';
 import { useText } from '@/locales';
@@ -14,9 +15,10 @@ function Page({ picture, title, text, onBack, banners, children }) {
   const { top, bottom } = useSafeAreaInsets();
   useBackAction(onBack);
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>
+    <View role="main" style={styles.page}>
       <View style={{ paddingTop: top }}>{banners}</View>
-      <ScrollView
+      <KeyboardAwareScrollView
+        bottomOffset={SPACE.xxl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.scroll, { paddingBottom: bottom + SPACE.xl }]}
       >
@@ -40,8 +42,8 @@ function Page({ picture, title, text, onBack, banners, children }) {
             {children}
           </View>
         </View>
-      </ScrollView>
-    </KeyboardAvoidingView>
+      </KeyboardAwareScrollView>
+    </View>
   );
 }
 

@@ -8,7 +8,7 @@ import { Button } from '@/components/Button';
 import { Stack } from '@/components/Stack';
 import { signUp, useServerAddress } from '@/hooks/account';
 import { useForm } from '@/hooks/form';
-import { phoneBrowser } from '@/hooks/homeScreen';
+import { phoneBrowser, useHomeScreenHintWanted } from '@/hooks/homeScreen';
 import { holdInvite, useHeldInvite } from '@/hooks/invite';
 import { holdRecoveryCode } from '@/hooks/recoveryCode';
 import { copyText } from '@/hooks/sharing';
@@ -56,16 +56,18 @@ export function SignUpScreen({ email, go }) {
   });
   const [asksForCode, setAsksForCode] = useState(false);
   if (form.errors.code && !asksForCode) setAsksForCode(true);
+  const showsHint = useHomeScreenHintWanted() && phoneBrowser === 'iphone';
+  const picture = invite ? <LinkPicture /> : <WalletPicture share={0.19} />;
   const toWelcome = () => go('welcome', form.values.email);
   const link = (label, onPress) => <Button label={label} variant="text" small onPress={onPress} />;
   return (
     <Poster
-      picture={invite ? <LinkPicture /> : <WalletPicture share={0.19} />}
+      picture={!showsHint && picture}
       title={t('auth.signUpTitle')}
       text={t(invite ? 'auth.invitedText' : 'auth.signUpText')}
       onBack={toWelcome}
     >
-      {phoneBrowser === 'iphone' && <IphoneHint invite={invite} />}
+      {showsHint && <IphoneHint invite={invite} />}
       <ServerLine />
       <EmailField form={form} next={password} />
       <PasswordField form={form} ref={password} isNew />

@@ -12,10 +12,6 @@ jest.mock('expo-linking', () => ({
   clearInitialURL: jest.fn(),
   addEventListener: jest.fn(() => ({ remove() {} })),
 }));
-jest.mock('../shell/views', () => ({
-  ...jest.requireActual('../shell/views'),
-  preloadViews: () => {},
-}));
 
 const OURS = 'https://ours.example';
 const THEIRS = 'https://theirs.example';

@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/Button';
 import { useBackAction } from '@/components/backAction';
+import { lazyView } from '@/components/lazyView';
 import { topOf, useSheetStore } from '@/hooks/sheets';
 import { useText } from '@/locales';
 import { Column } from '../shell/Column';
-import { TAB_VIEWS } from '../shell/views';
+
+const HealthScreen = lazyView(() => import('../health/HealthScreen'));
 
 export function OwnHealth({ onBack }) {
   const { t } = useText();
@@ -16,7 +18,7 @@ export function OwnHealth({ onBack }) {
   return (
     <Column>
       <View style={{ flex: 1, marginBottom: bottom }}>
-        <TAB_VIEWS.Health
+        <HealthScreen
           leading={<IconButton label={t('common.back')} icon="arrow-back" onPress={onBack} />}
         />
       </View>
