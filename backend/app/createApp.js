@@ -4,6 +4,7 @@ import compress from '@fastify/compress';
 import { Problem } from '@couple-wallet/core/problem';
 import Fastify, { LogController } from 'fastify';
 import { authRoutes } from './auth/routes.js';
+import { createContext } from './context.js';
 import { coupleRoutes } from './couples/routes.js';
 import { dateRoutes } from './dates/routes.js';
 import { healthRoutes } from './health/routes.js';
@@ -22,7 +23,7 @@ import { webApp } from './web/webApp.js';
 
 const LONGEST_UPLOAD_MS = 60 * 60_000;
 
-// Each is a Fastify plugin whose options are the context, `{database, now, settings}`.
+// Each is a Fastify plugin whose options are the context; see context.js.
 const FEATURES = [
   authRoutes,
   coupleRoutes,
@@ -44,13 +45,13 @@ function signalClosing(app) {
 
 /**
  * The Fastify app, not yet listening. Whoever opened the database closes it, after the app.
- * @param now the time in milliseconds
- * @param settings `{webDir, https, trustProxy, allowedOrigins, signUp, rateLimit,
+ * @param options `{database, now, settings}`. The settings are `{storageLimit, webDir, https, trustProxy, allowedOrigins, signUp, rateLimit,
  *   requestsAMinute, smtpUrl, mailFrom, logger}`, all optional; `signUp` and `rateLimit` are on
  *   unless false
  */
-export async function createApp({ database, now = Date.now, settings = {} }) {
-  const context = { database, now, settings };
+export async function createApp(options) {
+  const context = createContext(options);
+  const { now, settings } = context;
   const app = Fastify({
     https: settings.https,
     trustProxy: settings.trustProxy,

@@ -2,14 +2,15 @@
  * A restore must not undo what people took back since the backup. This repeats it on the restored
  * database, through the server's own writes, so that partners' copies and predictions follow.
  */
-import { isLive } from '@couple-wallet/core/records/kinds';
-import { writesToRestore } from '@couple-wallet/core/records/merge';
-import { digest } from '../app/auth/secrets.js';
+import { needsRestoring } from '@couple-wallet/core/records/merge';
+import { createContext } from '../app/context.js';
 import { deleteAccount, unlinkCouple } from '../app/couples/leaving.js';
 import { updateProfile } from '../app/settings/writes.js';
+import { runChange } from '../app/sync/apply.js';
+import { departureHash } from '../app/sync/departures.js';
+import { inTransaction } from '../app/sync/inTransaction.js';
 import { recordIn } from '../app/sync/rows.js';
-import { writeRecords } from '../app/sync/writes.js';
-import { PASSING_TABLES } from './tables.js';
+import { SESSION_TABLES } from './tables.js';
 
 const all = (db, table) => db.selectFrom(table).selectAll().execute();
 const find = (db, table, match) =>
@@ -33,8 +34,8 @@ async function repeatDepartures(database, replaced) {
     }
   });
   const times = new Map(departures.map(({ idHash, at }) => [idHash, Date.parse(at)]));
-  const hasLeft = (id) => Boolean(id) && times.has(digest(id));
-  const asItLeft = (id) => ({ database, now: () => times.get(digest(id)) });
+  const hasLeft = (id) => Boolean(id) && times.has(departureHash(id));
+  const asItLeft = (id) => createContext({ database, now: () => times.get(departureHash(id)) });
 
   const users = await all(database.db, 'users');
   const parted = new Map(
@@ -50,30 +51,48 @@ async function repeatDepartures(database, replaced) {
 async function backupIsAhead(restored, replaced, userId) {
   const { revision, tag } = await find(replaced, 'feeds', { id: userId });
   const head = await find(restored, 'feeds', { id: userId });
-  return (
-    head.revision > revision &&
-    Boolean(await find(restored, 'commits', { feed: userId, revision, tag }))
+  if (head.revision <= revision) return false;
+  // Commits are pruned, so a backup that is months ahead no longer has that one.
+  const next = await restored
+    .selectFrom('commits')
+    .select(['revision', 'tag'])
+    .where('feed', '=', userId)
+    .where('revision', '<=', revision)
+    .orderBy('revision', 'desc')
+    .executeTakeFirst();
+  return !next || (next.revision === revision && next.tag === tag);
+}
+
+/** A user's own records of the kinds that a partner can be shown, by kind and id. */
+async function shareableRecords(kinds, db, userId) {
+  const found = new Map();
+  for (const [kind, definition] of Object.entries(kinds)) {
+    if (!definition.copyForPartner && !definition.recopies) continue;
+    const rows = db.selectFrom('records').select(['id', 'body']);
+    for (const row of await rows
+      .where((eb) => eb.and({ feed: userId, kind, copied: 0 }))
+      .execute()) {
+      found.set(`${kind}/${row.id}`, { kind, record: recordIn(definition, row) });
+    }
+  }
+  return found;
+}
+
+/**
+ * Every later change counts, since rewording a note takes back as much as hiding it does. So does
+ * the deletion of what the backup never held, or a stale phone would send that back.
+ */
+async function carryWithdrawals(context, replaced, userId) {
+  const { kinds } = context.rules;
+  const restored = await shareableRecords(kinds, context.database.db, userId);
+  const later = [...(await shareableRecords(kinds, replaced, userId))].filter(
+    ([key, { kind, record }]) =>
+      (restored.has(key) || record.deletedAt) &&
+      needsRestoring(kinds[kind], record, restored.get(key)?.record),
   );
-}
-
-async function healthRecords(db, userId) {
-  const rows = await db
-    .selectFrom('records')
-    .select(['kind', 'id', 'body'])
-    .where((eb) => eb.and({ feed: userId, copied: 0 }))
-    .where('kind', 'in', ['tracking', 'logs'])
-    .execute();
-  return new Map(rows.map((row) => [row.id, { kind: row.kind, record: recordIn(row) }]));
-}
-
-/** Every later change counts, since rewording a note takes back as much as hiding it does. */
-async function laterHealthWrites(restored, replaced, userId) {
-  const later = await healthRecords(replaced, userId);
-  return [...(await healthRecords(restored, userId))]
-    .filter(([id, { record }]) => isLive(record) && later.has(id))
-    .flatMap(([id, { kind, record }]) =>
-      writesToRestore(kind, later.get(id).record, record).map((write) => ({ kind, ...write })),
-    );
+  await inTransaction(context, { userId }, async (transaction, member) => {
+    for (const [, args] of later) await runChange(transaction, member, { name: 'restore', args });
+  });
 }
 
 async function followUser(context, replaced, user, later) {
@@ -85,13 +104,13 @@ async function followUser(context, replaced, user, later) {
   );
   if (user.isTracker && !later.isTracker)
     await updateProfile(context, writer, { isTracker: false });
-  await writeRecords(context, writer, await laterHealthWrites(database.db, replaced, user.id));
+  await carryWithdrawals(context, replaced, user.id);
 }
 
 /** Ends every session, and voids the invite and reset codes, which may since have been used. */
 export const revokeAccess = (database) =>
   database.transact(async (tx) => {
-    for (const table of PASSING_TABLES) await tx.deleteFrom(table).execute();
+    for (const table of SESSION_TABLES) await tx.deleteFrom(table).execute();
     await tx.deleteFrom('invites').where('usedAt', 'is', null).execute();
     await tx.updateTable('users').set({ resetHash: null, resetExpiresAt: null }).execute();
   });
@@ -103,7 +122,7 @@ export const revokeAccess = (database) =>
  *   the replaced database, and those `lost` because the backup is older than they are
  */
 export async function carryOver(database, replaced) {
-  const context = { database, now: Date.now };
+  const context = createContext({ database });
   const counts = { followed: 0, unknown: 0, ...(await repeatDepartures(database, replaced)) };
   const laterUsers = new Map((await all(replaced, 'users')).map((user) => [user.id, user]));
   for (const user of await all(database.db, 'users')) {

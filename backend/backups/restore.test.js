@@ -4,7 +4,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { describe, test } from 'node:test';
 import { ENGINES } from '../testing/databases.js';
 import { databaseFile } from './dataFolder.js';
-import { LASTING_TABLES, PASSING_TABLES } from './tables.js';
+import { BACKED_UP_TABLES, SESSION_TABLES } from './tables.js';
 import { temporaryFolder } from './testing/folders.js';
 import { startInstallation } from './testing/installation.js';
 
@@ -173,6 +173,6 @@ test('every table is either restored or deliberately emptied', async (t) => {
   const tables = await server.database.db.introspection.getTables();
   assert.deepEqual(
     tables.map(({ name }) => name).sort(),
-    [...LASTING_TABLES, ...PASSING_TABLES].sort(),
+    [...BACKED_UP_TABLES, ...SESSION_TABLES].sort(),
   );
 });

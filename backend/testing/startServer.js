@@ -1,4 +1,5 @@
 /** The real server on a free loopback port, with a clock that the test sets. */
+import { createContext } from '../app/context.js';
 import { createApp } from '../app/createApp.js';
 import { openDatabase } from '../app/db/openDatabase.js';
 import { writeRecords } from '../app/sync/writes.js';
@@ -26,7 +27,7 @@ export async function startServer(options = {}) {
   const { engine = 'memory', now, clock = createClock(now), settings = {}, port = 0 } = options;
   const place = options.place ?? (await createPlace(engine));
   const database = await openDatabase(place);
-  const context = { database, now: clock.now, settings };
+  const context = createContext({ database, now: clock.now, settings });
   const app = await createApp(context);
   const url = await app.listen({ port, host: '127.0.0.1' });
   return {

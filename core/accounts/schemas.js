@@ -1,6 +1,6 @@
-/** What credentials, a profile and the settings of a user or a couple may hold. */
+/** What credentials and a profile may hold. */
 import * as z from 'zod/mini';
-import { day, rule, text, timeOfDay, wholeNumber, zone } from '../fields.js';
+import { rule, text, zone } from '../fields.js';
 import { countCharacters } from '../text.js';
 
 export const email = text(254, { required: true }).check(
@@ -36,24 +36,3 @@ export const deviceSchema = z.object({
 export const profileSchema = z.partial(
   z.object({ displayName: text(20, { required: true }), isTracker: z.boolean(), timezone: zone }),
 );
-
-export const settingsSchema = z.object({
-  closingDay: wholeNumber(1, 28),
-  timezone: zone,
-  togetherSince: z.nullable(day),
-});
-
-export const preferencesSchema = z.object({
-  language: z.nullable(z.enum(['en', 'ja'])),
-  firstWeekday: wholeNumber(0, 6),
-  showCycleOnDates: z.boolean(),
-  dateReminder: z.boolean(),
-  dateReminderTime: timeOfDay,
-  periodNotice: z.boolean(),
-  periodNoticeTime: timeOfDay,
-  depositReminder: z.boolean(),
-  depositReminderTime: timeOfDay,
-  morningPrompt: z.boolean(),
-  morningPromptTime: timeOfDay,
-  noticeDetails: z.boolean(),
-});

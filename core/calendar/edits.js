@@ -7,11 +7,14 @@
  */
 import { sumYen } from '../money.js';
 import { derivedId } from '../records/ids.js';
-import { contentOf } from '../records/kinds.js';
+import { contentOf } from '../records/record.js';
 import { changedFields, stampOf } from '../records/merge.js';
 import { ruleFor } from './choices.js';
+import { WHEN_FIELDS } from './defaults.js';
 import { hasRecord, occurrenceOn, seriesOf, unlived } from './occurrences.js';
 import { isIdea, ownDayOf } from './when.js';
+
+const MERGE_RULE = { groups: { when: WHEN_FIELDS } };
 
 /** The stamp of an occurrence's copy of its series, which loses to every real edit. */
 export const COPIED_AT = new Date(0).toISOString();
@@ -37,9 +40,9 @@ export function outdatedFields(events, record) {
   const series = seriesOf(events, record);
   if (!series) return {};
   const present = contentOf(occurrenceOn(series, record.occurrenceDay));
-  const differing = Object.entries(changedFields('events', record, present));
+  const differing = Object.entries(changedFields(MERGE_RULE, record, present));
   return Object.fromEntries(
-    differing.filter(([field]) => stampOf('events', record, field) === COPIED_AT),
+    differing.filter(([field]) => stampOf(MERGE_RULE, record, field) === COPIED_AT),
   );
 }
 

@@ -4,7 +4,7 @@
  */
 import { addDays, addMonths, daysBetween, monthOf } from '../days.js';
 import { derivedId } from '../records/ids.js';
-import { contentOf } from '../records/kinds.js';
+import { contentOf } from '../records/record.js';
 import { sameValue } from '../values.js';
 import { counted, paired } from './checklist.js';
 import { choiceOf, ruleFor } from './choices.js';

@@ -1,7 +1,7 @@
 /** What a partner may see of the tracker's logs and settings. Anything not named here is hidden. */
-import { isLive } from '../records/kinds.js';
+import { isLive } from '../records/record.js';
 import { stampOf } from '../records/merge.js';
-import { LOG_DEFAULTS, TRACKING_DEFAULTS } from './defaults.js';
+import { LOG_DEFAULTS, LOG_GROUPS, TRACKING_DEFAULTS } from './defaults.js';
 
 const ALWAYS_SHARED = ['periodFlag', 'flow', 'ovulationTest', 'excludeCycle', 'longCycleKept'];
 
@@ -24,9 +24,10 @@ const isFilled = (log) => (field) =>
   Array.isArray(log[field]) ? log[field].length > 0 : log[field] !== LOG_DEFAULTS[field];
 
 // A copy is dated by its visible fields alone, so that it does not tell when a hidden one changed.
-const latestStamp = (kind, record, fields, otherwise) =>
-  fields.map((field) => stampOf(kind, record, field)).reduce((a, b) => (b > a ? b : a)) ||
-  otherwise;
+const latestStamp = (record, fields, otherwise) =>
+  fields
+    .map((field) => stampOf({ groups: LOG_GROUPS }, record, field))
+    .reduce((a, b) => (b > a ? b : a)) || otherwise;
 
 function shownFields(log, tracking) {
   const shown = [...ALWAYS_SHARED];
@@ -44,7 +45,7 @@ export function logForPartner(log, tracking, coupleId) {
   const shown = shownFields(log, tracking);
   if (!shown.some(isFilled(log)) && Object.keys(LOG_DEFAULTS).some(isFilled(log))) return null;
   const { id, userId, day } = log;
-  const updatedAt = latestStamp('logs', log, shown, `${day}T00:00:00.000Z`);
+  const updatedAt = latestStamp(log, shown, `${day}T00:00:00.000Z`);
   return pick(log, shown, { id, userId, day, coupleId, ...LOG_DEFAULTS, updatedAt, stamps: {} });
 }
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { KINDS } from '../records/kinds.js';
 import { applyWrite } from '../records/merge.js';
 import { LOG_DEFAULTS, TRACKING_DEFAULTS } from './defaults.js';
 import { SHARING_SWITCHES, logForPartner, trackingForPartner } from './sharing.js';
@@ -21,7 +22,7 @@ const FULL = {
 
 const write = (log, fields, updatedAt = MORNING, coupleId = 'ours') =>
   applyWrite(
-    'logs',
+    KINDS.logs,
     log,
     { id: 'log', action: 'save', fields: { day: '2027-03-01', ...fields }, updatedAt },
     { userId: 'her', coupleId },

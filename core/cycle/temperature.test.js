@@ -3,7 +3,8 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { checkInput } from '../fields.js';
 import { listCycles } from './cycles.js';
-import { logSchema } from './schemas.js';
+import { KINDS } from '../records/kinds.js';
+import { schemasOf } from '../records/schemas.js';
 import { estimateFromTemperature, findShift, parseTemperature } from './temperature.js';
 import { logOn, readingsFrom, startsOn } from './testing/logs.js';
 
@@ -11,7 +12,10 @@ const LOW = [36.3, 36.4, 36.5, 36.35, 36.4, 36.3];
 
 describe('a typed temperature', () => {
   const check = (typed) =>
-    checkInput(logSchema, logOn('2027-03-01', { basalTemp: parseTemperature(typed) }));
+    checkInput(
+      schemasOf(KINDS.logs).whole,
+      logOn('2027-03-01', { basalTemp: parseTemperature(typed) }),
+    );
 
   for (const typed of [
     '36.55',

@@ -3,106 +3,119 @@
  * `record.stamps` holds the stamp of each field or group written since creation; '*' covers the rest.
  */
 import { sameValue } from '../values.js';
-import { KINDS, contentOf, isLive } from './kinds.js';
-
-const later = (a, b) => (a > b ? a : b);
+import { contentOf, erased, isErased, isLive } from './record.js';
 
 /** The name under which a field is stamped: its group's, or its own. */
-function stampKey(kind, field) {
-  const groups = Object.entries(KINDS[kind].groups ?? {});
-  return groups.find(([, fields]) => fields.includes(field))?.[0] ?? field;
+export function stampKey({ groups }, field) {
+  for (const name in groups) if (groups[name].includes(field)) return name;
+  return field;
 }
 
 /** When a field was last written; '' if never. */
-export const stampOf = (kind, record, field) =>
-  record.stamps?.[stampKey(kind, field)] ?? record.stamps?.['*'] ?? '';
+export const stampOf = (definition, record, field) =>
+  record.stamps?.[stampKey(definition, field)] ?? record.stamps?.['*'] ?? '';
 
 /** When a record was first written, which orders the entries of one day. */
 export const createdAtOf = (record) => record.stamps?.['*'] ?? record.updatedAt;
 
-function blank(kind, { id }, { userId, coupleId }) {
-  const { owner, defaults } = KINDS[kind];
+/** Who typed the text that a field holds. */
+export const authorOf = (record, field) =>
+  record.authors?.[field] ?? record.createdBy ?? record.userId;
+
+function blank({ owner, defaults }, { id }, { userId, coupleId }) {
   const author = owner === 'user' ? { userId } : { createdBy: userId };
   return { id, coupleId, ...author, ...defaults, updatedAt: '', stamps: {} };
 }
 
-function mergeFields(kind, record, { fields, updatedAt }) {
+const lastWriter = ({ owner }, { updatedAt, by }) =>
+  owner === 'couple' && by ? { updatedAt, updatedBy: by } : { updatedAt };
+
+function mergeFields(definition, record, write) {
+  const { fields, updatedAt, by } = write;
   const merged = { ...record, stamps: { ...record.stamps } };
   for (const [field, value] of Object.entries(fields)) {
-    const combine = KINDS[kind].combine?.[field] ?? ((winner) => winner);
-    if (updatedAt < stampOf(kind, record, field)) {
+    const combine = definition.combine?.[field] ?? ((winner) => winner);
+    if (updatedAt < stampOf(definition, record, field)) {
       merged[field] = combine(record[field], value);
       continue;
     }
     merged[field] = combine(value, record[field]);
-    if (updatedAt !== record.stamps['*']) merged.stamps[stampKey(kind, field)] = updatedAt;
+    if (updatedAt !== record.stamps['*']) merged.stamps[stampKey(definition, field)] = updatedAt;
+    const retyped = definition.texts?.includes(field) && value !== record[field];
+    if (retyped && by && by !== authorOf(record, field)) {
+      merged.authors = { ...merged.authors, [field]: by };
+    }
   }
-  merged.updatedAt = later(record.updatedAt, updatedAt);
-  return merged;
+  return updatedAt < record.updatedAt ? merged : { ...merged, ...lastWriter(definition, write) };
 }
 
-function create(kind, write, origin) {
-  const record = blank(kind, write, origin);
+function create(definition, write, origin) {
+  const record = blank(definition, write, origin);
   // Where two devices can each fill part of one record, a default must not beat an earlier value.
-  const piecemeal = KINDS[kind].filledPiecemeal || KINDS[kind].single;
-  if (!piecemeal) record.stamps['*'] = write.updatedAt;
-  return mergeFields(kind, record, write);
+  if (!definition.filledPiecemeal && !definition.single) record.stamps['*'] = write.updatedAt;
+  return mergeFields(definition, record, write);
 }
 
-function remove(kind, record, { updatedAt }) {
-  if (updatedAt < record.updatedAt) return record;
-  const { id, coupleId, userId } = record;
-  const kept = KINDS[kind].erasedOnDelete ? { id, coupleId, userId } : record;
-  return { ...kept, updatedAt, deletedAt: updatedAt };
+function remove(definition, record, write) {
+  if (write.updatedAt < record.updatedAt) return record;
+  const { deletedByRule, ...whole } = record;
+  const kept = definition.erasedOnDelete ? erased(definition, whole) : whole;
+  return { ...kept, ...lastWriter(definition, write), deletedAt: write.updatedAt };
 }
 
-/** Whether a tombstone has lost its content, so that only a whole record can bring it back. */
-export const isErased = (record) => Boolean(record.deletedAt) && !record.stamps;
-
-function editDeleted(kind, record, write, origin) {
-  const tooEarly = write.updatedAt < record.deletedAt;
+function editDeleted(definition, record, write, origin) {
+  // What a rule deleted was nobody's decision, so any edit brings it back.
+  const { deletedAt, deletedByRule, ...content } = record;
+  const tooEarly = !deletedByRule && write.updatedAt < deletedAt;
   if (isErased(record)) {
     if (tooEarly) return record;
-    const fresh = { ...blank(kind, write, origin), stamps: { '*': record.deletedAt } };
-    return mergeFields(kind, fresh, write);
+    const stamps = { '*': deletedByRule ? write.updatedAt : deletedAt };
+    return mergeFields(definition, { ...blank(definition, write, origin), stamps }, write);
   }
   // An edit from before the delete is kept under the tombstone, so that Undo does not lose it.
-  const { deletedAt, ...merged } = mergeFields(kind, record, write);
+  const merged = mergeFields(definition, content, write);
   return tooEarly ? { ...merged, deletedAt } : merged;
 }
 
 /**
  * The record after a write, or undefined when a delete finds nothing.
- * @param write `{id, action: 'save' | 'delete', fields, updatedAt}`
+ * @param write `{id, action: 'save' | 'delete', fields, updatedAt, by}`
  * @param origin `{userId, coupleId}` for a record that this write creates
  */
-export function applyWrite(kind, record, write, origin) {
-  if (write.action === 'delete') return record && remove(kind, record, write);
-  if (!record) return create(kind, write, origin);
-  if (record.deletedAt) return editDeleted(kind, record, write, origin);
-  return mergeFields(kind, record, write);
+export function applyWrite(definition, record, write, origin) {
+  if (write.action === 'delete') return record && remove(definition, record, write);
+  if (!record) return create(definition, write, origin);
+  if (record.deletedAt) return editDeleted(definition, record, write, origin);
+  return mergeFields(definition, record, write);
+}
+
+/** These fields of a record, with the rest of each one's group. */
+export function withGroups(definition, record, fields) {
+  const keys = fields.map((field) => stampKey(definition, field));
+  return Object.fromEntries(
+    Object.entries(contentOf(record)).filter(([field]) =>
+      keys.includes(stampKey(definition, field)),
+    ),
+  );
 }
 
 /** The values that differ from a record's, with the whole of any group that they touch. */
-export function changedFields(kind, record, values) {
-  const touched = Object.keys(values)
-    .filter((field) => !sameValue(values[field], record[field]))
-    .map((field) => stampKey(kind, field));
-  return Object.fromEntries(
-    Object.entries(contentOf({ ...record, ...values })).filter(([field]) =>
-      touched.includes(stampKey(kind, field)),
-    ),
-  );
+export function changedFields(definition, record, values) {
+  const differing = Object.keys(values).filter((field) => !sameValue(values[field], record[field]));
+  return withGroups(definition, { ...record, ...values }, differing);
 }
 
 /**
  * The writes, oldest first, that give a server what it lacks of a record, with the original stamps.
  * @param stored the server's record or tombstone, if it has one
  */
-export function writesToRestore(kind, held, stored) {
+export function writesToRestore(definition, held, stored) {
   const { id } = held;
   if (held.deletedAt) {
-    const lost = isLive(stored) && stored.updatedAt <= held.deletedAt;
+    // A server that never heard of the record needs its tombstone, or a stale phone would revive it.
+    const lost =
+      !stored ||
+      (isLive(stored) ? stored.updatedAt <= held.deletedAt : stored.deletedAt < held.deletedAt);
     return lost ? [{ id, action: 'delete', updatedAt: held.deletedAt }] : [];
   }
   if (stored?.deletedAt > held.updatedAt) return [];
@@ -110,8 +123,8 @@ export function writesToRestore(kind, held, stored) {
   const byStamp = new Map();
   if (!isLive(stored) && held.stamps['*']) byStamp.set(held.stamps['*'], content);
   for (const [field, value] of Object.entries(content)) {
-    const stamp = stampOf(kind, held, field);
-    if (stamp > (isLive(stored) ? stampOf(kind, stored, field) : '')) {
+    const stamp = stampOf(definition, held, field);
+    if (stamp > (isLive(stored) ? stampOf(definition, stored, field) : '')) {
       byStamp.set(stamp, { ...byStamp.get(stamp), [field]: value });
     }
   }
@@ -123,3 +136,15 @@ export function writesToRestore(kind, held, stored) {
     .sort()
     .map((updatedAt) => ({ id, action: 'save', fields: byStamp.get(updatedAt), updatedAt }));
 }
+
+/** Whether rules changed the held record later than the stored one, which no stamp shows. */
+export const followedLater = (held, stored) =>
+  isLive(held) && isLive(stored) && (held.followedAt ?? '') > (stored.followedAt ?? '');
+
+/** Whether a phone holds something of a record that the server has lost. */
+export const needsRestoring = (definition, held, stored) =>
+  definition.restorable !== false &&
+  (!held.withheld || Boolean(held.deletedAt)) &&
+  ((held.deletedByRule && isLive(stored)) ||
+    writesToRestore(definition, held, stored).length > 0 ||
+    followedLater(held, stored));

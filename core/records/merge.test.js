@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { contentOf, isLive } from './kinds.js';
+import { contentOf, isLive } from './record.js';
+import { KINDS } from './kinds.js';
 import { applyWrite, changedFields, writesToRestore } from './merge.js';
 
 const origin = { userId: 'aki', coupleId: 'couple' };
@@ -9,7 +10,7 @@ const at = (second) => new Date(second * 1000).toISOString();
 const save = (second, fields) => ({ id: 'x', action: 'save', fields, updatedAt: at(second) });
 const remove = (second) => ({ id: 'x', action: 'delete', updatedAt: at(second) });
 const replay = (kind, writes, start) =>
-  writes.reduce((record, write) => applyWrite(kind, record, write, origin), start);
+  writes.reduce((record, write) => applyWrite(KINDS[kind], record, write, origin), start);
 
 test("one partner's memo survives the other's later title", () => {
   const event = replay('events', [
@@ -28,8 +29,11 @@ test("a date's times merge as one group", () => {
   const event = replay('events', [
     save(1, { title: 'Trip', startDay: '2027-05-01', endDay: '2027-05-02' }),
   ]);
-  const longer = changedFields('events', event, { endDay: '2027-05-04' });
-  const moved = changedFields('events', event, { startDay: '2027-06-01', endDay: '2027-06-02' });
+  const longer = changedFields(KINDS.events, event, { endDay: '2027-05-04' });
+  const moved = changedFields(KINDS.events, event, {
+    startDay: '2027-06-01',
+    endDay: '2027-06-02',
+  });
   const merged = replay('events', [save(3, longer), save(2, moved)], event);
   assert.deepEqual([merged.startDay, merged.endDay], ['2027-05-01', '2027-05-04']);
 });
@@ -69,7 +73,7 @@ test('restoring gives the record that the server would have had without the loss
       const later = backupAt === 0 ? [] : since.map((fields, index) => save(100 + index, fields));
       const held = replay('deposits', history);
       const stored = replay('deposits', [...history.slice(0, backupAt), ...later]);
-      const restored = replay('deposits', writesToRestore('deposits', held, stored), stored);
+      const restored = replay('deposits', writesToRestore(KINDS.deposits, held, stored), stored);
       assert.deepEqual(restored, replay('deposits', later, held));
     },
   );

@@ -100,7 +100,7 @@ for (const [damage, name, text] of [
     await phoneA.save('deposits', null, { amount: 500, on: TODAY });
     await phoneA.kill();
     phoneA.disk.texts.set(chunkKey(phoneA, name), text);
-    await phoneA.start();
+    await phoneA.restart();
     assert.deepEqual([phoneA.state.balance, phoneA.state.unsent], [null, 1]);
     await settle(phoneA);
     phoneA.network = 'offline';

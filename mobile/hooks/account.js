@@ -12,8 +12,8 @@ export const startSession = () => appStore.start();
 /** 'starting', 'signedOut' or 'signedIn'. */
 export const useSessionStatus = () => useAppState(({ status }) => status);
 
-/** Whether the server ended the last session, which the sign-in screen explains. */
-export const useSessionExpired = () => useAppState(({ expired }) => expired);
+/** Null, or `{reason: 'expired' | 'deleted', email, unsent}` for the sign-in screen to explain. */
+export const useEndedSession = () => useAppState(({ endedSession }) => endedSession);
 
 function describe(me) {
   const { user = null, couple = null, partner = null } = me ?? {};
@@ -64,12 +64,8 @@ export const signUp = (credentials, onRecoveryCode) =>
 export const confirmReset = (reset, onRecoveryCode) =>
   authenticate('/auth/password-reset/confirm', reset, onRecoveryCode);
 
-/** Signs out and wipes this user's cache and queue. Offline, the token is only forgotten. */
-export async function signOut() {
-  const wipe = appStore.prepareWipe();
-  callServer({ method: 'POST', url: '/auth/logout' }).catch(() => {});
-  await wipe();
-}
+/** Signs out and wipes this user's cache and queue. */
+export const signOut = () => appStore.signOut();
 
 // The account is only ever taken from the ordered changes, so a slow reply cannot turn it back.
 async function changeAccount(method, url, data) {
@@ -90,11 +86,7 @@ export const joinCouple = (code) => changeAccount('POST', '/couples/join', { cod
 export const unlink = () => changeAccount('POST', '/couples/unlink');
 
 /** Deletes the account on the server, then everything of it on this device. */
-export async function deleteAccount(password) {
-  const wipe = appStore.prepareWipe();
-  await callServer({ method: 'DELETE', url: '/me', data: { password } });
-  await wipe();
-}
+export const deleteAccount = (password) => appStore.deleteAccount(password);
 
 /** `{address, unencrypted, onThisDevice, problem}` of the server in use; `problem` says why it cannot be. */
 export function useServerAddress() {

@@ -1,7 +1,9 @@
 /** One form for adding and editing any record. */
-import { KINDS, contentOf } from '@couple-wallet/core/records/kinds';
+import { KINDS } from '@couple-wallet/core/records/kinds';
+import { contentOf } from '@couple-wallet/core/records/record';
 import { sameValue } from '@couple-wallet/core/values';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { appStore } from '@/store';
 import { useForm } from './form';
 import { readRecord } from './records';
 import { saveRecord } from './writes';
@@ -9,15 +11,24 @@ import { saveRecord } from './writes';
 const asItIs = (values) => values;
 
 /**
+ * Keeps what a form holds in "Needs a look", should the session or the couple end while it is open.
+ * @param readDraft gives `{kind, recordId, fields}`, or null if nothing is unsaved
+ */
+export function useKeptDraft(readDraft) {
+  const read = useEffectEvent(readDraft);
+  useEffect(() => appStore.onDraftsWanted(() => read()), []);
+}
+
+/**
  * An edit sends only the fields that the user changed, so the partner's edits made meanwhile stay.
- * Returns what useForm does, and `isNew`.
+ * Returns what useForm does, `isNew`, and `opened`: the record as it first stood.
  * @param id null or left out for a new record, and for a log
  * @param record what an edit starts from, if not the stored record with that id (a day's log)
  * @param defaults a new record's starting fields, beyond its kind's
  * @param draft fields laid over either, which count as changed
  * @param fixed fields that every save sends, such as a log's day
  * @param toTyped turns a record's fields into the form's values, and `toRecord` turns them back
- * @param save `(fields, values) => {record, problems}` in place of saveRecord
+ * @param save `(fields, values, opened) => {record, problems}` in place of saveRecord
  * @param onSaved gets the saved record
  */
 export function useRecordForm({
@@ -57,9 +68,15 @@ export function useRecordForm({
     fieldFor,
     onSubmit(values) {
       const fields = { ...fieldsToSend(values), ...fixed };
-      return save ? save(fields, values) : saveRecord(kind, id, fields, { opened: start.stored });
+      return save
+        ? save(fields, values, start.stored)
+        : saveRecord(kind, id, fields, { opened: start.stored });
     },
     onDone: (result) => onSaved?.(result.record),
   });
-  return { ...form, isNew: !start.stored };
+  useKeptDraft(() => {
+    if (!form.dirty && !draft) return null;
+    return { kind, recordId: id, fields: { ...toRecord(form.values), ...fixed } };
+  });
+  return { ...form, isNew: !start.stored, opened: start.stored };
 }

@@ -1,6 +1,5 @@
 /** Reading records. A result keeps its identity until something in it changes. */
 import { KINDS } from '@couple-wallet/core/records/kinds';
-import { cached } from '@couple-wallet/core/values';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -23,7 +22,7 @@ export const readRecords = (kind) => readState().tables[kind].all();
 export const useRecord = (kind, id) => useAppState(({ tables }) => tables[kind].get(id));
 export const readRecord = (kind, id) => readState().tables[kind].get(id);
 
-/** The live records under one key of an index (see store/table.js), in no order. */
+/** The live records under one key of an index (see the kind's definition), in no order. */
 export const useRecordsBy = (kind, index, key) =>
   useAppState(({ tables }) => tables[kind].by(index, key));
 export const readRecordsBy = (kind, index, key) => readState().tables[kind].by(index, key);
@@ -36,17 +35,18 @@ export function useRecordsByKeys(kind, index, keys) {
   return useMemo(() => groups.flat(), [groups]);
 }
 
-const withDefaults = new WeakMap();
+/** The deleted records of a kind whose content is not yet erased, once `useComplete` is true. */
+export const useDeletedRecords = (kind) => useAppState(({ deleted }) => deleted[kind].all());
 
-function single({ tables }, kind, ownerId) {
-  const { defaults } = KINDS[kind];
-  const record = tables[kind].get(ownerId);
-  if (!record) return defaults;
-  return cached(withDefaults, record, () => ({ ...defaults, ...record }));
-}
+/** Resolves once every record on the device can be read; until then only recent ones can. */
+export const loadAllRecords = () => appStore.loadAll();
 
-const preferencesIn = (state) => single(state, 'preferences', state.me?.user.id);
-const coupleSettingsIn = (state) => single(state, 'settings', state.me?.couple?.id);
+/** The one record of a `single` kind for an owner, or the kind's defaults. */
+export const singleIn = ({ tables }, kind, ownerId) =>
+  tables[kind].get(ownerId) ?? KINDS[kind].defaults;
+
+const preferencesIn = (state) => singleIn(state, 'preferences', state.me?.user.id);
+const coupleSettingsIn = (state) => singleIn(state, 'settings', state.me?.couple?.id);
 
 /** The user's own preferences. */
 export const usePreferences = () => useAppState(preferencesIn);
@@ -57,8 +57,12 @@ export const useCoupleSettings = () => useAppState(coupleSettingsIn);
 export const readCoupleSettings = () => coupleSettingsIn(readState());
 
 /** A tracker's pauses and sharing choices, as far as this user may see them. */
-export const useTracking = (userId) => useAppState((state) => single(state, 'tracking', userId));
-export const readTracking = (userId) => single(readState(), 'tracking', userId);
+export const useTracking = (userId) => useAppState((state) => singleIn(state, 'tracking', userId));
+export const readTracking = (userId) => singleIn(readState(), 'tracking', userId);
 
 /** The shared balance in yen; null while a new device does not know it yet. */
 export const useBalance = () => useAppState(({ balance }) => balance);
+
+/** A running sum of the couple's records in yen; null while a new device does not know it yet. */
+export const useTotal = (name) =>
+  useAppState(({ totals, download }) => (totals && !download ? (totals[name] ?? 0) : null));

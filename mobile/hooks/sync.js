@@ -24,7 +24,7 @@ export const useSyncStatus = () =>
 /** Whether every record is loaded. Unlike `useSyncStatus`, it does not change with each save. */
 export const useComplete = () => useAppState(({ complete }) => complete);
 
-/** Calls back with `{kind, id, action, record, problem}` when the server drops a queued write. */
+/** Calls back with `{change, problem}` when the server refuses a queued change. */
 export const onRefusal = (listener) => appStore.onRefusal(listener);
 
 /** Whether the server holds records that this device has yet to fetch in full. */

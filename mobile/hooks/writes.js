@@ -1,7 +1,25 @@
 /** Saving and deleting. Each call resolves once the write is on disk and on screen. */
 import { appStore } from '@/store';
 
-export { loadChecks } from '@/store/writes';
+export { newId } from '@/services/ids';
+export { loadRules as loadChecks } from '@/store/workspace';
+
+/**
+ * Makes a named change: `{result, problems, undo}`. `undo()` throws a Problem if it cannot be done.
+ * @param options `opened` is the record as its form first showed it, so that text which arrived
+ *   since is kept for its writer
+ */
+export const makeChange = (name, args, options) => appStore.change(name, args, options);
+
+/** The same, but it throws the first Problem. */
+export async function changeOrThrow(name, args, options) {
+  const { problems, ...outcome } = await makeChange(name, args, options);
+  if (problems.length > 0) throw problems[0];
+  return outcome;
+}
+
+/** What a change would give, with nothing stored: `{result, problems}`. */
+export const previewChange = (name, args) => appStore.preview(name, args);
 
 /**
  * Saves all the edits or none, sending only what changed: `{records, problems}`.

@@ -1,5 +1,6 @@
 /** Calls to the couple's server. Every failure is thrown as a Problem. */
 import { Problem } from '@couple-wallet/core/problem';
+import { FORMAT } from '@couple-wallet/core/records/format';
 
 const TIMEOUT_MS = 15_000;
 const TRY_AGAIN_STATUSES = [401, 408, 429];
@@ -13,17 +14,21 @@ function problemFromReply(status, body) {
 
 /**
  * The body of the server's reply.
- * @param connection `{server, token, onServerTime}`
+ * @param connection `{server, token, onReply}`
  * @param options as axios takes them
  */
-export async function request({ server, token, onServerTime }, options) {
+export async function request({ server, token, onReply }, options) {
   const config = {
     baseURL: server,
     timeout: TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
     validateStatus: null,
     ...options,
-    headers: { ...options.headers, ...(token && { Authorization: `Bearer ${token}` }) },
+    headers: {
+      'App-Format': FORMAT,
+      ...options.headers,
+      ...(token && { Authorization: `Bearer ${token}` }),
+    },
   };
   // Home needs no call, so axios stays out of the script that loads before it.
   const response = await import('axios')
@@ -34,7 +39,12 @@ export async function request({ server, token, onServerTime }, options) {
   // Only our server sends this header, so a proxy or a hotel's login page is never taken for it.
   const serverTime = Number(response.headers['server-time']);
   if (!serverTime) throw new Problem('unreachable', 'The reply did not come from the server');
-  onServerTime(serverTime);
-  if (response.status >= 300) throw problemFromReply(response.status, response.data);
-  return response.data;
+  onReply({ time: serverTime, format: Number(response.headers['server-format'] ?? 1) });
+  const { status, data } = response;
+  if (status >= 300) throw problemFromReply(status, data);
+  // axios hands over the bare text of JSON that it cannot parse, as when a proxy cuts a reply short.
+  if (status !== 204 && !options.responseType && typeof data !== 'object') {
+    throw new Problem('unreachable', 'The reply was cut short');
+  }
+  return data;
 }

@@ -3,76 +3,56 @@
  * A save writes the chunks whose summary differs from the stored one, in one transaction,
  * so a failed save or another tab's save is put right by the next.
  */
-import { kindOfChunk, reachesMonth } from './chunks.js';
-import { Replica } from './replica.js';
+import { FORMAT } from '@couple-wallet/core/records/format';
+import { KINDS } from '@couple-wallet/core/records/kinds';
+import { RETENTION_MS, erased, isErased } from '@couple-wallet/core/records/record';
+import { kindOfChunk } from './chunks.js';
 
-const FORMAT = 1;
 const MANIFEST = 'manifest';
-const RECORDS_PER_SLICE = 1500;
 
-const letScreenUpdate = () => new Promise((resolve) => setTimeout(resolve));
-const sameSummary = (a, b) => String(a) === String(b);
+const sameSummary = (a, b) => a[0] === b?.[0] && a[1] === b[1];
 
-function readManifest(json) {
+function parseManifest(json) {
   try {
     const manifest = JSON.parse(json);
-    return manifest.format === FORMAT && manifest.chunks && manifest.position.me.user
-      ? manifest
-      : null;
+    return manifest.chunks && manifest.position.me.user ? manifest : null;
   } catch {
     return null;
   }
 }
 
-/** Adds a stored chunk to the replica, and tells whether it was whole. */
-function addChunk(replica, name, json, summary) {
-  const kind = kindOfChunk(name);
+/** `{format, position, chunks}`, or null if there is none that can be read. */
+export const readManifest = async (disk) =>
+  parseManifest((await disk.read([MANIFEST])).get(MANIFEST));
+
+function parseChunk(json) {
   try {
-    for (const record of JSON.parse(json)) replica.confirm(kind, record.id, record);
+    return JSON.parse(json).filter((record) => record?.id);
   } catch {
-    return false;
+    return [];
   }
-  return sameSummary(replica.chunks.get(name)?.summary(), summary);
 }
 
 /**
- * Reads only what Home needs: `{replica, position, unread}`, or null if that cannot be trusted.
- * `unread` has the sums of the deposits and expenses left on disk, so the balance is exact.
+ * Adds stored chunks to a replica: `{whole, erased}`, whether none was damaged, and whether any
+ * tombstone has lost its content here, as it has on the server.
  */
-export async function loadRecent(disk, fromMonth) {
-  const manifest = readManifest((await disk.read([MANIFEST])).get(MANIFEST));
-  if (!manifest?.position.whole) return null;
-  const names = Object.keys(manifest.chunks).filter((name) => reachesMonth(name, fromMonth));
+export async function loadChunks(disk, manifest, names, replica, now) {
   const stored = await disk.read(names);
-  const replica = new Replica();
-  const unread = { deposits: 0, expenses: 0 };
-  for (const [name, summary] of Object.entries(manifest.chunks)) {
+  const expired = new Date(now - RETENTION_MS).toISOString();
+  const outcome = { whole: true, erased: false };
+  for (const name of names) {
     const kind = kindOfChunk(name);
-    if (!names.includes(name)) {
-      if (kind in unread) unread[kind] += summary[2];
-    } else if (!addChunk(replica, name, stored.get(name), summary)) return null;
-  }
-  return { replica, position: manifest.position, unread };
-}
-
-/** Reads everything: `{replica, position}`. Damage clears the cursor, so all is fetched again. */
-export async function loadAll(disk) {
-  const stored = await disk.readAll();
-  const manifest = readManifest(stored.get(MANIFEST));
-  const replica = new Replica();
-  let position = manifest?.position;
-  let sinceSlice = 0;
-  for (const [name, summary] of Object.entries(manifest?.chunks ?? {})) {
-    if (!addChunk(replica, name, stored.get(name), summary)) {
-      position = { ...position, cursor: null, whole: false };
-    }
-    sinceSlice += summary[0];
-    if (sinceSlice >= RECORDS_PER_SLICE) {
-      sinceSlice = 0;
-      await letScreenUpdate();
+    const records = parseChunk(stored.get(name));
+    const revisions = records.reduce((sum, { revision = 0 }) => sum + revision, 0);
+    outcome.whole &&= sameSummary([records.length, revisions], manifest.chunks[name]);
+    for (const record of records) {
+      const isDue = record.deletedAt < expired && !isErased(record);
+      outcome.erased ||= isDue;
+      replica.confirm(kind, record.id, isDue ? erased(KINDS[kind] ?? {}, record) : record);
     }
   }
-  return { replica, position };
+  return outcome;
 }
 
 /**
@@ -82,10 +62,10 @@ export async function loadAll(disk) {
 export function saveCache(disk, snapshot, { afresh }) {
   return disk.update(MANIFEST, (json) => {
     const { replica, position } = snapshot();
-    const manifest = afresh ? null : readManifest(json);
+    const manifest = afresh ? null : parseManifest(json);
     // Revisions count per couple, so another couple's chunks could have the same summaries.
     const sameCouple = manifest?.position.me.couple?.id === position.me.couple?.id;
-    const stored = sameCouple ? manifest?.chunks : null;
+    const stored = sameCouple && manifest?.format === FORMAT ? manifest.chunks : null;
     const chunks = {};
     const put = new Map();
     for (const [name, chunk] of replica.chunks) {

@@ -1,20 +1,23 @@
 /** How the cache is cut up: by kind and month, so that one save rewrites one small chunk. */
 import { monthOf } from '@couple-wallet/core/days';
+import { KINDS } from '@couple-wallet/core/records/kinds';
+import { addToTotals } from '@couple-wallet/core/records/record';
 
 const UNDATED = 'undated';
 const DELETED = 'deleted';
 
-function lastDayOfEvent({ repeat, endDay, endsAt, startsAt, occurrenceDay }) {
-  const end = endDay ?? endsAt ?? startsAt;
-  if (repeat || !end) return null;
-  return occurrenceDay > end ? occurrenceDay : end;
+/** The month under which a record is filed: '' for a tombstone, and null if it has none. */
+export function monthOfRecord(kind, record) {
+  if (record.deletedAt) return '';
+  const { dayOf, cacheDay = dayOf } = KINDS[kind] ?? {};
+  const day = cacheDay?.(record);
+  return day ? monthOf(day) : null;
 }
 
 /** The name of the chunk that holds a record or tombstone. */
 export function chunkNameOf(kind, record) {
   if (record.deletedAt) return `${kind}/${DELETED}-${record.id[0]}`;
-  const day = kind === 'events' ? lastDayOfEvent(record) : (record.on ?? record.day);
-  return `${kind}/${day ? monthOf(day) : UNDATED}`;
+  return `${kind}/${monthOfRecord(kind, record) ?? UNDATED}`;
 }
 
 /** The kind of the records in a chunk. */
@@ -23,14 +26,19 @@ export const kindOfChunk = (name) => name.split('/')[0];
 /** Whether a chunk can hold anything that is undated, repeats, or falls in `month` or later. */
 export function reachesMonth(name, month) {
   const part = name.split('/')[1];
-  return part === UNDATED || (!part.startsWith(DELETED) && part >= month);
+  return part === UNDATED || (part.startsWith(DELETED) ? month === '' : part >= month);
 }
 
 /** One chunk's records, with sums that tell two versions of it apart without reading them. */
 export class Chunk {
   records = new Map();
-  revisions = 0;
-  total = 0;
+  #revisions = 0;
+  #totals = {};
+  #definition;
+
+  constructor(kind) {
+    this.#definition = KINDS[kind];
+  }
 
   add(record) {
     this.records.set(record.id, record);
@@ -42,13 +50,13 @@ export class Chunk {
     this.#count(record, -1);
   }
 
-  /** `[count, sum of revisions, sum of amounts]`, as the manifest lists it. */
+  /** `[count, sum of revisions, the kind's totals]`, as the manifest lists it. */
   summary() {
-    return [this.records.size, this.revisions, this.total];
+    return [this.records.size, this.#revisions, this.#totals];
   }
 
-  #count({ revision = 0, amount = 0 }, sign) {
-    this.revisions += sign * revision;
-    this.total += sign * amount;
+  #count(record, sign) {
+    this.#revisions += sign * (record.revision ?? 0);
+    addToTotals(this.#totals, this.#definition, record, sign);
   }
 }

@@ -1,46 +1,65 @@
 /** The app's state, and the session that decides whose workspace is open. */
 import { Problem } from '@couple-wallet/core/problem';
+import { FORMAT } from '@couple-wallet/core/records/format';
 import { createStore } from 'zustand/vanilla';
+import { createFormerSessions } from './formerSessions.js';
+import { openLostCopies } from './lostCopies.js';
+import { createQueue } from './queue.js';
 import { Replica } from './replica.js';
+import { createServerClock } from './serverClock.js';
 import { createSync } from './sync.js';
-import { Workspace } from './workspace.js';
+import { Workspace, scopeOf } from './workspace.js';
 import { createWrites } from './writes.js';
 
 const SESSION_KEY = 'session';
 const SERVER_KEY = 'server';
-// Smaller differences are the network's delay, and not worth a write to storage.
-const CLOCK_DRIFT_MS = 2000;
+const DEVICE_KEY = 'device';
 
+const { tables, deleted } = new Replica();
 const SIGNED_OUT = {
   me: null,
+  scope: null,
   prediction: null,
-  tables: new Replica().tables,
+  tables,
+  deleted,
   version: 0,
+  totals: null,
   balance: null,
   complete: false,
   download: null,
   unsent: 0,
   trouble: null,
   storageFailed: false,
+  lostCopies: [],
 };
 
+function createListeners() {
+  const all = new Set();
+  const add = (listener) => {
+    all.add(listener);
+    return () => all.delete(listener);
+  };
+  return { add, call: (...args) => [...all].map((listener) => listener(...args)) };
+}
+
 /**
- * @param services `{storage, openCache, request, newId, now, device, defaultServer}`:
- *   everything that touches the network or the device
+ * @param services `{storage, openCache, request, newId, now, uptime, whenIdle, device,
+ *   defaultServer}`: everything that touches the network or the device
  */
 export function createAppStore(services) {
-  const { storage, device } = services;
+  const { storage, device, newId } = services;
   const state = createStore(() => ({
     ...SIGNED_OUT,
     status: 'starting',
     server: null,
-    expired: false,
+    serverFormat: FORMAT,
+    endedSession: null,
   }));
-  const refusalListeners = new Set();
+  const [refusals, wipes, drafts] = [createListeners(), createListeners(), createListeners()];
   let open = null;
   let started = null;
-  let clockOffset = 0;
-  const serverNow = () => services.now() + clockOffset;
+  let deviceId = null;
+  let clock = createServerClock(services);
 
   function show(changes) {
     const before = state.getState();
@@ -56,63 +75,128 @@ export function createAppStore(services) {
 
   async function callAs(session, options) {
     const sentAt = services.now();
-    const onServerTime = (serverTime) => {
-      // The server stamped its reply at some point of the call, which a sleeping phone stretches
-      // to hours. So the offset moves only as far as this call proves it wrong.
-      const [least, most] = [serverTime - services.now(), serverTime - sentAt];
-      clockOffset = Math.max(least, Math.min(clockOffset, most));
-      if (session && Math.abs(clockOffset - session.clockOffset) > CLOCK_DRIFT_MS) {
-        keepSessionFresh(session, { clockOffset });
-      }
-    };
     const server = session?.server ?? state.getState().server;
+    const onReply = ({ time, format }) => {
+      if (server !== (open?.session.server ?? state.getState().server)) return;
+      clock.hear(time, sentAt);
+      show({ serverFormat: format });
+      if (session && clock.differsFrom(session)) keepSessionFresh(session, clock.state());
+    };
     try {
-      return await services.request({ server, token: session?.token, onServerTime }, options);
+      return await services.request({ server, token: session?.token, onReply }, options);
     } catch (problem) {
-      const ended = problem.status === 401 && session && open?.session === session;
-      if (ended) leave({ expired: true });
+      if (problem.status === 401 && session && open?.session === session) await expire();
       throw problem;
     }
   }
 
-  async function enter(session, { distrust }) {
-    clockOffset = session.clockOffset;
-    const workspace = new Workspace({ session, services, show });
-    const opening = { session, workspace };
-    open = opening;
-    await workspace.open({ distrust });
-    if (open !== opening) return;
-    open.sync = createSync({
+  async function wipe(session) {
+    const scope = scopeOf(session);
+    await Promise.all([
+      services.openCache(scope).wipe(),
+      createQueue(storage, scope).wipe(),
+      openLostCopies(services, scope).wipe(),
+      ...wipes.call(scope),
+    ]);
+  }
+
+  const formerSessions = createFormerSessions({
+    storage,
+    call: callAs,
+    wipe,
+    onChange: (endedSession) => show({ endedSession }),
+  });
+
+  /** What is typed in open forms goes to "Needs a look", since their sheets are about to close. */
+  function keepDrafts({ writes }) {
+    const at = new Date(clock.now()).toISOString();
+    const edits = drafts.call().flatMap((draft) => {
+      const values = draft && JSON.parse(JSON.stringify({ ...draft, reason: 'draft', at }));
+      return values ? { kind: 'keptChanges', values } : [];
+    });
+    return edits.length > 0 && writes?.save(edits);
+  }
+
+  function expire() {
+    const ending = open;
+    return (ending.expiry ??= (async () => {
+      await keepDrafts(ending);
+      if (open !== ending) return;
+      const unsent = ending.workspace.queue.changes().length;
+      await Promise.all([
+        formerSessions.add(ending.session, { reason: 'expired', unsent }),
+        leave(),
+      ]);
+      await formerSessions.check();
+    })());
+  }
+
+  async function readDeviceId() {
+    deviceId ??= (await storage.getItem(DEVICE_KEY)) ?? newId();
+    return deviceId;
+  }
+
+  async function showLostCopies({ lostCopies }) {
+    const list = await lostCopies.list().catch(() => []);
+    if (
+      open?.lostCopies === lostCopies &&
+      (list.length > 0 || state.getState().lostCopies.length > 0)
+    ) {
+      show({ lostCopies: list });
+    }
+  }
+
+  function startSync(opening) {
+    const { session, workspace } = opening;
+    const call = (options) => callAs(session, options);
+    const serverFormat = () => state.getState().serverFormat;
+    return createSync({
       workspace,
       services,
-      call: (options) => callAs(session, options),
-      onTrouble: (trouble) => {
+      link: { call, clock, serverFormat, device: readDeviceId },
+      onTrouble(trouble) {
         show({ trouble });
         if (workspace.me !== session.me) keepSessionFresh(session, { me: workspace.me });
       },
-      onRefusal: ({ kind, id, action, record }, problem) =>
-        refusalListeners.forEach((listener) => listener({ kind, id, action, record, problem })),
+      onRefusal: (change, problem) => refusals.call({ change, problem }),
+      async onCoupleLost() {
+        if ((await call({ url: `/departures/${workspace.coupleId}` })).departed) return;
+        await opening.lostCopies.keep(workspace).catch(() => {
+          throw new Problem('storage_full', 'This device has no room to keep its copy');
+        });
+        await showLostCopies(opening);
+      },
     });
-    open.writes = createWrites({
-      workspace,
-      newId: services.newId,
-      now: serverNow,
-      onQueued: open.sync.send,
-    });
-    show({ status: 'signedIn', expired: false });
   }
 
-  function closeWorkspace({ expired = false } = {}) {
+  async function enter(session, { compareAll }) {
+    clock = createServerClock(services, session);
+    const workspace = new Workspace({ session, services, show, now: clock.now });
+    const opening = { session, workspace, lostCopies: openLostCopies(services, workspace.scope) };
+    open = opening;
+    await workspace.open({ compareAll });
+    if (open !== opening) return;
+    open.sync = startSync(opening);
+    open.writes = createWrites({ workspace, newId, clock, onQueued: open.sync.send });
+    show({ status: 'signedIn', scope: workspace.scope });
+    workspace.loaded
+      .then(async () => {
+        showLostCopies(opening);
+        const id = await readDeviceId();
+        if (!(await storage.getItem(DEVICE_KEY))) await storage.setItem(DEVICE_KEY, id);
+      })
+      .catch(() => {});
+  }
+
+  function closeWorkspace() {
     const closing = open?.workspace.close();
     open?.sync?.stop();
     open = null;
-    show({ ...SIGNED_OUT, status: 'signedOut', expired });
+    show({ ...SIGNED_OUT, status: 'signedOut' });
     return closing;
   }
 
-  async function leave(options) {
-    await Promise.all([closeWorkspace(options), storage.removeItem(SESSION_KEY)]);
-  }
+  const leave = () => Promise.all([closeWorkspace(), storage.removeItem(SESSION_KEY)]);
 
   async function followStoredSession() {
     const session = await storage
@@ -123,32 +207,60 @@ export function createAppStore(services) {
       const { workspace, sync } = open;
       // A hidden tab reads no changes, so it must not send and then save its old copy over the new.
       if (!sync || !device.isActive()) return;
-      await workspace.loaded;
-      await workspace.queue.load();
+      await workspace.loadQueue();
       workspace.publish();
-      sync.send();
+      if (workspace.queue.changes().length > 0) sync.send();
       return;
     }
-    if (open || !session) await closeWorkspace();
-    if (session) await enter(session, { distrust: false });
+    if (open || !session) {
+      await formerSessions.load();
+      await closeWorkspace();
+    }
+    if (session) await enter(session, { compareAll: false });
   }
 
   async function start() {
-    show({ server: (await storage.getItem(SERVER_KEY)) ?? services.defaultServer });
+    const [server] = await Promise.all([storage.getItem(SERVER_KEY), formerSessions.load()]);
+    show({ server: server ?? services.defaultServer });
     await followStoredSession();
+    formerSessions.check();
     device.watch({
-      onConnection: (connection) => open?.sync?.restart(connection),
+      onConnection(connection) {
+        open?.sync?.restart(connection);
+        if (connection.connected !== false) formerSessions.check();
+      },
       onBackground: () => open?.workspace.save(),
       onOtherTab: followStoredSession,
     });
   }
+
+  /** Keeps all that a lost account left on this device as a copy of the new one's. */
+  async function adoptLostAccount(former, session) {
+    const workspace = new Workspace({ session: former, services, show() {}, now: clock.now });
+    await workspace.open({ compareAll: true });
+    await workspace.close();
+    await openLostCopies(services, scopeOf(session)).keep(workspace, { withOwn: true });
+    await wipe(former);
+  }
+
+  /** Closes a session for good, and wipes its data even if a 401 has come first. */
+  async function forget(session, details) {
+    const closing = (!open || open.session === session) && leave();
+    await Promise.all([closing, formerSessions.add(session, details)]);
+    await wipe(session);
+  }
+
+  state.subscribe(({ me }, before) => {
+    const isLinked = (account) => account.couple?.status === 'active';
+    if (open && me && before.me && isLinked(me) !== isLinked(before.me)) keepDrafts(open);
+  });
 
   return {
     state,
     start: () => (started ??= start()),
 
     /** The server's time in milliseconds, as well as this device knows it. */
-    serverNow,
+    serverNow: () => clock.now(),
 
     /** Any call to the server, as the signed-in user if there is one. */
     call: (options) => callAs(open?.session, options),
@@ -158,21 +270,31 @@ export function createAppStore(services) {
     async beginSession(token) {
       const { server } = state.getState();
       const me = await callAs({ server, token }, { url: '/me' });
-      const session = { server, token, me, clockOffset };
+      const session = { server, token, me, ...clock.state() };
       await storage.setItem(SESSION_KEY, JSON.stringify(session)).catch(() => {
         throw new Problem('storage_full', 'This device has no room for the session');
       });
+      await formerSessions.check();
+      for (const former of await formerSessions.supersede(session)) {
+        await adoptLostAccount(former, session).catch(console.error);
+      }
       // The last session may have been ended by a restore, so a kept cache is compared in full.
-      await enter(session, { distrust: true });
+      await enter(session, { compareAll: true });
     },
 
-    /** A function that signs out and wipes this user's data, even if a 401 has come first. */
-    prepareWipe() {
-      const workspace = open?.workspace;
-      return async () => {
-        await leave();
-        await workspace?.wipe();
-      };
+    /** Wipes this user's data. The token is revoked now, or as soon as the server can be reached. */
+    async signOut() {
+      const session = open?.session;
+      if (!session) return;
+      await forget(session, { reason: 'signedOut', token: session.token });
+      formerSessions.check();
+    },
+
+    /** Deletes the account on the server, then everything of it on this device. */
+    async deleteAccount(password) {
+      const { session } = open;
+      await callAs(session, { method: 'DELETE', url: '/me', data: { password } });
+      await forget(session, { reason: 'deleted', unsent: 0 });
     },
 
     async setServer(server) {
@@ -180,15 +302,27 @@ export function createAppStore(services) {
       show({ server });
     },
 
+    change: (name, args, options) => open.writes.change(name, args, options),
+    preview: (name, args) => open.writes.preview(name, args),
     save: (edits) => open.writes.save(edits),
     remove: (kind, id) => open.writes.remove(kind, id),
     catchUp: async () => open?.sync?.catchUp(),
-    syncOnce: async (options) => open?.sync?.once(options),
+    syncOnce: async () => (open ? open.sync?.once() : formerSessions.check()),
 
-    onRefusal(listener) {
-      refusalListeners.add(listener);
-      return () => refusalListeners.delete(listener);
+    /** Resolves once every record on disk can be read. */
+    loadAll: async () => open?.workspace.loadNow(),
+
+    readLostCopy: (id) => open.lostCopies.read(id),
+    async discardLostCopy(id) {
+      const opening = open;
+      await opening.lostCopies.discard(id);
+      await showLostCopies(opening);
     },
+
+    /** Each takes a listener, and returns the function that removes it. */
+    onRefusal: refusals.add,
+    onWipe: wipes.add,
+    onDraftsWanted: drafts.add,
 
     /** Stops as a closed app does, keeping everything on disk. */
     stop() {

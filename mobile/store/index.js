@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { request } from '@/services/api';
 import { openCache } from '@/services/cache';
 import { device } from '@/services/device';
+import { whenIdle } from '@/services/idle';
 import { newId } from '@/services/ids';
 import { checkServerAddress, defaultServer } from '@/services/serverAddress';
 import { createAppStore } from './createAppStore';
@@ -13,7 +14,9 @@ export const appStore = createAppStore({
   newId,
   device,
   defaultServer,
+  whenIdle,
   now: () => Date.now(),
+  uptime: () => performance.now(),
   request: async (connection, options) =>
     request({ ...connection, server: checkServerAddress(connection.server).address }, options),
 });
@@ -21,5 +24,5 @@ export const appStore = createAppStore({
 /** One full exchange with the server, also when the app was started in the background. */
 export async function syncOnce() {
   await appStore.start();
-  await appStore.syncOnce({ unattended: !device.isActive() });
+  await appStore.syncOnce();
 }

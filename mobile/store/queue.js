@@ -1,10 +1,33 @@
 /**
- * The writes that the server has not yet answered, oldest first.
+ * The changes that the server has not yet answered, oldest first.
  * Each save is its own stored entry, so it is kept whole or not at all, and two tabs never collide.
+ *
+ * A change is `{key, name, args, format, at, coupleId, seen}` as the server takes it, and:
+ * - `own`: it is about the user's own records, not the couple's
+ * - `since`: the earliest month of the cache that it touches
+ * - `clock`, `notBefore`: what its stamp is worked out from when it is sent; see serverClock.js
  */
+import { FORMAT } from '@couple-wallet/core/records/format';
+import { KINDS } from '@couple-wallet/core/records/kinds';
+import { contentOf } from '@couple-wallet/core/records/record';
 
-const FORMAT = 1;
 const ORDER_DIGITS = 10;
+
+/** Format 1 queued a record's fields, and the whole record in case the server had lost it. */
+function changeForWrite({ key, kind, id, action, fields, updatedAt, isNew, coupleId, record }) {
+  const isEdit = action === 'save' && !isNew && !KINDS[kind].erasedOnDelete;
+  // It kept a note from showing in between by sending it with the log's latest audience.
+  const audience = fields?.note && record?.notePrivate && { notePrivate: true };
+  const typed = action === 'save' && { fields: { ...fields, ...audience } };
+  const args = { kind, id, ...typed, ...(isEdit && { opened: contentOf(record) }) };
+  const own = KINDS[kind].owner === 'user';
+  return { key, name: action, args, format: FORMAT, at: updatedAt, coupleId, own, since: '' };
+}
+
+function changesIn(json) {
+  const entry = JSON.parse(json);
+  return entry.format === 1 ? entry.writes.map(changeForWrite) : [...entry.changes];
+}
 
 /** The queue of one user on one server, in an AsyncStorage. */
 export function createQueue(storage, scope) {
@@ -16,7 +39,7 @@ export function createQueue(storage, scope) {
 
   const storedKeys = async () =>
     (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-  const isUnsent = (write) => !answered.has(write.key);
+  const isUnsent = (change) => !answered.has(change.key);
 
   function list() {
     unsent = [...entries.keys()]
@@ -25,14 +48,14 @@ export function createQueue(storage, scope) {
       .filter(isUnsent);
   }
 
-  function remember(key, writes) {
-    entries.set(key, writes);
+  function remember(key, changes) {
+    entries.set(key, changes);
     lastOrder = Math.max(lastOrder, parseInt(key.slice(prefix.length), 10));
   }
 
   return {
-    /** The unsent writes; the list is replaced, never changed. */
-    writes: () => unsent,
+    /** The unsent changes; the list is replaced, never changed. */
+    changes: () => unsent,
 
     /** Takes in the entries on disk that are new here: after a start, or from another tab. */
     async load() {
@@ -40,7 +63,7 @@ export function createQueue(storage, scope) {
       if (keys.length === 0) return;
       for (const [key, json] of await storage.multiGet(keys)) {
         try {
-          remember(key, [...JSON.parse(json).writes]);
+          remember(key, changesIn(json));
         } catch {
           // An unreadable entry stays on disk, and must not hold up the others.
         }
@@ -48,18 +71,18 @@ export function createQueue(storage, scope) {
       list();
     },
 
-    /** Resolves once the writes are on disk. */
-    async add(writes) {
+    /** Resolves once the changes are on disk. */
+    async add(changes) {
       lastOrder += 1;
-      const key = `${prefix}${String(lastOrder).padStart(ORDER_DIGITS, '0')}-${writes[0].key}`;
-      await storage.setItem(key, JSON.stringify({ format: FORMAT, writes }));
-      remember(key, writes);
+      const key = `${prefix}${String(lastOrder).padStart(ORDER_DIGITS, '0')}-${changes[0].key}`;
+      await storage.setItem(key, JSON.stringify({ format: FORMAT, changes }));
+      remember(key, changes);
       list();
     },
 
-    /** Notes the server's answer. The write stays on disk until it is swept. */
-    markAnswered(write) {
-      answered.add(write.key);
+    /** Notes the server's answers. The changes stay on disk until they are swept. */
+    markAnswered(keys) {
+      for (const key of keys) answered.add(key);
       unsent = unsent.filter(isUnsent);
     },
 

@@ -1,43 +1,48 @@
 /** Reads `/changes` to its end and takes it into the workspace. */
 import { KINDS } from '@couple-wallet/core/records/kinds';
 import { Replica } from './replica.js';
-import { sendBackWhatIsMissing } from './restore.js';
 
 // A held poll may end with a full page, so it gets longer than other calls.
 const POLL_TIMEOUT_MS = 20_000;
+const DERIVED_KINDS = ['me', 'prediction'];
+
+/** Whether a record is the user's own. Those of a kind that this release lacks say so themselves. */
+export const isOwn = (kind, record, userId) =>
+  KINDS[kind]?.owner !== 'couple' && record.userId === userId;
+
+const leavesCouple = (before, me) =>
+  before.couple?.id !== me.couple?.id || Boolean(before.partner && !me.partner);
 
 function takeAccount(workspace, me) {
   const { replica, userId } = workspace;
   const before = workspace.me;
   workspace.position = { ...workspace.position, me };
-  const leftCouple = before.couple?.id !== me.couple?.id || (before.partner && !me.partner);
-  if (!leftCouple) return;
+  if (!leavesCouple(before, me)) return;
   workspace.position.prediction = null;
-  for (const [kind, { owner }] of Object.entries(KINDS)) {
-    for (const record of replica.allConfirmed(kind)) {
-      if (owner === 'couple' || record.userId !== userId) replica.confirm(kind, record.id);
+  for (const [kind, record] of replica.allConfirmed()) {
+    if (!isOwn(kind, record, userId)) replica.confirm(kind, record.id);
+  }
+}
+
+/** Takes the records of a page, or of a batch's reply, into a replica. */
+export function takeRecords(replica, changes, userId) {
+  for (const { kind, id, record, deletedAt, revision, tombstone } of changes) {
+    if (DERIVED_KINDS.includes(kind)) continue;
+    // What the partner shares comes only by the poll, so its latest word always stands.
+    if ((record?.userId ?? userId) !== userId || !(record || deletedAt)) {
+      replica.confirm(kind, id, record);
+      continue;
     }
+    const owner = KINDS[kind]?.owner === 'user' ? userId : replica.confirmed(kind, id)?.userId;
+    const bare = { id, userId: owner, deletedAt, updatedAt: deletedAt, revision };
+    replica.confirmIfNewer(kind, record ?? tombstone ?? bare);
   }
-}
-
-function takeRecords(replica, changes, userId) {
-  for (const { kind, id, record, deletedAt, revision } of changes) {
-    if (!KINDS[kind]) continue;
-    const owner = (record ?? replica.confirmed(kind, id))?.userId ?? userId;
-    // What the partner shares comes only this way, so the latest word always stands.
-    if (owner !== userId || !(record || deletedAt)) replica.confirm(kind, id, record);
-    else replica.confirmIfNewer(kind, record ?? { id, deletedAt, revision });
-  }
-}
-
-function takePrediction(workspace, changes) {
-  const change = changes.findLast(({ kind }) => kind === 'prediction');
-  if (change) workspace.position = { ...workspace.position, prediction: change.record };
 }
 
 function advance(workspace, changes, { cursor, more }) {
-  takePrediction(workspace, changes);
-  workspace.position = { ...workspace.position, cursor, whole: !more };
+  const { record: prediction = workspace.position.prediction } =
+    changes.findLast(({ kind }) => kind === 'prediction') ?? {};
+  workspace.position = { ...workspace.position, prediction, cursor, whole: !more };
   if (!more) workspace.download = null;
   workspace.changed();
 }
@@ -45,18 +50,21 @@ function advance(workspace, changes, { cursor, more }) {
 async function trackDownload(workspace, call, { changes, remaining }) {
   const done = (workspace.download?.done ?? 0) + changes.length;
   // A sum of some records would be wrong, so the server's balance stands in meanwhile.
-  const { balance } =
-    workspace.download ?? (workspace.coupleId ? await call({ url: '/balance' }) : {});
-  workspace.download = { done, total: done + remaining, balance };
+  const readTotals = async () => ({ balance: (await call({ url: '/balance' })).balance });
+  const totals = workspace.download?.totals ?? (workspace.coupleId && (await readTotals()));
+  workspace.download = { done, total: done + remaining, totals };
 }
 
 /**
  * One round of reading; resolves to whether it brought anything.
  * The first download shows page by page. Later rounds show only when complete, so that no
  * balance is ever made of half a catch-up.
- * @param holdSending resolves once no write is on its way, and keeps the queue waiting
+ * @param steps what the round needs of the rest of sync:
+ * - `keepIfLost()`, before the couple's records are dropped on the word of a restored server
+ * - `sendBack(fetched)`, to give such a server what it lacks
+ * - `sendQueue()`, so that a change which the page already holds is not run on it again
  */
-export async function receiveChanges({ workspace, call, newId, wait, signal, holdSending }) {
+export async function receiveChanges({ workspace, call, wait, signal, steps }) {
   let since = workspace.position.cursor;
   let compare = since === null && workspace.replica.chunks.size > 0;
   let gathered = [];
@@ -75,12 +83,15 @@ export async function receiveChanges({ workspace, call, newId, wait, signal, hol
     since = page.cursor;
     compare ||= page.reset;
 
-    const account = page.changes.find(({ kind }) => kind === 'me');
-    const newCouple = account && account.record.couple?.id !== workspace.me.couple?.id;
+    const me = page.changes.find(({ kind }) => kind === 'me')?.record;
     if (page.reset) gathered = [];
-    if (newCouple)
-      gathered = gathered.filter(({ record }) => !record || record.userId === workspace.userId);
-    if (account) takeAccount(workspace, account.record);
+    if (me && leavesCouple(workspace.me, me)) {
+      if (compare && workspace.coupleId) await steps.keepIfLost();
+      gathered = gathered.filter(({ kind, record }) =>
+        record ? isOwn(kind, record, workspace.userId) : KINDS[kind]?.owner === 'user',
+      );
+    }
+    if (me) takeAccount(workspace, me);
     gathered = gathered.concat(page.changes);
 
     if (!compare && !workspace.position.whole) {
@@ -88,16 +99,18 @@ export async function receiveChanges({ workspace, call, newId, wait, signal, hol
       takeRecords(workspace.replica, gathered, workspace.userId);
       advance(workspace, gathered, page);
       gathered = [];
-    } else if (account && (page.more || compare)) workspace.changed();
+    } else if (me && (page.more || compare)) workspace.changed();
   } while (page.more);
 
   if (compare) {
-    await holdSending();
     const fetched = new Replica();
     takeRecords(fetched, gathered, workspace.userId);
-    await sendBackWhatIsMissing({ workspace, fetched, call, newId });
+    await steps.sendBack(fetched);
     workspace.replace(fetched);
-  } else takeRecords(workspace.replica, gathered, workspace.userId);
+  } else {
+    await steps.sendQueue();
+    takeRecords(workspace.replica, gathered, workspace.userId);
+  }
   advance(workspace, gathered, page);
   return true;
 }

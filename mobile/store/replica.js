@@ -1,97 +1,124 @@
-/** The server's records as last seen, and the tables that show them with unsent writes on top. */
-import { KINDS, isLive } from '@couple-wallet/core/records/kinds';
-import { applyWrite } from '@couple-wallet/core/records/merge';
+/** The server's records as last seen, and the tables that show them with unsent changes on top. */
+import { Draft, inRange } from '@couple-wallet/core/records/draft';
+import { KINDS } from '@couple-wallet/core/records/kinds';
+import { inPresentShape, isLive } from '@couple-wallet/core/records/record';
+import { Table } from '@couple-wallet/core/records/table';
+import { cached, sameValue } from '@couple-wallet/core/values';
 import { Chunk, chunkNameOf } from './chunks.js';
-import { Table } from './table.js';
 
-const perKind = (make) => Object.fromEntries(Object.keys(KINDS).map((kind) => [kind, make(kind)]));
+const perKind = (make) =>
+  Object.fromEntries(Object.entries(KINDS).map(([kind, definition]) => [kind, make(definition)]));
 
-/** A record as the device keeps it: of a deleted one, only the fact. */
-function trimTombstone(record, held) {
-  if (!record.deletedAt) return record;
-  const { id, userId = held?.userId, deletedAt, revision } = record;
-  return { id, userId, deletedAt, updatedAt: deletedAt, revision };
-}
-
-function overlay(record, write) {
-  const { kind, action, userId, coupleId } = write;
-  // Tombstones hold no content here, so an edit that revives one starts from what its author saw.
-  const needsContent = action === 'save' && !KINDS[kind].erasedOnDelete && !write.isNew;
-  const base =
-    needsContent && !record?.stamps ? { ...write.record, deletedAt: record?.deletedAt } : record;
-  return applyWrite(kind, base, write, { userId, coupleId });
-}
+const keyOf = (kind, id) => `${kind}/${id}`;
 
 export class Replica {
-  tables = perKind((kind) => new Table(kind));
+  tables = perKind((definition) => new Table(definition));
+  /** The tombstones that still have their content. */
+  deleted = perKind(() => new Table({}));
   chunks = new Map();
   /** Rises whenever a table changes. */
   version = 0;
-  #confirmed = perKind(() => new Map());
-  #unsent = perKind(() => new Map());
+  /** Rises whenever the server's records do, and the unsent changes must be run again. */
+  confirmedVersion = 0;
+  // It also holds the kinds of a later release, which no table shows.
+  #confirmed = new Map();
+  #unsent = new Map();
+
+  /** The records as they are shown, for a `Draft` to lie over. */
+  source = {
+    find: (kind, id) => this.latest(kind, id),
+    by: (kind, index, key) => this.tables[kind].by(index, key),
+    between: (kind, first, last) => inRange(KINDS[kind], this.tables[kind].all(), first, last),
+    all: (kind) => this.tables[kind].all(),
+    total: (name) => this.totals()[name] ?? 0,
+  };
+
+  /** Every kind's running sums, added up by name with any others given. */
+  totals(others = []) {
+    const sums = {};
+    for (const totals of [...Object.values(this.tables).map((table) => table.totals), ...others]) {
+      for (const [name, amount] of Object.entries(totals)) sums[name] = (sums[name] ?? 0) + amount;
+    }
+    return sums;
+  }
 
   /** The server's copy of a record, or its tombstone. */
   confirmed(kind, id) {
-    return this.#confirmed[kind].get(id);
+    return this.#confirmed.get(kind)?.get(id);
   }
 
-  /** The server's copies of a kind, tombstones included. */
-  allConfirmed(kind) {
-    return [...this.#confirmed[kind].values()];
+  /** The server's copies as `[kind, record]`, tombstones included. */
+  allConfirmed() {
+    const kinds = new Set([...Object.keys(KINDS), ...this.#confirmed.keys()]);
+    return [...kinds].flatMap((kind) =>
+      [...(this.#confirmed.get(kind)?.values() ?? [])].map((record) => [kind, record]),
+    );
   }
 
-  /** A record or tombstone as it stands after this device's unsent writes. */
+  /** A record or tombstone as it stands after this device's unsent changes. */
   latest(kind, id) {
-    const confirmed = this.confirmed(kind, id);
-    return this.#unsent[kind].get(id)?.reduce(overlay, confirmed) ?? confirmed;
+    return this.#unsent.get(keyOf(kind, id))?.record ?? this.confirmed(kind, id);
   }
 
   /** Keeps the server's copy of a record; without one, forgets the record. */
-  confirm(kind, id, record) {
-    const old = this.confirmed(kind, id);
+  confirm(kind, id, stored) {
+    const records = cached(this.#confirmed, kind, () => new Map());
+    const old = records.get(id);
     if (old) {
       const name = chunkNameOf(kind, old);
       const chunk = this.chunks.get(name);
       chunk.remove(old);
       if (chunk.records.size === 0) this.chunks.delete(name);
-      this.#confirmed[kind].delete(id);
+      records.delete(id);
     }
-    if (record) {
-      const name = chunkNameOf(kind, record);
-      if (!this.chunks.has(name)) this.chunks.set(name, new Chunk());
-      this.chunks.get(name).add(record);
-      this.#confirmed[kind].set(id, record);
+    if (stored) {
+      const record = inPresentShape(KINDS[kind], stored);
+      cached(this.chunks, chunkNameOf(kind, record), () => new Chunk(kind)).add(record);
+      records.set(id, record);
     }
+    this.confirmedVersion += 1;
     this.#show(kind, id);
   }
 
   /** Like `confirm`, but a reply that another has overtaken changes nothing. */
   confirmIfNewer(kind, record) {
-    const held = this.confirmed(kind, record.id);
-    if (held?.revision >= record.revision) return;
-    this.confirm(kind, record.id, trimTombstone(record, held));
+    if (this.confirmed(kind, record.id)?.revision >= record.revision) return;
+    this.confirm(kind, record.id, record);
   }
 
-  /** Sets the unsent writes, oldest first. */
-  setUnsent(writes) {
-    const before = this.#unsent;
-    this.#unsent = perKind(() => new Map());
-    for (const write of writes) {
-      const ofKind = this.#unsent[write.kind];
-      ofKind.set(write.id, [...(ofKind.get(write.id) ?? []), write]);
+  /** An empty draft over what is shown. */
+  draft() {
+    return new Draft(KINDS, this.source);
+  }
+
+  /** An empty draft over the server's records alone. */
+  draftOnConfirmed() {
+    const confirmed = this.draft();
+    for (const { kind, id } of this.#unsent.values()) {
+      confirmed.put(kind, id, this.confirmed(kind, id));
     }
-    for (const kind of Object.keys(KINDS)) {
-      for (const id of new Set([...before[kind].keys(), ...this.#unsent[kind].keys()])) {
-        const [was, now] = [before[kind].get(id), this.#unsent[kind].get(id)];
-        const same = was?.length === now?.length && was.every((write, at) => write === now[at]);
-        if (!same) this.#show(kind, id);
-      }
+    return new Draft(KINDS, confirmed);
+  }
+
+  /** Shows what unsent changes wrote, each `{kind, id, record}`, beside or in place of the rest. */
+  showUnsent(entries, { replace }) {
+    const before = this.#unsent;
+    if (replace) this.#unsent = new Map();
+    for (const entry of entries) {
+      const key = keyOf(entry.kind, entry.id);
+      const same = sameValue(before.get(key)?.record, entry.record);
+      this.#unsent.set(key, same ? before.get(key) : entry);
+    }
+    for (const { kind, id } of replace ? [...before.values(), ...entries] : entries) {
+      this.#show(kind, id);
     }
   }
 
   #show(kind, id) {
+    if (!this.tables[kind]) return;
     const record = this.latest(kind, id);
     this.tables[kind].put(id, isLive(record) ? record : undefined);
+    this.deleted[kind].put(id, record?.deletedAt && record.stamps ? record : undefined);
     this.version += 1;
   }
 }

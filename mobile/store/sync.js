@@ -1,24 +1,51 @@
-/** The two loops: a held poll that reads changes, and the queue going out in order. */
-import { receiveChanges } from './receive.js';
-import { keepingPrivacy, sendWrite } from './send.js';
+/** The two loops: a held poll that reads changes, and the queue going out in batches. */
+import { Problem } from '@couple-wallet/core/problem';
+import { nextBatch } from './batches.js';
+import { receiveChanges, takeRecords } from './receive.js';
+import { sendBackWhatIsMissing } from './restore.js';
 
 const POLL_SECONDS = 3;
 const SHORTEST_IDLE_POLL_MS = 1000;
+const BATCH_TIMEOUT_MS = 60_000;
+const LARGE_BATCH = 50;
+
+const serverTooOld = () => new Problem('server_too_old', 'The server must be updated first');
+
+/** The code for the banner. A fault of the app's own must not pass for a lost signal. */
+function troubleOf(error) {
+  if (error instanceof Problem) return error.code;
+  console.error(error);
+  return 'sync_fault';
+}
+
+/** The changes as the server takes them. Each is stamped no earlier than the one before it. */
+function stamped(changes, clock) {
+  let previous = '';
+  return changes.map(({ own, since, clock: reading, notBefore = '', ...change }) => {
+    if (!reading) return change;
+    const made = new Date(clock.timeOf(reading)).toISOString();
+    previous = [made, notBefore, previous].sort().at(-1);
+    return { ...change, at: previous };
+  });
+}
 
 /**
  * Keeps a workspace in step with its server.
- * @param onTrouble takes the code of whatever keeps the server from being used, or null
- * @param onRefusal takes a write that was dropped, and its Problem
+ * @param link `{call, clock, serverFormat(), device()}` for this session
+ * @param events `onTrouble` takes the code of whatever keeps the server from being used, or null;
+ *   `onRefusal` a change and its Problem; `onCoupleLost` is awaited before a restored server's word
+ *   drops the couple's records
  */
-export function createSync({ workspace, call, services, onTrouble, onRefusal }) {
+export function createSync({ workspace, services, link, onTrouble, onRefusal, onCoupleLost }) {
+  const { call, clock } = link;
   const { queue } = workspace;
   const trouble = { reading: null, writing: null };
-  // Writes wait for a good read, which is what reveals a restored server or a changed couple.
+  // Changes wait for a good read, which is what reveals a restored server or a changed couple.
   let caughtUp = false;
-  let reading = workspace.loaded;
+  let reading = workspace.loaded.then(services.whenIdle);
   let sending = null;
+  let pageIsWaiting = false;
   let heldPoll = null;
-  let keepRefused = false;
   let endNap = () => {};
 
   function report(side, code) {
@@ -26,31 +53,37 @@ export function createSync({ workspace, call, services, onTrouble, onRefusal }) 
     if (!workspace.closed) onTrouble(trouble.reading ?? trouble.writing);
   }
 
-  async function sendOldest() {
-    const [write] = queue.writes();
-    let refusal;
-    try {
-      const latest = workspace.replica.latest(write.kind, write.id);
-      const stored = await sendWrite(call, keepingPrivacy(write, latest));
-      if (stored) workspace.replica.confirmIfNewer(write.kind, stored);
-    } catch (problem) {
-      if (!problem.refused || keepRefused) throw problem;
-      refusal = problem;
-    }
-    queue.markAnswered(write);
-    workspace.changed();
-    if (refusal && !workspace.closed) onRefusal(write, refusal);
+  async function post(changes) {
+    if (changes[0].format > link.serverFormat()) throw serverTooOld();
+    const data = { device: await link.device(), changes: stamped(changes, clock) };
+    const patience = changes.length > LARGE_BATCH && { timeout: BATCH_TIMEOUT_MS };
+    return call({ method: 'POST', url: '/changes', data, ...patience });
   }
 
-  const canSend = () => caughtUp && !workspace.closed && queue.writes().length > 0;
+  async function sendBatch() {
+    const batch = nextBatch(queue.changes());
+    const { coupleId } = workspace;
+    const { results, changes } = await post(batch);
+    // A late reply must not bring back records of a couple that has ended meanwhile.
+    if (workspace.coupleId === coupleId) takeRecords(workspace.replica, changes, workspace.userId);
+    const answered = results.filter(({ status }) => status !== 'held');
+    queue.markAnswered(answered.map(({ key }) => key));
+    if (!pageIsWaiting) workspace.changed();
+    for (const [index, { problem }] of answered.entries()) {
+      if (problem && !workspace.closed) onRefusal(batch[index], problem);
+    }
+    if (answered.length < results.length) throw serverTooOld();
+  }
+
+  const canSend = () => caughtUp && !workspace.closed && queue.changes().length > 0;
 
   async function drain() {
     try {
-      do await sendOldest();
+      do await sendBatch();
       while (canSend());
       report('writing', null);
-    } catch (problem) {
-      report('writing', problem.code ?? 'unreachable');
+    } catch (error) {
+      report('writing', troubleOf(error));
     } finally {
       sending = null;
     }
@@ -61,23 +94,32 @@ export function createSync({ workspace, call, services, onTrouble, onRefusal }) 
     return sending;
   }
 
-  function holdSending() {
-    caughtUp = false;
-    return sending;
-  }
+  const steps = {
+    keepIfLost: onCoupleLost,
+    async sendBack(fetched) {
+      caughtUp = false;
+      await sending;
+      await sendBackWhatIsMissing({ workspace, fetched, post, newId: services.newId });
+    },
+    async sendQueue() {
+      caughtUp = true;
+      pageIsWaiting = true;
+      await send();
+      pageIsWaiting = false;
+    },
+  };
 
   async function receive(wait, signal) {
     try {
-      const { newId } = services;
-      const news = await receiveChanges({ workspace, call, newId, wait, signal, holdSending });
+      const news = await receiveChanges({ workspace, call, wait, signal, steps });
       caughtUp = true;
       report('reading', null);
       send();
       return news;
-    } catch (problem) {
+    } catch (error) {
       if (signal.aborted) return true;
       caughtUp = false;
-      report('reading', problem.code ?? 'unreachable');
+      report('reading', troubleOf(error));
       return false;
     }
   }
@@ -125,19 +167,25 @@ export function createSync({ workspace, call, services, onTrouble, onRefusal }) 
   poll();
 
   return {
-    send,
+    /** Sends the queue, and hurries the reading of the cache if that is what it waits for. */
+    send() {
+      workspace.loadNow();
+      return send();
+    },
 
     /** Reads at once, without waiting for the poll in progress. */
-    catchUp: () => read(0),
+    catchUp() {
+      workspace.loadNow();
+      return read(0);
+    },
 
-    /** Reads, sends the queue and saves. `unattended`, a refused write waits until it can be told. */
-    async once({ unattended = false } = {}) {
+    /** Reads, sends the queue and saves. */
+    async once() {
+      workspace.loadNow();
       // An attempt from before must not stand in for this one.
       await sending;
-      keepRefused = unattended;
       await read(0);
       await send();
-      keepRefused = false;
       await workspace.save();
     },
 

@@ -1,86 +1,139 @@
 /** One signed-in user's data on this device: the replica and the queue, shown and kept on disk. */
 import { addMonths, dateToDay, monthOf } from '@couple-wallet/core/days';
-import { KINDS } from '@couple-wallet/core/records/kinds';
-import { balanceOf } from '@couple-wallet/core/wallet/totals';
-import { loadAll, loadRecent, saveCache } from './cache.js';
+import { FORMAT } from '@couple-wallet/core/records/format';
+import { sameValue } from '@couple-wallet/core/values';
+import { loadChunks, readManifest, saveCache } from './cache.js';
+import { reachesMonth } from './chunks.js';
 import { createQueue } from './queue.js';
 import { Replica } from './replica.js';
 
 const SAVE_DELAY_MS = 250;
-const FIRST_PAINT_MS = 120;
-const NOTHING_UNREAD = { deposits: 0, expenses: 0 };
+// About ten milliseconds of work on a slow phone.
+const RECORDS_PER_SLICE = 400;
 
 /** What keeps one user's queue and cache apart from every other user's and server's. */
 export const scopeOf = ({ server, me }) => `${encodeURIComponent(server)}/${me.user.id}`;
+
+/** The rules of every change, which are too heavy to load before Home shows. */
+export const loadRules = () => import('./replay.js');
 
 export class Workspace {
   replica = new Replica();
   /** How far the replica has followed the server. `whole` is false until the first download ends. */
   position;
-  /** `{done, total, balance}` during the first download. */
+  /** `{done, total, totals}` during the first download. */
   download = null;
   /** Resolves once everything on disk is in the replica. */
   loaded;
+  isLoaded = false;
   closed = false;
 
   #disk;
   #show;
-  #unread = null;
-  #isLoaded = false;
+  #now;
+  #whenIdle;
+  #hurried = false;
+  #rules = null;
+  #replayed = { changes: [] };
+  #totals = {};
+  /** The summaries of the chunks that are still only on disk, by name. */
+  #unread = new Map();
   #afresh = false;
   #saveTimer = null;
   #saving = Promise.resolve();
 
   /** @param show takes the part of the app's state that has changed */
-  constructor({ session, services, show }) {
-    const scope = scopeOf(session);
+  constructor({ session, services, show, now }) {
+    this.scope = scopeOf(session);
     this.userId = session.me.user.id;
     this.position = { cursor: null, whole: false, me: session.me, prediction: null };
-    this.queue = createQueue(services.storage, scope);
-    this.#disk = services.openCache(scope);
+    this.queue = createQueue(services.storage, this.scope);
+    this.#disk = services.openCache(this.scope);
     this.#show = (state) => this.closed || show(state);
+    this.#now = now;
+    this.#whenIdle = services.whenIdle;
   }
 
   get me() {
     return this.position.me;
   }
 
-  /** The couple that a write made now belongs to. */
+  /** The couple that a change made now belongs to. */
   get coupleId() {
     return this.me.couple?.status === 'active' ? this.me.couple.id : null;
   }
 
-  /** Resolves when Home can be shown. With `distrust`, all is then compared with the server. */
-  async open({ distrust }) {
-    const lastMonth = addMonths(monthOf(dateToDay(new Date())), -1);
-    const [recent] = await Promise.all([
-      distrust ? null : loadRecent(this.#disk, lastMonth).catch(() => null),
-      this.queue.load(),
+  /** Resolves to the module that runs changes. */
+  async rules() {
+    return (this.#rules ??= await loadRules());
+  }
+
+  /** Resolves as `loaded` does, but without waiting for idle moments. */
+  loadNow() {
+    this.#hurried = true;
+    return this.loaded;
+  }
+
+  /** Resolves when Home can be shown. With `compareAll`, all is then compared with the server. */
+  async open({ compareAll }) {
+    const [manifest] = await Promise.all([
+      readManifest(this.#disk).catch(() => null),
+      this.loadQueue(),
     ]);
-    // An unsent write may touch any record, so with one queued the balance needs them all.
-    const early = recent && this.queue.writes().length === 0;
-    if (early) this.#adopt(recent);
-    this.loaded = this.#loadRest({ distrust, early });
+    this.position = manifest?.position ?? this.position;
+    // The app that wrote another format skipped the kinds that it did not know, or summed them
+    // otherwise. Its copy serves until a new one is whole.
+    const isCurrent = manifest?.format === FORMAT;
+    if (compareAll || !isCurrent) this.position = { ...this.position, cursor: null };
+    this.#unread = new Map(Object.entries(manifest?.chunks ?? {}));
+
+    const lastMonth = addMonths(monthOf(dateToDay(new Date())), -1);
+    const [since] = [lastMonth, ...this.queue.changes().map((change) => change.since)].sort();
+    const recent = [...this.#unread.keys()].filter((name) => reachesMonth(name, since));
+    await this.#read(manifest, recent);
+    const early = isCurrent && !compareAll && this.position.whole;
+    if (early) this.publish();
+    this.#hurried = !early;
+    this.loaded = this.#loadRest(manifest, compareAll);
     if (!early) await this.loaded;
   }
 
-  async #loadRest({ distrust, early }) {
-    if (early) await new Promise((resolve) => setTimeout(resolve, FIRST_PAINT_MS));
-    const { replica, position = this.position } = await loadAll(this.#disk).catch(() => ({
-      replica: new Replica(),
-      position: { ...this.position, cursor: null, whole: false },
-    }));
-    this.#isLoaded = true;
-    this.#adopt({ replica, position: distrust ? { ...position, cursor: null } : position });
-    // Kept at once: were the app closed now, the comparison must still happen on the next start.
-    if (distrust) await this.save();
+  /** Takes in the queue on disk. */
+  async loadQueue() {
+    await this.queue.load();
+    if (this.queue.changes().length > 0) await this.rules().catch(console.error);
   }
 
-  #adopt({ replica, position, unread = NOTHING_UNREAD }) {
-    this.replica = replica;
-    this.position = position;
-    this.#unread = unread;
+  async #read(manifest, names) {
+    if (names.length === 0) return;
+    const { whole, erased } = await loadChunks(
+      this.#disk,
+      manifest,
+      names,
+      this.replica,
+      this.#now(),
+    ).catch(() => ({}));
+    for (const name of names) this.#unread.delete(name);
+    this.#afresh ||= erased || !whole;
+    // Damage clears the cursor, so all is fetched again.
+    if (!whole) this.position = { ...this.position, cursor: null, whole: false };
+  }
+
+  async #loadRest(manifest, compareAll) {
+    while (this.#unread.size > 0 && !this.closed) {
+      if (!this.#hurried) await this.#whenIdle();
+      let records = 0;
+      const most = this.#hurried ? Infinity : RECORDS_PER_SLICE;
+      const slice = [...this.#unread].filter(([, [count]]) => records < most && (records += count));
+      await this.#read(
+        manifest,
+        slice.length > 0 ? slice.map(([name]) => name) : [...this.#unread.keys()],
+      );
+    }
+    this.isLoaded = true;
     this.publish();
+    // Kept at once: were the app closed now, the comparison must still happen on the next start.
+    if (compareAll || this.#afresh) await this.save();
   }
 
   /** Swaps in a replica that was fetched from the beginning. */
@@ -89,26 +142,59 @@ export class Workspace {
     this.#afresh = true;
   }
 
-  /** Shows the present records, with the unsent writes that belong in this couple on top. */
-  publish() {
-    const { replica, position, download } = this;
-    const writes = this.queue.writes();
-    replica.setUnsent(
-      writes.filter(
-        ({ kind, coupleId }) => KINDS[kind].owner === 'user' || coupleId === this.coupleId,
-      ),
+  /** Shows what changes that were just queued wrote, which spares running the whole queue again. */
+  showQueued(changes, entries, confirmedVersion) {
+    const before = this.#replayed;
+    const queued = this.queue.changes();
+    const extendsReplay =
+      this.replica.confirmedVersion === confirmedVersion &&
+      this.#isReplayed(queued.slice(0, -changes.length)) &&
+      queued.at(-1) === changes.at(-1);
+    if (extendsReplay) {
+      this.replica.showUnsent(entries, { replace: false });
+      this.#replayed = { ...before, changes: queued };
+    }
+    this.publish();
+  }
+
+  #isReplayed(changes) {
+    const { changes: done, replica, confirmedVersion, me } = this.#replayed;
+    const sameBase =
+      replica === this.replica && confirmedVersion === replica.confirmedVersion && me === this.me;
+    return (
+      sameBase && done.length === changes.length && done.every((each, at) => each === changes[at])
     );
-    const sums = (kind) => [{ amount: replica.tables[kind].total }, { amount: this.#unread[kind] }];
-    const balance = balanceOf({ deposits: sums('deposits'), expenses: sums('expenses') });
+  }
+
+  /** Runs the unsent changes again, if they or the records under them have changed. */
+  replay() {
+    const changes = this.queue.changes();
+    if (this.#isReplayed(changes)) return;
+    const { replica, me } = this;
+    const entries = changes.length > 0 && this.#rules?.replay(this, changes, this.#now());
+    replica.showUnsent(entries || [], { replace: true });
+    this.#replayed = { changes, replica, confirmedVersion: replica.confirmedVersion, me };
+  }
+
+  /** Shows the present records, with the unsent changes on top. */
+  publish() {
+    this.replay();
+    const { replica, position, download } = this;
+    // The manifest's sums stand in for the old months, so the balance is exact from the start.
+    const exact = replica.totals([...this.#unread.values()].map(([, , totals]) => totals));
+    const totals = position.whole ? exact : (download?.totals ?? null);
+    if (!sameValue(totals, this.#totals)) this.#totals = totals;
     this.#show({
       me: position.me,
       prediction: position.prediction,
       tables: replica.tables,
+      deleted: replica.deleted,
       version: replica.version,
-      unsent: writes.length,
-      complete: this.#isLoaded && position.whole,
+      unsent: this.queue.changes().length,
+      complete: this.isLoaded && position.whole,
       download,
-      balance: position.whole ? balance : (download?.balance ?? null),
+      totals: this.#totals,
+      balance: totals && (totals.balance ?? 0),
     });
   }
 
@@ -118,12 +204,12 @@ export class Workspace {
     this.#saveTimer ??= setTimeout(() => this.save(), SAVE_DELAY_MS);
   }
 
-  /** Writes the cache, and only then lets answered writes leave the queue on disk. */
+  /** Writes the cache, and only then lets answered changes leave the queue on disk. */
   save() {
     clearTimeout(this.#saveTimer);
     this.#saveTimer = null;
     this.#saving = this.#saving.then(async () => {
-      if (this.closed || !this.#isLoaded) return;
+      if (this.closed || !this.isLoaded) return;
       const sweep = this.queue.prepareSweep();
       const afresh = this.#afresh;
       this.#afresh = false;
@@ -132,7 +218,7 @@ export class Workspace {
         this.#afresh ||= afresh;
         storageFailed = true;
       });
-      // Also after a failed save: the server has these writes, and the room is needed.
+      // Also after a failed save: the server has these changes, and the room is needed.
       await sweep().catch(() => (storageFailed = true));
       this.#show({ storageFailed });
     });
@@ -144,11 +230,5 @@ export class Workspace {
     this.closed = true;
     clearTimeout(this.#saveTimer);
     return this.#saving;
-  }
-
-  /** Closes, and removes the cache and the queue from disk. */
-  async wipe() {
-    await this.close();
-    await Promise.all([this.#disk.wipe(), this.queue.wipe()]);
   }
 }

@@ -1,130 +1,182 @@
-/** Turns what a screen saves into checked, stamped writes on the queue. */
+/** Runs what a screen asks for on this phone's copy, and puts it on the queue as named changes. */
 import { Problem } from '@couple-wallet/core/problem';
-import { logId } from '@couple-wallet/core/records/ids';
-import { KINDS, contentOf, isLive } from '@couple-wallet/core/records/kinds';
-import { applyWrite, changedFields } from '@couple-wallet/core/records/merge';
+import { FORMAT } from '@couple-wallet/core/records/format';
+import { KINDS } from '@couple-wallet/core/records/kinds';
+import { changedFields } from '@couple-wallet/core/records/merge';
+import { contentOf, isLive } from '@couple-wallet/core/records/record';
+import { fitsQueue } from './batches.js';
+import { monthOfRecord } from './chunks.js';
 
-/** The schemas, which are too heavy to load before Home shows. */
-export const loadChecks = () => import('@couple-wallet/core/records/check');
+const latestOf = (texts) => texts.reduce((a, b) => (b > a ? b : a), '');
+const NOTHING_TO_UNDO = async () => {};
 
 /**
- * @param now the server's time in milliseconds, as well as this device knows it
- * @param onQueued called when new writes are on disk
+ * @param clock from serverClock.js
+ * @param onQueued called when new changes are on disk
  */
-export function createWrites({ workspace, newId, now, onQueued }) {
-  let turn = workspace.loaded;
+export function createWrites({ workspace, newId, clock, onQueued }) {
+  let turn = Promise.resolve();
 
-  // One at a time, so that each write is compared with the result of the one before.
+  // One at a time, so that each change runs on the result of the one before.
   function inTurn(work) {
     const result = turn.then(work);
     turn = result.catch(() => {});
     return result;
   }
 
-  function stampAfter(record) {
-    const stamp = new Date(now()).toISOString();
-    return record?.updatedAt > stamp ? record.updatedAt : stamp;
-  }
-
-  function makeWrite(kind, id, latest, details) {
-    const { userId, coupleId } = workspace;
-    const write = {
+  /** Runs a change on a draft: `{result, records, change}`, the last as the queue keeps it. */
+  function run(rules, draft, { name, args }, { opened, backdatedTo } = {}) {
+    const { replica, coupleId } = workspace;
+    const now = Math.max(clock.now(), Date.parse(workspace.queue.changes().at(-1)?.at) || 0);
+    // As the server will get them, and as they will come back from the disk.
+    const intent = { name, args: JSON.parse(JSON.stringify(args)), coupleId };
+    const terms = rules.termsOf(workspace, now);
+    const { result, records } = rules.runOnDraft(draft, terms, { ...intent, at: backdatedTo });
+    const entries = records.draft.entries();
+    const asSeen = ({ id, before }) => (opened?.id === id ? opened : before);
+    const stored = entries.flatMap(({ kind, id }) => {
+      const record = replica.confirmed(kind, id);
+      return record ? { record, month: monthOfRecord(kind, record) } : [];
+    });
+    const change = {
+      ...intent,
       key: newId(),
-      kind,
-      id,
-      userId,
-      coupleId,
-      updatedAt: stampAfter(latest),
-      ...details,
+      format: FORMAT,
+      at: backdatedTo ?? latestOf([records.at, ...entries.map(({ record }) => record.updatedAt)]),
+      seen: [
+        ...new Set(entries.flatMap((entry) => rules.textsIn(KINDS[entry.kind], asSeen(entry)))),
+      ],
+      own: KINDS[rules.kindOfChange(rules.RULES, intent)]?.owner === 'user',
+      since: stored.flatMap(({ month }) => month ?? []).sort()[0] ?? '9999',
+      ...(!backdatedTo && {
+        clock: clock.reading(),
+        notBefore: latestOf(stored.map(({ record }) => record.updatedAt)),
+      }),
     };
-    return { ...write, record: applyWrite(kind, latest, write, write) };
+    return { result, records, change };
   }
 
-  async function enqueue(writes) {
-    if (writes.length === 0) return;
+  async function enqueue(changes, draft, confirmedVersion) {
+    if (changes.length === 0) return;
+    if (!fitsQueue([...workspace.queue.changes(), ...changes])) {
+      throw new Problem('queue_full', 'Too many changes are waiting to be sent');
+    }
     try {
-      await workspace.queue.add(writes);
+      await workspace.queue.add(changes);
     } catch {
       throw new Problem('storage_full', 'This device has no room for the change');
     }
-    workspace.publish();
+    workspace.showQueued(changes, draft.entries(), confirmedVersion);
     onQueued();
   }
 
-  function idFor({ kind, id, values }) {
-    if (KINDS[kind].single)
-      return KINDS[kind].owner === 'user' ? workspace.userId : workspace.coupleId;
-    return id ?? (kind === 'logs' ? logId(workspace.userId, values.day) : newId());
-  }
-
-  function plan(edits, checkWrite) {
-    const { userId, replica, coupleId } = workspace;
-    const { timezone } = replica.tables.settings.get(coupleId) ?? KINDS.settings.defaults;
-    const planned = new Map();
-    const writes = [];
-    for (const edit of edits) {
-      const { kind, values, updatedAt, opened } = edit;
-      const id = idFor(edit);
-      let latest = planned.get(`${kind}/${id}`) ?? replica.latest(kind, id);
-      // The record was deleted while its form was open; this later edit brings it back.
-      const revives = opened && !isLive(latest) && !KINDS[kind].erasedOnDelete;
-      if (revives) latest = { ...opened, ...latest };
-      const current = isLive(latest) || revives ? latest : undefined;
-
-      const { fields, problems } = checkWrite(kind, values, {
-        current,
-        now: now(),
-        userId,
-        timezone,
-      });
-      if (problems.length > 0) return { problems };
-      const changes = current ? changedFields(kind, current, fields) : fields;
-      if (current && !revives && Object.keys(changes).length === 0) {
-        planned.set(`${kind}/${id}`, current);
-        continue;
-      }
-      const write = makeWrite(kind, id, latest, {
-        action: 'save',
-        fields: kind === 'logs' ? { ...changes, day: (current ?? fields).day } : changes,
-        isNew: !current,
-        ...(updatedAt && !latest && { updatedAt }),
-      });
-      planned.set(`${kind}/${id}`, write.record);
-      writes.push(write);
+  /** Queues all that `plan(rules, draft)` returns as `changes`, or nothing. Adds `problems`. */
+  async function commit(plan) {
+    const rules = await workspace.rules();
+    const wasLoaded = workspace.isLoaded;
+    try {
+      workspace.replay();
+      const draft = workspace.replica.draft();
+      const { changes, ...outcome } = plan(rules, draft);
+      await enqueue(changes, draft, workspace.replica.confirmedVersion);
+      return { ...outcome, problems: [] };
+    } catch (error) {
+      const problems = rules.problemsIn(error);
+      if (wasLoaded) return { problems };
+      // It may have needed a record of the old months, which are read after Home shows.
+      await workspace.loadNow();
+      return commit(plan);
     }
-    return { writes, records: [...planned.values()], problems: [] };
   }
 
-  function undoDelete(kind, record) {
-    const latest = { ...record, ...workspace.replica.latest(kind, record.id) };
-    // A deleted log is erased, so it is written again, and stays as hidden as it was.
-    const details = KINDS[kind].erasedOnDelete
-      ? { fields: contentOf(record), coupleId: record.coupleId }
-      : { fields: {} };
-    return enqueue([makeWrite(kind, record.id, latest, { action: 'save', ...details })]);
+  function planChange(intent, options) {
+    return (rules, draft) => {
+      const { result, records, change } = run(rules, draft, intent, options);
+      const wroteNothing = records.draft.entries().length === 0 && records.kept.length === 0;
+      if (wroteNothing && !options?.always) return { changes: [], result, undo: NOTHING_TO_UNDO };
+      const kind = rules.kindOfChange(rules.RULES, intent);
+      const args = { kind, of: change.key, steps: rules.stepsToUndo(records) };
+      let undone;
+      // A second tap on Undo gets the first one's answer.
+      const undo = () => (undone ??= changeOrThrow('revert', args, { always: true }));
+      return { changes: [change], result, undo };
+    };
+  }
+
+  const change = (name, args, options) => inTurn(() => commit(planChange({ name, args }, options)));
+
+  async function changeOrThrow(name, args, options) {
+    const { problems, ...outcome } = await change(name, args, options);
+    if (problems.length > 0) throw problems[0];
+    return outcome;
+  }
+
+  function idFor(rules, { kind, id, values }) {
+    const definition = KINDS[kind];
+    if (!definition.single) {
+      return rules.idToSave(definition, { id, fields: values }, workspace.me) ?? newId();
+    }
+    return definition.owner === 'user' ? workspace.userId : workspace.coupleId;
+  }
+
+  /** The arguments of `save` for an edit, with only what it changes; null if that is nothing. */
+  function argsToSave(rules, draft, edit) {
+    const { kind, values, opened } = edit;
+    const definition = KINDS[kind];
+    const id = idFor(rules, edit);
+    const latest = draft.find(kind, id);
+    // The record may have been deleted while its form was open; a later edit brings it back.
+    const base = isLive(latest) || definition.erasedOnDelete ? latest : opened;
+    const current = isLive(base) ? base : undefined;
+    const { timezone, now } = rules.termsOf(workspace, clock.now());
+    const context = { current, now, userId: workspace.userId, timezone };
+    const { fields, problems } = rules.checkWrite(kind, values, context);
+    if (problems.length > 0) throw Object.assign(problems[0], { problems });
+    if (!current) return { id, args: { kind, id, fields } };
+    const changed = changedFields(definition, current, fields);
+    if (Object.keys(changed).length === 0) return { id };
+    const isWhole = !definition.erasedOnDelete && !definition.single && !current.withheld;
+    const keys = Object.entries(fields).filter(
+      ([field]) => definition.idOf && !(field in definition.defaults),
+    );
+    const args = { kind, id, fields: { ...changed, ...Object.fromEntries(keys) } };
+    return { id, args: { ...args, ...(isWhole && { opened: contentOf(current) }) } };
+  }
+
+  function planSaves(edits) {
+    return (rules, draft) => {
+      const changes = [];
+      const saved = edits.map((edit) => {
+        const { id, args } = argsToSave(rules, draft, edit);
+        if (!args) return { ...edit, id };
+        const backdatedTo = draft.find(edit.kind, id) ? undefined : edit.updatedAt;
+        const options = { opened: edit.opened, backdatedTo };
+        const { change, result } = run(rules, draft, { name: 'save', args }, options);
+        changes.push(change);
+        return { ...edit, id: result };
+      });
+      return { changes, records: saved.map(({ kind, id }) => draft.find(kind, id)) };
+    };
   }
 
   return {
-    /** Saves all the edits or none: `{records, problems}`. */
-    save: (edits) =>
+    /** Makes a named change: `{result, problems, undo}`. */
+    change,
+
+    /** What a change would give, with nothing stored: `{result, problems}`. */
+    preview: (name, args) =>
       inTurn(async () => {
-        try {
-          const { writes, ...outcome } = plan(edits, (await loadChecks()).checkWrite);
-          if (writes) await enqueue(writes);
-          return outcome;
-        } catch (error) {
-          if (error instanceof Problem) return { problems: [error] };
-          throw error;
-        }
+        await workspace.loadNow();
+        return commit((rules, draft) => ({ ...run(rules, draft, { name, args }), changes: [] }));
       }),
 
+    /** Saves all the edits or none: `{records, problems}`. */
+    save: (edits) => inTurn(() => commit(planSaves(edits))),
+
     /** Deletes a record, and resolves to the function that undoes it. */
-    remove: (kind, id) =>
-      inTurn(async () => {
-        const record = workspace.replica.tables[kind].get(id);
-        if (!record) return async () => {};
-        await enqueue([{ ...makeWrite(kind, id, record, { action: 'delete' }), record }]);
-        return () => inTurn(() => undoDelete(kind, record));
-      }),
+    async remove(kind, id) {
+      if (!workspace.replica.tables[kind].get(id)) return NOTHING_TO_UNDO;
+      return (await changeOrThrow('delete', { kind, id })).undo;
+    },
   };
 }

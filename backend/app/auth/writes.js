@@ -2,10 +2,11 @@
 import { randomUUID } from 'node:crypto';
 import { Problem } from '@couple-wallet/core/problem';
 import { KINDS } from '@couple-wallet/core/records/kinds';
-import { readMember } from '../couples/reads.js';
+import { readMember } from '../sync/members.js';
 import { forgetTries } from '../http/throttle.js';
-import { Ledger, inLedger } from '../sync/ledger.js';
-import { seedRecord } from '../sync/writes.js';
+import { inTransaction } from '../sync/inTransaction.js';
+import { Transaction } from '../sync/transaction.js';
+import { seedRecord } from '../sync/apply.js';
 import {
   digest,
   digestCode,
@@ -49,47 +50,48 @@ async function closeSessions({ tx, wake }, userId, comparison, tokenHash) {
 }
 
 /** Makes an account: `{token, user, recoveryCode}`. */
-export async function signUp({ database, now, settings }, { email, password, timezone }) {
+export async function signUp(context, { email, password, timezone }) {
+  const { database, settings } = context;
   if (settings.signUp === false) {
     throw new Problem('signup_closed', 'This server takes no new accounts');
   }
   const passwordHash = await hashPassword(password);
   const { recoveryCode, recoveryHash } = newRecoveryCode();
   return database.transact(async (tx, wake) => {
-    const ledger = new Ledger(tx, wake, now());
+    const transaction = new Transaction(context, tx, wake);
     const id = randomUUID();
     const profile = { displayName: '', timezone: timezone ?? KINDS.settings.defaults.timezone };
     const added = await tx
       .insertInto('users')
-      .values({ id, email, passwordHash, recoveryHash, ...profile, createdAt: ledger.instant })
+      .values({ id, email, passwordHash, recoveryHash, ...profile, createdAt: transaction.instant })
       .onConflict((conflict) => conflict.column('email').doNothing())
       .returning('id')
       .executeTakeFirst();
     if (!added) {
       throw new Problem('email_taken', 'This e-mail address has an account', { field: 'email' });
     }
-    await ledger.openFeed(id);
+    await transaction.openFeed(id);
     for (const kind of ['preferences', 'tracking']) {
-      await seedRecord(ledger, { kind, id }, { userId: id, coupleId: null });
+      await seedRecord(transaction, { kind, id }, { userId: id, coupleId: null });
     }
-    await ledger.close();
-    return { ...(await openSession(ledger, id)), recoveryCode };
+    await transaction.close();
+    return { ...(await openSession(transaction, id)), recoveryCode };
   });
 }
 
-/** Runs `work(ledger)` if the user's password is still the one that was just checked. */
+/** Runs `work(transaction)` if the user's password is still the one that was just checked. */
 const whilePasswordHolds = (context, { id, passwordHash }, refusal, work) =>
-  inLedger(context, { userId: id }, async (ledger) => {
-    if ((await findUser(ledger.tx, 'id', id)).passwordHash !== passwordHash) throw refusal();
-    return work(ledger);
+  inTransaction(context, { userId: id }, async (transaction) => {
+    if ((await findUser(transaction.tx, 'id', id)).passwordHash !== passwordHash) throw refusal();
+    return work(transaction);
   });
 
 /** Opens a session: `{token, user}`. */
 export async function signIn(context, { email, password }) {
   const user = await findUser(context.database.db, 'email', email);
   if (!(await passwordFits(user?.passwordHash, password))) throw badCredentials();
-  return whilePasswordHolds(context, user, badCredentials, (ledger) =>
-    openSession(ledger, user.id),
+  return whilePasswordHolds(context, user, badCredentials, (transaction) =>
+    openSession(transaction, user.id),
   );
 }
 
@@ -112,9 +114,9 @@ export async function confirmPassword({ database }, userId, password) {
 export async function changePassword(context, { userId, sessionHash }, { password, newPassword }) {
   const user = await confirmPassword(context, userId, password);
   const changes = { passwordHash: await hashPassword(newPassword), ...NO_RESET };
-  await whilePasswordHolds(context, user, wrongPassword, async (ledger) => {
-    await ledger.tx.updateTable('users').set(changes).where('id', '=', userId).execute();
-    await closeSessions(ledger, userId, '!=', sessionHash);
+  await whilePasswordHolds(context, user, wrongPassword, async (transaction) => {
+    await transaction.tx.updateTable('users').set(changes).where('id', '=', userId).execute();
+    await closeSessions(transaction, userId, '!=', sessionHash);
   });
 }
 
@@ -137,12 +139,13 @@ export async function issueResetCode({ database, now }, email, lifeMs = 24 * 3_6
 }
 
 /** Sets a password by a recovery or reset code, and ends every other session. */
-export async function resetPassword({ database, now }, { email, code, password }) {
+export async function resetPassword(context, { email, code, password }) {
+  const { database } = context;
   const passwordHash = await hashPassword(password);
   const { recoveryCode, recoveryHash } = newRecoveryCode();
   const typed = digestCode(code);
   return database.transact(async (tx, wake) => {
-    const ledger = new Ledger(tx, wake, now());
+    const transaction = new Transaction(context, tx, wake);
     const user = await tx
       .updateTable('users')
       .set({ passwordHash, recoveryHash, ...NO_RESET })
@@ -150,14 +153,14 @@ export async function resetPassword({ database, now }, { email, code, password }
       .where(({ eb, or }) =>
         or([
           eb('recoveryHash', '=', typed),
-          eb('resetHash', '=', typed).and('resetExpiresAt', '>', ledger.instant),
+          eb('resetHash', '=', typed).and('resetExpiresAt', '>', transaction.instant),
         ]),
       )
       .returning('id')
       .executeTakeFirst();
     if (!user) throw badCode();
-    await closeSessions(ledger, user.id, '!=', '');
+    await closeSessions(transaction, user.id, '!=', '');
     await forgetTries(tx, email);
-    return { ...(await openSession(ledger, user.id)), recoveryCode };
+    return { ...(await openSession(transaction, user.id)), recoveryCode };
   });
 }

@@ -5,12 +5,12 @@ import { Problem } from '@couple-wallet/core/problem';
 import { DEFAULT_CATEGORIES, defaultCategoryId } from '@couple-wallet/core/wallet/categories';
 import { dayIn } from '@couple-wallet/core/zones';
 import { randomCode } from '../auth/secrets.js';
-import { copyEverything } from '../health/copies.js';
-import { inLedger } from '../sync/ledger.js';
+import { copyEverything } from '../sync/copies.js';
+import { inTransaction } from '../sync/inTransaction.js';
 import { once } from '../sync/receipts.js';
-import { seedRecord } from '../sync/writes.js';
+import { seedRecord } from '../sync/apply.js';
 import { endCouple } from './leaving.js';
-import { meOf, readMember } from './reads.js';
+import { meOf, readMember } from '../sync/members.js';
 
 const INVITE_LIFE_MS = 24 * 3_600_000;
 
@@ -45,14 +45,14 @@ async function issueCode(tx, invite) {
 
 /** Makes a new invite code, which voids the last: `{code, expiresAt}`. */
 export const createInvite = (context, writer) =>
-  inLedger(context, writer, async (ledger, member) => {
-    const { tx } = ledger;
+  inTransaction(context, writer, async (transaction, member) => {
+    const { tx } = transaction;
     refuseIfLinked(member);
-    const code = await once(tx, writer, { kind: 'invite' }, async () => {
-      const coupleId = member.couple?.id ?? (await startCouple(ledger, writer.userId));
+    const code = await once(transaction, writer, { kind: 'invite' }, async () => {
+      const coupleId = member.couple?.id ?? (await startCouple(transaction, writer.userId));
       await tx.deleteFrom('invites').where('coupleId', '=', coupleId).execute();
-      ledger.wake(writer.userId);
-      const expiresAt = new Date(ledger.now + INVITE_LIFE_MS).toISOString();
+      transaction.wake(writer.userId);
+      const expiresAt = new Date(transaction.now + INVITE_LIFE_MS).toISOString();
       return issueCode(tx, { coupleId, createdBy: writer.userId, expiresAt });
     });
     const invite = await findInvite(tx, code);
@@ -77,26 +77,26 @@ async function redeem({ tx, instant }, { code, coupleId }, userId) {
   throw refusal('expired', 'Code expired');
 }
 
-async function seedCouple(ledger, coupleId, creator) {
+async function seedCouple(transaction, coupleId, creator) {
   const origin = { userId: creator.id, coupleId };
-  await ledger.openFeed(coupleId);
+  await transaction.openFeed(coupleId);
   const settings = { timezone: creator.timezone };
-  await seedRecord(ledger, { kind: 'settings', id: coupleId, fields: settings }, origin);
+  await seedRecord(transaction, { kind: 'settings', id: coupleId, fields: settings }, origin);
   for (const [sortOrder, { key, icon }] of DEFAULT_CATEGORIES.entries()) {
     const id = defaultCategoryId(coupleId, key);
     const fields = { name: key, icon, sortOrder };
-    await seedRecord(ledger, { kind: 'categories', id, fields }, origin);
+    await seedRecord(transaction, { kind: 'categories', id, fields }, origin);
   }
 }
 
-async function link(ledger, joiner, { coupleId, createdBy }) {
-  const { tx } = ledger;
+async function link(transaction, joiner, { coupleId, createdBy }) {
+  const { tx } = transaction;
   const { user: creator } = await readMember(tx, createdBy);
   const { id: joinerId } = joiner.user;
-  await endCouple(ledger, joiner);
+  await endCouple(transaction, joiner);
   await tx
     .updateTable('couples')
-    .set({ status: 'active', joinerId, linkedOn: dayIn(ledger.now, creator.timezone) })
+    .set({ status: 'active', joinerId, linkedOn: dayIn(transaction.now, creator.timezone) })
     .where('id', '=', coupleId)
     .execute();
   await tx
@@ -104,11 +104,11 @@ async function link(ledger, joiner, { coupleId, createdBy }) {
     .set({ coupleId, isTracker: Number(joiner.user.isTracker && !creator.isTracker) })
     .where('id', '=', joinerId)
     .execute();
-  await seedCouple(ledger, coupleId, creator);
+  await seedCouple(transaction, coupleId, creator);
   for (const userId of [createdBy, joinerId]) {
     const member = await readMember(tx, userId);
-    await ledger.advance(userId);
-    if (member.user.isTracker) await copyEverything(ledger, member);
+    await transaction.advance(userId);
+    if (member.user.isTracker) await copyEverything(transaction, member);
   }
 }
 
@@ -116,14 +116,18 @@ async function link(ledger, joiner, { coupleId, createdBy }) {
 export async function joinCouple(context, writer, typed) {
   const code = readInviteCode(typed);
   const invite = (await findInvite(context.database.db, code)) ?? { code, coupleId: '' };
-  return inLedger(context, { ...writer, alsoLock: invite.createdBy }, async (ledger, member) => {
-    await once(ledger.tx, writer, { kind: 'join' }, async () => {
-      refuseIfLinked(member);
-      await redeem(ledger, invite, writer.userId);
-      await link(ledger, member, invite);
-    });
-    await ledger.flush();
-    const me = meOf(await readMember(ledger.tx, writer.userId));
-    return member.user.isTracker && !me.user.isTracker ? { ...me, trackerTaken: true } : me;
-  });
+  return inTransaction(
+    context,
+    { ...writer, alsoLock: invite.createdBy },
+    async (transaction, member) => {
+      await once(transaction, writer, { kind: 'join' }, async () => {
+        refuseIfLinked(member);
+        await redeem(transaction, invite, writer.userId);
+        await link(transaction, member, invite);
+      });
+      await transaction.flush();
+      const me = meOf(await readMember(transaction.tx, writer.userId));
+      return member.user.isTracker && !me.user.isTracker ? { ...me, trackerTaken: true } : me;
+    },
+  );
 }

@@ -3,6 +3,7 @@ import { daysBetween } from '@couple-wallet/core/days';
 import { day } from '@couple-wallet/core/fields';
 import { Problem } from '@couple-wallet/core/problem';
 import * as z from 'zod/mini';
+import { readerOf } from '../sync/reads.js';
 import { addRecordRoutes } from '../sync/recordRoutes.js';
 import { readDate, readOccurrences } from './reads.js';
 
@@ -19,14 +20,14 @@ function checkRange({ from, to }) {
 }
 
 export async function dateRoutes(app, context) {
-  const { db } = context.database;
+  const reader = readerOf(context);
   addRecordRoutes(app, context, 'events', {
     listQuery: { from: z.optional(day), to: z.optional(day) },
     async list({ member, query }) {
       if (!query.from && !query.to) return undefined;
       checkRange(query);
-      return { items: await readOccurrences(db, member, query), next: null };
+      return { items: await readOccurrences(reader, member, query), next: null };
     },
-    read: (member, id) => readDate(db, member, id),
+    read: (member, id) => readDate(reader, member, id),
   });
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { COPIED_AT } from '@couple-wallet/core/calendar/edits';
 import { occurrenceId } from '@couple-wallet/core/records/ids';
-import { contentOf } from '@couple-wallet/core/records/kinds';
+import { contentOf } from '@couple-wallet/core/records/record';
 import { minutesAgo, onEachEngine, readChanges, refused } from '../../testing/onEachEngine.js';
 
 onEachEngine('dates', (server) => {
@@ -29,7 +29,9 @@ onEachEngine('dates', (server) => {
     for (const expense of expenses) {
       const { record } = changes.find(({ id }) => id === expense.id);
       assert.ok(record.revision > expense.revision);
-      assert.deepEqual(record, { ...expense, dateEventId: null, revision: record.revision });
+      const { revision, followedAt } = record;
+      const unlinked = { dateEventId: null, unlinkedFrom: expense.dateEventId };
+      assert.deepEqual(record, { ...expense, ...unlinked, revision, followedAt });
     }
     await a.patch(path, {});
     assert.equal((await a.get(path)).total, 5200);

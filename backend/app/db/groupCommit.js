@@ -7,20 +7,20 @@ const SAVEPOINT = CompiledQuery.raw('savepoint member');
 const RELEASE = CompiledQuery.raw('release member');
 const UNDO = CompiledQuery.raw('rollback to member');
 
-/** Runs one piece of work so that its failure undoes nothing else. Returns how to settle it. */
+/** Runs one piece of work so that its failure undoes nothing else. Returns how to answer its caller. */
 async function attempt(tx, { work, resolve, reject }) {
   await tx.executeQuery(SAVEPOINT);
-  let settle;
+  let answer;
   try {
     const result = await work(tx);
-    settle = () => resolve(result);
+    answer = () => resolve(result);
   } catch (error) {
     // A full disk ends the whole transaction, and then the group fails for that reason.
     await tx.executeQuery(UNDO).catch(() => Promise.reject(error));
-    settle = () => reject(error);
+    answer = () => reject(error);
   }
   await tx.executeQuery(RELEASE);
-  return settle;
+  return answer;
 }
 
 /** `transact(work)` resolves only after the group's commit; `drained()` when nothing is waiting. */
@@ -29,12 +29,12 @@ export function groupCommit(db) {
   let running = null;
 
   async function commit(group) {
-    const settlers = [];
+    const answers = [];
     try {
       await db.transaction().execute(async (tx) => {
-        for (const member of group) settlers.push(await attempt(tx, member));
+        for (const member of group) answers.push(await attempt(tx, member));
       });
-      for (const settle of settlers) settle();
+      for (const answer of answers) answer();
     } catch (error) {
       for (const { reject } of group) reject(error);
     }

@@ -3,10 +3,16 @@ import { Problem } from '@couple-wallet/core/problem';
 import { Migrator } from 'kysely';
 import * as firstRelease from './migrations/001-first-release.js';
 import * as expensesByCategory from './migrations/002-expenses-by-category.js';
+import * as kinds from './migrations/003-kinds.js';
+import * as accounts from './migrations/004-accounts.js';
+import * as photos from './migrations/005-photos.js';
 
-const MIGRATIONS = {
+export const MIGRATIONS = {
   '001-first-release': firstRelease,
   '002-expenses-by-category': expensesByCategory,
+  '003-kinds': kinds,
+  '004-accounts': accounts,
+  '005-photos': photos,
 };
 
 async function appliedNames(db) {

@@ -8,7 +8,8 @@ import { Wakeups } from './wakeups.js';
  * Opens and migrates a database: `{db, transact, wakeups, close, sqlite?, tidy?}`.
  * - `db` is Kysely, for reads.
  * - `transact(work)` runs `work(tx, wake)` all or nothing, and resolves once it is on disk.
- *   `wake(userId)` has that user's held polls answered after the commit.
+ *   `wake(userId)` has that user's held polls answered after the commit. With the option
+ *   `turnOf`, it waits for this process's other transactions under that name.
  * - `sqlite` is a better-sqlite3 handle, for backups, and `tidy()` empties its write-ahead log.
  * @param options `{file}` (which may be ':memory:') or `{url}`; `beforeMigrate(sqlite)` is awaited
  *   before an existing database is changed
@@ -24,9 +25,12 @@ export async function openDatabase({ file, url, beforeMigrate }) {
     throw error;
   }
 
-  async function transact(work) {
+  async function transact(work, options) {
     const userIds = new Set();
-    const result = await engine.transact((tx) => work(tx, (userId) => userIds.add(userId)));
+    const result = await engine.transact(
+      (tx) => work(tx, (userId) => userIds.add(userId)),
+      options,
+    );
     if (userIds.size > 0) {
       wakeups.wake(userIds);
       engine.announce?.(userIds);

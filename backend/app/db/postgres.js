@@ -8,6 +8,10 @@ const CHANNEL = 'wallet_wakeups';
 const RECONNECT_MS = 500;
 const DEADLOCK = '40P01';
 const MOST_TRIES = 3;
+const CONNECTIONS = 20;
+// A process that freezes inside a transaction loses it, and with it the couple's lock.
+const LONGEST_PAUSE_MS = 10_000;
+const LONGEST_LOCK_WAIT_MS = 12_000;
 
 // Sums and counts of whole yen are far below 2^53.
 const types = new pg.TypeOverrides();
@@ -66,6 +70,9 @@ export function openPostgres(url, wakeups) {
   const pool = new pg.Pool({
     ...config,
     Client: PreparingClient,
+    max: CONNECTIONS,
+    idle_in_transaction_session_timeout: LONGEST_PAUSE_MS,
+    lock_timeout: LONGEST_LOCK_WAIT_MS,
     application_name: 'couple-wallet',
   });
   pool.on('error', ignore);
@@ -80,13 +87,25 @@ export function openPostgres(url, wakeups) {
   // Whatever was announced while nobody listened is lost, so every held poll looks again.
   const listener = relay(config, hear, () => wakeups.wakeAll());
 
-  async function transact(work, tries = 1) {
+  async function attempt(work, tries = 1) {
     try {
       return await db.transaction().execute(work);
     } catch (error) {
-      if (error.code === DEADLOCK && tries < MOST_TRIES) return transact(work, tries + 1);
+      if (error.code === DEADLOCK && tries < MOST_TRIES) return attempt(work, tries + 1);
       throw error;
     }
+  }
+
+  // Those who wait for one lock wait here, and not each on a connection that others need.
+  const turns = new Map();
+  function transact(work, { turnOf } = {}) {
+    if (!turnOf) return attempt(work);
+    const result = (turns.get(turnOf) ?? Promise.resolve()).then(() => attempt(work));
+    const turn = result
+      .catch(ignore)
+      .then(() => turns.get(turnOf) === turn && turns.delete(turnOf));
+    turns.set(turnOf, turn);
+    return result;
   }
 
   return {

@@ -1,9 +1,7 @@
 /** The embedded database: one connection that writes, and one that reads without waiting for it. */
 import Database from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
-import { directReads } from './directReads.js';
 import { groupCommit } from './groupCommit.js';
-import { shortcuts } from './prepared.js';
 
 const MOST_KEPT_STATEMENTS = 500;
 
@@ -37,9 +35,7 @@ function kyselyOver(handle) {
       return handle.inTransaction;
     },
   };
-  const db = new Kysely({ dialect: new Dialect({ database }) });
-  shortcuts.set(db.getExecutor().adapter, directReads(handle));
-  return db;
+  return new Kysely({ dialect: new Dialect({ database }) });
 }
 
 /** Empties the write-ahead log, unless that means waiting for a backup that is reading it. */
@@ -58,6 +54,8 @@ export function openSqlite(file) {
   const writing = new Database(file);
   try {
     writing.pragma('journal_mode = WAL');
+    // SQLite opens a file that it may not write without a word, and fails at the first write.
+    writing.exec('begin immediate; pragma user_version = 0; rollback');
   } catch (error) {
     writing.close();
     throw error;

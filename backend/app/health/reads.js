@@ -1,15 +1,12 @@
-/** The logs that a prediction, or an import, needs of all the years before. */
-import { prepared } from '../db/prepared.js';
-import { recordIn } from '../sync/rows.js';
-
-const periodRows = prepared((db, $) =>
-  db
-    .selectFrom('records')
-    .select('body')
-    .where('feed', '=', $.userId)
-    .where('periodDay', 'is not', null),
-);
+/** The prediction, and the logs that it or an import needs of all the years before. */
+import { readBy } from '../sync/reads.js';
 
 /** A user's own logs that are part of a period, in no order. */
-export const readPeriodLogs = async (db, userId) =>
-  (await periodRows(db, { userId })).map(recordIn);
+export const readPeriodLogs = (reader, member) =>
+  readBy(reader, member, 'logs', 'periodOf', [member.user.id]);
+
+/** The prediction as the API gives it, or null. */
+export function predictionOf({ prediction, coupleId }) {
+  const estimate = JSON.parse(prediction);
+  return estimate && { coupleId, ...estimate };
+}

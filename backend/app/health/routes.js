@@ -1,7 +1,7 @@
 /** Daily logs, the tracker's settings and the prediction. */
-import { predictionOf } from '../couples/reads.js';
-import * as replies from '../http/replies.js';
 import { addRecordRoutes } from '../sync/recordRoutes.js';
+import { predictionOf } from './reads.js';
+import * as replies from './replies.js';
 
 export async function healthRoutes(app, context) {
   for (const kind of ['logs', 'tracking']) addRecordRoutes(app, context, kind);

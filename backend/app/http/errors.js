@@ -1,5 +1,5 @@
 /** Turns whatever went wrong into the API's one error shape. */
-import { Problem } from '@couple-wallet/core/problem';
+import { Problem, notFound } from '@couple-wallet/core/problem';
 
 // Any other Problem is bad input, which is a 400.
 const STATUS_BY_CODE = {
@@ -34,12 +34,9 @@ const STATUS_BY_CODE = {
 // SQLite's codes, PostgreSQL's classes 08, 53 and 57, and the system's own.
 const DISK_FULL = /^(SQLITE_FULL|53100|ENOSPC|EDQUOT)$/;
 const DATABASE_LOST =
-  /^(SQLITE_(IOERR|BUSY|LOCKED|CANTOPEN|READONLY|CORRUPT)|(08|53|57)...$|55000|3D000|25006|E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN))/;
+  /^(SQLITE_(IOERR|BUSY|LOCKED|CANTOPEN|READONLY|CORRUPT)|(08|53|57)...$|55000|55P03|3D000|25006|25P03|E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN))/;
 // The PostgreSQL driver gives these no code.
 const CONNECTION_LOST = /Connection terminated|trying to connect|not queryable|been discarded/;
-
-/** The refusal for something that does not exist, or that the caller may not know of. */
-export const notFound = () => new Problem('not_found', 'There is no such record');
 
 function problemFor(error) {
   if (error instanceof Problem) return error;
@@ -67,8 +64,8 @@ export const loggable = (error) => ({
 
 /** Fastify's error handler. */
 export function sendError(error, request, reply) {
-  const { code, message, field, params } = problemFor(error);
-  const status = STATUS_BY_CODE[code] ?? 400;
+  const problem = problemFor(error);
+  const { code, message, field, params, status = STATUS_BY_CODE[code] ?? 400 } = problem;
   if (status >= 500) {
     const route = `${request.method} ${request.routeOptions.url}`;
     request.log.error({ route, cause: loggable(error) }, message);

@@ -1,4 +1,5 @@
 /** The headers on every reply: security, caching, the server's clock, and CORS where it is set. */
+import { FORMAT } from '@couple-wallet/core/records/format';
 import cors from '@fastify/cors';
 import helmet from 'helmet';
 
@@ -23,8 +24,9 @@ const setSecurityHeaders = helmet({
   xFrameOptions: { action: 'deny' },
 });
 
-/** Tells the phone the time, and that the reply is the server's own and not a proxy's. */
-export const stampReply = (reply, now) => reply.header('Server-Time', String(now()));
+/** Tells the phone the time and the format, and that the reply is the server's own and not a proxy's. */
+export const stampReply = (reply, now) =>
+  reply.header('Server-Time', String(now())).header('Server-Format', String(FORMAT));
 
 /** Adds the hook that sets the headers. */
 export async function addHeaders(app, { now, settings }) {
@@ -39,7 +41,7 @@ export async function addHeaders(app, { now, settings }) {
     await app.register(cors, {
       origin: settings.allowedOrigins,
       methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-      exposedHeaders: ['Server-Time', 'Retry-After', 'Content-Disposition'],
+      exposedHeaders: ['Server-Time', 'Server-Format', 'Retry-After', 'Content-Disposition'],
       maxAge: 600,
     });
   }

@@ -22,8 +22,9 @@ export function readInput(app) {
     if (text === '') return done(null, undefined);
     parseJson(request, text, (error, body) => {
       if (error) return done(new Problem('bad_json', 'The body is not valid JSON'));
-      if (!nestsDeeperThan(DEEPEST_NESTING, body)) return done(null, body);
-      done(new Problem('too_deep', `The body nests more than ${DEEPEST_NESTING} levels deep`));
+      const { deepestNesting = DEEPEST_NESTING } = request.routeOptions.config;
+      if (!nestsDeeperThan(deepestNesting, body)) return done(null, body);
+      done(new Problem('too_deep', `The body nests more than ${deepestNesting} levels deep`));
     });
   });
   // HTTP clients label even an empty body, each in their own way.

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { SCHEMAS } from '@couple-wallet/core/records/check';
+import { BATCH_LIMITS } from '@couple-wallet/core/records/format';
+import { KINDS } from '@couple-wallet/core/records/kinds';
+import { schemasOf } from '@couple-wallet/core/records/schemas';
 import fc from 'fast-check';
 import { dumpDatabase, onEachEngine, refused } from '../../testing/onEachEngine.js';
 import { callsToEveryRoute, sampleFields, saveOneOfEach, send } from '../../testing/routeTable.js';
@@ -47,7 +49,11 @@ function spoiled(call) {
   if (call.method !== 'GET')
     ways.push(fc.record({ body: oddBody }), fc.record({ headers: oddHeaders }));
   if (call.body?.constructor === Object) {
-    const names = Object.keys({ ...call.body, ...SCHEMAS[kind]?.shape, updatedAt: 1 });
+    const names = Object.keys({
+      ...call.body,
+      ...(KINDS[kind] && schemasOf(KINDS[kind]).whole.shape),
+      updatedAt: 1,
+    });
     ways.push({ weight: 6, arbitrary: fc.record({ body: oneOdd(call.body, names, oddValue) }) });
   }
   return fc.oneof(...ways).map((change) => ({ ...call, ...change }));
@@ -86,7 +92,8 @@ onEachEngine('bad input', (server) => {
     const calls = callsToEveryRoute(await saveOneOfEach(a, coupleId, fields), fields);
     const before = await dumpDatabase(server);
     for (const call of calls.filter(({ body }) => body?.constructor === Object)) {
-      const large = await send(a, { ...call, body: { ...call.body, x: 'x'.repeat(BODY_LIMIT) } });
+      const limit = call.route === 'POST /changes' ? BATCH_LIMITS.bytes : BODY_LIMIT;
+      const large = await send(a, { ...call, body: { ...call.body, x: 'x'.repeat(limit) } });
       const deep = await send(a, { ...call, body: `${'['.repeat(1e5)}${']'.repeat(1e5)}` });
       const answers = [large.status, large.body.error.code, deep.status, deep.body.error.code];
       assert.deepEqual(answers, [413, 'too_large', 400, 'too_deep'], call.route);

@@ -1,7 +1,6 @@
 /** The shapes of replies, for the OpenAPI description. */
 import { day, id, instant } from '@couple-wallet/core/fields';
-import { SCHEMAS } from '@couple-wallet/core/records/check';
-import { KINDS } from '@couple-wallet/core/records/kinds';
+import { schemasOf } from '@couple-wallet/core/records/schemas';
 import * as z from 'zod/mini';
 
 const text = z.string();
@@ -26,41 +25,27 @@ const couple = z.object({
 export const me = z.object({ user, couple: z.nullable(couple), partner: z.nullable(partner) });
 export const session = z.object({ token: text, user });
 export const newSession = z.extend(session, { recoveryCode: text });
-export const balance = z.object({ balance: whole });
 
-export const report = z.object({
-  total: whole,
-  categories: list({ categoryId: id, amount: whole, percent: whole, change: whole }),
-  deposits: list({ payerId: id, amount: whole }),
-  trend: list({ month: text, amount: whole }),
+const changeList = list({
+  kind: text,
+  id,
+  record: z.nullable(z.looseObject({})),
+  revision: z.optional(whole),
+  deletedAt: z.optional(instant),
+  tombstone: z.optional(z.looseObject({})),
 });
 
-export const prediction = z.object({
-  prediction: z.nullable(
-    z.object({
-      coupleId: z.nullable(id),
-      avgCycleDays: whole,
-      basedOnCycles: whole,
-      periodDays: whole,
-      currentPeriodDays: whole,
-      nextPeriodStart: day,
-      likelyStart: day,
-      likelyEnd: day,
-      ovulationDay: day,
-      fertileStart: day,
-      fertileEnd: day,
-    }),
-  ),
+export const batch = z.object({
+  results: list({
+    key: text,
+    status: z.enum(['applied', 'refused', 'held']),
+    problem: z.optional(z.looseObject({ code: text })),
+  }),
+  changes: changeList,
 });
 
 export const changes = z.object({
-  changes: list({
-    kind: text,
-    id,
-    record: z.nullable(z.looseObject({})),
-    revision: z.optional(whole),
-    deletedAt: z.optional(instant),
-  }),
+  changes: changeList,
   cursor: text,
   more: z.boolean(),
   reset: z.boolean(),
@@ -68,11 +53,11 @@ export const changes = z.object({
 });
 
 /** A stored record of a kind. */
-export const record = (kind) =>
-  z.extend(SCHEMAS[kind], {
+export const record = (definition) =>
+  z.extend(schemasOf(definition).whole, {
     id,
     coupleId: z.nullable(id),
-    [KINDS[kind].owner === 'user' ? 'userId' : 'createdBy']: id,
+    [definition.owner === 'user' ? 'userId' : 'createdBy']: id,
     updatedAt: instant,
     stamps: z.record(text, instant),
     revision: whole,
@@ -80,7 +65,8 @@ export const record = (kind) =>
   });
 
 /** One page of a kind's records. */
-export const page = (kind) => z.object({ items: z.array(record(kind)), next: z.nullable(text) });
+export const page = (definition) =>
+  z.object({ items: z.array(record(definition)), next: z.nullable(text) });
 
 /** The options of a route that answers 204. */
 export const empty = (schema) => ({ schema: { ...schema, status: 204, returns: z.null() } });

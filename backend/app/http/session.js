@@ -1,13 +1,14 @@
 /** Finds who is calling. Every route needs a session unless its config says `public`. */
 import { id, rule } from '@couple-wallet/core/fields';
-import { Problem } from '@couple-wallet/core/problem';
 import * as z from 'zod/mini';
 import { digest } from '../auth/secrets.js';
-import { memberBySession } from '../couples/reads.js';
 import { prepared } from '../db/prepared.js';
+import { hasDueWork } from '../sync/due.js';
+import { inTransaction } from '../sync/inTransaction.js';
+import { memberBySession, signedOut } from '../sync/members.js';
 
-const sessionRows = prepared((db, $) =>
-  db.selectFrom('sessions').select('userId').where('tokenHash', '=', $.tokenHash),
+const sessionRows = prepared((db, value) =>
+  db.selectFrom('sessions').select('userId').where('tokenHash', '=', value('tokenHash')),
 );
 
 /** The headers that any write may carry. */
@@ -31,14 +32,21 @@ export const writerOf = ({ userId, headers }) => ({
   author: headers['restored-author'],
 });
 
-/** The refusal for a session that has ended, or never was. */
-export const signedOut = () => new Problem('unauthorized', 'Sign in again');
+/** The member who holds a session, once what their records had to do by now is done. */
+async function presentMember(context, sessionHash) {
+  const { db } = context.database;
+  const member = await memberBySession(db, sessionHash);
+  if (!member || !hasDueWork(member, context.now())) return member;
+  await inTransaction(context, { userId: member.user.id }, () => {});
+  return memberBySession(db, sessionHash);
+}
 
 /**
- * Gives each request its `userId`, `sessionHash` and `member` (see couples/reads.js). A route that
+ * Gives each request its `userId`, `sessionHash` and `member` (see sync/members.js). A route that
  * reads the member for itself, under a write's lock, is spared the last by the config `userIdOnly`.
  */
-export function requireSessions(app, { database }) {
+export function requireSessions(app, context) {
+  const { database } = context;
   app.decorateRequest('userId', null);
   app.decorateRequest('member', null);
   app.decorateRequest('sessionHash', '');
@@ -54,7 +62,7 @@ export function requireSessions(app, { database }) {
       const [session] = await sessionRows(database.db, { tokenHash: request.sessionHash });
       request.userId = session?.userId;
     } else {
-      request.member = await memberBySession(database.db, request.sessionHash);
+      request.member = await presentMember(context, request.sessionHash);
       request.userId = request.member?.user.id;
     }
     if (!request.userId) throw signedOut();

@@ -4,7 +4,7 @@ import { deviceSchema, profileSchema, typedPassword } from '@couple-wallet/core/
 import * as z from 'zod/mini';
 import { confirmPassword } from '../auth/writes.js';
 import { deleteAccount } from '../couples/leaving.js';
-import { meOf } from '../couples/reads.js';
+import { meOf } from '../sync/members.js';
 import { sendJson } from '../http/headers.js';
 import * as replies from '../http/replies.js';
 import { callerOf, writeHeaders as headers, writerOf } from '../http/session.js';

@@ -1,29 +1,19 @@
-/** Reads of records. They touch only the reader's own feed and their couple's. */
+/**
+ * Reads of records. They touch only the reader's own feed and their couple's, and give each record
+ * in today's shape, as that reader may see it. Each takes `{db, kinds}`; see `readerOf`.
+ */
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { Problem } from '@couple-wallet/core/problem';
+import { Problem, notFound } from '@couple-wallet/core/problem';
+import { isLive } from '@couple-wallet/core/records/record';
 import { prepared } from '../db/prepared.js';
-import { notFound } from '../http/errors.js';
-import { feedOf, rowsByKey } from './ledger.js';
-import { columnsOf, holdsLive, recordIn } from './rows.js';
+import { rowsByKey } from './loadedFeed.js';
+import { keyColumnOf, recordFor } from './rows.js';
+import { feedOf } from './source.js';
 
 const PAGE_AMONG_MANY = 250;
 
-/** A query for the live records of a kind in a feed. */
-export const liveRows = (db, feed, kind) =>
-  db
-    .selectFrom('records')
-    .where('feed', '=', feed)
-    .where('kind', '=', kind)
-    .where('sortKey', 'is not', null);
-
-const rowsAfter = prepared((db, $) =>
-  liveRows(db, $.feed, $.kind)
-    .select('body')
-    .where(({ eb, refTuple, tuple }) => eb(refTuple('sortKey', 'id'), '>', tuple($.sortKey, $.id)))
-    .orderBy('sortKey')
-    .orderBy('id')
-    .limit($.limit),
-);
+/** What these reads take first. Inside a transaction, pass its `tx`. */
+export const readerOf = ({ database, rules }, db = database.db) => ({ db, kinds: rules.kinds });
 
 /** The couple's feed, or a refusal for someone who is not in a couple of two. */
 export function coupleFeed(member) {
@@ -31,44 +21,106 @@ export function coupleFeed(member) {
   return member.coupleId;
 }
 
+const feedToRead = (member, definition) => feedOf(member, definition) ?? coupleFeed(member);
+
+const visible = (member, definition, rows) =>
+  rows.flatMap((row) => recordFor(member.user.id, definition, row) ?? []);
+
+/**
+ * The live records that `narrow(query, column)` picks, in no order. The query has `sortKey`, and
+ * `column(index)` names the column of one of the kind's indexes.
+ */
+export async function readWhere({ db, kinds }, member, kind, narrow) {
+  const definition = kinds[kind];
+  const live = db
+    .selectFrom('records')
+    .select('body')
+    .where('feed', '=', feedToRead(member, definition))
+    .where('kind', '=', kind)
+    .where('sortKey', 'is not', null);
+  const rows = await narrow(live, (index) => keyColumnOf(definition, index)).execute();
+  return visible(member, definition, rows);
+}
+
+/** The live records under some keys of an index. */
+export const readBy = async (reader, member, kind, index, keys) =>
+  keys.length === 0
+    ? []
+    : readWhere(reader, member, kind, (rows, column) => rows.where(column(index), 'in', keys));
+
+/** The live records whose day, or other sort key, lies from `first` to `last`. */
+export const readBetween = (reader, member, kind, first, last) =>
+  readWhere(reader, member, kind, (rows) =>
+    rows.where('sortKey', '>=', first).where('sortKey', '<=', last),
+  );
+
 /** Those of these records that the member or their couple owns, by id, tombstones included. */
-export async function readByIds(db, member, kind, ids) {
+export async function readByIds({ db, kinds }, member, kind, ids) {
   const rows = await db
     .selectFrom('records')
-    .select(['id', 'body'])
-    .where('feed', '=', feedOf(member, kind) ?? coupleFeed(member))
+    .select('body')
+    .where('feed', '=', feedToRead(member, kinds[kind]))
     .where('kind', '=', kind)
     .where('id', 'in', ids)
     .where('copied', '=', 0)
     .execute();
-  return new Map(rows.map((row) => [row.id, recordIn(row)]));
+  return new Map(visible(member, kinds[kind], rows).map((record) => [record.id, record]));
 }
 
-/** One live record that the member may read, as JSON text. */
-export async function readOne(db, member, kind, id) {
-  const [row] = await rowsByKey(db, { feed: feedOf(member, kind), kind, id });
-  if (!holdsLive(row)) throw notFound();
-  return row.body;
+/** One live record that the member may read, or undefined. */
+export async function findOne({ db, kinds }, member, kind, id) {
+  const rows = await rowsByKey(db, { feed: feedOf(member, kinds[kind]), kind, id });
+  return visible(member, kinds[kind], rows).find(isLive);
 }
 
-/** A page of the live records that the member may read: `{bodies, next}`, each as JSON text. */
-export async function readPage(db, member, kind, { limit, after = '' }) {
-  const feed = feedOf(member, kind) ?? coupleFeed(member);
-  const [sortKey, id = ''] = after.split('_');
-  const rows = await rowsAfter(db, { feed, kind, sortKey, id, limit: limit + 1 });
-  const last = rows.length > limit && recordIn(rows[limit - 1]);
-  return {
-    bodies: rows.slice(0, limit).map(({ body }) => body),
-    next: last ? `${columnsOf(kind, last).sortKey}_${last.id}` : null,
-  };
+/** The same, but it refuses where there is none. */
+export async function readOne(reader, member, kind, id) {
+  const record = await findOne(reader, member, kind, id);
+  if (!record) throw notFound();
+  return record;
 }
 
-/** Every page's `bodies` in turn. Other requests are answered in between. */
-export async function* readPages(db, member, kind) {
+const rowsAfter = prepared((db, value) =>
+  db
+    .selectFrom('records')
+    .select(['id', 'sortKey', 'body'])
+    .where('feed', '=', value('feed'))
+    .where('kind', '=', value('kind'))
+    .where('sortKey', 'is not', null)
+    .where(({ eb, refTuple, tuple }) =>
+      eb(refTuple('sortKey', 'id'), '>', tuple(value('sortKey'), value('id'))),
+    )
+    .orderBy('sortKey')
+    .orderBy('id')
+    .limit(value('limit')),
+);
+
+/** A page of the live records that the member may read: `{items, next}`. */
+export async function readPage({ db, kinds }, member, kind, { limit, after = '' }) {
+  const feed = feedToRead(member, kinds[kind]);
+  const items = [];
+  let [sortKey, id = ''] = after.split('_');
+  // It reads on past hidden records, so that `next` never names one.
+  for (;;) {
+    const rows = await rowsAfter(db, { feed, kind, sortKey, id, limit: limit + 1 });
+    for (const row of rows) {
+      const record = recordFor(member.user.id, kinds[kind], row);
+      if (record && items.length === limit) return { items, next: after };
+      ({ sortKey, id } = row);
+      if (!record) continue;
+      items.push(record);
+      after = `${sortKey}_${id}`;
+    }
+    if (rows.length <= limit) return { items, next: null };
+  }
+}
+
+/** Every page's records in turn. Other requests are answered in between. */
+export async function* readPages(reader, member, kind) {
   let after;
   do {
-    const { bodies, next } = await readPage(db, member, kind, { limit: PAGE_AMONG_MANY, after });
-    if (bodies.length > 0) yield bodies;
+    const { items, next } = await readPage(reader, member, kind, { limit: PAGE_AMONG_MANY, after });
+    if (items.length > 0) yield items;
     after = next;
     await nextTurn();
   } while (after);

@@ -1,14 +1,13 @@
 /** The calls that all kinds of record share. */
 import { id, instant, rule, wholeNumber } from '@couple-wallet/core/fields';
-import { EDIT_SCHEMAS } from '@couple-wallet/core/records/check';
-import { KINDS } from '@couple-wallet/core/records/kinds';
+import { notFound } from '@couple-wallet/core/problem';
+import { schemasOf } from '@couple-wallet/core/records/schemas';
 import * as z from 'zod/mini';
-import { notFound } from '../http/errors.js';
-import { sendJson } from '../http/headers.js';
 import { queryNumber } from '../http/input.js';
 import * as replies from '../http/replies.js';
 import { writeHeaders, writerOf } from '../http/session.js';
-import { readOne, readPage } from './reads.js';
+import { readMember } from './members.js';
+import { readOne, readPage, readerOf } from './reads.js';
 import { writeRecord } from './writes.js';
 
 const USUAL_PAGE = 100;
@@ -22,7 +21,7 @@ const pageQuery = z.object({
 });
 
 /** The id in a path. One that cannot exist is as missing as one that does not. */
-function idIn({ params }) {
+export function idIn({ params }) {
   const { data } = z.safeParse(id, params.id);
   if (!data) throw notFound();
   return data;
@@ -31,53 +30,68 @@ function idIn({ params }) {
 /**
  * Adds a kind's routes. A `single` kind has only GET and PATCH.
  * @param options `listQuery` adds to the list's query, `list(request)` may answer in place of the
- *   usual page, and `read(member, id)` in place of the stored record
+ *   usual page, and `read(member, id)` in place of the stored record. `writeQuery` adds to the query
+ *   of PATCH and DELETE, which the kind's `write` gets as `options`. `unstored(member, write)`
+ *   answers a write that left no record under its id.
  */
-export function addRecordRoutes(app, context, kind, { listQuery = {}, list, read } = {}) {
-  const { db } = context.database;
+export function addRecordRoutes(app, context, kind, options = {}) {
+  const { listQuery = {}, writeQuery = {}, list, read, unstored } = options;
+  const definition = context.rules.kinds[kind];
+  const reader = readerOf(context);
   const [all, one] = [`/${kind}`, `/${kind}/:id`];
   const describe = (summary, schema) => ({
-    schema: { summary, tags: [kind], returns: replies.record(kind), ...schema },
+    schema: { summary, tags: [kind], returns: replies.record(definition), ...schema },
   });
   const writing = (summary, schema) => ({
     config: { userIdOnly: true },
     ...describe(summary, { headers: writeHeaders, ...schema }),
   });
-  const write = async (request, reply, details) =>
-    sendJson(reply, await writeRecord(context, writerOf(request), { kind, ...details }));
-  const edit = z.extend(EDIT_SCHEMAS[kind], { updatedAt });
+  const write = async (request, details) =>
+    (await writeRecord(context, writerOf(request), {
+      kind,
+      mayBeUnstored: Boolean(unstored),
+      ...details,
+    })) ?? unstored(await readMember(reader.db, request.userId), details);
+  const edit = z.extend(schemasOf(definition).edit, { updatedAt });
 
-  app.get(one, describe('Read one'), async (request, reply) => {
-    if (read) return read(request.member, idIn(request));
-    return sendJson(reply, await readOne(db, request.member, kind, idIn(request)));
+  app.get(one, describe('Read one'), async (request) =>
+    read
+      ? read(request.member, idIn(request))
+      : readOne(reader, request.member, kind, idIn(request)),
+  );
+
+  const editing = writing('Change the fields sent', {
+    body: edit,
+    querystring: z.object(writeQuery),
   });
-
-  app.patch(one, writing('Change the fields sent', { body: edit }), (request, reply) => {
+  app.patch(one, editing, async (request) => {
     const { updatedAt, ...fields } = request.body;
-    return write(request, reply, { action: 'edit', id: idIn(request), fields, updatedAt });
+    const options = request.query;
+    return write(request, { action: 'edit', id: idIn(request), fields, updatedAt, options });
   });
 
-  if (KINDS[kind].single) return;
+  if (definition.single) return;
 
   const querystring = z.extend(pageQuery, listQuery);
-  const listing = describe('List, oldest first', { querystring, returns: replies.page(kind) });
-  app.get(all, listing, async (request, reply) => {
-    const answer = await list?.(request);
-    if (answer) return answer;
+  const listing = describe('List, oldest first', {
+    querystring,
+    returns: replies.page(definition),
+  });
+  app.get(all, listing, async (request) => {
     const { limit = USUAL_PAGE, after } = request.query;
-    const { bodies, next } = await readPage(db, request.member, kind, { limit, after });
-    return sendJson(reply, `{"items":[${bodies.join(',')}],"next":${JSON.stringify(next)}}`);
+    return (await list?.(request)) ?? readPage(reader, request.member, kind, { limit, after });
   });
 
-  const owner = KINDS[kind].owner === 'user' && { userId: z.optional(id) };
+  const owner = definition.owner === 'user' && { userId: z.optional(id) };
   const body = z.extend(edit, { id: z.optional(id), ...owner });
-  app.post(all, writing('Create, or merge into the same id', { body }), (request, reply) => {
+  app.post(all, writing('Create, or merge into the same id', { body }), (request) => {
     const { id, updatedAt, ...fields } = request.body;
-    return write(request, reply, { id, fields, updatedAt });
+    return write(request, { id, fields, updatedAt });
   });
 
-  const removal = writing('Delete', { querystring: z.object({ updatedAt }) });
-  app.delete(one, removal, (request, reply) =>
-    write(request, reply, { action: 'delete', id: idIn(request), ...request.query }),
-  );
+  const removal = writing('Delete', { querystring: z.object({ updatedAt, ...writeQuery }) });
+  app.delete(one, removal, async (request) => {
+    const { updatedAt, ...options } = request.query;
+    return write(request, { action: 'delete', id: idIn(request), updatedAt, options });
+  });
 }

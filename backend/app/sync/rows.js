@@ -3,63 +3,60 @@
  * - `copied`: 1 for the shared part of a partner's record, kept in the reader's own feed.
  *   A copy that is taken back has no body.
  * - `sortKey`: orders lists, and is null unless the record is live.
+ * - `key0` to `key4`: a live record's keys in its kind's indexes, in the order of the definition.
+ * - `dueAt`: when its kind has something to do by itself.
  * - `eraseAt`: when a tombstone loses its content.
- * - `amount`, `payerId`, `categoryId`: of a live deposit or expense.
- * - `dateEventId`: an expense's date, remembered while that date is deleted.
- * - `lastDay`: the last day that a date can touch, give or take its zone. For a series, and
- *   the records of its occurrences, it is the calendar's last.
- * - `periodDay`: the day of one's own log, if it is part of a period.
+ * - `bytes`: the size of the body, so that a page can be cut before it is read.
  */
-import { isPeriodDay } from '@couple-wallet/core/cycle/cycles';
-import { LAST_DAY } from '@couple-wallet/core/days';
-import { isLive } from '@couple-wallet/core/records/kinds';
-import { isErased } from '@couple-wallet/core/records/merge';
+import {
+  RETENTION_MS,
+  inPresentShape,
+  isErased,
+  isLive,
+  sortKeyOf,
+  viewOf,
+} from '@couple-wallet/core/records/record';
 
-/** How long a deleted record's content, and an unlinked couple's data, are kept. */
-export const RETENTION_MS = 30 * 86_400_000;
+export const KEY_COLUMNS = ['key0', 'key1', 'key2', 'key3', 'key4'];
 
 export const BLANK_COLUMNS = {
   copied: 0,
   sortKey: null,
+  dueAt: null,
   eraseAt: null,
-  amount: null,
-  payerId: null,
-  categoryId: null,
-  dateEventId: null,
-  lastDay: null,
-  periodDay: null,
+  ...Object.fromEntries(KEY_COLUMNS.map((column) => [column, null])),
 };
 
-const entryColumns = ({ on, amount, payerId, categoryId = null }) => ({
-  sortKey: on,
-  amount,
-  payerId,
-  categoryId,
-});
-
-function eventColumns({ startDay, endDay, startsAt, endsAt, repeat, seriesId }) {
-  // An occurrence that was moved still hides the day that it left, so a series is read whole.
-  const end = repeat || seriesId ? LAST_DAY : (endDay ?? endsAt ?? startsAt);
-  return { sortKey: (startDay ?? startsAt ?? '').slice(0, 10), lastDay: end?.slice(0, 10) ?? null };
+/** The column that holds the keys of one of a kind's indexes. */
+export function keyColumnOf({ indexes = {} }, index) {
+  const column = KEY_COLUMNS[Object.keys(indexes).indexOf(index)];
+  if (!column) throw new Error(`The server has no index named ${index}`);
+  return column;
 }
 
-const LIVE_COLUMNS = {
-  deposits: entryColumns,
-  expenses: entryColumns,
-  events: eventColumns,
-  categories: ({ sortOrder }) => ({ sortKey: String(sortOrder).padStart(7, '0') }),
-  logs: (log) => ({ sortKey: log.day, periodDay: isPeriodDay(log) ? log.day : null }),
-};
+/** The columns by which a live record is found. A copy is only listed, never looked up. */
+export function indexColumns(definition, record, { copied }) {
+  const columns = { sortKey: sortKeyOf(definition, record) };
+  for (const [index, keyOf] of Object.entries(definition.indexes ?? {})) {
+    columns[keyColumnOf(definition, index)] = (!copied && keyOf(record)) || null;
+  }
+  return columns;
+}
 
 /** The columns that follow from a record stored at the time `now`. */
-export function columnsOf(kind, record, now) {
-  if (isLive(record)) return { ...BLANK_COLUMNS, sortKey: '', ...LIVE_COLUMNS[kind]?.(record) };
-  if (!record || isErased(record)) return BLANK_COLUMNS;
-  return { ...BLANK_COLUMNS, eraseAt: new Date(now + RETENTION_MS).toISOString() };
+export function columnsOf(definition, record, { now, copied = 0, dueAt = null }) {
+  const blank = { ...BLANK_COLUMNS, copied };
+  if (isLive(record)) return { ...blank, dueAt, ...indexColumns(definition, record, { copied }) };
+  if (!record || isErased(record)) return blank;
+  return { ...blank, eraseAt: new Date(now + RETENTION_MS).toISOString() };
 }
 
-/** The record in a row; undefined with no row, or no body. */
-export const recordIn = (row) => (row?.body ? JSON.parse(row.body) : undefined);
+/** The whole record in a row, in today's shape; undefined with no row, or no body. */
+export const recordIn = (definition, row) =>
+  row?.body ? inPresentShape(definition, JSON.parse(row.body)) : undefined;
 
-/** Whether a row holds a live record. */
-export const holdsLive = (row) => Boolean(row) && row.sortKey !== null;
+/** What a user may read of the record in a row; undefined if nothing. */
+export function recordFor(userId, definition, row) {
+  const record = recordIn(definition, row);
+  return (record && viewOf(definition, record, userId)) ?? undefined;
+}

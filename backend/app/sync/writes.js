@@ -1,182 +1,159 @@
-/** The one path by which any record is written: authorise, check, merge, number, wake. */
+/** Plain writes, from a REST call or an import, as the named changes `save` and `delete`. */
 import { randomUUID } from 'node:crypto';
-import { Problem } from '@couple-wallet/core/problem';
-import { checkWrite } from '@couple-wallet/core/records/check';
-import { KINDS } from '@couple-wallet/core/records/kinds';
-import { applyWrite, isErased } from '@couple-wallet/core/records/merge';
-import { sameValue } from '@couple-wallet/core/values';
-import { refuseIfCoupleChanged } from '../couples/reads.js';
-import { applyWithOccurrences } from '../dates/occurrences.js';
-import { eventRules } from '../dates/writes.js';
-import { followHealthWrites, idOfLog, logRules, partnersRecord } from '../health/writes.js';
-import { notFound } from '../http/errors.js';
-import { categoryRules, depositRules, expenseRules } from '../wallet/writes.js';
-import { feedOf, inLedger } from './ledger.js';
-import { coupleFeed } from './reads.js';
+import { Problem, notFound } from '@couple-wallet/core/problem';
+import { idToSave } from '@couple-wallet/core/records/changes';
+import { viewOf } from '@couple-wallet/core/records/record';
+import { partnersRecord } from '@couple-wallet/core/records/records';
+import { cached } from '@couple-wallet/core/values';
+import { followWrites, preload, runChange } from './apply.js';
+import { inTransaction } from './inTransaction.js';
+import { refuseIfCoupleChanged } from './members.js';
 import { once } from './receipts.js';
-import { holdsLive, recordIn } from './rows.js';
+import { feedOf } from './source.js';
 
-/**
- * What a kind adds to the path. Each part is optional.
- * - `recall(row)`: the record to merge into, where that is not just the row's body.
- * - `settle(ledger, member, {record, fields, row})`: `{record, columns?}` to store, or a refusal.
- * - `lives(row)`: whether the record counts as there, where that is not just `holdsLive`.
- * - `onLifeChange(ledger, row)`: follows a delete, or a return from one.
- */
-const RULES = {
-  deposits: depositRules,
-  expenses: expenseRules,
-  categories: categoryRules,
-  events: eventRules,
-  logs: logRules,
-};
+const LARGEST_GROUP = 64;
 
-// Older than any real write, so that no edit loses to what a record started with.
-const SEEDED_AT = new Date(0).toISOString();
-
-const namedId = (member, write) => (write.kind === 'logs' ? idOfLog(member, write) : write.id);
-
-/** A stamp is capped at the server's time, but a clock set back must not make edits lose. */
-function stampFor({ updatedAt }, stored, instant) {
-  const latest = stored?.updatedAt > instant ? stored.updatedAt : instant;
-  return updatedAt && updatedAt < latest ? updatedAt : latest;
-}
-
-function originFor(member, writer, kind) {
-  const { id: userId } = member.user;
-  if (KINDS[kind].owner === 'couple') {
-    const restored = member.couple.memberIds.includes(writer.author);
-    return { userId: restored ? writer.author : userId, coupleId: member.coupleId };
+/** The id that a write names, if it does. */
+function namedId({ context }, member, { kind, id, action = 'save', fields = {} }) {
+  if (action !== 'save') return id;
+  const definition = context.rules.kinds[kind];
+  if (definition.owner === 'user' && (fields.userId ?? member.user.id) !== member.user.id) {
+    throw partnersRecord();
   }
-  const duringCouple = (writer.coupleId ?? member.coupleId) === member.coupleId;
-  return { userId, coupleId: duringCouple ? member.coupleId : null };
+  return idToSave(definition, { id, fields }, member);
 }
 
-async function findTarget(ledger, member, write) {
-  const { kind, action = 'save' } = write;
-  const id = namedId(member, write) ?? randomUUID();
-  const feed = feedOf(member, kind) ?? (action === 'save' ? coupleFeed(member) : null);
-  const row = feed && (await ledger.find(feed, kind, id));
-  if (row?.copied) throw holdsLive(row) ? partnersRecord() : notFound();
-  if (KINDS[kind].single && id === member.partner?.id) throw partnersRecord();
-  if (!row && (action !== 'save' || KINDS[kind].single)) throw notFound();
-  return { key: { feed, kind, id }, row };
+function changeFor(transaction, member, writer, write) {
+  const { kind, action = 'save', fields = {}, updatedAt, options } = write;
+  const definition = transaction.context.rules.kinds[kind];
+  const feed = feedOf(member, definition);
+  if (definition.owner === 'couple') refuseIfCoupleChanged(member, writer);
+  if (!feed && action !== 'save') throw notFound();
+  let id = namedId(transaction, member, write);
+  if (!id) {
+    id = randomUUID();
+    if (feed) transaction.feed(feed).set(kind, id);
+  }
+  const coupleId = writer.coupleId === 'none' ? null : writer.coupleId;
+  const [name, args] =
+    action === 'delete'
+      ? ['delete', { kind, id, options }]
+      : ['save', { kind, id, fields, options, existing: action === 'edit' }];
+  return { name, args, at: updatedAt, coupleId };
 }
 
-function checkedFields(ledger, member, { kind, action, fields = {} }, stored) {
-  if (action === 'delete') return {};
-  const current = stored && !isErased(stored) ? stored : undefined;
-  if (!current && action === 'edit') throw notFound();
-  const { id: userId, timezone } = member.user;
-  const context = {
-    current,
-    now: ledger.now,
-    userId,
-    timezone: member.couple?.timezone ?? timezone,
-  };
-  const checked = checkWrite(kind, fields, context);
-  if (checked.problems.length > 0) throw checked.problems[0];
-  return checked.fields;
+async function readBack(transaction, member, kind, id) {
+  const definition = transaction.context.rules.kinds[kind];
+  const feed = feedOf(member, definition);
+  const { record } = await transaction.whenLoaded(() => transaction.feed(feed).entry(kind, id));
+  return record && viewOf(definition, record, member.user.id);
 }
 
-/** Applies one write, and returns `{before, row}`: the same row twice if nothing changed. */
-async function apply(ledger, member, writer, write) {
-  const { recall = recordIn, settle, lives = holdsLive, onLifeChange } = RULES[write.kind] ?? {};
-  const { key, row: before } = await findTarget(ledger, member, write);
-  const stored = before && recall(before);
-  const fields = checkedFields(ledger, member, write, stored);
-  const merged = applyWrite(
-    write.kind,
-    stored,
-    {
-      id: key.id,
-      action: write.action === 'delete' ? 'delete' : 'save',
-      fields,
-      updatedAt: stampFor(write, stored, ledger.instant),
-    },
-    originFor(member, writer, write.kind),
-  );
-  if (stored && sameValue(merged, stored)) return { before, row: before };
-  const { record = merged, columns } =
-    (await settle?.(ledger, member, { record: merged, fields, row: before })) ?? {};
-  const row = await ledger.put(key, record, columns);
-  if (before && lives(before) !== lives(row)) await onLifeChange?.(ledger, row);
-  return { before, row };
+async function writeOne(transaction, member, writer, write) {
+  const { kind } = write;
+  const change = changeFor(transaction, member, writer, write);
+  const target = { kind, id: namedId(transaction, member, write) };
+  const id = await once(transaction, writer, target, async () => {
+    const { result } = await runChange(transaction, member, change, { author: writer.author });
+    return result;
+  });
+  const record = await readBack(transaction, member, kind, id);
+  if (!record && !write.mayBeUnstored) throw notFound();
+  return record;
 }
 
-function refuseLateWrite(member, writer, kind) {
-  if (KINDS[kind].owner === 'couple') refuseIfCoupleChanged(member, writer);
+/** Each write's refusal is its own, since a refused change stores nothing. */
+async function writeGroup(transaction, member, group) {
+  const outcomes = [];
+  for (const { writer, write } of group) {
+    try {
+      outcomes.push({ record: await writeOne(transaction, member, writer, write) });
+    } catch (problem) {
+      if (!(problem instanceof Problem)) throw problem;
+      outcomes.push({ problem });
+    }
+  }
+  return outcomes;
 }
+
+async function drain(context, userId, lines) {
+  const waiting = lines.get(userId);
+  while (waiting.length > 0) {
+    let group;
+    const takeGroup = () => (group ??= waiting.splice(0, LARGEST_GROUP));
+    try {
+      const outcomes = await inTransaction(context, { userId }, (transaction, member) =>
+        writeGroup(transaction, member, takeGroup()),
+      );
+      outcomes.forEach(({ record, problem }, index) =>
+        problem ? group[index].reject(problem) : group[index].resolve(record),
+      );
+    } catch (error) {
+      for (const { reject } of takeGroup()) reject(error);
+    }
+  }
+  lines.delete(userId);
+}
+
+const linesByDatabase = new WeakMap();
 
 /**
- * Makes one write, and returns the stored record as JSON text.
+ * Makes one write, and returns the stored record. A user's writes that arrive together would only
+ * wait for each other's lock, so they share a transaction.
  * @param writer `{userId, key?, coupleId?, author?}`, the last three as in the write headers
- * @param write `{kind, id?, action?, fields?, updatedAt?}`. The action 'save', the default, creates
- *   or merges; 'edit' and 'delete' need the record to exist.
+ * @param write `{kind, id?, action?, fields?, updatedAt?, options?}`. The action 'save', the
+ *   default, creates or merges; 'edit' and 'delete' need the record to exist. With `mayBeUnstored`,
+ *   it returns undefined if the kind's `write` left no record under the id that it gave.
  */
 export const writeRecord = (context, writer, write) =>
-  inLedger(context, writer, async (ledger, member) => {
-    const { kind } = write;
-    refuseLateWrite(member, writer, kind);
-    const id = await once(ledger.tx, writer, { kind, id: namedId(member, write) }, async () => {
-      const change = await applyWithOccurrences(ledger, member, write, (each) =>
-        apply(ledger, member, writer, each),
-      );
-      await followHealthWrites(ledger, member, [change]);
-      return change.row.id;
-    });
-    const row = await ledger.find(feedOf(member, kind), kind, id);
-    if (!row) throw notFound();
-    return row.body;
+  new Promise((resolve, reject) => {
+    const lines = cached(linesByDatabase, context.database, () => new Map());
+    const isFirst = !lines.has(writer.userId);
+    cached(lines, writer.userId, () => []).push({ writer, write, resolve, reject });
+    if (isFirst) drain(context, writer.userId, lines);
   });
 
-async function preload(ledger, member, writes) {
-  for (const kind of new Set(writes.map((write) => write.kind))) {
-    const ids = writes.filter((write) => write.kind === kind).map((w) => namedId(member, w));
-    await ledger.preload(feedOf(member, kind), kind, ids.filter(Boolean));
-  }
-}
-
-async function applyAll(ledger, member, writer, writes) {
-  await preload(ledger, member, writes);
-  const changes = [];
-  for (const [index, write] of writes.entries()) {
+/** Makes writes in order, and returns their ids. A refusal carries the `index` of its write. */
+async function writeAll(transaction, member, writer, writes) {
+  const numbered = (index) => (error) => {
+    throw error instanceof Problem ? Object.assign(error, { index }) : error;
+  };
+  const changes = writes.map((write, index) => {
     try {
-      refuseLateWrite(member, writer, write.kind);
-      changes.push(await apply(ledger, member, writer, write));
+      return changeFor(transaction, member, writer, write);
     } catch (error) {
-      throw error instanceof Problem ? Object.assign(error, { index }) : error;
+      return numbered(index)(error);
     }
-    await ledger.giveWay();
+  });
+  await preload(transaction, member, changes);
+  const ids = [];
+  for (const [index, change] of changes.entries()) {
+    ids.push((await runChange(transaction, member, change).catch(numbered(index))).result);
   }
-  await followHealthWrites(ledger, member, changes);
-  return changes;
+  return ids;
 }
 
-/**
- * Makes many writes in order, all or none, and returns the stored records.
- * A refusal carries the `index` of its write.
- */
+/** Makes many writes in order, all or none, and returns the stored records. */
 export const writeRecords = (context, writer, writes) =>
-  inLedger(context, writer, async (ledger, member) =>
-    (await applyAll(ledger, member, writer, writes)).map(({ row }) => recordIn(row)),
-  );
+  inTransaction(context, writer, async (transaction, member) => {
+    const ids = await writeAll(transaction, member, writer, writes);
+    const records = [];
+    for (const [index, { kind }] of writes.entries()) {
+      records.push(await readBack(transaction, member, kind, ids[index]));
+    }
+    return records;
+  });
 
 /**
- * Runs `work(tx, member, store)` under the couple's lock. What it gives to `store(writes)`, a batch
- * at a time, is saved all or none, and only one batch is in memory.
+ * Runs `work(tx, member, store, transaction)` under the couple's lock. What it gives to
+ * `store(writes)`, a batch at a time, is saved all or none, and only one batch is in memory.
  */
 export const writeInBatches = (context, writer, work) =>
-  inLedger(context, writer, (ledger, member) =>
-    work(ledger.tx, member, async (writes) => {
-      await applyAll(ledger, member, writer, writes);
-      await ledger.forget();
-    }),
-  );
-
-/** Stores a record that a user or a couple starts with. */
-export function seedRecord(ledger, { kind, id, fields = {} }, origin) {
-  const feed = KINDS[kind].owner === 'user' ? origin.userId : origin.coupleId;
-  const write = { id, action: 'save', fields, updatedAt: SEEDED_AT };
-  return ledger.put({ feed, kind, id }, applyWrite(kind, undefined, write, origin));
-}
+  inTransaction(context, writer, (transaction, member) => {
+    async function store(writes) {
+      await writeAll(transaction, member, writer, writes);
+      await followWrites(transaction, member);
+      await transaction.unload();
+    }
+    return work(transaction.tx, member, store, transaction);
+  });

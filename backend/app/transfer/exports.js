@@ -7,11 +7,10 @@ import {
   calendarPieces,
 } from '@couple-wallet/core/transfer/calendarFile';
 import { LOG_CSV_HEADER, logCsvLine } from '@couple-wallet/core/transfer/logCsv';
-import { readPages } from '../sync/reads.js';
+import { readPages, readerOf } from '../sync/reads.js';
 
 const LONGEST_TURN_MS = 5;
 
-const parse = (bodies) => bodies.map((body) => JSON.parse(body));
 const isOfSeries = ({ repeat, seriesId }) => repeat || seriesId;
 
 /** Joins a file's pieces into chunks, and lets other requests be answered between them. */
@@ -30,20 +29,19 @@ async function* inTurns(pieces) {
 
 const streamOf = (pieces) => Readable.from(inTurns(pieces), { objectMode: false });
 
-async function* csvPieces(db, member) {
+async function* csvPieces(reader, member) {
   yield LOG_CSV_HEADER;
-  for await (const bodies of readPages(db, member, 'logs')) {
-    const own = parse(bodies).filter(({ userId }) => userId === member.user.id);
+  for await (const logs of readPages(reader, member, 'logs')) {
+    const own = logs.filter(({ userId }) => userId === member.user.id);
     yield* own.map(logCsvLine);
   }
 }
 
-async function* icsPieces(db, member, now) {
+async function* icsPieces(reader, member, now) {
   yield CALENDAR_START;
   // A series is written together with its changed occurrences, so they wait for the last page.
   const waiting = [];
-  for await (const bodies of readPages(db, member, 'events')) {
-    const events = parse(bodies);
+  for await (const events of readPages(reader, member, 'events')) {
     const single = events.filter((event) => !isOfSeries(event));
     waiting.push(...events.filter(isOfSeries));
     yield* calendarPieces(single, { now });
@@ -53,8 +51,8 @@ async function* icsPieces(db, member, now) {
 }
 
 /** The member's own logs as a stream of CSV. */
-export const exportLogs = ({ database }, member) => streamOf(csvPieces(database.db, member));
+export const exportLogs = (context, member) => streamOf(csvPieces(readerOf(context), member));
 
 /** The couple's dates as a stream of iCalendar. */
-export const exportEvents = ({ database, now }, member) =>
-  streamOf(icsPieces(database.db, member, now()));
+export const exportEvents = (context, member) =>
+  streamOf(icsPieces(readerOf(context), member, context.now()));

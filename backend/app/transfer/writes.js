@@ -1,8 +1,8 @@
 /** Previews or stores what was read from a file. Storing decides anew under the couple's lock. */
 import { logId } from '@couple-wallet/core/records/ids';
-import { refuseIfCoupleChanged } from '../couples/reads.js';
+import { refuseIfCoupleChanged } from '../sync/members.js';
 import { readPeriodLogs } from '../health/reads.js';
-import { readByIds, readOne } from '../sync/reads.js';
+import { readByIds, readOne, readerOf } from '../sync/reads.js';
 import { writeInBatches } from '../sync/writes.js';
 import { describeEntry, matchEntries, planEvents, possibleIds } from './events/plan.js';
 import { planLogs } from './logs/plan.js';
@@ -10,15 +10,19 @@ import { planLogs } from './logs/plan.js';
 // What she types always beats an import, even if it waits on an offline phone and arrives later.
 const BEFORE_ANY_TYPING = new Date(0).toISOString();
 
-/** Runs `work(db, member, store)`. In a preview, `store` saves nothing. */
+/** Runs `work(reader, member, store)`. In a preview, `store` saves nothing. */
 const previewOrStore = (context, member, writer, preview, work) =>
-  preview ? work(context.database.db, member, () => {}) : writeInBatches(context, writer, work);
+  preview
+    ? work(readerOf(context), member, () => {})
+    : writeInBatches(context, writer, (tx, locked, store) =>
+        work(readerOf(context, tx), locked, store),
+      );
 
 /** Sets whether she shares her history, unless `share` is left out. Returns whether she does. */
-async function settleSharing(db, member, share, store) {
+async function settleSharing(reader, member, share, store) {
   const { user, coupleId } = member;
   if (!coupleId) return false;
-  const { historySharedWith } = JSON.parse(await readOne(db, member, 'tracking', user.id));
+  const { historySharedWith } = await readOne(reader, member, 'tracking', user.id);
   const wasShared = historySharedWith === coupleId;
   if (share === undefined || share === wasShared) return wasShared;
   const fields = { historySharedWith: share ? coupleId : null };
@@ -33,11 +37,13 @@ async function settleSharing(db, member, share, store) {
 export function importLogs(context, asked, { batches, ...read }, { preview, restore, share }) {
   const { id: userId } = asked.user;
 
-  async function work(db, member, store) {
+  async function work(reader, member, store) {
     refuseIfCoupleChanged(member, { coupleId: asked.coupleId ?? 'none' });
     const { coupleId } = member;
-    const shared = await settleSharing(db, member, share, store);
-    const starts = (await readPeriodLogs(db, userId)).filter((log) => log.periodFlag === 'start');
+    const shared = await settleSharing(reader, member, share, store);
+    const starts = (await readPeriodLogs(reader, member)).filter(
+      (log) => log.periodFlag === 'start',
+    );
     const terms = {
       ownStarts: new Set(starts.map(({ day }) => day)),
       // Filling in a log that her partner reads would show them a part of the file.
@@ -47,7 +53,7 @@ export function importLogs(context, asked, { batches, ...read }, { preview, rest
     const answer = { added: 0, unchanged: 0, ...read, skipped: [...read.skipped] };
     for await (const logs of batches()) {
       const ids = new Map(logs.map(({ day }) => [day, logId(userId, day)]));
-      const held = await readByIds(db, member, 'logs', [...ids.values()]);
+      const held = await readByIds(reader, member, 'logs', [...ids.values()]);
       const plan = planLogs(logs, { ...terms, recordOn: (day) => held.get(ids.get(day)) });
       await store([
         ...plan.fresh.map((fields) => ({ kind: 'logs', fields, updatedAt: BEFORE_ANY_TYPING })),
@@ -67,7 +73,7 @@ export function importLogs(context, asked, { batches, ...read }, { preview, rest
  * @param choices `{preview, pick, today}`
  */
 export function importEvents(context, asked, { batches, skipped }, { preview, pick, today }) {
-  async function work(db, member, store) {
+  async function work(reader, member, store) {
     const answer = {
       added: 0,
       unchanged: 0,
@@ -76,7 +82,7 @@ export function importEvents(context, asked, { batches, skipped }, { preview, pi
     };
     let position = 0;
     for await (const entries of batches()) {
-      const held = await readByIds(db, member, 'events', possibleIds(entries));
+      const held = await readByIds(reader, member, 'events', possibleIds(entries));
       const matched = matchEntries(entries, held);
       const plan = planEvents(matched, pick, position);
       await store(plan.writes.map((write) => ({ kind: 'events', ...write })));

@@ -3,10 +3,10 @@ import { isMonth, monthOf } from '@couple-wallet/core/days';
 import { rule } from '@couple-wallet/core/fields';
 import { dayIn } from '@couple-wallet/core/zones';
 import * as z from 'zod/mini';
-import * as replies from '../http/replies.js';
-import { coupleFeed } from '../sync/reads.js';
+import { coupleFeed, readerOf } from '../sync/reads.js';
 import { addRecordRoutes } from '../sync/recordRoutes.js';
 import { readReport } from './reads.js';
+import * as replies from './replies.js';
 
 const month = z.string().check(rule(isMonth, 'bad_month', 'must be a month, as YYYY-MM'));
 
@@ -16,7 +16,7 @@ export async function walletRoutes(app, context) {
   const balance = { summary: 'All deposits minus all expenses', returns: replies.balance };
   app.get('/balance', { schema: balance }, async ({ member }) => {
     coupleFeed(member);
-    return { balance: member.balance };
+    return { balance: member.totals.balance ?? 0 };
   });
 
   const report = {
@@ -26,6 +26,6 @@ export async function walletRoutes(app, context) {
   };
   app.get('/report', { schema: report }, async ({ member, query }) => {
     const today = dayIn(context.now(), (member.couple ?? member.user).timezone);
-    return readReport(context.database.db, member, query.month ?? monthOf(today));
+    return readReport(readerOf(context), member, query.month ?? monthOf(today));
   });
 }

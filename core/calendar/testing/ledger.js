@@ -2,7 +2,8 @@
 import assert from 'node:assert/strict';
 import { checkWrite } from '../../records/check.js';
 import { derivedId } from '../../records/ids.js';
-import { isLive } from '../../records/kinds.js';
+import { isLive } from '../../records/record.js';
+import { KINDS } from '../../records/kinds.js';
 import { applyWrite, changedFields } from '../../records/merge.js';
 import { instantAt } from '../../zones.js';
 import { relink, saveEvent } from '../edits.js';
@@ -44,7 +45,7 @@ export class Ledger {
 
   receive(write) {
     const table = this.#tables[write.kind];
-    table.set(write.id, applyWrite(write.kind, table.get(write.id), write, ORIGIN));
+    table.set(write.id, applyWrite(KINDS[write.kind], table.get(write.id), write, ORIGIN));
     this.#events = [...this.#tables.events.values()].filter(isLive);
   }
 
@@ -60,7 +61,7 @@ export class Ledger {
     const context = { ...ORIGIN, current, now: this.now, timezone: TOKYO };
     const { fields, problems } = checkWrite(kind, values, context);
     assert.deepEqual(problems, []);
-    const changes = current ? changedFields(kind, current, fields) : fields;
+    const changes = current ? changedFields(KINDS[kind], current, fields) : fields;
     const backdated = !this.#tables[kind].has(key) && { updatedAt };
     this.#send({ kind, id: key, action: 'save', fields: changes, ...backdated });
     return this.read(kind, key);

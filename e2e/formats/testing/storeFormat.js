@@ -6,7 +6,8 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { KINDS, contentOf } from '@couple-wallet/core/records/kinds';
+import { KINDS } from '@couple-wallet/core/records/kinds';
+import { contentOf } from '@couple-wallet/core/records/record';
 import { seedSampleCouple } from '../../../backend/demo/seedCouple.js';
 import { startServer } from '../../../backend/testing/startServer.js';
 import { databaseFile } from '../../../backend/backups/dataFolder.js';

@@ -57,11 +57,11 @@ export class VirtualPhone {
     if (network === 'offline') throw cut;
     this.calls.push(options);
     const server = this.reroute ?? connection.server;
-    const onServerTime = (time) => {
+    const onReply = (stamp) => {
       this.onArrival();
-      connection.onServerTime(time);
+      connection.onReply(stamp);
     };
-    const reply = request({ ...connection, server, onServerTime }, options);
+    const reply = request({ ...connection, server, onReply }, options);
     this.#inFlight.add(reply);
     const body = await reply.finally(() => this.#inFlight.delete(reply));
     if (network === 'deaf' && options.method) throw cut;
@@ -76,6 +76,8 @@ export class VirtualPhone {
       request: this.#request,
       newId: randomUUID,
       now: () => this.now() + this.clockError,
+      uptime: () => performance.now(),
+      whenIdle: () => new Promise((resolve) => setTimeout(resolve)),
       device: { isActive: () => this.polling, watch: (listeners) => (this.device = listeners) },
       defaultServer: this.server,
     });
@@ -94,7 +96,7 @@ export class VirtualPhone {
   async restart() {
     await this.kill();
     await this.start();
-    await this.store.save([]);
+    await this.store.loadAll();
   }
 
   async signIn({ email, password }) {
@@ -117,6 +119,13 @@ export class VirtualPhone {
     const { records, problems } = await this.store.save([{ kind, id, values }]);
     if (problems.length > 0) throw problems[0];
     return records[0];
+  }
+
+  /** Makes a named change that must not be refused: `{result, undo}`. */
+  async change(name, args, options) {
+    const { problems, ...outcome } = await this.store.change(name, args, options);
+    if (problems.length > 0) throw problems[0];
+    return outcome;
   }
 
   list(kind) {

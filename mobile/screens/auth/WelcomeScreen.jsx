@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Stack } from '@/components/Stack';
-import { signIn, useSessionExpired } from '@/hooks/account';
+import { signIn, useEndedSession } from '@/hooks/account';
 import { useForm } from '@/hooks/form';
 import { phoneBrowser } from '@/hooks/homeScreen';
 import { useText } from '@/locales';
@@ -16,7 +16,7 @@ import { EmailField, PasswordField, Submit, checkedBy } from './parts';
 
 export function WelcomeScreen({ email, go }) {
   const { t } = useText();
-  const expired = useSessionExpired();
+  const expired = useEndedSession()?.reason === 'expired';
   const password = useRef(null);
   const form = useForm({
     initial: { email, password: '' },

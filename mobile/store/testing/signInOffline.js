@@ -1,5 +1,6 @@
 /** Starts the real store under Jest from a filled cache, as a phone that has no network. */
 import { logId } from '@couple-wallet/core/records/ids';
+import { KINDS } from '@couple-wallet/core/records/kinds';
 import { applyWrite } from '@couple-wallet/core/records/merge';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openCache } from '@/services/cache';
@@ -16,8 +17,9 @@ const SERVER = 'http://127.0.0.1:4300';
 export async function startSignedOut() {
   jest.spyOn(device, 'isActive').mockReturnValue(false);
   jest.spyOn(device, 'watch').mockImplementation(() => {});
-  await appStore.prepareWipe()();
+  const { scope } = appStore.state.getState();
   await appStore.stop();
+  if (scope) await openCache(scope).wipe();
   await AsyncStorage.clear();
   await appStore.start();
 }
@@ -35,7 +37,10 @@ export async function signInOffline({ me, records = {}, prediction = null }) {
       const id = given ?? (kind === 'logs' ? logId(userId, fields.day) : newId());
       const write = { id, action: 'save', fields, updatedAt: '2020-01-01T00:00:00.000Z' };
       const origin = { userId, coupleId: me.couple?.id ?? null };
-      replica.confirm(kind, id, { ...applyWrite(kind, undefined, write, origin), revision: 1 });
+      replica.confirm(kind, id, {
+        ...applyWrite(KINDS[kind], undefined, write, origin),
+        revision: 1,
+      });
     }
   }
   const session = { server: SERVER, token: 'token', me, clockOffset: 0 };
@@ -43,5 +48,6 @@ export async function signInOffline({ me, records = {}, prediction = null }) {
   await saveCache(openCache(scopeOf(session)), () => ({ replica, position }), { afresh: true });
   await AsyncStorage.setItem('session', JSON.stringify(session));
   await appStore.start();
+  await appStore.loadAll();
   await appStore.save([]);
 }

@@ -3,7 +3,7 @@ import { occurrenceOn, repeatsOn } from '@couple-wallet/core/calendar/occurrence
 import { ownDayOf } from '@couple-wallet/core/calendar/when';
 import { addDays, daysBetween } from '@couple-wallet/core/days';
 import { checkWrite } from '@couple-wallet/core/records/check';
-import { contentOf } from '@couple-wallet/core/records/kinds';
+import { contentOf } from '@couple-wallet/core/records/record';
 import { OWN_PROPERTIES } from '@couple-wallet/core/transfer/calendarFile';
 import { Skip, refuseIfTooMany } from '../refusals.js';
 import { propertiesOf, valueOf } from './components.js';

@@ -1,7 +1,7 @@
 /** Decides which of a file's events are written, given those that the couple already has. */
 import { readRule, untilDayOf } from '@couple-wallet/core/calendar/rule';
 import { derivedId, occurrenceId } from '@couple-wallet/core/records/ids';
-import { isLive } from '@couple-wallet/core/records/kinds';
+import { isLive } from '@couple-wallet/core/records/record';
 import { isTicked } from '@couple-wallet/core/transfer/ticks';
 import { exportedIdOf } from '@couple-wallet/core/transfer/uids';
 import { skippedAt } from '../refusals.js';

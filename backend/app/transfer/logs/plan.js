@@ -2,7 +2,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { SHORTEST_CYCLE } from '@couple-wallet/core/cycle/cycles';
 import { addDays } from '@couple-wallet/core/days';
-import { isLive } from '@couple-wallet/core/records/kinds';
+import { isLive } from '@couple-wallet/core/records/record';
+import { KINDS } from '@couple-wallet/core/records/kinds';
 import { stampOf } from '@couple-wallet/core/records/merge';
 import { skippedAt } from '../refusals.js';
 
@@ -21,7 +22,7 @@ function withoutSecondStart(log, ownStarts) {
 }
 
 function fieldsToFill(log, held) {
-  const isBlank = (field) => stampOf('logs', held, field) === '';
+  const isBlank = (field) => stampOf(KINDS.logs, held, field) === '';
   const fills = (field) => isBlank(field) && isBlank(DESCRIBES[field] ?? field);
   return Object.fromEntries(Object.entries(log).filter(([field]) => fills(field)));
 }

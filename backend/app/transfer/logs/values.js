@@ -1,5 +1,6 @@
 /** Reads single values as other apps write them and people type them, in English or Japanese. */
-import { logSchema } from '@couple-wallet/core/cycle/schemas';
+import { KINDS } from '@couple-wallet/core/records/kinds';
+import { schemasOf } from '@couple-wallet/core/records/schemas';
 import { parseTemperature } from '@couple-wallet/core/cycle/temperature';
 import { checkInput } from '@couple-wallet/core/fields';
 import { foldForSearch } from '@couple-wallet/core/text';
@@ -79,13 +80,14 @@ export function readCelsius(value) {
   const typed = String(value).normalize('NFKC').trim();
   const number = parseTemperature(typed.replace(/(°?[cf]|度|°)$/i, ''));
   const celsius = number >= LOWEST_FAHRENHEIT ? (number - 32) / 1.8 : (number ?? NaN);
-  const { value: checked } = checkInput(logSchema.shape.basalTemp, celsius);
+  const { value: checked } = checkInput(schemasOf(KINDS.logs).whole.shape.basalTemp, celsius);
   if (checked === undefined) throw new Skip('bad_temperature', { value: quote(value) });
   return checked;
 }
 
 /** The note, if a log can hold it. */
 export function checkNote(note) {
-  if (checkInput(logSchema.shape.note, note).problems.length > 0) throw new Skip('bad_note');
+  if (checkInput(schemasOf(KINDS.logs).whole.shape.note, note).problems.length > 0)
+    throw new Skip('bad_note');
   return note;
 }

@@ -2,14 +2,16 @@
  * A member: a user with all that decides what they may see, read in one statement.
  * - `user`, `couple`, `partner`: as in `GET /me`.
  * - `coupleId`: the couple's id once it has two members, else null.
- * - `heads`: `{own, shared}`, the last commit of the user's feed and of the couple's.
- * - `balance`, and the tracker's stored `prediction` as JSON text.
+ * - `heads`: `{own, shared}`, the last commit and the sums of the user's feed and the couple's.
+ * - `totals`: the couple's running sums by name.
+ * - `prediction`: the tracker's stored one, as JSON text.
  */
 import { Problem } from '@couple-wallet/core/problem';
 import { KINDS } from '@couple-wallet/core/records/kinds';
 import { isSqlite, prepared } from '../db/prepared.js';
 
 const PERSON = ['id', 'displayName', 'isTracker', 'timezone', 'prediction'];
+const HEAD = ['revision', 'tag', 'totals', 'bytes', 'dueAt'];
 
 const members = (db) =>
   db
@@ -34,31 +36,35 @@ const members = (db) =>
         user: [...PERSON, 'email', 'createdAt'],
         partner: PERSON,
         couple: ['id', 'status', 'creatorId', 'joinerId', 'createdAt', 'linkedOn'],
-        own: ['revision', 'tag'],
-        shared: ['revision', 'tag', 'balance'],
+        own: HEAD,
+        shared: HEAD,
         invite: ['code', 'expiresAt'],
         settings: ['body'],
       }).flatMap(([table, columns]) => columns.map((c) => `${table}.${c} as ${table}_${c}`)),
     );
 
-const rowsById = prepared((db, $) => members(db).where('user.id', '=', $.userId));
-const rowsBySession = prepared((db, $) =>
+const rowsById = prepared((db, value) => members(db).where('user.id', '=', value('userId')));
+const rowsBySession = prepared((db, value) =>
   members(db).where(
     'user.id',
     '=',
-    db.selectFrom('sessions').select('userId').where('tokenHash', '=', $.tokenHash),
+    db.selectFrom('sessions').select('userId').where('tokenHash', '=', value('tokenHash')),
   ),
 );
 
 // In the order of their ids, so that two transactions cannot wait for each other.
-const lockHouseholds = prepared((db, $) =>
+const lockHouseholds = prepared((db, value) =>
   db
     .selectFrom('users')
     .select('id')
     .where(({ eb, or }) =>
       or([
-        eb('id', 'in', [$.userId, $.otherId]),
-        eb('coupleId', '=', db.selectFrom('users').select('coupleId').where('id', '=', $.userId)),
+        eb('id', 'in', [value('userId'), value('otherId')]),
+        eb(
+          'coupleId',
+          '=',
+          db.selectFrom('users').select('coupleId').where('id', '=', value('userId')),
+        ),
       ]),
     )
     .orderBy('id')
@@ -82,12 +88,25 @@ function coupleIn(row) {
   };
 }
 
+/** A feed's head, from its row. */
+export const headIn = ({ id, totals, ...head }) => ({
+  ...head,
+  feed: id,
+  totals: JSON.parse(totals ?? '{}'),
+});
+
+/** The refusal for a session that has ended, or never was. */
+export const signedOut = () => new Problem('unauthorized', 'Sign in again');
+
 function memberIn(row) {
   if (!row) return undefined;
   const coupleId = row.partner_id && row.couple_id;
   const trackersPrediction = row.user_isTracker
     ? row.user_prediction
     : row.partner_isTracker && row.partner_prediction;
+  const headOf = (table, id) =>
+    headIn({ id, ...Object.fromEntries(HEAD.map((name) => [name, row[`${table}_${name}`]])) });
+  const shared = headOf('shared', coupleId);
   return {
     user: {
       id: row.user_id,
@@ -106,11 +125,8 @@ function memberIn(row) {
       timezone: row.partner_timezone,
     },
     coupleId,
-    heads: {
-      own: { feed: row.user_id, revision: row.own_revision, tag: row.own_tag },
-      shared: { feed: coupleId, revision: row.shared_revision, tag: row.shared_tag },
-    },
-    balance: row.shared_balance,
+    heads: { own: headOf('own', row.user_id), shared },
+    totals: shared.totals,
     prediction: trackersPrediction || 'null',
   };
 }
@@ -134,12 +150,6 @@ export async function lockMember(tx, userId, otherId = userId) {
 
 /** The body of `GET /me`. */
 export const meOf = ({ user, couple, partner }) => ({ user, couple, partner });
-
-/** The prediction as the API gives it, or null. */
-export function predictionOf({ prediction, coupleId }) {
-  const estimate = JSON.parse(prediction);
-  return estimate && { coupleId, ...estimate };
-}
 
 /** Refuses a write that was made, by its Couple-Id header, in another couple than the present. */
 export function refuseIfCoupleChanged(member, { coupleId }) {

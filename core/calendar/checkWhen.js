@@ -1,44 +1,9 @@
-/** What a date may hold. */
-import * as z from 'zod/mini';
+/** The check of a date's times and repeat, which go together. */
 import { daysBetween } from '../days.js';
-import { day, id, instant, text, wholeNumber, yen, zone } from '../fields.js';
 import { Problem } from '../problem.js';
 import { EVENT_LIMITS, WHEN_FIELDS } from './defaults.js';
 import { checkRepeat } from './repeat.js';
 import { readRule, writeRule } from './rule.js';
-
-const MOST_FLIPS = 1_000_000;
-
-export const eventSchema = z.object({
-  title: text(EVENT_LIMITS.title, { required: true }),
-  place: text(EVENT_LIMITS.place),
-  memo: text(EVENT_LIMITS.memo),
-  startsAt: z.nullable(instant),
-  endsAt: z.nullable(instant),
-  timezone: z.nullable(zone),
-  startDay: z.nullable(day),
-  endDay: z.nullable(day),
-  repeat: z.nullable(text(500)),
-  emoji: text(1),
-  budget: z.nullable(yen),
-  checklist: z
-    .array(
-      z.object({
-        text: text(EVENT_LIMITS.checklistItem, { required: true }),
-        done: z.boolean(),
-        flips: z.optional(wholeNumber(0, MOST_FLIPS)),
-      }),
-    )
-    .check(z.maxLength(EVENT_LIMITS.checklist)),
-  anniversary: z.boolean(),
-  cancelled: z.boolean(),
-  rating: z.nullable(wholeNumber(1, 5)),
-  memory: text(EVENT_LIMITS.memory),
-  seriesId: z.nullable(id),
-  occurrenceDay: z.nullable(day),
-  skipped: z.boolean(),
-  sourceUid: z.nullable(text(255)),
-});
 
 const NO_WHEN = Object.fromEntries(WHEN_FIELDS.map((field) => [field, null]));
 
@@ -57,7 +22,7 @@ function checkLength(start, end, field) {
 }
 
 /** Completes a write that touches a date's times into one whole, consistent group. */
-export function settleEvent(fields, { current, timezone }) {
+export function checkWhen(fields, { current, timezone }) {
   if (!WHEN_FIELDS.some((field) => field in fields)) return fields;
   refuseIf(fields.startsAt && fields.startDay, 'bad_value', 'startDay', 'cannot go with startsAt');
   const { startsAt, endsAt, startDay, endDay, repeat, ...rest } = { ...current, ...fields };

@@ -1,0 +1,9 @@
+/** The tables of accounts. */
+
+/** What a backup copies, each after the tables that it points to. */
+export const backedUpTables = [];
+
+/** What a restore empties. */
+export const sessionTables = [];
+
+export async function up() {}

@@ -1,0 +1,2 @@
+/** This feature's named changes. */
+export default {};

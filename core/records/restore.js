@@ -1,0 +1,77 @@
+/** Takes back a record that a phone holds and a restored server has lost. */
+import { applyWrite, followedLater, stampOf, writesToRestore } from './merge.js';
+import { contentOf, isBlank, isLive, viewOf } from './record.js';
+import { checkFields, parse, schemasOf } from './schemas.js';
+
+function restoreTombstone(records, kind, held, before) {
+  const definition = records.kinds[kind];
+  const [write] = writesToRestore(definition, held, before);
+  if (!write || definition.single) return;
+  const updatedAt = records.stampFor(write.updatedAt, before);
+  if (before) {
+    records.store(kind, before, applyWrite(definition, before, { ...write, updatedAt }), {});
+    return;
+  }
+  const { userId, coupleId } = records.originOf(kind);
+  const owner = definition.owner === 'user' && { userId };
+  const { id } = held;
+  records.draft.put(kind, id, { id, coupleId, ...owner, updatedAt, deletedAt: updatedAt });
+}
+
+/** The edits that led to it are merged as any are, and it stands only if none has come since. */
+function restoreRuleDeletion(records, kind, { deletedAt, deletedByRule, ...held }) {
+  const hasContent = Object.keys(held.stamps).length > 0;
+  if (hasContent) restoreRecord(records, kind, held);
+  const { updatedAt } = records.find(kind, held.id);
+  const { filledPiecemeal, defaults } = records.kinds[kind];
+  const mayGo = filledPiecemeal
+    ? isBlank({ defaults }, records.find(kind, held.id))
+    : updatedAt <= held.updatedAt;
+  if (mayGo) records.followRemove(kind, held.id);
+}
+
+function checkedContent(records, definition, held) {
+  const { now, timezone, user } = records;
+  const content = parse(schemasOf(definition).stored, contentOf(held));
+  checkFields(definition, content, { now, timezone, userId: user.id });
+  return content;
+}
+
+/** Merges a held record or tombstone into the stored one, with its own stamps. */
+export function restoreRecord(records, kind, held) {
+  const definition = records.kinds[kind];
+  const { id, stamps, authors, updatedAt, updatedBy, followedAt } = held;
+  const before = records.toWrite(kind, id);
+  if (held.deletedByRule && isLive(before)) return restoreRuleDeletion(records, kind, held);
+  if (held.deletedAt) return restoreTombstone(records, kind, held, before);
+  const view = before && viewOf(definition, before, records.user.id);
+  const isHidden = view === null || view?.withheld;
+  if (isHidden || definition.restorable === false || (definition.single && !before)) return;
+
+  const content = checkedContent(records, definition, held);
+  if (definition.filledPiecemeal && definition.idOf(content, records.user.id) !== id) return;
+  const origin = records.originOf(kind, held.createdBy);
+  if (definition.owner === 'user' && held.coupleId !== origin.coupleId) origin.coupleId = null;
+  const writes = writesToRestore(definition, { id, ...content, stamps, updatedAt }, before);
+  let record = writes.reduce(
+    (merged, write) =>
+      applyWrite(
+        definition,
+        merged,
+        { ...write, updatedAt: records.stampFor(write.updatedAt, before) },
+        origin,
+      ),
+    before,
+  );
+  if (!isLive(record)) return;
+  if (record.updatedAt === updatedAt && writes.length > 0) {
+    record = { ...record, ...(updatedBy && { updatedBy }), ...(authors && { authors }) };
+  }
+  if (followedLater(held, record)) {
+    const asOld = ([field]) =>
+      stampOf(definition, held, field) === stampOf(definition, record, field);
+    record = { ...record, ...Object.fromEntries(Object.entries(content).filter(asOld)) };
+    record.followedAt = records.stampFor(followedAt);
+  }
+  records.store(kind, before, record, Object.assign({}, ...writes.map(({ fields }) => fields)));
+}

@@ -1,0 +1,2 @@
+/** This feature's kinds of record. */
+export default {};

@@ -1,0 +1,87 @@
+/**
+ * Sessions that are over on this device but not yet done with:
+ * - `expired`: the server ended it. Its cache and queue wait for the same user to sign in again.
+ * - `deleted`: its account is gone and its data wiped, which the sign-in screen says.
+ * - `signedOut`: its token has yet to be revoked.
+ * Each is `{reason, server, me, unsent?, token?}`.
+ */
+
+const KEY = 'formerSessions';
+
+const sameUser = (a, b) => a.server === b.server && a.me.user.id === b.me.user.id;
+
+/**
+ * @param wipe removes a session's data from the device
+ * @param onChange takes the latest that the sign-in screen should explain, or null
+ */
+export function createFormerSessions({ storage, call, wipe, onChange }) {
+  let sessions = [];
+  let checking = null;
+
+  async function set(next) {
+    sessions = next;
+    const { reason, me, unsent } = sessions.findLast(({ token }) => !token) ?? {};
+    onChange(reason ? { reason, email: me.user.email, unsent } : null);
+    const saving =
+      next.length > 0 ? storage.setItem(KEY, JSON.stringify(next)) : storage.removeItem(KEY);
+    await saving.catch(() => {});
+  }
+
+  const remove = (session) => set(sessions.filter((each) => each !== session));
+
+  async function check(session) {
+    const { reason, server, me, token } = session;
+    if (reason === 'signedOut') {
+      await call({ server, token }, { method: 'POST', url: '/auth/logout' }).catch((problem) => {
+        if (problem.status !== 401) throw problem;
+      });
+      await remove(session);
+    } else if (reason === 'expired') {
+      // A 401 alone may be a restore, after which this copy is the one that matters.
+      const { departed } = await call({ server }, { url: `/departures/${me.user.id}` });
+      if (!departed || !sessions.includes(session)) return;
+      await wipe(session);
+      await set(
+        sessions.map((each) =>
+          each === session ? { ...each, reason: 'deleted', unsent: 0 } : each,
+        ),
+      );
+    }
+  }
+
+  return {
+    async load() {
+      const stored = await storage
+        .getItem(KEY)
+        .then(JSON.parse)
+        .catch(() => null);
+      if (stored || sessions.length > 0) await set(stored ?? []);
+    },
+
+    /** Notes a session's end. */
+    add({ server, me: { user } }, details) {
+      const session = { server, me: { user: { id: user.id, email: user.email } }, ...details };
+      return set([...sessions.filter((each) => each.token || !sameUser(each, session)), session]);
+    },
+
+    /** Asks the server what is still open. Whatever it cannot answer now is asked again later. */
+    check() {
+      const checkAll = () => Promise.allSettled(sessions.map(check));
+      return (checking = (checking ?? Promise.resolve()).then(checkAll));
+    },
+
+    /**
+     * Drops what a new session makes needless, and returns the expired ones of another account with
+     * its address: a restore lost that account, and its owner has signed up again.
+     */
+    async supersede(session) {
+      const isReplaced = ({ reason, server, me }) =>
+        reason === 'expired' &&
+        server === session.server &&
+        me.user.email === session.me.user.email;
+      const lost = sessions.filter((each) => isReplaced(each) && !sameUser(each, session));
+      await set(sessions.filter((each) => each.reason !== 'deleted' && !isReplaced(each)));
+      return lost;
+    },
+  };
+}
