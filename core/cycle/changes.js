@@ -1,2 +1,114 @@
-/** This feature's named changes. */
-export default {};
+/** The named changes of health: a day's log, periods, imports and her own signs. */
+import { VALUE_NAMES, audienceOf, isBlank, stricter } from './audience.js';
+import { LOG_DEFAULTS, SIGN_NAME_LIMIT } from './defaults.js';
+import {
+  applyPeriodEdits,
+  audienceArg,
+  logsNear,
+  nearbyArg,
+  periodChanges,
+  resolveNearby,
+} from './periodChanges.js';
+import { NO_CYCLE_ANSWERS, handOverStart, markPeriod } from './periods.js';
+import {
+  audienceFromScreen,
+  logOnDay,
+  removeIfBlank,
+  saveImportedLog,
+  saveValues,
+} from './writeLog.js';
+
+// What she types always beats an import, even if it waits on an offline phone and arrives later.
+const BEFORE_ANY_TYPING = new Date(0).toISOString();
+const NOBODY = { coupleId: null, hiddenBy: ['historySharedWith'] };
+
+/** If a start has just been taken away, its period's next day becomes the start. */
+function keepPeriodStarted(records, before) {
+  const flag = before && (logOnDay(records, before.day)?.periodFlag ?? 'none');
+  if (before?.periodFlag !== 'start' || flag !== 'none') return;
+  const logs = logsNear(records, before.day);
+  applyPeriodEdits(records, handOverStart(before, logs), logs);
+}
+
+export default {
+  ...periodChanges,
+
+  /** The log's form: the fields that she changed, and the audience that it named for each. */
+  saveLog: {
+    kind: 'logs',
+    args: (f) => ({
+      day: f.day,
+      fields: f.fieldsOf('logs'),
+      audiences: f.z.partialRecord(f.z.enum(VALUE_NAMES), audienceArg(f)),
+      nearby: nearbyArg(f),
+    }),
+    run(records, { day, fields: sent, audiences, nearby }) {
+      const before = logOnDay(records, day);
+      const fields = { ...sent, day };
+      const audienceFor = (name) => audienceFromScreen(records, audiences[name] ?? NOBODY);
+      if (!before && isBlank({ ...LOG_DEFAULTS, ...fields })) return;
+
+      if (fields.periodFlag === 'start' && before?.periodFlag !== 'start') {
+        const logs = logsNear(records, day);
+        const edits = markPeriod(resolveNearby({ first: day }, nearby, logs), logs);
+        applyPeriodEdits(records, edits, logs, audienceFor('periodFlag'));
+        delete fields.periodFlag;
+      } else if (before?.periodFlag === 'start' && (fields.periodFlag ?? 'start') !== 'start') {
+        Object.assign(fields, NO_CYCLE_ANSWERS);
+      }
+      saveValues(records, fields, audienceFor);
+
+      // "Disturbed" has no audience of its own, so said in private it takes the reading with it.
+      if (before && 'tempDisturbed' in fields && !('basalTemp' in fields)) {
+        saveValues(records, { day, basalTemp: before.basalTemp }, (name) =>
+          stricter(audienceFor(name), audienceOf(before, name)),
+        );
+      }
+      keepPeriodStarted(records, before);
+      removeIfBlank(records, day);
+    },
+  },
+
+  /** Deletes a day's log. What another device wrote on it later stays, and only that. */
+  clearDay: {
+    kind: 'logs',
+    args: ({ day }) => ({ day }),
+    run(records, { day }) {
+      const before = logOnDay(records, day);
+      if (!before) return;
+      if (before.updatedAt > records.at) {
+        const { notePrivate, ...blanks } = LOG_DEFAULTS;
+        saveValues(records, { day, ...blanks }, () => undefined);
+        removeIfBlank(records, day);
+      } else {
+        records.remove('logs', before.id);
+      }
+      keepPeriodStarted(records, before);
+    },
+  },
+
+  /** Stores logs from a file. Unless `backdated`, they also bring back days that she cleared. */
+  importLogs: {
+    kind: 'logs',
+    args: ({ z, day, fieldsOf }) => ({
+      logs: z.array(z.extend(fieldsOf('logs'), { day })),
+      backdated: z.boolean(),
+    }),
+    run(records, { logs, backdated }) {
+      for (const log of logs) {
+        saveImportedLog(records, log, backdated ? { at: BEFORE_ANY_TYPING } : {});
+      }
+    },
+  },
+
+  /** Adds one of her own signs, or offers an archived one again. Its id is from `signIdFor`. */
+  addSign: {
+    kind: 'signs',
+    args: ({ id, text }) => ({ id, name: text(SIGN_NAME_LIMIT, { required: true }) }),
+    run(records, { id, name }) {
+      const sign = records.get('signs', id);
+      if (!sign) records.save('signs', id, { name });
+      else if (sign.archived) records.save('signs', id, { archived: false });
+    },
+  },
+};

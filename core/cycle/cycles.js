@@ -52,6 +52,13 @@ export function recentCycles(cycles) {
   return averaged.length < CYCLES_AVERAGED ? cycles : cycles.slice(cycles.indexOf(averaged[0]));
 }
 
+/** The lengths of her last three cycles, if all of those that she has are too long to count; or null. */
+export function lengthsBeyondRule(cycles) {
+  const latest = cycles.filter(({ length, ignored }) => length && ignored !== 'paused').slice(-3);
+  const allLong = latest.length > 0 && latest.every(({ ignored }) => ignored === 'long');
+  return allLong ? latest.map(({ length }) => length) : null;
+}
+
 /** A function that gives how many days a cycle's period lasted, by the logs marked "ongoing". */
 export function periodMeasurer(logs) {
   const ongoing = new Set(logs.filter((log) => log.periodFlag === 'ongoing').map((log) => log.day));

@@ -19,6 +19,9 @@ export const MOST_SIGNS = 30;
 export const MOST_SIGNS_KEPT = 100;
 export const SIGN_NAME_LIMIT = 20;
 
+export const LOG_NOTE_LIMIT = 2000;
+export const WHAT_HELPS_LIMIT = 300;
+
 export const LOG_DEFAULTS = {
   periodFlag: 'none',
   flow: 'none',
@@ -26,6 +29,8 @@ export const LOG_DEFAULTS = {
   basalTemp: null,
   tempDisturbed: false,
   symptoms: [],
+  // The ids of her own signs.
+  signs: [],
   ovulationTest: null,
   note: '',
   notePrivate: false,
@@ -48,4 +53,11 @@ export const TRACKING_DEFAULTS = {
   // Each is `{from, to, reason}`; `to` is null while it lasts.
   pauses: [],
   askedForPastStarts: false,
+  // Her words for her partner. Each field that ends in "For" names the couple that it holds for.
+  whatHelps: '',
+  whatHelpsFor: null,
+  // The partner is told when a period starts.
+  startNoticeFor: null,
+  // She has seen the question of what she shares.
+  sharingAskedFor: null,
 };

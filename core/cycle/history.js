@@ -4,6 +4,7 @@ import { mean, meanDays } from './averages.js';
 import { CYCLES_AVERAGED, averagedCycles, logsInCycle } from './cycles.js';
 import { SYMPTOMS } from './defaults.js';
 import { expectedLength } from './prediction.js';
+import { signNamesOf } from './signs.js';
 
 const CYCLES_FOR_PATTERNS = 3;
 const LOW_MOOD = 2;
@@ -56,8 +57,11 @@ export function reviewEstimates(cycles) {
   };
 }
 
-const signsOf = ({ symptoms = [], mood }) =>
-  mood && mood <= LOW_MOOD ? [...symptoms, 'lowMood'] : symptoms;
+const signsOf = ({ symptoms, signs, mood }) => [
+  ...symptoms,
+  ...signs,
+  ...(mood && mood <= LOW_MOOD ? ['lowMood'] : []),
+];
 
 /** Rising numbers as runs: 1, 2, 3, 7 gives [[1, 3], [7, 7]]. */
 function runsOf(numbers) {
@@ -76,22 +80,32 @@ function usualDaysOf(counts) {
 }
 
 /**
- * On which days of the averaged cycles each symptom, and 'lowMood', fell; null before three cycles.
- * Gives `{cycles, days, signs: [{sign, counts, usualDays}]}`: `counts[0]` is how many cycles had it
- * on day 1, and `usualDays` are the runs of days on which it tends to fall.
+ * On which days of the averaged cycles each symptom, 'lowMood' and own sign fell; null before three
+ * cycles. Gives `{cycles, days, signs: [{sign, name?, counts, usualDays}]}`: `counts[0]` is how many
+ * cycles had it on day 1, and `usualDays` are the runs of days on which it tends to fall. For a sign
+ * of her own, `sign` is its id.
  */
-export function findPatterns(cycles, logs) {
+export function findPatterns(cycles, logs, ownSigns = []) {
   const averaged = averagedCycles(cycles);
   if (averaged.length < CYCLES_FOR_PATTERNS) return null;
   const days = Math.max(...averaged.map((cycle) => cycle.length));
-  const tally = new Map([...SYMPTOMS, 'lowMood'].map((sign) => [sign, Array(days).fill(0)]));
+  const names = Object.assign({}, ...logs.map((log) => signNamesOf(log, ownSigns)));
+  const known = [...SYMPTOMS, 'lowMood', ...Object.keys(names).sort()];
+  const tally = new Map(known.map((sign) => [sign, Array(days).fill(0)]));
   for (const cycle of averaged) {
     for (const log of logsInCycle(logs, cycle)) {
-      for (const sign of signsOf(log)) tally.get(sign)[daysBetween(cycle.start, log.day)] += 1;
+      for (const sign of signsOf(log).filter((sign) => tally.has(sign))) {
+        tally.get(sign)[daysBetween(cycle.start, log.day)] += 1;
+      }
     }
   }
   const signs = [...tally]
     .filter(([, counts]) => counts.some(Boolean))
-    .map(([sign, counts]) => ({ sign, counts, usualDays: usualDaysOf(counts) }));
+    .map(([sign, counts]) => ({
+      sign,
+      ...(names[sign] && { name: names[sign] }),
+      counts,
+      usualDays: usualDaysOf(counts),
+    }));
   return { cycles: averaged.length, days, signs };
 }

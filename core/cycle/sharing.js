@@ -1,67 +1,70 @@
-/** What a partner may see of the tracker's logs and settings. Anything not named here is hidden. */
-import { isLive } from '../records/record.js';
+/** The partner's copies of the tracker's logs and settings. Anything not named here is left out. */
 import { stampOf } from '../records/merge.js';
-import { LOG_DEFAULTS, LOG_GROUPS, TRACKING_DEFAULTS } from './defaults.js';
+import {
+  HISTORY_SWITCH,
+  VALUE_SWITCHES,
+  audienceOf,
+  audiencesOn,
+  fieldsOfValue,
+  isHidden,
+  valuesIn,
+} from './audience.js';
+import { LOG_DEFAULTS, TRACKING_DEFAULTS } from './defaults.js';
+import { signNamesOf } from './signs.js';
 
-const ALWAYS_SHARED = ['periodFlag', 'flow', 'ovulationTest', 'excludeCycle', 'longCycleKept'];
+const pick = (record, fields) => Object.fromEntries(fields.map((field) => [field, record[field]]));
 
-/** The fields of a log that each sharing switch governs. */
-export const SHARING_SWITCHES = {
-  shareNotes: ['note'],
-  shareMood: ['mood'],
-  shareSymptoms: ['symptoms'],
-  shareTemperature: ['basalTemp', 'tempDisturbed'],
-};
+/** The `sharing` that the rules of audience.js take. */
+export const sharingOf = ({ user, partner, couple }, tracking) => ({
+  tracking,
+  coupleId: user?.isTracker && partner ? couple.id : null,
+});
 
-const SWITCHES = Object.keys(SHARING_SWITCHES);
-
-function pick(record, fields, into = {}) {
-  for (const field of fields) into[field] = record[field];
-  return into;
-}
-
-const isFilled = (log) => (field) =>
-  Array.isArray(log[field]) ? log[field].length > 0 : log[field] !== LOG_DEFAULTS[field];
-
-// A copy is dated by its visible fields alone, so that it does not tell when a hidden one changed.
-const latestStamp = (record, fields, otherwise) =>
-  fields
-    .map((field) => stampOf({ groups: LOG_GROUPS }, record, field))
-    .reduce((a, b) => (b > a ? b : a)) || otherwise;
-
-function shownFields(log, tracking) {
-  const shown = [...ALWAYS_SHARED];
-  for (const name of SWITCHES) if (tracking[name]) shown.push(...SHARING_SWITCHES[name]);
-  return log.notePrivate ? shown.filter((field) => field !== 'note') : shown;
-}
+// A program can store a log with nothing in it, which says only that the day was logged.
+const isSharedBlank = (log, { tracking, coupleId }) =>
+  !log.notePrivate &&
+  (tracking[HISTORY_SWITCH] === coupleId || audienceOf(log, 'periodFlag').coupleId === coupleId);
 
 /**
- * The partner's copy of a log, with hidden fields at their defaults.
- * Null if the log is hidden, or if all that it holds is.
+ * The partner's copy of a log, with hidden values at their defaults; null if all of them are hidden.
+ * @param signs her own signs, whose names he learns only from a log that shows them
  */
-export function logForPartner(log, tracking, coupleId) {
-  if (!isLive(log) || !coupleId) return null;
-  if (log.coupleId !== coupleId && tracking.historySharedWith !== coupleId) return null;
-  const shown = shownFields(log, tracking);
-  if (!shown.some(isFilled(log)) && Object.keys(LOG_DEFAULTS).some(isFilled(log))) return null;
-  const { id, userId, day } = log;
-  const updatedAt = latestStamp(log, shown, `${day}T00:00:00.000Z`);
-  return pick(log, shown, { id, userId, day, coupleId, ...LOG_DEFAULTS, updatedAt, stamps: {} });
+export function logForPartner(log, sharing, signs = []) {
+  const { coupleId } = sharing;
+  if (!log || log.deletedAt || !coupleId) return null;
+  const held = valuesIn(log);
+  const audiences = audiencesOn(log, sharing);
+  const shown = held.filter((name) => !isHidden(name, audiences[name], log));
+  if (shown.length === 0 && (held.length > 0 || !isSharedBlank(log, sharing))) return null;
+  // A copy is dated by what it shows, so that it does not tell when a hidden value changed.
+  const stamps = shown.map((name) => stampOf({}, log, name));
+  const signNames = shown.includes('signs') && signNamesOf(log, signs);
+  return {
+    ...pick(log, ['id', 'userId', 'day']),
+    coupleId,
+    ...LOG_DEFAULTS,
+    ...pick(log, shown.flatMap(fieldsOfValue)),
+    ...(signNames && { signNames }),
+    updatedAt: stamps.sort().at(-1) || `${log.day}T00:00:00.000Z`,
+    stamps: {},
+  };
 }
 
 /**
- * The partner's copy of the tracker's settings: the switches, and pauses without their reasons.
+ * The partner's copy of the tracker's settings: the switches, what she chose for this couple, and
+ * pauses without their reasons.
  * @param couple `{id, linkedOn}`; earlier pauses are hidden with the rest of her history
  */
 export function trackingForPartner(tracking, couple) {
-  const sharesHistory = tracking.historySharedWith === couple.id;
-  const since = sharesHistory ? '' : couple.linkedOn;
+  const isOurs = (field) => tracking[field] === couple.id;
+  const since = isOurs(HISTORY_SWITCH) ? '' : couple.linkedOn;
   return {
     ...pick(tracking, ['id', 'userId']),
     coupleId: couple.id,
     ...TRACKING_DEFAULTS,
-    ...pick(tracking, SWITCHES),
-    historySharedWith: sharesHistory ? couple.id : null,
+    ...pick(tracking, VALUE_SWITCHES),
+    ...pick(tracking, [HISTORY_SWITCH, 'startNoticeFor', 'whatHelpsFor'].filter(isOurs)),
+    whatHelps: isOurs('whatHelpsFor') ? tracking.whatHelps : '',
     pauses: tracking.pauses
       .filter(({ to }) => !to || to >= since)
       .map(({ from, to }) => ({ from: from < since ? since : from, to, reason: '' })),

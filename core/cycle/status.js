@@ -26,28 +26,32 @@ function phaseOn(today, prediction, logs) {
 }
 
 /**
- * `{cycleDay, phase, daysLeft}`; `daysLeft` is negative once the estimate has passed.
- * @param logs her recent logs, today's included
+ * `{cycleDay, periodDay, phase, daysLeft}`. `periodDay` is null outside a period, and `daysLeft` is
+ * negative once the estimate has passed.
+ * @param logs her recent logs, today's included. Null for a partner from whom her last start is
+ *   hidden, who gets `daysLeft` alone.
  */
 export function cycleStatus(prediction, today, logs = []) {
+  const daysLeft = daysBetween(today, prediction.nextPeriodStart);
+  if (!logs) return { cycleDay: null, periodDay: null, phase: null, daysLeft };
+  const sinceStart = daysBetween(lastStartOf(prediction), today);
   // A partner in a zone further west can still be in the day before her start.
-  const cycleDay = Math.max(1, daysBetween(lastStartOf(prediction), today) + 1);
-  return {
-    cycleDay,
-    phase: phaseOn(today, prediction, logs),
-    daysLeft: daysBetween(today, prediction.nextPeriodStart),
-  };
+  const cycleDay = Math.max(1, sinceStart + 1);
+  const phase = phaseOn(today, prediction, logs);
+  const inPeriod =
+    phase === 'period' && sinceStart >= -1 && cycleDay <= prediction.currentPeriodDays;
+  return { cycleDay, periodDay: inPeriod ? cycleDay : null, phase, daysLeft };
 }
 
 /**
  * A function from a day to its estimate, or null: `{kind, distance, first, last}`. `kind` is
  * 'predicted', 'ovulation' or 'fertile', and `first` and `last` bound the stretch that holds the day.
- * @param logs her recent logs, today's included
+ * @param logs as `cycleStatus` takes
  */
 export function estimateFinder(prediction, today, logs = []) {
   if (!prediction) return () => null;
   const stretch = (kind, distance, first, last) => ({ kind, distance, first, last });
-  const rest = restOfPeriod(prediction, today, logs);
+  const rest = logs && restOfPeriod(prediction, today, logs);
   const stretches = [
     ...(rest ? [stretch('predicted', 0, ...rest)] : []),
     ...estimatedCycles(prediction, today).flatMap((cycle) => [

@@ -24,7 +24,7 @@ export const isTimeToHelp = ({ periodDay, daysLeft }) =>
   periodDay !== null || (daysLeft <= NOTICE_DAYS_AHEAD && daysLeft >= -MOST_DAYS_LATE);
 
 /**
- * The signs that usually fall on today or the next three days.
+ * Those of the patterns' signs that usually fall on today or the next three days.
  * @param patterns from `findPatterns`
  */
 export function comingSigns(patterns, prediction, today) {
@@ -37,5 +37,5 @@ export function comingSigns(patterns, prediction, today) {
     (_, ahead) => ((first + ahead - 1) % avgCycleDays) + 1,
   );
   const falls = ([from, to]) => coming.some((day) => day >= from && day <= to);
-  return patterns.signs.filter(({ usualDays }) => usualDays.some(falls)).map(({ sign }) => sign);
+  return patterns.signs.filter(({ usualDays }) => usualDays.some(falls));
 }

@@ -31,7 +31,7 @@ test('the coming signs run on into the next cycle', () => {
     { sign: 'headache', usualDays: [[25, 26]] },
     { sign: 'nausea', usualDays: [] },
   ];
-  const on = (today) => comingSigns({ signs }, prediction, today);
+  const on = (today) => comingSigns({ signs }, prediction, today).map(({ sign }) => sign);
   assert.deepEqual(on('2027-03-21'), []);
   assert.deepEqual(on('2027-03-22'), ['headache']);
   assert.deepEqual(on('2027-03-26'), ['cramps', 'headache']);

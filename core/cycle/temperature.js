@@ -1,8 +1,5 @@
-/** Basal temperatures: reading what was typed, finding a shift, and the estimate that follows. */
-import { addDays, daysBetween } from '../days.js';
-import { meanDays } from './averages.js';
-import { averagedCycles, byDay, logsInCycle } from './cycles.js';
-import { USUAL_LUTEAL_DAYS } from './prediction.js';
+/** Basal temperatures: reading what was typed, and finding a shift. */
+import { byDay, logsInCycle } from './cycles.js';
 
 const LOW_READINGS = 6;
 // Readings are compared as whole steps of 0.05 °C, since 36.7 − 36.5 is not 0.2 in floating point.
@@ -59,24 +56,3 @@ export function findShift(logs) {
 /** A cycle's shift, or null. A paused cycle has none, as hormones and pregnancy move temperature. */
 export const shiftIn = (cycle, logs) =>
   cycle.ignored === 'paused' ? null : findShift(logsInCycle(logs, cycle));
-
-/**
- * The next start by the current cycle's shift, or null without one:
- * `{nextPeriodStart, shift, lutealDays, basedOnCycles}`.
- * @param logs must cover the current cycle and those that are averaged
- */
-export function estimateFromTemperature(cycles, logs) {
-  const shift = cycles.length > 0 && shiftIn(cycles.at(-1), logs);
-  if (!shift) return null;
-  const lengths = averagedCycles(cycles).flatMap((cycle) => {
-    const earlier = shiftIn(cycle, logs);
-    return earlier ? [daysBetween(earlier.riseDay, cycle.nextStart) + 1] : [];
-  });
-  const lutealDays = meanDays(lengths, USUAL_LUTEAL_DAYS);
-  return {
-    nextPeriodStart: addDays(shift.riseDay, lutealDays - 1),
-    shift,
-    lutealDays,
-    basedOnCycles: lengths.length,
-  };
-}

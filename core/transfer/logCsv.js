@@ -26,7 +26,7 @@ export const cellToSigns = (cell) =>
     .filter(Boolean);
 
 function cellsOf(log, signs) {
-  const whole = { signs: [], ...LOG_DEFAULTS, ...log };
+  const whole = { ...LOG_DEFAULTS, ...log };
   return {
     ...whole,
     basalTemp: whole.basalTemp?.toFixed(2),

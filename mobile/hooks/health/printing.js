@@ -1,2 +1,0 @@
-/** Printing, for screens. */
-export { printPage } from '@/services/printing';
