@@ -46,14 +46,26 @@ export default {
       'There is no cycle to count yet, so {{average}} days are assumed. From {{start}}, that gives {{next}}.',
     likely:
       'It is likely to begin within {{range}} and last about {{days}} days. The range narrows as steady cycles are logged.',
+    unshared:
+      'The last start plus the average of recent cycles gives {{next}}. The logs behind it are not shared.',
     fertile:
-      'Ovulation is placed 14 days before the next period. The window runs from five days before it to one day after.',
-    noShift:
-      'When three or four readings in a row rise above the six before them, a second estimate appears. No such shift has been seen in this cycle.',
-    shiftOwn:
-      'Readings rose above {{line}} on {{rise}}. In earlier cycles the period came {{days}} days after the day before the rise, which gives {{next}}.',
-    shiftUsual:
-      'Readings rose above {{line}} on {{rise}}. Until a whole cycle has been measured, {{days}} days from the day before the rise are assumed, which gives {{next}}.',
+      'Ovulation is placed 14 days before the next period, on {{day}}. The window runs from five days before it to one day after: {{range}}.',
+    refined: 'A sharper estimate',
+    notRefined:
+      'A second estimate appears after a positive ovulation test, or when three or four temperatures in a row rise above the six before them. This cycle has had neither.',
+    test: {
+      usual:
+        'The first positive test was on {{day}}. A period usually comes {{days}} days after one, which gives {{next}}.',
+      own: 'The first positive test was on {{day}}. By the usual time and earlier cycles ({{cycles}} counted), a period comes {{days}} days after one, which gives {{next}}.',
+      caution: 'The calendar and reminders keep to the first estimate.',
+    },
+    temperature: {
+      usual:
+        'Readings rose above {{line}} on {{day}}. A period usually comes {{days}} days after the day before the rise, which gives {{next}}.',
+      own: 'Readings rose above {{line}} on {{day}}. By the usual time and earlier cycles ({{cycles}} counted), a period comes {{days}} days after the day before the rise, which gives {{next}}.',
+      caution:
+        'How accurate this is has not been measured. The calendar and reminders keep to the first estimate.',
+    },
     used: 'Cycles used',
     ignored: 'Cycles ignored',
     review:
@@ -66,14 +78,17 @@ export default {
   },
   summary: {
     open: 'Summary for a doctor',
-    onePage: 'One page to take along',
-    text: 'Your last {{cycles}} cycles, averages, temperature rises, symptom patterns, and latest pauses with their reasons. Your notes are left out.',
+    text: 'This is what will be printed: your last {{cycles}} cycles, and the temperatures of the last three on a page of their own. Your notes are left out.',
     print: 'Print or save as PDF',
     failed: 'The print dialog could not be opened. Please try again.',
     heading: 'Menstrual cycle summary',
     averages: 'Averages',
     estimate: 'Estimated next period',
+    ownSigns: 'Own signs in these cycles',
     pauses: 'Pauses',
+    cycleFrom: 'Cycle from {{day}}',
+    key: '● reading · ○ disturbed reading · ■ period · + positive ovulation test · − negative · - - - cover line',
+    lines: { cycleDay: 'Cycle day', date: 'Date', period: 'Period', test: 'Test' },
     pair: '{{name}}: {{value}}',
     detail: '{{value}} ({{detail}})',
     columns: {

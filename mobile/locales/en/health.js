@@ -39,9 +39,26 @@ export default {
     luteal: 'Luteal phase',
     past: 'Past the estimate',
   },
-  fromTemperature: {
-    ahead: 'From temperature: period expected around {{day}}',
-    past: 'From temperature: period was expected around {{day}}',
+  periodToday: 'Period, day {{day}}',
+  refined: {
+    test: {
+      ahead: 'From the ovulation test: period expected around {{day}}, likely {{range}}.',
+      past: 'From the ovulation test: period was expected around {{day}}, likely {{range}}.',
+    },
+    temperature: {
+      ahead:
+        'From temperature: period expected around {{day}}, likely {{range}}. Its accuracy is unmeasured.',
+      past: 'From temperature: period was expected around {{day}}, likely {{range}}. Its accuracy is unmeasured.',
+    },
+  },
+  long: {
+    title: 'Recent cycles are over 60 days',
+    day: 'Cycle day {{day}}',
+    text_one:
+      'The last cycle took {{lengths}} days. Only cycles of up to 60 days are counted, so the estimate may be far off.',
+    text_other:
+      'The last cycles took {{lengths}} days. Only cycles of up to 60 days are counted, so the estimate may be far off. A doctor can say why they are long.',
+    assumed: 'By a {{days}}-day cycle',
   },
   marks: {
     period: 'Period',
@@ -64,6 +81,41 @@ export default {
     yes: 'Yes, the same period',
     no: 'No, a new period',
   },
+  began: {
+    title: 'Which day did it begin?',
+    text: 'If it began on {{first}}, the period days logged from {{earlier}} until then are taken off.',
+    on: 'It began on {{day}}',
+  },
+  early: {
+    title: 'Did a new period start?',
+    text: 'This is well before it was expected. A new period starts a new cycle and moves the estimate.',
+    yes: 'Yes, a new period',
+    no: 'No, just some bleeding',
+  },
+  help: {
+    title: 'What helps me',
+    text: '{{name}} can see this. It is shown from three days before a period is expected until it ends.',
+    unshared: '{{name}} sees these words only once you save them.',
+    suggestions: {
+      warmth: 'A warm drink',
+      dinner: 'Take care of dinner',
+      quiet: 'Let me rest',
+      company: 'Stay close',
+    },
+    for: 'What helps {{name}}',
+    coming: 'Usual for {{name}} in the next few days',
+  },
+  ownSigns: {
+    add: 'Add a sign',
+    edit: 'Change this sign',
+    name: 'Name',
+    seen: '{{name}} sees this name only on days whose signs you share, under the Symptoms switch.',
+    none: 'No signs of your own yet',
+    about: 'Add up to {{max}}, such as a medicine or acne. Each becomes a chip in the daily log.',
+    archived: 'Archived',
+    archivedHint: 'No longer offered in the log. The days that have it keep it.',
+    suggestions: { medicine: 'Painkiller', pill: 'The pill', discharge: 'Discharge', acne: 'Acne' },
+  },
   partner: {
     cycle: '{{name}}’s cycle',
     nextPeriod: '{{name}}’s next period',
@@ -82,6 +134,8 @@ export default {
     period: 'Period',
     flow: 'Flow',
     symptoms: 'Symptoms',
+    signs: 'My own signs',
+    otherSigns: 'Other signs',
     test: 'Ovulation test',
     note: 'Note',
   },
@@ -114,6 +168,8 @@ export default {
     lacksStart: 'No start is logged for this period. Predictions count from its first day.',
     mayGoOn: 'The day before was a period day. Choose “Ongoing” if this one is too.',
     notePrivate: 'Keep this note private',
+    shareDay: 'Share this day with {{name}}',
+    shareDayHint: 'Shows what was hidden here, as far as your switches allow.',
     clear: 'Clear this day',
     cleared: 'Log cleared',
   },
@@ -121,10 +177,18 @@ export default {
     all: '{{name}} can see this log.',
     part: '{{name}} can see this log, but not your {{hidden}}.',
     onlyYou: 'Only you can see this log.',
-    shareNotes: 'note',
-    shareMood: 'mood',
-    shareSymptoms: 'symptoms',
-    shareTemperature: 'temperature',
+    days: '{{name}} can see these period days.',
+    daysOnlyYou: 'Only you can see these period days.',
+    values: {
+      periodFlag: 'period day',
+      flow: 'flow',
+      ovulationTest: 'ovulation test',
+      note: 'note',
+      mood: 'mood',
+      symptoms: 'symptoms',
+      signs: 'own signs',
+      basalTemp: 'temperature',
+    },
   },
   logs: {
     title: 'Logs in {{month}}',
@@ -144,6 +208,7 @@ export default {
     period: 'Period',
     fertile: 'Fertile (est.)',
     coverLine: 'Cover line',
+    test: 'Positive test',
     disturbed: 'Disturbed',
     spoken_one: 'Temperature chart with one reading: {{latest}} on {{day}}.',
     spoken_other:
@@ -156,6 +221,7 @@ export default {
     first: 'First day',
     last: 'Last day',
     lastHint: 'Leave it empty if you only know the start.',
+    moveHint: 'Change both days to move the period with its flows.',
     saved: 'Period saved',
     remove: 'Remove this period',
     removed: 'Period removed',
@@ -209,13 +275,22 @@ export default {
   },
   sharing: {
     title: 'What I share',
-    text: '{{name}} sees your period days, flow, ovulation tests and predictions, and can change nothing. The rest is your choice.',
+    text: '{{name}} always sees the estimate, and the period days, flow and ovulation tests of shared logs, but can change nothing. The rest is your choice.',
     shareNotes: 'Notes',
     shareMood: 'Mood',
     shareSymptoms: 'Symptoms',
     shareTemperature: 'Temperature',
     history: 'Earlier and imported logs',
-    historyHint: 'Logs from before you linked, or from a file, and what is drawn from them.',
+    historyHint:
+      'What you logged before linking or while not tracking, what came from a file, and what is drawn from them.',
+    tellStart: 'Tell {{name}} when a period starts',
+    tellStartHint: 'One notice, when you log a start that is shared.',
+    operator: 'Whoever runs the server can read its database, hidden logs included.',
+    question: 'What will you share with {{name}}?',
+    questionText:
+      'New logs are shared unless you switch parts off, and earlier ones stay hidden unless you share them. {{name}} always sees the estimate. Whoever runs the server can read its database.',
+    choose: 'Choose what to share',
+    look: 'Preview {{name}}’s screen',
     withdrawn: 'What you switch off leaves {{name}}’s phone once both phones have been online.',
     preview: 'See it as {{name}} does',
     previewing: 'This is what {{name}} sees',
@@ -227,5 +302,9 @@ export const errors = {
   temperature_range: 'Enter a temperature from 35.00 to 42.00 °C.',
   day_ahead: 'Choose today or an earlier day.',
   period_too_long: 'Mark up to {{max}} days at a time.',
+  too_many_signs: 'You can have {{max}} signs at a time. Archive one first.',
+  too_many_signs_kept:
+    'You have {{max}} signs with the archived ones. Rename one of those instead.',
+  sign_exists: 'You already have a sign of this name.',
   starts_too_close: 'This is within 14 days of another start. Enter one day for each period.',
 };

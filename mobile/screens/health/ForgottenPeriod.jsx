@@ -1,6 +1,6 @@
 /** The question about a cycle so long that a period may have gone unlogged. */
+import { lengthsBeyondRule } from '@couple-wallet/core/cycle/cycles';
 import { findForgottenPeriod } from '@couple-wallet/core/cycle/forgotten';
-import { useMemo } from 'react';
 import { Notice } from '@/components/Notice';
 import { changeWithUndo } from '@/hooks/health/logging';
 import { openSheet } from '@/hooks/sheets';
@@ -11,15 +11,17 @@ import { cycleName } from './wording';
 export function ForgottenPeriod({ view: { cycles, today } }) {
   const words = useText();
   const { t } = words;
-  const found = useMemo(() => findForgottenPeriod(cycles), [cycles]);
-  if (!found) return null;
+  const found = findForgottenPeriod(cycles);
+  // Where one long cycle follows another, they are hers and nothing was forgotten.
+  if (!found || lengthsBeyondRule(cycles)?.length > 1) return null;
   const { cycle, usualDays, suggestedStart } = found;
   const answer = (name, fields) => ({
     label: t(`health.forgotten.${name}`),
     onPress: () =>
-      changeWithUndo(t(`health.forgotten.${name}Done`), [{ day: cycle.start, ...fields }]).catch(
-        showProblem,
-      ),
+      changeWithUndo(t(`health.forgotten.${name}Done`), 'answerCycle', {
+        day: cycle.start,
+        ...fields,
+      }).catch(showProblem),
   });
   return (
     <Notice

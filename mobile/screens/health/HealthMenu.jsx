@@ -2,16 +2,14 @@
 import { openPause } from '@couple-wallet/core/cycle/pauses';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
-import { useAccount } from '@/hooks/account';
 import { openSheet } from '@/hooks/sheets';
 import { showProblem } from '@/hooks/toasts';
 import { exportLogs } from '@/hooks/transfer/exports';
 import { useText } from '@/locales';
+import { openSharing } from './SharingQuestion';
 
-export function HealthMenu({ view: { mode, editable, cycles, tracking }, onPreview }) {
+export function HealthMenu({ view: { mode, editable, cycles, tracking, sharing } }) {
   const { t } = useText();
-  const { linked, user } = useAccount();
-  const share = async () => (await openSheet('healthSharing')) === 'preview' && onPreview();
   const paused = openPause(tracking.pauses);
   const ownRows = [
     cycles?.length > 0 && [
@@ -19,7 +17,9 @@ export function HealthMenu({ view: { mode, editable, cycles, tracking }, onPrevi
       'cycles.summary.open',
       () => openSheet('doctorSummary'),
     ],
-    linked && user.isTracker && ['people-outline', 'health.sharing.title', share],
+    sharing.coupleId && ['people-outline', 'health.sharing.title', openSharing],
+    sharing.coupleId && ['heart-outline', 'health.help.title', () => openSheet('whatHelps')],
+    ['pricetags-outline', 'health.fields.signs', () => openSheet('ownSigns')],
     [
       'pause-circle-outline',
       paused ? 'health.pause.resume' : 'health.pause.title',

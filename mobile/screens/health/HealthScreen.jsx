@@ -1,6 +1,6 @@
 /** The Health tab: the tracker's own records, or hers read-only for the partner. */
 import { cycleStatus } from '@couple-wallet/core/cycle/status';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState, Loading } from '@/components/EmptyState';
@@ -10,25 +10,29 @@ import { Segmented } from '@/components/Segmented';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { updateProfile, useAccount } from '@/hooks/account';
+import { endPreview, usePreviewing } from '@/hooks/health/preview';
 import { useHealthView, useRecentLogs } from '@/hooks/health/view';
 import { useAppState } from '@/hooks/records';
 import { openSheet } from '@/hooks/sheets';
 import { useComplete } from '@/hooks/sync';
 import { useTask } from '@/hooks/task';
 import { useText } from '@/locales';
+import { ComingSigns } from './ComingSigns';
 import { CycleCalendar } from './CycleCalendar';
 import { ForgottenPeriod } from './ForgottenPeriod';
 import { HealthMenu } from './HealthMenu';
 import { PeriodButton } from './PeriodButton';
+import { SharingQuestion } from './SharingQuestion';
 import { StatusCard } from './StatusCard';
 import { TemperatureSection } from './TemperatureSection';
+import { WhatHelps } from './WhatHelps';
 
-function Records({ mode, onPreview }) {
+function Records({ mode }) {
   const { t } = useText();
   const view = useHealthView(mode);
   const { today, prediction, editable } = view;
   const recentLogs = useRecentLogs(view);
-  const todaysLog = recentLogs.find((log) => log.day === today);
+  const todaysLog = recentLogs?.find((log) => log.day === today);
   const status = prediction && cycleStatus(prediction, today, recentLogs);
   return (
     <>
@@ -52,9 +56,12 @@ function Records({ mode, onPreview }) {
         </Stack>
       )}
       {editable && <ForgottenPeriod view={view} />}
+      {editable && <SharingQuestion sharing={view.sharing} />}
+      {!editable && <WhatHelps view={view} status={status} />}
+      {!editable && <ComingSigns view={view} />}
       <CycleCalendar view={view} recentLogs={recentLogs} />
       <TemperatureSection view={view} />
-      <HealthMenu view={view} onPreview={onPreview} />
+      <HealthMenu view={view} />
     </>
   );
 }
@@ -77,9 +84,32 @@ function NoTracker({ hasOwnLogs }) {
   );
 }
 
-function Content({ scrollToTop }) {
+/** The tracker's records, or with her preview on, what her partner sees of them. */
+function TrackersRecords({ scroll }) {
   const { t } = useText();
-  const { user, partner, tracker, linked } = useAccount();
+  const { partner, linked } = useAccount();
+  const previewing = usePreviewing() && linked;
+  useEffect(() => endPreview, []);
+  useEffect(() => {
+    if (previewing) scroll.current?.scrollTo({ y: 0 });
+  }, [previewing, scroll]);
+  return (
+    <>
+      {previewing && (
+        <Notice
+          icon="eye"
+          title={t('health.sharing.previewing', { name: partner.displayName })}
+          actions={[{ label: t('health.sharing.endPreview'), onPress: endPreview }]}
+        />
+      )}
+      <Records mode={previewing ? 'preview' : 'own'} />
+    </>
+  );
+}
+
+function Content({ scroll }) {
+  const { t } = useText();
+  const { user, partner, tracker } = useAccount();
   const hasOwnLogs = useAppState(({ tables }) => tables.logs.by('userId', user?.id).length > 0);
   const [chosen, setChosen] = useState(null);
   const name = partner?.displayName;
@@ -116,23 +146,7 @@ function Content({ scrollToTop }) {
       </>
     );
   }
-  const previewing = linked && chosen === 'preview';
-  function preview() {
-    setChosen('preview');
-    scrollToTop();
-  }
-  return (
-    <>
-      {previewing && (
-        <Notice
-          icon="eye"
-          title={t('health.sharing.previewing', { name })}
-          actions={[{ label: t('health.sharing.endPreview'), onPress: () => setChosen(null) }]}
-        />
-      )}
-      <Records mode={previewing ? 'preview' : 'own'} onPreview={preview} />
-    </>
-  );
+  return <TrackersRecords scroll={scroll} />;
 }
 
 /** `leading` is a back button, when there is no partner and so no tab bar. */
@@ -142,7 +156,7 @@ export default function HealthScreen({ leading }) {
   const scroll = useRef(null);
   return (
     <Screen title={t('common.tabs.Health')} leading={leading} scrollRef={scroll}>
-      {complete ? <Content scrollToTop={() => scroll.current?.scrollTo({ y: 0 })} /> : <Loading />}
+      {complete ? <Content scroll={scroll} /> : <Loading />}
     </Screen>
   );
 }

@@ -15,10 +15,10 @@ import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { makeStyles } from '@/components/theme';
 import { RADIUS, SIZE } from '@/constants/layout';
-import { changeLogs } from '@/hooks/health/logging';
 import { useHealthView } from '@/hooks/health/view';
 import { openSheet } from '@/hooks/sheets';
-import { showProblem } from '@/hooks/toasts';
+import { tellIfRefused } from '@/hooks/toasts';
+import { makeChange } from '@/hooks/writes';
 import { useText } from '@/locales';
 import { joined } from '@/locales/formats';
 import { Facts } from './Facts';
@@ -76,7 +76,9 @@ function CycleBar({ view: { today, editable }, cycle, days, periodDays, scale })
                   label={t('cycles.history.count', { name })}
                   aria-checked={!ignored}
                   onPress={() =>
-                    changeLogs([{ day: start, excludeCycle: !ignored }]).catch(showProblem)
+                    makeChange('answerCycle', { day: start, excludeCycle: !ignored }).then(
+                      tellIfRefused,
+                    )
                   }
                   style={styles.target}
                 >

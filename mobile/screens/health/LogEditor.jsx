@@ -1,7 +1,7 @@
 /** The form for one day's log. A usual morning needs only its first two fields. */
 import { byDay } from '@couple-wallet/core/cycle/cycles';
 import { FLOWS, OVULATION_TESTS, SYMPTOMS } from '@couple-wallet/core/cycle/defaults';
-import { continuesPeriod, nearbyStart } from '@couple-wallet/core/cycle/logging';
+import { continuesPeriod, nearbyStart } from '@couple-wallet/core/cycle/periods';
 import { hasTemperature } from '@couple-wallet/core/cycle/temperature';
 import { addDays } from '@couple-wallet/core/days';
 import { IconButton } from '@/components/Button';
@@ -13,12 +13,13 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Toggle } from '@/components/Toggle';
 import { useAccount } from '@/hooks/account';
-import { clearLog } from '@/hooks/health/logging';
+import { changeWithUndo } from '@/hooks/health/logging';
 import { useLogsAround } from '@/hooks/health/view';
 import { showProblem, showToast } from '@/hooks/toasts';
 import { useText } from '@/locales';
-import { Audience } from './Audience';
+import { LogAudience } from './Audience';
 import { MoodField } from './MoodField';
+import { OwnSignsField } from './OwnSignsField';
 import { useLogForm } from './logForm';
 import { formatTemperature } from './wording';
 
@@ -75,16 +76,16 @@ function TemperatureField({ view, day, form }) {
 
 export function LogEditor({ view, day, log, draft, title, close }) {
   const { t } = useText();
-  const { linked, user } = useAccount();
-  const { periodLogs, tracking } = view;
+  const { partner } = useAccount();
+  const { periodLogs, tracking, sharing, signs } = view;
   const form = useLogForm({
+    view,
     day,
     log,
     draft,
-    periodLogs,
-    onSaved() {
+    onSaved(stored) {
       close();
-      showToast(t('common.saved'));
+      if (stored) showToast(t('common.saved'));
     },
   });
   const { values } = form;
@@ -99,7 +100,11 @@ export function LogEditor({ view, day, log, draft, title, close }) {
   // Left at "None" on a hurried morning, the flag would end her period a day early.
   const mayGoOn =
     !log && values.periodFlag === 'none' && periodLogs.some((other) => other.day === dayBefore);
-  const shared = linked && user.isTracker;
+  const clear = () =>
+    changeWithUndo(t('health.form.cleared'), 'clearDay', { day }, { opened: form.opened }).then(
+      () => close(),
+      showProblem,
+    );
   return (
     <Sheet
       title={title}
@@ -110,12 +115,12 @@ export function LogEditor({ view, day, log, draft, title, close }) {
             label={t('health.form.clear')}
             icon="trash-outline"
             tone="danger"
-            onPress={() => clearLog(log).then(() => close(), showProblem)}
+            onPress={clear}
           />
         )
       }
     >
-      <Audience log={log} tracking={tracking} notePrivate={values.notePrivate} />
+      <LogAudience audiences={form.audiences} values={values} hasOwnSigns={signs.length > 0} />
       <TemperatureField view={view} day={day} form={form} />
       <MoodField {...form.field('mood')} label={t('health.fields.mood')} />
       <Segmented
@@ -137,6 +142,7 @@ export function LogEditor({ view, day, log, draft, title, close }) {
         label={t('health.fields.symptoms')}
         options={options('signs', SYMPTOMS)}
       />
+      <OwnSignsField {...form.field('signs')} signs={signs} saved={form.opened?.signs} />
       <ChipGroup
         {...form.field('ovulationTest')}
         optional
@@ -144,8 +150,16 @@ export function LogEditor({ view, day, log, draft, title, close }) {
         options={options('tests', OVULATION_TESTS)}
       />
       <Field {...form.field('note')} multiline label={t('health.fields.note')} />
-      {shared && tracking.shareNotes && (
+      {Boolean(sharing.coupleId) && tracking.shareNotes && (
         <Toggle {...form.field('notePrivate')} label={t('health.form.notePrivate')} />
+      )}
+      {form.shareable.length > 0 && (
+        <Toggle
+          label={t('health.form.shareDay', { name: partner.displayName })}
+          hint={t('health.form.shareDayHint')}
+          value={form.sharesDay}
+          onChange={form.setSharesDay}
+        />
       )}
     </Sheet>
   );

@@ -1,6 +1,6 @@
 /** The logs of the month on show, newest first. */
+import { isBlank } from '@couple-wallet/core/cycle/audience';
 import { byDay, isPeriodDay } from '@couple-wallet/core/cycle/cycles';
-import { isBlank } from '@couple-wallet/core/cycle/logging';
 import { hasTemperature } from '@couple-wallet/core/cycle/temperature';
 import { monthOf } from '@couple-wallet/core/days';
 import { memo, useState } from 'react';
@@ -14,7 +14,7 @@ import { formatTemperature, logSummary } from './wording';
 
 const SHOWN_AT_FIRST = 3;
 
-const LogRow = memo(function LogRow({ log, mode }) {
+const LogRow = memo(function LogRow({ log, signs, mode }) {
   const words = useText();
   const { t, formatDay } = words;
   return (
@@ -22,7 +22,7 @@ const LogRow = memo(function LogRow({ log, mode }) {
       tint={isPeriodDay(log) ? 'pink' : 'blue'}
       icon={isPeriodDay(log) ? 'water' : 'sunny'}
       title={formatDay(log.day, 'weekday')}
-      note={isBlank(log) ? t('health.logs.blank') : logSummary(words, log)}
+      note={isBlank(log) ? t('health.logs.blank') : logSummary(words, log, signs)}
       value={hasTemperature(log) && formatTemperature(log.basalTemp)}
       detail={log.mood && t('health.logs.mood', { mood: t(`health.moods.${log.mood}`) })}
       onPress={() => openSheet('log', { day: log.day, mode })}
@@ -60,7 +60,7 @@ export function LogList({ view, month, logs }) {
         }
       />
       {(whole ? all : all.slice(0, SHOWN_AT_FIRST)).map((log) => (
-        <LogRow key={log.day} log={log} mode={view.mode} />
+        <LogRow key={log.day} log={log} signs={view.signs} mode={view.mode} />
       ))}
       {all.length === 0 && (
         <Text variant="small" tone="muted">

@@ -18,7 +18,7 @@ function DayDetails({ view, day, log, title }) {
   const recentLogs = useRecentLogs(view);
   const estimate =
     !isPeriodDay(log) && estimateFinder(view.prediction, view.today, recentLogs)(day);
-  const lines = log ? logLines(words, log) : [];
+  const lines = log ? logLines(words, log, view.signs) : [];
   return (
     <Sheet title={title}>
       {estimate && (

@@ -8,7 +8,7 @@ import { SectionHeading } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useTemperatureEstimate } from '@/hooks/health/temperature';
+import { useRefinedEstimate } from '@/hooks/health/refined';
 import { useHealthView } from '@/hooks/health/view';
 import { useText } from '@/locales';
 import { cycleName, formatTemperature, rangeName } from './wording';
@@ -23,7 +23,7 @@ function Part({ title, text, children }) {
   );
 }
 
-function Rule({ view: { prediction, today } }) {
+function Rule({ view: { prediction, today, startHidden } }) {
   const words = useText();
   const { t } = words;
   const count = prediction.basedOnCycles;
@@ -37,40 +37,41 @@ function Rule({ view: { prediction, today } }) {
     range: rangeName(words, prediction.likelyStart, prediction.likelyEnd, today),
     days: prediction.periodDays,
   };
+  const fertile = {
+    day: words.nameDay(prediction.ovulationDay, today),
+    range: rangeName(words, prediction.fertileStart, prediction.fertileEnd, today),
+  };
+  const rule = startHidden ? 'unshared' : count > 0 ? 'average' : 'assumed';
   return (
     <>
-      <Part
-        title={t('health.nextPeriod')}
-        text={t(count > 0 ? 'cycles.method.average' : 'cycles.method.assumed', figures)}
-      >
+      <Part title={t('health.nextPeriod')} text={t(`cycles.method.${rule}`, figures)}>
         <Text variant="small">{t('cycles.method.likely', likely)}</Text>
       </Part>
-      <Part title={t('health.marks.fertile')} text={t('cycles.method.fertile')} />
+      <Part title={t('health.marks.fertile')} text={t('cycles.method.fertile', fertile)} />
     </>
   );
 }
 
-function Temperature({ view }) {
+function Refined({ view }) {
   const words = useText();
   const { t } = words;
-  const estimate = useTemperatureEstimate(view);
-  if (!estimate) {
-    return (
-      view.editable && (
-        <Part title={t('health.fields.temperature')} text={t('cycles.method.noShift')} />
-      )
-    );
-  }
-  const text = t(
-    estimate.basedOnCycles > 0 ? 'cycles.method.shiftOwn' : 'cycles.method.shiftUsual',
-    {
-      rise: words.nameDay(estimate.shift.riseDay, view.today),
-      line: formatTemperature(estimate.shift.coverLine),
-      days: estimate.lutealDays,
-      next: words.nameDay(estimate.nextPeriodStart, view.today),
-    },
+  const estimate = useRefinedEstimate(view);
+  const title = t('cycles.method.refined');
+  if (!estimate)
+    return view.editable && <Part title={title} text={t('cycles.method.notRefined')} />;
+  const { source, shift, from, days, nextPeriodStart, basedOnCycles: count } = estimate;
+  const text = t(`cycles.method.${source}.${count > 0 ? 'own' : 'usual'}`, {
+    day: words.nameDay(shift?.riseDay ?? from, view.today),
+    line: shift && formatTemperature(shift.coverLine),
+    next: words.nameDay(nextPeriodStart, view.today),
+    days,
+    cycles: count,
+  });
+  return (
+    <Part title={title} text={text}>
+      <Text variant="small">{t(`cycles.method.${source}.caution`)}</Text>
+    </Part>
   );
-  return <Part title={t('health.fields.temperature')} text={text} />;
 }
 
 function Cycles({ view: { cycles, today, editable } }) {
@@ -128,7 +129,7 @@ export default function MethodSheet({ mode }) {
     <Sheet title={t('cycles.method.title')}>
       <Notice title={t('health.estimateLabel')} text={t('cycles.method.caution')} />
       {view.prediction && <Rule view={view} />}
-      <Temperature view={view} />
+      <Refined view={view} />
       {view.cycles && <Cycles view={view} />}
     </Sheet>
   );

@@ -6,7 +6,7 @@ import { Text } from '@/components/Text';
 import { makeStyles } from '@/components/theme';
 import { usePatterns } from '@/hooks/health/patterns';
 import { useText } from '@/locales';
-import { usualDaysText } from './wording';
+import { signName, usualDaysText } from './wording';
 
 export function Patterns({ view }) {
   const styles = useStyles();
@@ -24,10 +24,10 @@ export function Patterns({ view }) {
           ? t(`cycles.patterns.${about}`, { cycles: patterns.cycles })
           : t('cycles.patterns.tooEarly')}
       </Text>
-      {signs.map(({ sign, counts, usualDays }) => (
+      {signs.map(({ sign, name, counts, usualDays }) => (
         <Stack key={sign} gap="xs" accessible>
           <Stack row wrap gap="xs" style={styles.apart}>
-            <Text variant="label">{t(`health.signs.${sign}`)}</Text>
+            <Text variant="label">{signName(words, { sign, name })}</Text>
             <Text variant="small" tone="muted">
               {usualDaysText(words, usualDays)}
             </Text>

@@ -1,5 +1,5 @@
 /** The tracker's choices of what her partner may see. Closes with 'preview' to show her the result. */
-import { SHARING_SWITCHES } from '@couple-wallet/core/cycle/sharing';
+import { VALUE_SWITCHES } from '@couple-wallet/core/cycle/audience';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Stack } from '@/components/Stack';
@@ -15,6 +15,10 @@ export default function SharingSheet({ close }) {
   const { user, partner, couple } = useAccount();
   const tracking = useTracking(user?.id);
   const name = partner?.displayName;
+  const forThisCouple = (field) => ({
+    value: tracking[field] === couple?.id,
+    onChange: (value) => changeTracking({ [field]: value ? couple.id : null }),
+  });
   return (
     <Sheet
       title={t('health.sharing.title')}
@@ -31,7 +35,7 @@ export default function SharingSheet({ close }) {
         {t('health.sharing.text', { name })}
       </Text>
       <Stack gap="xs">
-        {Object.keys(SHARING_SWITCHES).map((field) => (
+        {VALUE_SWITCHES.map((field) => (
           <Toggle
             key={field}
             label={t(`health.sharing.${field}`)}
@@ -42,12 +46,19 @@ export default function SharingSheet({ close }) {
         <Toggle
           label={t('health.sharing.history')}
           hint={t('health.sharing.historyHint')}
-          value={tracking.historySharedWith === couple?.id}
-          onChange={(value) => changeTracking({ historySharedWith: value ? couple.id : null })}
+          {...forThisCouple('historySharedWith')}
+        />
+        <Toggle
+          label={t('health.sharing.tellStart', { name })}
+          hint={t('health.sharing.tellStartHint')}
+          {...forThisCouple('startNoticeFor')}
         />
       </Stack>
       <Text variant="small" tone="muted">
         {t('health.sharing.withdrawn', { name })}
+      </Text>
+      <Text variant="small" tone="muted">
+        {t('health.sharing.operator')}
       </Text>
     </Sheet>
   );

@@ -1,4 +1,5 @@
 /** The top of the Health tab: where today stands, the estimates, or why there are none. */
+import { lengthsBeyondRule } from '@couple-wallet/core/cycle/cycles';
 import { openPause } from '@couple-wallet/core/cycle/pauses';
 import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/Button';
@@ -10,34 +11,46 @@ import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { makeStyles, useTheme } from '@/components/theme';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
-import { useTemperatureEstimate } from '@/hooks/health/temperature';
+import { useRefinedEstimate } from '@/hooks/health/refined';
 import { changeTracking } from '@/hooks/health/tracking';
 import { openSheet } from '@/hooks/sheets';
 import { useText } from '@/locales';
 import { CycleRing } from './CycleRing';
 import { Facts } from './Facts';
-import { headline, rangeName } from './wording';
+import { headline, listOf, rangeName } from './wording';
 
 // With less room than this beside the ring, as with large text, the headline goes under it.
 const HEADLINE_WIDTH = 140;
 
-function TemperatureEstimate({ view }) {
+const SOURCE_ICONS = { test: 'flask-outline', temperature: 'thermometer-outline' };
+
+function RefinedEstimate({ view }) {
   const words = useText();
   const { colors } = useTheme();
   const styles = useStyles();
-  const estimate = useTemperatureEstimate(view);
+  const estimate = useRefinedEstimate(view);
   if (!estimate) return null;
-  const key = estimate.nextPeriodStart < view.today ? 'past' : 'ahead';
+  const { source, nextPeriodStart, likelyStart, likelyEnd } = estimate;
   return (
     <Stack row gap="sm">
-      <Icon name="thermometer-outline" size={18} color={colors.cycle.temperature} />
+      <Icon name={SOURCE_ICONS[source]} size={18} color={colors.cycle.temperature} />
       <Text variant="small" style={styles.grow}>
-        {words.t(`health.fromTemperature.${key}`, {
-          day: words.nameDay(estimate.nextPeriodStart, view.today),
+        {words.t(`health.refined.${source}.${nextPeriodStart < view.today ? 'past' : 'ahead'}`, {
+          day: words.nameDay(nextPeriodStart, view.today),
+          range: words.formatDayRange(likelyStart, likelyEnd),
         })}
       </Text>
     </Stack>
   );
+}
+
+/** The headline and the line under it. Today's period comes first, then cycles too long to count. */
+function leadOf(words, { cycleDay, periodDay, phase, daysLeft }, longCycles) {
+  const { t } = words;
+  if (periodDay) return [t('health.periodToday', { day: periodDay })];
+  if (longCycles) return [t('health.long.title'), t('health.long.day', { day: cycleDay })];
+  const line = phase && t('health.status', { day: cycleDay, phase: t(`health.phases.${phase}`) });
+  return [headline(words, daysLeft), line];
 }
 
 function Estimates({ view, status }) {
@@ -46,44 +59,54 @@ function Estimates({ view, status }) {
   const { t, formatDayRange } = words;
   const { prediction, today, mode } = view;
   const { fontScale } = useWindowDimensions();
+  const longCycles = lengthsBeyondRule(view.cycles ?? []);
+  const [lead, line] = leadOf(words, status, longCycles);
+  const isWindowAhead = today <= prediction.fertileEnd;
+  const dateName = longCycles ? 'long.assumed' : status.daysLeft < 0 ? 'wasExpected' : 'nextPeriod';
   return (
     <Card tint="pink" style={styles.card}>
       <Stack row wrap>
-        <CycleRing prediction={prediction} cycleDay={status.cycleDay} />
-        <Stack
-          gap="xs"
-          style={{ flexGrow: 1, flexShrink: 1, flexBasis: HEADLINE_WIDTH * fontScale }}
-        >
-          <Text variant="subtitle">{headline(words, status.daysLeft)}</Text>
-          <Text variant="small" tone="muted">
-            {t('health.status', {
-              day: status.cycleDay,
-              phase: t(`health.phases.${status.phase}`),
-            })}
-          </Text>
+        {status.cycleDay && <CycleRing prediction={prediction} cycleDay={status.cycleDay} />}
+        <Stack gap="xs" style={[styles.lead, { flexBasis: HEADLINE_WIDTH * fontScale }]}>
+          <Text variant="subtitle">{lead}</Text>
+          {Boolean(line) && (
+            <Text variant="small" tone="muted">
+              {line}
+            </Text>
+          )}
         </Stack>
       </Stack>
       <Stack style={styles.panel}>
+        {longCycles && (
+          <Text variant="small">
+            {t('health.long.text', {
+              count: longCycles.length,
+              lengths: listOf(words, longCycles),
+            })}
+          </Text>
+        )}
         <Facts
           facts={[
             {
-              name: t(status.daysLeft < 0 ? 'health.wasExpected' : 'health.nextPeriod'),
+              name: t(`health.${dateName}`, { days: prediction.avgCycleDays }),
               value: words.nameDay(prediction.nextPeriodStart, today),
-              detail: t('health.likely', {
-                range: formatDayRange(prediction.likelyStart, prediction.likelyEnd),
-              }),
+              detail:
+                !longCycles &&
+                t('health.likely', {
+                  range: formatDayRange(prediction.likelyStart, prediction.likelyEnd),
+                }),
             },
-            {
+            isWindowAhead && {
               name: t('health.marks.ovulation'),
               value: words.nameDay(prediction.ovulationDay, today),
             },
-            {
+            isWindowAhead && {
               name: t('health.marks.fertile'),
               value: rangeName(words, prediction.fertileStart, prediction.fertileEnd, today),
             },
           ]}
         />
-        <TemperatureEstimate view={view} />
+        <RefinedEstimate view={view} />
       </Stack>
       <Tappable onPress={() => openSheet('cycleMethod', { mode })} style={styles.method}>
         <Text variant="caption" tone="muted">
@@ -163,6 +186,7 @@ export function StatusCard({ view, status }) {
 
 const useStyles = makeStyles((colors) => ({
   card: { gap: SPACE.md, padding: SPACE.md, paddingBottom: SPACE.sm },
+  lead: { flexGrow: 1, flexShrink: 1, padding: SPACE.xs },
   panel: { padding: SPACE.md, borderRadius: RADIUS.row, backgroundColor: colors.background },
   empty: { padding: 0, gap: 0 },
   choices: { margin: SPACE.lg, marginTop: -SPACE.sm, marginBottom: SPACE.sm },

@@ -1,9 +1,10 @@
 /** Draws the temperature line over period and fertile bands. */
+import { scaleOf, stretchesOf } from '@couple-wallet/core/cycle/chart';
 import { sameValue } from '@couple-wallet/core/values';
 import { memo, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
-import Svg, { G, Line, Rect } from 'react-native-svg';
+import Svg, { G, Line, Path, Rect } from 'react-native-svg';
 import { useTheme } from '@/components/theme';
 import { SIZE } from '@/constants/layout';
 import { FONTS } from '@/constants/type';
@@ -11,23 +12,9 @@ import { useText } from '@/locales';
 
 const formatYLabel = (degrees) => degrees.toFixed(1);
 
-/** Stretches of days on which a field keeps one value: `{value, first, last}` by index. */
-function stretchesOf(days, field) {
-  const stretches = [];
-  days.forEach(({ [field]: value }, index) => {
-    if (value === null) return;
-    if (value === days[index - 1]?.[field]) stretches.at(-1).last = index;
-    else stretches.push({ value, first: index, last: index });
-  });
-  return stretches;
-}
-
-/** The scale's ends, in steps of 0.2 °C so that every label is exact to one decimal. */
-function domainOf(days) {
-  const values = days.flatMap(({ reading, coverLine }) => [reading, coverLine]).filter(Boolean);
-  const lowest = Math.floor(Math.min(36.2, ...values) * 5 - 0.1) / 5;
-  return [lowest, Math.ceil(Math.max(36.8, ...values) * 5 + 0.1) / 5];
-}
+/** A plus for a positive test, and a short dash for a negative one. */
+const testMark = (test, x, y) =>
+  ({ positive: `M${x - 4} ${y}h8M${x} ${y - 4}v8`, negative: `M${x - 1.5} ${y}h3` })[test] ?? '';
 
 // The library has only horizontal bands and full-width lines, so these go under its clear plot.
 function Underlay({ days, plot, domain: [lowest, highest], width }) {
@@ -64,11 +51,18 @@ function Underlay({ days, plot, domain: [lowest, highest], width }) {
           />
         );
       })}
+      <Path
+        d={days
+          .map(({ test }, index) => testMark(test, plot.x + index * step, plot.y + 10))
+          .join('')}
+        stroke={cycle.ovulation}
+        strokeWidth={1.6}
+      />
     </Svg>
   );
 }
 
-/** `days` are from `chartDays`, and `onChoose` gets the day of the reading nearest to a tap. */
+/** `days` are from `chartDays`, and `onChoose`, if any, gets the day of the reading nearest to a tap. */
 function TemperatureChart({ days, width, description, chosenIndex, onChoose }) {
   const { colors } = useTheme();
   const { formatDay } = useText();
@@ -84,7 +78,7 @@ function TemperatureChart({ days, width, description, chosenIndex, onChoose }) {
         counted: disturbed ? null : reading,
         disturbed: disturbed ? reading : null,
       })),
-      yDomain: domainOf(days),
+      yDomain: scaleOf(days),
       series: [
         {
           yKey: 'counted',
@@ -137,7 +131,7 @@ function TemperatureChart({ days, width, description, chosenIndex, onChoose }) {
         onLayoutDebug={notePlot}
         accessibilityLabel={description}
       />
-      {plot && (
+      {plot && onChoose && (
         <View
           testID="temperature-chart"
           style={StyleSheet.absoluteFill}

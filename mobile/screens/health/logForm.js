@@ -1,4 +1,12 @@
-/** The state of the daily log's form. */
+/** The state of the daily log's form, and who will see each value that it saves. */
+import {
+  VALUE_NAMES,
+  audiencesOn,
+  fieldsOfValue,
+  stricter,
+  valuesIn,
+} from '@couple-wallet/core/cycle/audience';
+import { LOG_DEFAULTS } from '@couple-wallet/core/cycle/defaults';
 import { flagForFlow, flowForFlag } from '@couple-wallet/core/cycle/logging';
 import { parseTemperature } from '@couple-wallet/core/cycle/temperature';
 import { useState } from 'react';
@@ -9,22 +17,68 @@ const toTyped = (log) => ({ ...log, basalTemp: log.basalTemp?.toFixed(2) ?? '' }
 
 const toRecord = (values) => ({ ...values, basalTemp: parseTemperature(values.basalTemp) });
 
-/** As useRecordForm. Flow and the period flag suggest each other until she has chosen both. */
-export function useLogForm({ day, log, draft, periodLogs, onSaved }) {
+const byValue = (names, valueOf) => Object.fromEntries(names.map((name) => [name, valueOf(name)]));
+
+/** `{audiences, shareable, sharesDay, setSharesDay}`; `shareable` names the values that she could show. */
+function useAudiences(log, sharing) {
+  const present = audiencesOn(log, sharing);
+  const [atOpening] = useState(present);
+  const [sharesDay, setSharesDay] = useState(false);
+  // What she began to type as hidden stays so, even if another device shares more meanwhile.
+  const kept = byValue(VALUE_NAMES, (name) => stricter(atOpening[name], present[name]));
+  const fresh = audiencesOn(undefined, sharing);
+  const shareable = valuesIn(log).filter(
+    (name) => kept[name].hiddenBy.length > 0 && fresh[name].hiddenBy.length === 0,
+  );
+  return { audiences: sharesDay ? fresh : kept, shareable, sharesDay, setSharesDay };
+}
+
+/** The changed fields, with those that must be written along with them. */
+function fieldsToSave(changed, values, newlyShared) {
+  const { note, notePrivate, basalTemp } = values;
+  const writesNote = 'note' in changed || changed.notePrivate === false;
+  return {
+    ...byValue(newlyShared, (name) => values[name]),
+    ...changed,
+    ...((writesNote || newlyShared.includes('note')) && { note, notePrivate }),
+    // NaN compares as equal to "no reading", so it would be dropped as unchanged instead of refused.
+    ...(Number.isNaN(basalTemp) && { basalTemp }),
+  };
+}
+
+/**
+ * As useRecordForm, with what `useAudiences` gives. Flow and the period flag suggest each other until
+ * she has chosen both. `onSaved` is told whether there was anything to store.
+ */
+export function useLogForm({ view: { periodLogs, sharing }, day, log, draft, onSaved }) {
+  const [opened] = useState(log);
   const [chosen, setChosen] = useState({});
+  const audience = useAudiences(log, sharing);
+
+  async function save(changed, typed) {
+    const newlyShared = audience.sharesDay ? audience.shareable : [];
+    const { day: same, ...fields } = fieldsToSave(changed, toRecord(typed), newlyShared);
+    if (Object.keys(fields).length === 0) return { record: false };
+    const written = VALUE_NAMES.filter((name) => fieldsOfValue(name).some((one) => one in fields));
+    const audiences = byValue(written, (name) => audience.audiences[name]);
+    const outcome = await saveLog(
+      { day, fields, audiences },
+      { opened, suggested: !chosen.periodFlag },
+    );
+    return { ...outcome, record: true };
+  }
+
   const form = useRecordForm({
     kind: 'logs',
     record: log,
-    draft,
+    // A note that comes back without its privacy must not be shown unless she says so.
+    draft: draft?.note ? { notePrivate: true, ...draft } : draft,
     fixed: { day },
     toTyped,
     toRecord,
-    // NaN compares as equal to "no reading", so it would be dropped as unchanged instead of refused.
-    save: (fields, typed) =>
-      saveLog(Number.isNaN(toRecord(typed).basalTemp) ? { ...fields, basalTemp: NaN } : fields),
+    save,
     onSaved,
   });
-  const { values } = form;
   const suggesting = (name, other, suggest) => ({
     ...form.field(name),
     onChange(value) {
@@ -34,9 +88,11 @@ export function useLogForm({ day, log, draft, periodLogs, onSaved }) {
   });
   return {
     ...form,
-    periodField: suggesting('periodFlag', 'flow', (flag) => flowForFlag(flag, values)),
+    ...audience,
+    opened,
+    periodField: suggesting('periodFlag', 'flow', (flag) => flowForFlag(flag, form.values)),
     flowField: suggesting('flow', 'periodFlag', (flow) =>
-      flagForFlow(flow, { ...values, day }, periodLogs),
+      flagForFlow(flow, opened ?? { ...LOG_DEFAULTS, day }, periodLogs),
     ),
   };
 }

@@ -7,5 +7,8 @@ export default {
   cycleMethod: () => import('./MethodSheet'),
   cyclePause: () => import('./PauseSheet'),
   healthSharing: () => import('./SharingSheet'),
+  whatHelps: () => import('./WhatHelpsSheet'),
+  ownSigns: () => import('./OwnSignsSheet'),
+  ownSign: () => import('./OwnSignSheet'),
   doctorSummary: () => import('./SummarySheet'),
 };

@@ -1,98 +1,58 @@
-/** The one printed page for a doctor's visit. Notes are left out; every value is escaped. */
-import { logsInCycle, periodMeasurer } from '@couple-wallet/core/cycle/cycles';
-import { findPatterns, summarizeCycles } from '@couple-wallet/core/cycle/history';
-import { shiftIn } from '@couple-wallet/core/cycle/temperature';
-import { daysBetween } from '@couple-wallet/core/days';
+/** The summary for a doctor as pages to print, in black and white. Every value is escaped. */
 import { escape } from 'html-escaper';
 import { PALETTES } from '@/constants/palette';
-import { spreadFacts, usualDaysText } from './wording';
+import { CHART_CSS, paperCharts } from './paperChart';
 
-export const CYCLES_PRINTED = 12;
-const PAUSES_PRINTED = 2;
-const COLUMNS = ['start', 'length', 'period', 'heavy', 'rise', 'test', 'remark'];
+// More lines than this in a section are set in two columns, to keep the figures on one page.
+const LINES_IN_COLUMN = 5;
 
-const { text: ink, muted, inputBorder } = PALETTES.light;
+const { text: ink, inputBorder } = PALETTES.light;
 const CSS = `
 @page { margin: 14mm; }
 body { margin: 0; font: 9.5pt/1.35 system-ui, sans-serif; color: ${ink}; }
 h1 { margin: 0; font-size: 16pt; }
-h2 { margin: 12pt 0 3pt; font-size: 11pt; }
-p { margin: 1pt 0; }
+h2 { margin: 12pt 0 3pt; font-size: 11pt; break-after: avoid; }
+p { margin: 0; padding: 0.5pt 0; overflow-wrap: anywhere; break-inside: avoid; }
 table { width: 100%; border-collapse: collapse; font: inherit; }
 th, td { padding: 2.5pt 4pt; border-bottom: 0.5pt solid ${inputBorder}; text-align: left; }
-footer { margin-top: 12pt; font-size: 8.5pt; color: ${muted}; }`;
+footer { margin-top: 12pt; font-size: 8.5pt; }
+figure { margin: 7pt 0 0; break-inside: avoid; }
+figcaption { font-weight: bold; }
+.columns { columns: 2; }
+.charts { break-before: page; }
+${CHART_CSS}`;
 
 const leaf = (tag) => (text) => `<${tag}>${escape(String(text))}</${tag}>`;
-const [h1, h2, p, th, td] = ['h1', 'h2', 'p', 'th', 'td'].map(leaf);
+const [h1, h2, p, th, td, figcaption] = ['h1', 'h2', 'p', 'th', 'td', 'figcaption'].map(leaf);
 const row = (cells) => `<tr>${cells.join('')}</tr>`;
-const section = (title, lines) => (lines.length > 0 ? h2(title) + lines.map(p).join('') : '');
 
-function cycleCells({ t, formatDay }, cycle, logs, periodDays) {
-  const own = logsInCycle(logs, cycle);
-  const cycleDay = (day) => day && t('health.cycleDay', { day: daysBetween(cycle.start, day) + 1 });
-  const days = (count) => count > 0 && t('common.days', { count });
-  const positives = own.filter((log) => log.ovulationTest === 'positive').map((log) => log.day);
-  return [
-    formatDay(cycle.start, 'year'),
-    days(cycle.length),
-    periodDays > 1 && days(periodDays),
-    days(own.filter((log) => log.flow === 'heavy').length),
-    cycleDay(shiftIn(cycle, own)?.riseDay),
-    cycleDay(positives.sort()[0]),
-    cycle.ignored && t(`cycles.ignored.${cycle.ignored}`),
-  ].map((value) => td(value || '–'));
+function section({ title, lines }) {
+  const layout = lines.length > LINES_IN_COLUMN ? ' class="columns"' : '';
+  return `${h2(title)}<div${layout}>${lines.map(p).join('')}</div>`;
 }
 
-/** What `printPage` takes. `logs` must cover the printed cycles and the averaged ones. */
-export function summaryPage(
-  words,
-  { owner, today, cycles, periodLogs, prediction, tracking },
-  logs,
-) {
-  const { t, formatDay, formatDayRange, language } = words;
-  const measure = periodMeasurer(periodLogs);
-  const summary = summarizeCycles(cycles, measure);
-  const pair = (name, value) => t('cycles.summary.pair', { name, value });
-  const withDetail = (value, detail) =>
-    detail ? t('cycles.summary.detail', { value, detail }) : value;
-
-  const averages = spreadFacts(words, summary).map(({ name, value, detail }) =>
-    pair(name, withDetail(value, detail)),
+function chartPage(words, { charts, byline }) {
+  const figures = paperCharts(words, charts).map(
+    (svg, index) => `<figure>${figcaption(charts[index].title)}${svg}</figure>`,
   );
-  if (summary.cycle) averages.push(t('cycles.history.over', { count: summary.cycle.count }));
-  const estimate = prediction && [
-    withDetail(
-      formatDay(prediction.nextPeriodStart, 'year'),
-      t('health.likely', { range: formatDayRange(prediction.likelyStart, prediction.likelyEnd) }),
-    ),
-    t('health.estimateLabel'),
-  ];
-  const patterns = (findPatterns(cycles, logs)?.signs ?? []).map(({ sign, usualDays }) =>
-    pair(t(`health.signs.${sign}`), usualDaysText(words, usualDays)),
-  );
-  const pauses = tracking.pauses
-    .slice(-PAUSES_PRINTED)
-    .map(({ from, to, reason }) =>
-      withDetail(
-        t('health.span', { first: formatDay(from, 'year'), last: to ? formatDay(to, 'year') : '' }),
-        reason,
-      ),
-    );
-  const rows = cycles
-    .slice(-CYCLES_PRINTED)
-    .reverse()
-    .map((cycle) => row(cycleCells(words, cycle, logs, measure(cycle))));
+  const head =
+    h1(words.t('health.fields.temperature')) + p(byline) + p(words.t('cycles.summary.key'));
+  return `<section class="charts">${head}${figures.join('')}</section>`;
+}
 
+/** What `printPage` takes, from what `describeSummary` gives. */
+export function summaryPage(words, summary) {
+  const { heading, byline, above, table, below, charts, footer } = summary;
+  const rows = table.rows.map((cells) => row(cells.map((cell) => td(cell || '–'))));
   const body = [
-    h1(t('cycles.summary.heading')),
-    p(`${owner.displayName} · ${formatDay(today, 'year')}`),
-    section(t('cycles.summary.averages'), averages),
-    section(t('cycles.summary.estimate'), estimate ?? []),
-    h2(t('cycles.history.cycles')),
-    `<table>${row(COLUMNS.map((name) => th(t(`cycles.summary.columns.${name}`))))}${rows.join('')}</table>`,
-    section(t('cycles.patterns.title'), patterns),
-    section(t('cycles.summary.pauses'), pauses),
-    `<footer>${p(t('cycles.summary.footer'))}</footer>`,
+    h1(heading),
+    p(byline),
+    ...above.map(section),
+    h2(table.title),
+    `<table>${row(table.columns.map(th))}${rows.join('')}</table>`,
+    ...below.map(section),
+    `<footer>${p(footer)}</footer>`,
+    charts.length > 0 ? chartPage(words, summary) : '',
   ].join('');
-  return { language, css: CSS, body };
+  return { language: words.language, css: CSS, body };
 }

@@ -1,5 +1,6 @@
 /** Health records in words. Each function takes `words` from `useText()`. */
 import { isPeriodDay } from '@couple-wallet/core/cycle/cycles';
+import { signNamesOf } from '@couple-wallet/core/cycle/signs';
 import { hasTemperature } from '@couple-wallet/core/cycle/temperature';
 import { addDays } from '@couple-wallet/core/days';
 import { joined } from '@/locales/formats';
@@ -41,8 +42,13 @@ const symptomsText = (words, { symptoms }) =>
     symptoms.map((symptom) => words.t(`health.signs.${symptom}`)),
   );
 
-/** What a log holds, as `[field, text]` pairs. */
-export function logLines(words, log) {
+const ownSignsText = (words, log, signs) => listOf(words, Object.values(signNamesOf(log, signs)));
+
+/** The name of one of the signs from `findPatterns`. */
+export const signName = ({ t }, { sign, name }) => name ?? t(`health.signs.${sign}`);
+
+/** What a log holds, as `[field, text]` pairs. `signs` are her own. */
+export function logLines(words, log, signs) {
   const { t } = words;
   return Object.entries({
     period: isPeriodDay(log) && t(`health.flags.${log.periodFlag}`),
@@ -50,17 +56,19 @@ export function logLines(words, log) {
     temperature: hasTemperature(log) && readingText(words, log.basalTemp, log.tempDisturbed),
     mood: log.mood && t(`health.moods.${log.mood}`),
     symptoms: symptomsText(words, log),
+    otherSigns: ownSignsText(words, log, signs),
     test: log.ovulationTest && t(`health.tests.${log.ovulationTest}`),
     note: log.note,
   }).filter(([, text]) => text);
 }
 
-/** A log's period, flow, symptoms and test in one line. */
-export const logSummary = (words, log) =>
+/** A log's period, flow, symptoms, own signs and test in one line. */
+export const logSummary = (words, log, signs) =>
   joined(
     isPeriodDay(log) && words.t(`health.periodDay.${log.periodFlag}`),
     log.flow !== 'none' && words.t(`health.flowOf.${log.flow}`),
     symptomsText(words, log),
+    ownSignsText(words, log, signs),
     log.ovulationTest && words.t(`health.testOf.${log.ovulationTest}`),
   );
 
