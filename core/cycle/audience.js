@@ -35,6 +35,18 @@ export const VALUE_SWITCHES = [
 /** The field that holds a value's audience. */
 export const audienceField = (name) => `${name}Audience`;
 
+/** The schema of an audience, from the builders that a kind's `fields` gets. */
+export const audienceSchema = ({ z, id, instant }) =>
+  z.object({
+    coupleId: z.nullable(id),
+    hiddenBy: z.optional(
+      z
+        .array(z.enum([...VALUE_SWITCHES, HISTORY_SWITCH]))
+        .check(z.maxLength(VALUE_SWITCHES.length + 1)),
+    ),
+    hiddenAt: z.optional(instant),
+  });
+
 /** A value's own field, and those that describe it. */
 export const fieldsOfValue = (name) => [name, ...(LOG_VALUES[name].describedBy ?? [])];
 

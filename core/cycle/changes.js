@@ -1,9 +1,8 @@
 /** The named changes of health: a day's log, periods, imports and her own signs. */
-import { VALUE_NAMES, audienceOf, isBlank, stricter } from './audience.js';
+import { HISTORY_SWITCH, VALUE_NAMES, audienceOf, audienceSchema, isBlank, stricter } from './audience.js';
 import { LOG_DEFAULTS, SIGN_NAME_LIMIT } from './defaults.js';
 import {
   applyPeriodEdits,
-  audienceArg,
   logsNear,
   nearbyArg,
   periodChanges,
@@ -20,7 +19,7 @@ import {
 
 // What she types always beats an import, even if it waits on an offline phone and arrives later.
 const BEFORE_ANY_TYPING = new Date(0).toISOString();
-const NOBODY = { coupleId: null, hiddenBy: ['historySharedWith'] };
+const NOBODY = { coupleId: null, hiddenBy: [HISTORY_SWITCH] };
 
 /** If a start has just been taken away, its period's next day becomes the start. */
 function keepPeriodStarted(records, before) {
@@ -39,7 +38,7 @@ export default {
     args: (f) => ({
       day: f.day,
       fields: f.fieldsOf('logs'),
-      audiences: f.z.partialRecord(f.z.enum(VALUE_NAMES), audienceArg(f)),
+      audiences: f.z.partialRecord(f.z.enum(VALUE_NAMES), audienceSchema(f)),
       nearby: nearbyArg(f),
     }),
     run(records, { day, fields: sent, audiences, nearby }) {

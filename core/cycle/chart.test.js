@@ -31,3 +31,19 @@ test('sixty days have gaps, bands, and a cover line that ends with its cycle', (
     [null, 36.4, 36.4, null],
   );
 });
+
+test('the doctor’s chart has the last three cycles, and a long one goes on in a second row', () => {
+  const starts = cyclesOf([28, 28, 70], '2027-01-01');
+  const readings = readingsFrom('2027-01-01', Array(130).fill(36.5));
+  const rows = chartRows({ today: '2027-05-10', logs: readings, cycles: listCycles(starts) });
+  assert.deepEqual(
+    rows.map(({ days, firstCycleDay, dayCount }) => [days[0].day, firstCycleDay, dayCount]),
+    [
+      ['2027-01-29', 1, 28],
+      ['2027-02-26', 1, 45],
+      ['2027-04-12', 46, 25],
+      ['2027-05-07', 1, 4],
+    ],
+  );
+  assert.equal(rows.flatMap(({ days }) => days).filter(({ reading }) => reading).length, 102);
+});

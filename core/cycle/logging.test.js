@@ -1,15 +1,8 @@
 /** Filling in period days, by scenario. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  checkPeriod,
-  checkStarts,
-  flagForFlow,
-  flowForFlag,
-  handOverStart,
-  markPeriod,
-  nearbyStart,
-} from './logging.js';
+import { checkPeriod, checkStarts, flagForFlow, flowForFlag, isEarlyForPeriod, isStartInDoubt } from './logging.js';
+import { handOverStart, markPeriod, nearbyStart } from './periods.js';
 import { logOn, periodOf, startsOn } from './testing/logs.js';
 
 const flags = (changes) =>
@@ -67,8 +60,30 @@ test('taking away the first day of a period leaves the rest as a period', () => 
 test('flow suggests a start, or ongoing when a period is under way', () => {
   assert.equal(flagForFlow('light', logOn('2027-06-03'), june), 'ongoing');
   assert.equal(flagForFlow('light', logOn('2027-06-28'), june), 'start');
-  assert.equal(flagForFlow('none', logOn('2027-06-03', { periodFlag: 'ongoing' }), june), 'none');
   assert.equal(flagForFlow('heavy', june[0], june), 'start');
+  assert.equal(flagForFlow('heavy', logOn('2027-06-16', { flow: 'light' }), june), 'none');
+});
+
+test('taking the flow away takes the flag, unless that was logged without one', () => {
+  for (const periodFlag of ['start', 'ongoing']) {
+    assert.equal(flagForFlow('none', logOn('2027-06-03', { periodFlag, flow: 'light' }), []), 'none');
+  }
+  assert.equal(flagForFlow('none', june[0], june), 'start');
+});
+
+test('bleeding on cycle day 16 is early for a period, and near the estimate it is not', () => {
+  assert.equal(isEarlyForPeriod('2027-06-16', june, []), true);
+  assert.equal(isEarlyForPeriod('2027-06-22', june, []), false);
+  assert.equal(isEarlyForPeriod('2027-06-16', [], []), false);
+});
+
+test('an earlier start is in doubt beside a whole period, or after two days unlogged', () => {
+  const inDoubt = (first, last) => isStartInDoubt(june[0], { first, last }, june);
+  assert.deepEqual(
+    [inDoubt('2027-06-03'), inDoubt('2027-06-04'), inDoubt('2027-06-02', '2027-06-05')],
+    [false, true, true],
+  );
+  assert.equal(inDoubt('2027-05-20', '2027-05-24'), false);
 });
 
 test('the flag suggests a flow without replacing hers', () => {

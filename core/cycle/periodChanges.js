@@ -2,7 +2,7 @@
 import { addDays, daysBetween } from '../days.js';
 import { stampOf } from '../records/merge.js';
 import { sameValue } from '../values.js';
-import { HISTORY_SWITCH, VALUE_SWITCHES, audienceOf, stricter } from './audience.js';
+import { audienceOf, audienceSchema, stricter } from './audience.js';
 import { LONGEST_STEP_IN_PERIOD, SHORTEST_CYCLE, isPeriodDay } from './cycles.js';
 import { LOG_DEFAULTS } from './defaults.js';
 import { checkPeriod } from './logging.js';
@@ -14,15 +14,6 @@ import {
   unmarkPeriod,
 } from './periods.js';
 import { audienceFromScreen, logOnDay, removeIfBlank, saveValues } from './writeLog.js';
-
-/** The schema of an audience as her screen named it. */
-export const audienceArg = ({ z, id }) =>
-  z.object({
-    coupleId: z.nullable(id),
-    hiddenBy: z
-      .array(z.enum([...VALUE_SWITCHES, HISTORY_SWITCH]))
-      .check(z.maxLength(VALUE_SWITCHES.length + 1)),
-  });
 
 /** Her answer about a start within 14 days: another period, this one, or a mistaken day. */
 export const nearbyArg = ({ z }) => z.optional(z.enum(['separate', 'same', 'wrong']));
@@ -94,7 +85,7 @@ export const periodChanges = {
       first: f.day,
       last: f.z.optional(f.day),
       nearby: nearbyArg(f),
-      audience: audienceArg(f),
+      audience: audienceSchema(f),
     }),
     run(records, { first, last = first, nearby, audience }) {
       refuseIfWrong({ first, last });
@@ -113,7 +104,7 @@ export const periodChanges = {
       first: f.day,
       last: f.day,
       nearby: nearbyArg(f),
-      audience: audienceArg(f),
+      audience: audienceSchema(f),
     }),
     run(records, { from, first, last, nearby, audience }) {
       refuseIfWrong({ first, last });
@@ -140,7 +131,7 @@ export const periodChanges = {
   /** "Still on my period", which never overwrites a start that another device logged. */
   continuePeriod: {
     kind: 'logs',
-    args: (f) => ({ day: f.day, audience: audienceArg(f) }),
+    args: (f) => ({ day: f.day, audience: audienceSchema(f) }),
     run(records, { day, audience }) {
       if (isPeriodDay(logOnDay(records, day))) return;
       saveValues(records, { day, periodFlag: 'ongoing' }, () =>

@@ -8,6 +8,7 @@ import {
   audienceOf,
   audiencesOn,
   isBlank,
+  valuesIn,
 } from './audience.js';
 import { TRACKING_DEFAULTS } from './defaults.js';
 import { sharingOf } from './sharing.js';
@@ -33,40 +34,43 @@ const hiddenSinceNow = (records, audience) =>
 
 /** The audience to store for one that her screen named. If that couple has ended, it is nobody. */
 export function audienceFromScreen(records, named) {
-  const isPresent = records.couple && (named.coupleId ?? records.couple.id) === records.couple.id;
-  return hiddenSinceNow(records, isPresent ? named : asHiddenHistory(named));
+  const { inPresentCouple, couple } = records;
+  const stands = inPresentCouple && (!named.coupleId || named.coupleId === couple?.id);
+  return hiddenSinceNow(records, stands ? named : asHiddenHistory(named));
 }
 
-/** The audience of a write that came from no screen of ours: history, unless she is sharing. */
-const audienceFromProgram = (records, { coupleId }) =>
-  sharingIn(records).coupleId ? { coupleId } : hiddenSinceNow(records, asHiddenHistory({}));
+/** The audience of a write that came from no screen of ours: hidden history, unless she is sharing. */
+const audienceFromProgram = (records, { coupleId }, isSharing) =>
+  hiddenSinceNow(records, isSharing ? { coupleId } : asHiddenHistory({}));
 
 /**
  * A note stops being private only together with its text, so that the choice never lands on words
  * that she wrote elsewhere as private.
  */
 function withNoteAsOne(fields, stored, at) {
-  if (fields.notePrivate !== false || !stored || stored.deletedAt) return fields;
+  if (fields.notePrivate !== false || !stored) return fields;
   const { notePrivate, ...rest } = fields;
   if (at < stampOf({}, stored, 'note')) return rest;
   return stored.notePrivate ? { note: stored.note, ...fields } : fields;
 }
 
-/**
- * Saves fields of a day's log, and returns it.
- * @param audienceFor gives the audience to store, by a value's name; nothing keeps the stored one
- * @param options as `records.save` takes
- */
-export function saveValues(records, { day, ...sent }, audienceFor, options = {}) {
-  const id = logId(records.user.id, day);
-  const fields = withNoteAsOne(sent, records.get('logs', id), options.at ?? records.at);
+function saveWithAudiences(records, id, sent, audienceFor, { at } = {}) {
+  const fields = withNoteAsOne(sent, records.get('logs', id), at ?? records.at);
   const derived = Object.fromEntries(
     VALUE_NAMES.filter((name) => name in fields)
       .map((name) => [audienceField(name), audienceFor(name)])
       .filter(([, audience]) => audience),
   );
-  return records.save('logs', id, { day, ...fields }, { ...options, derived });
+  return records.save('logs', id, fields, { at, derived });
 }
+
+/**
+ * Saves `{day, ...fields}` into that day's log, and returns it.
+ * @param audienceFor gives the audience to store, by a value's name; nothing keeps the stored one
+ * @param options `at` backdates the write
+ */
+export const saveValues = (records, fields, audienceFor, options) =>
+  saveWithAudiences(records, logId(records.user.id, fields.day), fields, audienceFor, options);
 
 /** Removes a log that holds nothing any more, so that its day does not count as logged. */
 export function removeIfBlank(records, day) {
@@ -75,23 +79,26 @@ export function removeIfBlank(records, day) {
 }
 
 /** Saves values from a file as history. The day's other values keep their audience. */
-export const saveImportedLog = (records, log, options) =>
-  saveValues(records, log, () => audienceFromProgram(records, HISTORY), options);
+export function saveImportedLog(records, log, options) {
+  const audience = audienceFromProgram(records, HISTORY, sharingIn(records).coupleId);
+  return saveValues(records, log, () => audience, options);
+}
 
 /**
  * Saves a plain edit, which does not say what its writer was shown. It never makes a value more
  * visible than it was, even in a log that it brings back, since that may be an Undo.
  */
-export function savePlainEdit(records, fields, options) {
-  const stored = records.find('logs', logId(records.user.id, fields.day));
+export function savePlainEdit(records, id, fields) {
+  const stored = records.find('logs', id);
   const sharing = sharingIn(records);
-  const holdsNothing = stored && isBlank(stored);
+  const isSharing = sharing.coupleId && records.inPresentCouple;
+  const present = audiencesOn(stored, sharing);
   function audienceFor(name) {
-    const before = stored?.[audienceField(name)];
-    if (before?.hiddenBy?.includes(HISTORY_SWITCH) && sharing.coupleId) return before;
-    const audience = holdsNothing ? audienceOf(stored, name) : audiencesOn(stored, sharing)[name];
-    return audienceFromProgram(records, audience);
+    const before = stored && audienceOf(stored, name);
+    const isKnown = stored && (isBlank(stored) || valuesIn(stored).includes(name));
+    if (isSharing && isKnown && before.hiddenBy) return before;
+    return audienceFromProgram(records, isKnown ? before : present[name], isSharing);
   }
   const staysPrivate = stored?.deletedAt && stored.notePrivate && { notePrivate: true };
-  return saveValues(records, { ...staysPrivate, ...fields }, audienceFor, options);
+  return saveWithAudiences(records, id, { ...staysPrivate, ...fields }, audienceFor);
 }
