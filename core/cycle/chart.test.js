@@ -1,10 +1,10 @@
 /** What the temperature chart draws, by scenario. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { chartDays, cyclesInChart } from './chart.js';
+import { chartDays, chartRows, cyclesInChart } from './chart.js';
 import { listCycles } from './cycles.js';
 import { predictCycle } from './prediction.js';
-import { periodOf, readingsFrom, startsOn } from './testing/logs.js';
+import { cyclesOf, periodOf, readingsFrom, startsOn } from './testing/logs.js';
 
 test('sixty days have gaps, bands, and a cover line that ends with its cycle', () => {
   const today = '2027-03-20';

@@ -1,7 +1,7 @@
 /** The prediction, by scenario. */
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { listCycles } from './cycles.js';
+import { lengthsBeyondRule, listCycles } from './cycles.js';
 import { findForgottenPeriod } from './forgotten.js';
 import { endPause, startToResumeFrom } from './pauses.js';
 import { estimatedCycles, predictCycle } from './prediction.js';
@@ -170,6 +170,7 @@ describe('the status and the calendar', () => {
     assert.equal(stale.nextPeriodStart, '2027-03-02');
     assert.deepEqual(cycleStatus(stale, '2027-07-30'), {
       cycleDay: 179,
+      periodDay: null,
       phase: 'past',
       daysLeft: -150,
     });
@@ -181,6 +182,32 @@ describe('the status and the calendar', () => {
     assert.deepEqual(
       days.map((day) => cycleStatus(prediction, `2027-${day}`).phase),
       ['period', 'follicular', 'fertile', 'ovulation', 'fertile', 'luteal', 'luteal', 'past'],
+    );
+  });
+
+  test('the day of a period is counted, but not for bleeding long after its start', () => {
+    const periodDay = (today, logs) => cycleStatus(prediction, today, logs).periodDay;
+    assert.equal(periodDay('2027-02-27'), 2);
+    assert.equal(periodDay('2027-03-03'), null);
+    assert.equal(periodDay('2027-02-20'), null);
+    assert.equal(periodDay('2027-03-15', [logOn('2027-03-15', { periodFlag: 'ongoing' })]), null);
+  });
+
+  test('a partner from whom the start is hidden gets the estimate alone', () => {
+    assert.deepEqual(cycleStatus(prediction, '2027-02-26', null), {
+      cycleDay: null,
+      periodDay: null,
+      phase: null,
+      daysLeft: 28,
+    });
+    assert.equal(estimateFinder(prediction, '2027-02-26', null)('2027-02-27'), null);
+  });
+
+  test('cycles are beyond the rule when the last three are all over 60 days', () => {
+    const beyond = (lengths) => lengthsBeyondRule(listCycles(cyclesOf(lengths)));
+    assert.deepEqual(
+      [beyond([]), beyond([61]), beyond([28, 70, 75]), beyond([28, 70, 75, 68]), beyond([70, 60])],
+      [null, [61], null, [70, 75, 68], null],
     );
   });
 

@@ -14,8 +14,8 @@ const print = (page) =>
 /** `{view, logs, print(page)}`. Nothing printed outlives the component. */
 export function useDoctorSummary() {
   const view = useHealthView();
-  const { cycles } = view;
+  const cycles = view.cycles ?? [];
   const logs = useCycleLogs(view, [...cycles.slice(-CYCLES_PRINTED), ...averagedCycles(cycles)]);
   useEffect(() => discardPrintedPage, []);
-  return { view, logs, print };
+  return { view: { ...view, cycles }, logs, print };
 }

@@ -12,14 +12,15 @@ import {
   useRecordsByKeys,
   useTracking,
 } from '@/hooks/records';
+import { useComplete } from '@/hooks/sync';
 import { readOwnPrediction, readPrediction } from './prediction';
 
 const asTheyAre = (logs) => logs;
 
 /**
  * `{mode, owner, editable, today, tracking, sharing, signs, prediction, periodLogs, cycles,
- * startHidden, visible}`. For a partner, `cycles` is null if logs behind the estimate are hidden, and
- * `startHidden` says that her last start is.
+ * startHidden, visible}`. `cycles` is null until the earlier months are read, and for a partner from
+ * whom logs behind the estimate are hidden. `startHidden` says that her last start is.
  * @param mode 'own'; 'partner' for the partner's records; 'preview' for one's own as the partner sees them
  */
 export function useHealthView(mode = 'own') {
@@ -28,6 +29,7 @@ export function useHealthView(mode = 'own') {
   const owner = mode === 'partner' ? partner : user;
   const editable = mode === 'own';
   const today = useToday();
+  const complete = useComplete();
   const tracking = useTracking(owner?.id);
   const signs = useRecords('signs');
   const prediction = useAppState(editable && !user?.isTracker ? readOwnPrediction : readPrediction);
@@ -39,7 +41,7 @@ export function useHealthView(mode = 'own') {
       ? (logs) => logs.flatMap((log) => logForPartner(log, sharing, signs) ?? [])
       : asTheyAre;
   const periodLogs = visible(storedPeriodLogs);
-  const whole = editable || leadToPrediction(periodLogs, tracking.pauses, prediction);
+  const whole = complete && (editable || leadToPrediction(periodLogs, tracking.pauses, prediction));
   const cycles = whole ? listCycles(periodLogs, tracking.pauses) : null;
   const lastStart = prediction && lastStartOf(prediction);
   const startHidden =

@@ -14,7 +14,7 @@ import { endPreview, usePreviewing } from '@/hooks/health/preview';
 import { useHealthView, useRecentLogs } from '@/hooks/health/view';
 import { useAppState } from '@/hooks/records';
 import { openSheet } from '@/hooks/sheets';
-import { useComplete } from '@/hooks/sync';
+import { useComplete, usePartial } from '@/hooks/sync';
 import { useTask } from '@/hooks/task';
 import { useText } from '@/locales';
 import { ComingSigns } from './ComingSigns';
@@ -55,7 +55,7 @@ function Records({ mode }) {
           />
         </Stack>
       )}
-      {editable && <ForgottenPeriod view={view} />}
+      {editable && view.cycles && <ForgottenPeriod view={view} />}
       {editable && <SharingQuestion sharing={view.sharing} />}
       {!editable && <WhatHelps view={view} status={status} />}
       {!editable && <ComingSigns view={view} />}
@@ -152,11 +152,14 @@ function Content({ scroll }) {
 /** `leading` is a back button, when there is no partner and so no tab bar. */
 export default function HealthScreen({ leading }) {
   const { t } = useText();
-  const complete = useComplete();
+  const [complete, partial] = [useComplete(), usePartial()];
+  const { tracker } = useAccount();
+  // A tracker's estimate is in the cache; a former one's must be worked out from all her logs.
+  const ready = complete || (Boolean(tracker) && !partial);
   const scroll = useRef(null);
   return (
     <Screen title={t('common.tabs.Health')} leading={leading} scrollRef={scroll}>
-      {complete ? <Content scroll={scroll} /> : <Loading />}
+      {ready ? <Content scroll={scroll} /> : <Loading />}
     </Screen>
   );
 }

@@ -35,7 +35,7 @@ function rowOf(words, { owner, editable, prediction, cycles, today }, status, co
   }
   // Until the earlier months are read, an assumed cycle that has passed may be one of the long ones.
   if (!complete && prediction.basedOnCycles === 0 && status.daysLeft < 0) return { title };
-  if (complete && lengthsBeyondRule(cycles ?? [])) {
+  if (lengthsBeyondRule(cycles ?? [])) {
     const day = t('health.long.day', { day: status.cycleDay });
     return { title: t('health.long.title'), note: joined(whose, day) };
   }

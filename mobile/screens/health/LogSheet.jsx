@@ -1,13 +1,14 @@
 /** One day: its form for the tracker, and what it holds for the partner or for a day still to come. */
 import { isPeriodDay } from '@couple-wallet/core/cycle/cycles';
 import { estimateFinder } from '@couple-wallet/core/cycle/status';
+import { monthOf } from '@couple-wallet/core/days';
 import { Loading } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useHealthView, useLogOn, useRecentLogs } from '@/hooks/health/view';
-import { useComplete } from '@/hooks/sync';
+import { useComplete, usePartial } from '@/hooks/sync';
 import { useText } from '@/locales';
 import { LogEditor } from './LogEditor';
 import { logLines } from './wording';
@@ -49,13 +50,14 @@ function DayDetails({ view, day, log, title }) {
 export default function LogSheet({ mode, draft, close, ...props }) {
   const { t, formatDay, nameDay } = useText();
   const view = useHealthView(mode);
-  const complete = useComplete();
+  const [complete, partial] = [useComplete(), usePartial()];
   const { day = view.today } = props;
   const log = useLogOn(view, day);
   const name = nameDay(day, view.today, 'weekday');
   const title = day === view.today ? t('health.form.today', { day: formatDay(day) }) : name;
-  // The form reads the log once, so it must not open before the log has loaded.
-  if (!complete) {
+  // The form reads the log once, so it must not open before the log has loaded. This month's
+  // logs are there from the start.
+  if (partial || (!complete && monthOf(day) !== monthOf(view.today))) {
     return (
       <Sheet title={title}>
         <Loading />

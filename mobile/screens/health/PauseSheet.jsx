@@ -83,7 +83,7 @@ export default function PauseSheet({ close }) {
       showToast(t(open ? 'health.pause.resumed' : 'health.pause.begun'));
     },
   });
-  const lastStart = open && startToResumeFrom(open, cycles, today);
+  const lastStart = open && startToResumeFrom(open, cycles ?? [], today);
   const key = open ? 'health.pause.ending' : 'health.pause.beginning';
   return (
     <Sheet

@@ -145,8 +145,8 @@ function NoEstimate({ view: { editable, owner, tracking, cycles, today } }) {
       </Card>
     );
   }
-  const resumed = editable && cycles.length > 0;
-  const isNew = editable && cycles.length === 0 && !tracking.askedForPastStarts;
+  const resumed = editable && cycles?.length > 0;
+  const isNew = editable && cycles?.length === 0 && !tracking.askedForPastStarts;
   const ownHint = isNew ? t('health.starts.question') : resumed && t('health.pause.waiting');
   return (
     <Card tint="pink" style={styles.empty}>
