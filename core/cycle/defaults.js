@@ -40,9 +40,6 @@ export const LOG_DEFAULTS = {
   longCycleKept: false,
 };
 
-/** A note and its audience merge as one, so that a note never takes on another's. */
-export const LOG_GROUPS = { note: ['note', 'notePrivate'] };
-
 export const TRACKING_DEFAULTS = {
   shareNotes: true,
   shareMood: true,

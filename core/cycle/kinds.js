@@ -1,21 +1,96 @@
-/** A daily log and a tracker's own settings as kinds of record. */
+/** A tracker's settings, her own signs and a daily log as kinds of record. */
 import { monthOf } from '../days.js';
 import { Problem } from '../problem.js';
 import { logId } from '../records/ids.js';
+import { isLive } from '../records/record.js';
+import { sameValue } from '../values.js';
+import {
+  HISTORY_SWITCH,
+  VALUE_NAMES,
+  VALUE_SWITCHES,
+  audienceField,
+  audienceOf,
+  audienceSchema,
+  valuesIn,
+} from './audience.js';
 import { isPeriodDay } from './cycles.js';
 import {
   FLOWS,
   LOG_DEFAULTS,
-  LOG_GROUPS,
+  LOG_NOTE_LIMIT,
+  MOST_SIGNS,
+  MOST_SIGNS_KEPT,
   OVULATION_TESTS,
   PERIOD_FLAGS,
+  SIGN_NAME_LIMIT,
   SYMPTOMS,
   TRACKING_DEFAULTS,
+  WHAT_HELPS_LIMIT,
 } from './defaults.js';
-import { SHARING_SWITCHES, logForPartner, trackingForPartner } from './sharing.js';
+import { isPositiveTest } from './refined.js';
+import { logForPartner, trackingForPartner } from './sharing.js';
+import { savePlainEdit, sharingIn } from './writeLog.js';
 
-const LOG_NOTE_LIMIT = 2000;
-const DECIDES_LOG_COPIES = [...Object.keys(SHARING_SWITCHES), 'historySharedWith'];
+const MOST_PAUSES = 100;
+
+const perValue = (keyOf, valueOf) =>
+  Object.fromEntries(VALUE_NAMES.map((name) => [keyOf(name), valueOf(name)]));
+
+const pause = ({ z, day, rule, text }) =>
+  z
+    .object({ from: day, to: z.nullable(day), reason: text(100) })
+    .check(rule(({ from, to }) => !to || to >= from, 'ends_before_start', 'ends before it starts'));
+
+// Turning on a switch that is on already can show what a stale device wrote as hidden.
+const switchesOf = (record) =>
+  [...VALUE_SWITCHES, HISTORY_SWITCH].map((name) => [record[name], record.stamps?.[name]]);
+
+const tracking = {
+  owner: 'user',
+  single: true,
+  defaults: TRACKING_DEFAULTS,
+  fields: ({ z, id, day, rule, text }) => ({
+    ...Object.fromEntries(VALUE_SWITCHES.map((name) => [name, z.boolean()])),
+    historySharedWith: z.nullable(id),
+    pauses: z.array(pause({ z, day, rule, text })).check(z.maxLength(MOST_PAUSES)),
+    askedForPastStarts: z.boolean(),
+    whatHelps: text(WHAT_HELPS_LIMIT),
+    whatHelpsFor: z.nullable(id),
+    startNoticeFor: z.nullable(id),
+    sharingAskedFor: z.nullable(id),
+  }),
+  groups: { whatHelps: ['whatHelps', 'whatHelpsFor'] },
+  texts: ['whatHelps'],
+  copyForPartner: ({ user, couple }, record) =>
+    user.isTracker ? trackingForPartner(record, couple) : null,
+  recopies: (before, after) => !sameValue(switchesOf(before), switchesOf(after)),
+};
+
+const signs = {
+  owner: 'user',
+  erasedOnDelete: true,
+  defaults: { archived: false },
+  fields: ({ z, text }) => ({
+    name: text(SIGN_NAME_LIMIT, { required: true }),
+    archived: z.boolean(),
+  }),
+  beforeStore(records, sign, { before }) {
+    const isOffered = (record) => isLive(record) && !record.archived;
+    const refuse = (code, max, what) => {
+      throw new Problem(code, `There can be ${max} ${what}`, { params: { max } });
+    };
+    if (isLive(sign) && !isLive(before) && records.all('signs').length >= MOST_SIGNS_KEPT) {
+      refuse('too_many_signs_kept', MOST_SIGNS_KEPT, 'signs, archived ones included');
+    }
+    const isNewlyOffered = isOffered(sign) && !isOffered(before);
+    if (isNewlyOffered && records.all('signs').filter(isOffered).length >= MOST_SIGNS) {
+      refuse('too_many_signs', MOST_SIGNS, 'signs that are not archived');
+    }
+    return sign;
+  },
+  // The partner has no copy of a sign. Its name is in his copy of each log that shows it.
+  recopies: (before, after) => Boolean(before) && before.name !== after.name,
+};
 
 const basalTemp = ({ z, rule }) =>
   z.number().check(
@@ -23,35 +98,21 @@ const basalTemp = ({ z, rule }) =>
     z.overwrite((value) => Math.round(value * 100) / 100),
   );
 
-const pause = ({ z, day, rule, text }) =>
-  z
-    .object({ from: day, to: z.nullable(day), reason: text(100) })
-    .check(rule(({ from, to }) => !to || to >= from, 'ends_before_start', 'ends before it starts'));
-
-const tracking = {
-  owner: 'user',
-  single: true,
-  defaults: TRACKING_DEFAULTS,
-  fields: ({ z, id, ...builders }) => ({
-    shareNotes: z.boolean(),
-    shareMood: z.boolean(),
-    shareSymptoms: z.boolean(),
-    shareTemperature: z.boolean(),
-    historySharedWith: z.nullable(id),
-    pauses: z.array(pause({ z, ...builders })).check(z.maxLength(100)),
-    askedForPastStarts: z.boolean(),
-  }),
-  copyForPartner: ({ user, couple }, record) =>
-    user.isTracker ? trackingForPartner(record, couple) : null,
-  recopies: (before, after) => DECIDES_LOG_COPIES.some((field) => before[field] !== after[field]),
-};
-
 const logs = {
   owner: 'user',
   filledPiecemeal: true,
   erasedOnDelete: true,
+  // So that a plain edit cannot bring a log back more visible than it was.
+  keptOnDelete: ['notePrivate', ...VALUE_NAMES.map(audienceField)],
   defaults: LOG_DEFAULTS,
-  fields: ({ z, day, rule, text, wholeNumber }) => ({
+  upgrade(log) {
+    const lacking = valuesIn(log).filter((name) => !log[audienceField(name)]);
+    // The partner's copies have no stamps, and need no audience.
+    if (lacking.length === 0 || Object.keys(log.stamps ?? {}).length === 0) return log;
+    const added = lacking.map((name) => [audienceField(name), audienceOf(log, name)]);
+    return { ...log, ...Object.fromEntries(added) };
+  },
+  fields: ({ z, id, day, rule, text, wholeNumber }) => ({
     day,
     periodFlag: z.enum(PERIOD_FLAGS),
     flow: z.enum(FLOWS),
@@ -62,12 +123,18 @@ const logs = {
       z.maxLength(SYMPTOMS.length),
       z.overwrite((chosen) => SYMPTOMS.filter((symptom) => chosen.includes(symptom))),
     ),
+    signs: z.array(id).check(
+      z.maxLength(MOST_SIGNS_KEPT),
+      z.overwrite((chosen) => [...new Set(chosen)].sort()),
+    ),
     ovulationTest: z.nullable(z.enum(OVULATION_TESTS)),
     note: text(LOG_NOTE_LIMIT),
     notePrivate: z.boolean(),
     excludeCycle: z.boolean(),
     longCycleKept: z.boolean(),
   }),
+  derivedFields: (builders) =>
+    perValue(audienceField, () => builders.z.nullable(audienceSchema(builders))),
   idOf: ({ day }, userId) => day && logId(userId, day),
   check(fields, { current }) {
     if (current?.day && fields.day && fields.day !== current.day) {
@@ -75,32 +142,26 @@ const logs = {
     }
     return fields;
   },
-  groups: LOG_GROUPS,
+  // A value and its audience merge as one, under the value's own name.
+  groups: perValue(String, (name) => [name, audienceField(name)]),
   texts: ['note'],
   dayOf: (log) => log.day,
-  indexes: { periodOf: (log) => isPeriodDay(log) && log.userId },
+  indexes: { periodDay: (log) => isPeriodDay(log) && log.day },
   phoneIndexes: {
+    periodOf: (log) => isPeriodDay(log) && log.userId,
+    positiveTestOf: (log) => isPositiveTest(log) && log.userId,
     userId: (log) => log.userId,
     userMonth: (log) => `${log.userId}/${monthOf(log.day)}`,
   },
-
-  // A log that is deleted and written again must not come back more visible than it was: by Undo,
-  // or by an edit that another of her devices made while offline.
-  beforeStore(records, record, { before, fields }) {
-    if (!before) return record;
-    const wasHistory = before.coupleId !== record.coupleId;
-    const staysPrivate = before.notePrivate && !('notePrivate' in fields);
-    return {
-      ...record,
-      ...(wasHistory && { coupleId: null }),
-      ...(staysPrivate && { notePrivate: true }),
-    };
+  write(records, { action, id, fields }) {
+    if (action === 'delete') records.remove('logs', id);
+    else savePlainEdit(records, id, fields);
+    return id;
   },
-
-  copyForPartner(records, log) {
-    const { user, couple } = records;
-    return user.isTracker ? logForPartner(log, records.get('tracking', user.id), couple.id) : null;
-  },
+  beforeStore: (records, log, { before }) =>
+    before && before.coupleId !== log.coupleId ? { ...log, coupleId: null } : log,
+  copyForPartner: (records, log) =>
+    logForPartner(log, sharingIn(records), log.signs?.length > 0 ? records.all('signs') : []),
 };
 
-export default { tracking, logs };
+export default { tracking, signs, logs };

@@ -25,7 +25,7 @@ test('an earlier day of the same period becomes its start, and keeps her answers
   const logs = [logOn('2027-06-01', { periodFlag: 'start', excludeCycle: true })];
   const changes = markPeriod({ first: '2027-05-31', sameAs: logs[0] }, logs);
   assert.deepEqual(flags(changes), ['05-31 start', '06-01 ongoing']);
-  assert.equal(changes[0].excludeCycle, true);
+  assert.equal(changes.find(({ day }) => day === '2027-05-31').excludeCycle, true);
 });
 
 test('a period marked over an existing start has one start', () => {

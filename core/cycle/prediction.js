@@ -27,15 +27,25 @@ export function fertileDaysBefore(periodStart) {
   };
 }
 
-/** The mean length of the last six periods whose length is known. */
-function meanPeriodDays(cycles, measure) {
+/** The lengths of the last six periods whose length is known. */
+function periodLengths(cycles, measure) {
   const lengths = [];
   for (let index = cycles.length - 1; index >= 0 && lengths.length < CYCLES_AVERAGED; index--) {
     // A start alone says nothing of how long the period lasted.
     const length = cycles[index].ignored === 'paused' ? 1 : measure(cycles[index]);
     if (length > 1) lengths.push(length);
   }
-  return meanDays(lengths, USUAL_PERIOD_DAYS);
+  return lengths;
+}
+
+const meanPeriodDays = (cycles, measure) =>
+  meanDays(periodLengths(cycles, measure), USUAL_PERIOD_DAYS);
+
+/** Whether her latest logs reach so far back that no earlier one could change the estimate. */
+export function coverEstimate(logs, pauses) {
+  const cycles = listCycles(logs, pauses);
+  const periods = periodLengths(cycles.slice(0, -1), periodMeasurer(logs));
+  return [averagedCycles(cycles), periods].every(({ length }) => length === CYCLES_AVERAGED);
 }
 
 /**

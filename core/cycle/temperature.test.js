@@ -2,7 +2,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { checkInput } from '../fields.js';
-import { logSchema } from './schemas.js';
+import { schemasOf } from '../records/schemas.js';
+import kinds from './kinds.js';
 import { findShift, parseTemperature } from './temperature.js';
 import { logOn, readingsFrom } from './testing/logs.js';
 
@@ -10,10 +11,7 @@ const LOW = [36.3, 36.4, 36.5, 36.35, 36.4, 36.3];
 
 describe('a typed temperature', () => {
   const check = (typed) =>
-    checkInput(
-      schemasOf(KINDS.logs).whole,
-      logOn('2027-03-01', { basalTemp: parseTemperature(typed) }),
-    );
+    checkInput(schemasOf(kinds.logs).whole, logOn('2027-03-01', { basalTemp: parseTemperature(typed) }));
 
   for (const typed of [
     '36.55',

@@ -4,7 +4,7 @@ import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import { dayIn } from '../zones.js';
 import { listCycles, periodMeasurer } from './cycles.js';
-import { markPeriod } from './logging.js';
+import { markPeriod } from './periods.js';
 import { predictCycle } from './prediction.js';
 import { findShift } from './temperature.js';
 import { readingsFrom, startsOn } from './testing/logs.js';

@@ -18,6 +18,14 @@ export const prediction = z.object({
       ovulationDay: day,
       fertileStart: day,
       fertileEnd: day,
+      refined: z.nullable(
+        z.object({
+          nextPeriodStart: day,
+          likelyStart: day,
+          likelyEnd: day,
+          source: z.enum(['test', 'temperature']),
+        }),
+      ),
     }),
   ),
 });

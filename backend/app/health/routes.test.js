@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { predictCycle } from '@couple-wallet/core/cycle/prediction';
+import { cyclesOf, logOn, readingsFrom } from '@couple-wallet/core/cycle/testing/logs';
+import { addDays } from '@couple-wallet/core/days';
 import { logId } from '@couple-wallet/core/records/ids';
 import { link } from '../../testing/client.js';
 import { holdPoll, onEachEngine, readChanges, refused } from '../../testing/onEachEngine.js';
@@ -152,9 +155,84 @@ onEachEngine('health', (server) => {
     await a.patch('/me', { isTracker: false });
     await assertKeptFrom(b, ['first-tracker', '2027-03-29']);
     await refused(b.get(`/tracking/${a.id}`), 404, 'not_found');
-    await b.patch('/me', { isTracker: true });
+    const { couple } = await b.patch('/me', { isTracker: true });
+    assert.deepEqual(await daysSeenBy(a), [DAY]);
+    await b.patch(`/tracking/${b.id}`, { historySharedWith: couple.id });
     assert.deepEqual(await daysSeenBy(a), ['2027-02-01', DAY]);
     assert.equal((await a.get('/prediction')).prediction.nextPeriodStart, '2027-03-01');
+  });
+
+  test('a note written after giving up the role stays hers when she takes it again', async () => {
+    const { a, b, coupleId } = await server.linkCouple();
+    await a.patch(`/tracking/${a.id}`, { historySharedWith: coupleId });
+    const { id } = await a.post('/logs', { day: DAY, mood: 3 });
+    await a.patch('/me', { isTracker: false });
+    await a.patch(`/logs/${id}`, { note: 'only-me' });
+    await a.post('/logs', { day: '2027-03-02', note: 'only-me' });
+    await a.patch('/me', { isTracker: true });
+    await a.patch(`/logs/${id}`, { note: 'only-me, reworded' });
+    assert.equal((await b.get(`/logs/${id}`)).mood, 3);
+    await assertKeptFrom(b, ['only-me', '2027-03-02']);
+    await a.patch(`/tracking/${a.id}`, { historySharedWith: coupleId });
+    assert.equal((await b.get(`/logs/${id}`)).note, 'only-me, reworded');
+  });
+
+  test('the sharper estimate comes from a test, and is hidden with the logs behind it', async () => {
+    const [a, b] = [await server.signUp({ isTracker: true }), await server.signUp()];
+    await start(a, '2027-02-01');
+    await a.post('/logs', { day: '2027-02-17', ovulationTest: 'positive' });
+    const { coupleId } = await link(a, b);
+    const refinedFor = async (user) => (await user.get('/prediction')).prediction.refined;
+    await start(a, DAY);
+    assert.equal(await refinedFor(a), null);
+    await a.post('/logs', { day: '2027-03-14', ovulationTest: 'positive' });
+    const range = { likelyStart: '2027-03-26', likelyEnd: '2027-03-30' };
+    assert.deepEqual(await refinedFor(a), {
+      nextPeriodStart: '2027-03-28',
+      ...range,
+      source: 'test',
+    });
+    assert.equal(await refinedFor(b), null);
+    await a.patch(`/tracking/${a.id}`, { historySharedWith: coupleId });
+    assert.deepEqual(await refinedFor(b), await refinedFor(a));
+  });
+
+  test('the estimate from temperature follows its switch', async () => {
+    const { a, b } = await server.linkCouple();
+    await start(a, DAY);
+    for (const log of readingsFrom('2027-03-10', [...Array(6).fill(36.3), 36.7, 36.7, 36.7])) {
+      await a.post('/logs', log);
+    }
+    const { refined } = (await b.get('/prediction')).prediction;
+    assert.deepEqual([refined.nextPeriodStart, refined.source], ['2027-03-29', 'temperature']);
+    await a.patch(`/tracking/${a.id}`, { shareTemperature: false });
+    assert.equal((await b.get('/prediction')).prediction.refined, null);
+    assert.deepEqual((await a.get('/prediction')).prediction.refined, refined);
+  });
+
+  test('reading only the latest logs gives what all the years would', async () => {
+    const { a, b } = await server.linkCouple();
+    // The only measured period and the only earlier test lie behind more than a page of starts.
+    const logs = cyclesOf([25, ...Array(70).fill(30)], '2020-01-01');
+    const testOn = (day) => logOn(day, { ovulationTest: 'positive' });
+    logs.push(testOn(addDays(logs.at(-1).day, 14)), testOn('2020-01-17'));
+    logs.push(logOn('2020-01-03', { periodFlag: 'ongoing' }));
+    for (const log of logs) await a.post('/logs', log);
+    const { coupleId, refined, ...prediction } = (await b.get('/prediction')).prediction;
+    assert.deepEqual(prediction, { ...predictCycle(logs), periodDays: 3 });
+    assert.equal(refined.nextPeriodStart, addDays(logs[71].day, 14 + 12));
+  });
+
+  test('the partner gets the name of her own sign only with a log, and follows its renaming', async () => {
+    const { a, b } = await server.linkCouple();
+    const sign = await a.post('/signs', { name: 'first-name' });
+    await assertKeptFrom(b, ['first-name']);
+    const { id } = await start(a, DAY, { signs: [sign.id] });
+    await a.patch(`/signs/${sign.id}`, { name: 'second-name' });
+    assert.deepEqual((await b.get(`/logs/${id}`)).signNames, { [sign.id]: 'second-name' });
+    assert.deepEqual((await b.get('/signs')).items, []);
+    await a.patch(`/tracking/${a.id}`, { shareSymptoms: false });
+    await assertKeptFrom(b, ['second-name', sign.id]);
   });
 
   test('after a new link, neither the former nor the new partner reads what is not theirs', async () => {
