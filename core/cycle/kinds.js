@@ -43,7 +43,7 @@ const pause = ({ z, day, rule, text }) =>
 
 // Turning on a switch that is on already can show what a stale device wrote as hidden.
 const switchesOf = (record) =>
-  [...VALUE_SWITCHES, HISTORY_SWITCH].map((name) => [record[name], record.stamps?.[name]]);
+  [...VALUE_SWITCHES, HISTORY_SWITCH].map((name) => [record?.[name], record?.stamps?.[name]]);
 
 const tracking = {
   owner: 'user',

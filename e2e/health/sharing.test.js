@@ -89,12 +89,46 @@ test('a private note and a pause’s reason never reach the partner’s device',
   await partner.sees('Apr 14');
 });
 
+test('she is asked once what she shares, and he learns of the start and what helps', async (t) => {
+  const { a, b } = await coupleWith(world, starts('2027-02-20'));
+  const partner = await world.openPhone(t, { user: b });
+  const tracker = await openHealth(world, t, { user: a });
+  await tracker.press('What helps me');
+  await tracker.press('A warm drink');
+  await tracker.press('Save');
+  await partner.sees('A warm drink');
+
+  await tracker.openTab('Home');
+  await tracker.press('Preview Ben’s screen');
+  await tracker.sees('This is what Ben sees');
+  await tracker.sees('What helps Aoi');
+  await tracker.press('Back to my view');
+  await tracker.press('Choose what to share');
+  await tracker.control('switch', 'Tell Ben when a period starts').click();
+  await tracker.press('Close');
+  await tracker.seesNo('What will you share with Ben?');
+
+  await tracker.press('Log today');
+  await tracker.choose('Period', 'Start');
+  await tracker.press('Add a sign');
+  await tracker.press('Painkiller');
+  await tracker.control('textbox', 'Name').press('Enter');
+  await tracker.control('checkbox', 'Painkiller').waitFor();
+  await tracker.control('textbox', 'Name').waitFor({ state: 'detached' });
+  await tracker.press('Save');
+  await partner.sees('Period, day 1');
+  await partner.sees(/period has started/);
+  await partner.openTab('Health');
+  await partner.sees('A warm drink');
+  await partner.sees('Period start · Medium flow · Painkiller');
+});
+
 const aYearOfLogs = () =>
   sampleLogs({ chance: seededChance(3), today: TODAY, trackerId: 'any' }, 400).map(
     ({ fields }) => fields,
   );
 
-test('the summary for a doctor is one page, and a name in it stays text', async (t) => {
+test('the summary for a doctor is a page of figures and one of charts, and a name stays text', async (t) => {
   const { a } = await coupleWith(world, aYearOfLogs());
   await a.patch('/me', { displayName: '<img src=x>Aoi' });
   const reason = '妊'.repeat(100);
@@ -114,24 +148,30 @@ test('the summary for a doctor is one page, and a name in it stays text', async 
         document.body.append = (frame) => {
           append(frame);
           const page = frame.contentDocument;
-          frame.contentWindow.print = () =>
+          frame.contentWindow.print = () => {
+            // A phone's browser may fire this before it has drawn the page.
+            frame.contentWindow.dispatchEvent(new Event('afterprint'));
             resolve({
               body: page.body.innerHTML,
               css: [...page.adoptedStyleSheets[0].cssRules].map((rule) => rule.cssText).join(''),
             });
+          };
         };
       }),
   );
   await phone.press('Print or save as PDF');
   const { body, css } = await printed;
+  await phone.press('Close');
+  await phone.page.locator('iframe').waitFor({ state: 'detached' });
 
   const paper = await phone.context.newPage();
   // No doctype, as in the frame.
   await paper.setContent(`<style>${css}</style>${body}`);
-  await paper.getByText('<img src=x>Aoi').waitFor();
+  await paper.getByText('<img src=x>Aoi').first().waitFor();
   assert.equal(await paper.getByRole('row').count(), 13);
+  assert.equal(await paper.getByRole('figure').count(), 3);
   for (const format of ['A4', 'Letter']) {
-    assert.match((await paper.pdf({ format })).toString('latin1'), /\/Count 1\b/);
+    assert.match((await paper.pdf({ format })).toString('latin1'), /\/Count 2\b/);
   }
 });
 

@@ -8,6 +8,8 @@ export default {
     ['period', 'Mark a past period'],
     ['doctorSummary', 'Summary for a doctor'],
     ['healthSharing', 'What I share'],
+    ['whatHelps', 'What helps me'],
+    ['ownSigns', 'My own signs', ['ownSign', 'Add a sign']],
     ['cyclePause', 'Pause predictions'],
   ],
   FirstHealth: [['pastStarts', 'Add past starts']],
