@@ -8,7 +8,7 @@ import { MonthCalendar } from '@/components/MonthCalendar';
 import { Text } from '@/components/Text';
 import { makeStyles, useTheme } from '@/components/theme';
 import { RADIUS, SIZE } from '@/constants/layout';
-import { useSteady } from '@/hooks/health/steady';
+import { useStableData } from '@/hooks/health/stableData';
 import { useLogsAround } from '@/hooks/health/view';
 import { usePreferences } from '@/hooks/records';
 import { openSheet } from '@/hooks/sheets';
@@ -70,7 +70,7 @@ export function CycleCalendar({ view, recentLogs }) {
   const month = turnedTo ?? monthOf(today);
   const [from, to] = [addDays(firstDayOf(month), -6), addDays(lastDayOf(month), 6)];
   const logs = useLogsAround(view, [[from, to]]);
-  const marks = useSteady(
+  const marks = useStableData(
     calendarMarks(eachDay(from, to), logs, estimateFinder(prediction, today, recentLogs)),
   );
   return (

@@ -2,7 +2,7 @@
 import { CYCLES_AVERAGED, LONGEST_CYCLE, periodMeasurer } from '@couple-wallet/core/cycle/cycles';
 import { summarizeCycles } from '@couple-wallet/core/cycle/history';
 import { addDays, daysBetween } from '@couple-wallet/core/days';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { BelowFold } from '@/components/BelowFold';
 import { Button, IconButton } from '@/components/Button';
@@ -102,7 +102,7 @@ export default function HistorySheet({ mode }) {
   const { periodLogs, today, editable } = view;
   const cycles = view.cycles ?? [];
   const [count, setCount] = useState(CYCLES_AVERAGED + 1);
-  const measure = useMemo(() => periodMeasurer(periodLogs), [periodLogs]);
+  const measure = periodMeasurer(periodLogs);
   const summary = summarizeCycles(cycles, measure);
   const bars = cycles
     .slice(-count)

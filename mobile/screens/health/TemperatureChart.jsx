@@ -1,7 +1,7 @@
 /** Draws the temperature line over period and fertile bands. */
 import { scaleOf, stretchesOf } from '@couple-wallet/core/cycle/chart';
 import { sameValue } from '@couple-wallet/core/values';
-import { memo, useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import Svg, { G, Line, Path, Rect } from 'react-native-svg';
@@ -63,49 +63,46 @@ function Underlay({ days, plot, domain: [lowest, highest], width }) {
 }
 
 /** `days` are from `chartDays`, and `onChoose`, if any, gets the day of the reading nearest to a tap. */
-function TemperatureChart({ days, width, description, chosenIndex, onChoose }) {
+export default function TemperatureChart({ days, width, description, chosenIndex, onChoose }) {
   const { colors } = useTheme();
   const { formatDay } = useText();
   const [plot, setPlot] = useState(null);
-  const notePlot = useCallback(({ rects }) => {
+  const notePlot = ({ rects }) => {
     const found = rects.find(({ id }) => id === 'plot');
     setPlot((old) => (sameValue(old, found) ? old : found));
-  }, []);
-  const chart = useMemo(
-    () => ({
-      data: days.map(({ day, reading, disturbed }) => ({
-        day,
-        counted: disturbed ? null : reading,
-        disturbed: disturbed ? reading : null,
-      })),
-      yDomain: scaleOf(days),
-      series: [
-        {
-          yKey: 'counted',
-          color: colors.cycle.temperature,
-          strokeWidth: 1.5,
-          dot: { radius: 2, fill: 'series', strokeWidth: 0 },
-        },
-        {
-          yKey: 'disturbed',
-          color: colors.muted,
-          strokeOpacity: 0,
-          dot: { radius: 3, fill: colors.background, stroke: 'series', strokeWidth: 1.5 },
-        },
-      ],
-      theme: {
-        background: colors.clear,
-        plotBackground: colors.clear,
-        grid: colors.divider,
-        mutedText: colors.muted,
-        typography: { fontFamily: FONTS.regular.fontFamily, axisLabelSize: 11 },
+  };
+  const chart = {
+    data: days.map(({ day, reading, disturbed }) => ({
+      day,
+      counted: disturbed ? null : reading,
+      disturbed: disturbed ? reading : null,
+    })),
+    yDomain: scaleOf(days),
+    series: [
+      {
+        yKey: 'counted',
+        color: colors.cycle.temperature,
+        strokeWidth: 1.5,
+        dot: { radius: 2, fill: 'series', strokeWidth: 0 },
       },
-      crosshair: { color: colors.muted },
-      activeDot: { radius: 5, fill: 'series', stroke: colors.background, strokeWidth: 2 },
-      formatXLabel: (day) => formatDay(day, 'numeric'),
-    }),
-    [days, colors, formatDay],
-  );
+      {
+        yKey: 'disturbed',
+        color: colors.muted,
+        strokeOpacity: 0,
+        dot: { radius: 3, fill: colors.background, stroke: 'series', strokeWidth: 1.5 },
+      },
+    ],
+    theme: {
+      background: colors.clear,
+      plotBackground: colors.clear,
+      grid: colors.divider,
+      mutedText: colors.muted,
+      typography: { fontFamily: FONTS.regular.fontFamily, axisLabelSize: 11 },
+    },
+    crosshair: { color: colors.muted },
+    activeDot: { radius: 5, fill: 'series', stroke: colors.background, strokeWidth: 2 },
+    formatXLabel: (day) => formatDay(day, 'numeric'),
+  };
   // The library's own tap takes a touch as it begins, which stops a browser from scrolling the page.
   function chooseNearest({ nativeEvent: { locationX } }) {
     const position = ((locationX - plot.x) / plot.width) * (days.length - 1);
@@ -142,5 +139,3 @@ function TemperatureChart({ days, width, description, chosenIndex, onChoose }) {
     </View>
   );
 }
-
-export default memo(TemperatureChart);

@@ -4,7 +4,7 @@ import { useDeferredValue, useState } from 'react';
 import { SectionHeading } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useSteady } from '@/hooks/health/steady';
+import { useStableData } from '@/hooks/health/stableData';
 import { stretchOf, useLogsAround } from '@/hooks/health/view';
 import { useText } from '@/locales';
 import { ChartFrame, ChartKey } from './ChartFrame';
@@ -17,7 +17,7 @@ function useChartDays(view) {
     [chartStart(today), today],
     ...cycles.map((cycle) => stretchOf(cycle, today)),
   ]);
-  const days = useSteady(chartDays({ today, logs, cycles, prediction }));
+  const days = useStableData(chartDays({ today, logs, cycles, prediction }));
   // The chart is below the fold, so a save shows everywhere else first.
   return useDeferredValue(days);
 }

@@ -2,7 +2,7 @@
 import { useMemo } from 'react';
 
 /** The same plain data, under an identity that changes only when its content does. */
-export function useSteady(data) {
+export function useStableData(data) {
   const content = JSON.stringify(data);
   return useMemo(() => JSON.parse(content), [content]);
 }
