@@ -50,7 +50,9 @@ export async function savePeriod({ replacing, ...period }) {
  * @param opened the log as the form first showed it
  * @param suggested whether the period flag came from the flow
  */
-export async function saveLog(args, { opened, suggested }) {
+export async function saveLog(args, { opened: shown, suggested }) {
+  // A form that opened empty has seen no note, whatever has arrived since.
+  const opened = shown ?? { id: logId(readAccount().user.id, args.day) };
   if (args.fields.periodFlag !== 'start') return makeChange('saveLog', args, { opened });
   const { problems } = await previewChange('saveLog', args);
   if (problems.length > 0) return { problems };

@@ -51,11 +51,10 @@ function fieldsToSave(changed, values, newlyShared) {
  * she has chosen both. `onSaved` is told whether there was anything to store.
  */
 export function useLogForm({ view: { periodLogs, sharing }, day, log, draft, onSaved }) {
-  const [opened] = useState(log);
   const [chosen, setChosen] = useState({});
   const audience = useAudiences(log, sharing);
 
-  async function save(changed, typed) {
+  async function save(changed, typed, opened) {
     const newlyShared = audience.sharesDay ? audience.shareable : [];
     const { day: same, ...fields } = fieldsToSave(changed, toRecord(typed), newlyShared);
     if (Object.keys(fields).length === 0) return { record: false };
@@ -89,10 +88,9 @@ export function useLogForm({ view: { periodLogs, sharing }, day, log, draft, onS
   return {
     ...form,
     ...audience,
-    opened,
     periodField: suggesting('periodFlag', 'flow', (flag) => flowForFlag(flag, form.values)),
     flowField: suggesting('flow', 'periodFlag', (flow) =>
-      flagForFlow(flow, opened ?? { ...LOG_DEFAULTS, day }, periodLogs),
+      flagForFlow(flow, form.opened ?? { ...LOG_DEFAULTS, day }, periodLogs),
     ),
   };
 }
