@@ -2,7 +2,7 @@
 import { monthOf } from '../days.js';
 import { Problem } from '../problem.js';
 import { logId } from '../records/ids.js';
-import { isLive } from '../records/record.js';
+import { isErased, isLive } from '../records/record.js';
 import { sameValue } from '../values.js';
 import {
   HISTORY_SWITCH,
@@ -102,8 +102,7 @@ const logs = {
   owner: 'user',
   filledPiecemeal: true,
   erasedOnDelete: true,
-  // So that a plain edit cannot bring a log back more visible than it was.
-  keptOnDelete: ['notePrivate', ...VALUE_NAMES.map(audienceField)],
+  keptOnDelete: VALUE_NAMES.map(audienceField),
   defaults: LOG_DEFAULTS,
   upgrade(log) {
     const lacking = valuesIn(log).filter((name) => !log[audienceField(name)]);
@@ -158,8 +157,12 @@ const logs = {
     else savePlainEdit(records, id, fields);
     return id;
   },
-  beforeStore: (records, log, { before }) =>
-    before && before.coupleId !== log.coupleId ? { ...log, coupleId: null } : log,
+  // A deleted log remembers who could see it, so that a plain edit cannot bring it back more visible.
+  beforeStore: (records, log, { before }) => ({
+    ...log,
+    ...(before && before.coupleId !== log.coupleId && { coupleId: null }),
+    ...(isErased(log) && before?.notePrivate && { notePrivate: true }),
+  }),
   copyForPartner: (records, log) =>
     logForPartner(log, sharingIn(records), log.signs?.length > 0 ? records.all('signs') : []),
 };
