@@ -16,16 +16,27 @@ async function rebuildFile() {
   await database.execAsync('VACUUM');
 }
 
+let lastCall = Promise.resolve();
+
+// The store writes on a new connection each time and sets no busy timeout, so a call that overlaps
+// a write fails with "database is locked".
+const oneAtATime =
+  (call) =>
+  (...args) => {
+    const result = lastCall.then(() => call(...args));
+    lastCall = result.catch(() => {});
+    return result;
+  };
+
 /** The cache of one user on one server. Wiping it also removes the last export. */
 export function openCache(scope) {
   const cache = openKeyValueCache(store, scope);
-  return {
-    ...cache,
-    async wipe() {
-      await cache.wipe();
-      removeFileCopies();
-      // It needs free space, and a full phone must still be able to sign out.
-      await rebuildFile().catch(console.warn);
-    },
-  };
+  async function wipe() {
+    await cache.wipe();
+    removeFileCopies();
+    // It needs free space, and a full phone must still be able to sign out.
+    await rebuildFile().catch(console.warn);
+  }
+  const calls = Object.entries({ ...cache, wipe });
+  return Object.fromEntries(calls.map(([name, call]) => [name, oneAtATime(call)]));
 }

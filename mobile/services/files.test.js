@@ -61,7 +61,7 @@ describe('the file picker', () => {
 
 describe('an upload', () => {
   const uploadTask = fileSystem.FileSystemUploadTask.prototype;
-  const connection = { server: 'https://wallet.example.com', token: 'token', onServerTime() {} };
+  const connection = { server: 'https://wallet.example.com', token: 'token', onReply() {} };
   const send = async (onProgress = () => {}) =>
     request(connection, {
       method: 'POST',
@@ -122,6 +122,14 @@ describe('the cache', () => {
   test('is read from where format 1 kept it', async () => {
     await store.setItem('cache/old/manifest', '{"format":1}');
     expect(await openCache('old').readAll()).toEqual(new Map([['manifest', '{"format":1}']]));
+  });
+
+  test('takes writes and wipes of several scopes at once', async () => {
+    const caches = ['first', 'second', 'third'].map(openCache);
+    await Promise.all(caches.map((cache) => fill(cache, 'text')));
+    await Promise.all([caches[0].wipe(), caches[1].wipe(), fill(caches[2], 'kept')]);
+    const left = await Promise.all(caches.map((cache) => cache.readAll()));
+    expect(left.map((texts) => [...texts.values()])).toEqual([[], [], ['kept']]);
   });
 
   test("leaves no old page, export or picked file when wiped, and spares another user's", async () => {

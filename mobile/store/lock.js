@@ -42,7 +42,7 @@ function locksWith(userId, lock) {
   return lock ? { ...others, [userId]: lock } : others;
 }
 
-const store = (locks) =>
+const writeLocks = (locks) =>
   Object.keys(locks).length > 0
     ? AsyncStorage.setItem(KEY, JSON.stringify(locks))
     : AsyncStorage.removeItem(KEY);
@@ -50,7 +50,7 @@ const store = (locks) =>
 /** Replaces the user's lock, or with null removes it, and leaves the app open. */
 export async function saveLock(lock) {
   const locks = locksWith(signedInId(), lock);
-  await store(locks).catch(() => {
+  await writeLocks(locks).catch(() => {
     throw new Problem('storage_full', 'This device has no room for the lock');
   });
   useLockStore.setState({ locks, unlocked: true });
@@ -63,7 +63,7 @@ export async function recordTry(wasRight) {
   const failures = wasRight ? 0 : lock.failures + 1;
   const locks = locksWith(signedInId(), { ...lock, failures, failedAt: Date.now() });
   useLockStore.setState({ locks, ...(wasRight && { unlocked: true }) });
-  await store(locks).catch(() => {});
+  await writeLocks(locks).catch(() => {});
 }
 
 let leftAt = null;
@@ -78,7 +78,16 @@ function followPresence(presence) {
   useLockStore.setState({ presence, ...(expired && { unlocked: false }) });
 }
 
+// A scope ends with its user's id.
+async function forgetLock(scope) {
+  await loadLocks();
+  const locks = locksWith(scope.split('/').at(-1), null);
+  useLockStore.setState({ locks });
+  await writeLocks(locks);
+}
+
 loadLocks();
+appStore.onWipe(forgetLock);
 watchOtherTabs(loadLocks);
 watchPresence(followPresence);
 appStore.state.subscribe((state, before) => {

@@ -9,8 +9,9 @@ const loadScheduling = () => import('./scheduling');
 /** Keeps reminders in line from now on. Call it once, as the bundle loads. */
 export function startReminders() {
   defineRefresh(async () => {
-    await syncOnce();
-    await (await loadScheduling()).refreshReminders({ wokenBySystem: true });
+    const { refreshReminders } = await loadScheduling();
+    // Also with no connection, since the schedule still needs its next days.
+    await syncOnce().finally(() => refreshReminders({ wokenBySystem: true }));
   });
   let watching = false;
   watchStore(async () => {

@@ -201,6 +201,15 @@ describe('with permission', () => {
     expect(timesOf('periodNotice')).toEqual([inTokyo('03-27T09:00')]);
   });
 
+  test('a wake-up with no connection still schedules the next days', async () => {
+    await open(AS_AKI);
+    const last = Math.max(...timesOf('morningPrompt'));
+    jest.setSystemTime(inTokyo('03-04T06:00'));
+    jest.spyOn(appStore, 'syncOnce').mockRejectedValueOnce(new Error('unreachable'));
+    await wakeInBackground();
+    expect(Math.max(...timesOf('morningPrompt'))).toBeGreaterThan(last);
+  });
+
   test('a notice that the system is late with is left to it', async () => {
     await open(AS_BEN);
     await reopenAt('03-06T19:02');
