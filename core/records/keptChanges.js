@@ -3,7 +3,14 @@
 export const keptChanges = {
   owner: 'user',
   erasedOnDelete: true,
-  defaults: { recordId: null, fields: {}, record: null, problem: null, change: null },
+  defaults: {
+    recordId: null,
+    fields: {},
+    record: null,
+    problem: null,
+    change: null,
+    changeKey: null,
+  },
   fields: ({ z, id, instant, text }) => ({
     reason: z.enum(['refused', 'overwritten', 'draft']),
     at: instant,
@@ -16,5 +23,6 @@ export const keptChanges = {
     problem: z.nullable(z.object({ code: text(40), params: z.optional(z.looseObject({})) })),
     // A refused change's `{name, args}` as JSON text, to try it again.
     change: z.nullable(z.string()),
+    changeKey: z.nullable(text(200)),
   }),
 };

@@ -1,5 +1,7 @@
 /** The time and the device's zone, refreshed each minute and on return to the app. */
 import { AppState } from 'react-native';
+import { appStore } from '.';
+import { SLIP_MS } from './serverClock';
 
 const MINUTE_MS = 60_000;
 const listeners = new Set();
@@ -27,8 +29,14 @@ function startTicking() {
   };
 }
 
+/** The device's time, unless it has slipped so far that today's entries would go in another year. */
+function present() {
+  const [device, server] = [Date.now(), appStore.serverNow()];
+  return Math.abs(device - server) > SLIP_MS ? server : device;
+}
+
 /** `{now, zone}` as of the last tick. */
-export const readClock = () => (reading ??= { now: Date.now(), zone: deviceZone() });
+export const readClock = () => (reading ??= { now: present(), zone: deviceZone() });
 
 /** Calls back on each tick, and returns the function that stops it. */
 export function watchClock(listener) {

@@ -28,6 +28,7 @@ const SIGNED_OUT = {
   complete: false,
   download: null,
   unsent: 0,
+  changesMade: 0,
   trouble: null,
   storageFailed: false,
   lostCopies: [],
@@ -177,7 +178,11 @@ export function createAppStore(services) {
     await workspace.open({ compareAll });
     if (open !== opening) return;
     open.sync = startSync(opening);
-    open.writes = createWrites({ workspace, newId, clock, onQueued: open.sync.send });
+    function onQueued() {
+      show({ changesMade: state.getState().changesMade + 1 });
+      opening.sync.send();
+    }
+    open.writes = createWrites({ workspace, newId, clock, onQueued });
     show({ status: 'signedIn', scope: workspace.scope });
     workspace.loaded
       .then(async () => {

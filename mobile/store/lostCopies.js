@@ -23,7 +23,7 @@ function change(disk, next, put = []) {
 export function openLostCopies(services, scope) {
   const disk = diskOf(services, scope);
   return {
-    /** Each `{id, count}`. */
+    /** Each `{id, hasOwn}`. */
     list: async () => parseIndex((await disk.read([INDEX])).get(INDEX)),
 
     /** `{user, couple, partner}` and a list for each kind. */
@@ -38,9 +38,11 @@ export function openLostCopies(services, scope) {
           replica.tables[kind].all().filter(({ userId = me.user.id }) => userId === me.user.id),
         ]);
       const id = me.couple?.id ?? me.user.id;
-      const count = lists.reduce((sum, [, list]) => sum + list.length, 0);
       const copy = JSON.stringify({ ...me, ...Object.fromEntries(lists) });
-      const listed = (index) => [...index.filter((each) => each.id !== id), { id, count }];
+      const listed = (index) => [
+        ...index.filter((each) => each.id !== id),
+        { id, hasOwn: withOwn },
+      ];
       return change(disk, listed, [[id, copy]]);
     },
 

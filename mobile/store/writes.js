@@ -38,13 +38,14 @@ export function createWrites({ workspace, newId, clock, onQueued }) {
       const record = replica.confirmed(kind, id);
       return record ? { record, month: monthOfRecord(kind, record) } : [];
     });
+    const edited = entries.filter(({ kind, id }) => records.wasStamped(kind, id));
     const change = {
       ...intent,
       key: newId(),
       format: FORMAT,
       at: backdatedTo ?? latestOf([records.at, ...entries.map(({ record }) => record.updatedAt)]),
       seen: [
-        ...new Set(entries.flatMap((entry) => rules.textsIn(KINDS[entry.kind], asSeen(entry)))),
+        ...new Set(edited.flatMap((entry) => rules.textsIn(KINDS[entry.kind], asSeen(entry)))),
       ],
       own: KINDS[rules.kindOfChange(rules.RULES, intent)]?.owner === 'user',
       since: stored.flatMap(({ month }) => month ?? []).sort()[0] ?? '9999',

@@ -24,10 +24,11 @@ function keptRefusal(rules, change, { code, params }) {
     reason: 'refused',
     kind: kindOfChange(rules, change) ?? '',
     recordId: [args.id, args.record?.id].find(isId) ?? null,
-    fields: typed,
+    fields: { ...(typeof args.day === 'string' && args.fields && { day: args.day }), ...typed },
     record: isPlainObject(args.opened) ? args.opened : null,
     problem: { code, params },
     change: JSON.stringify({ name, args }),
+    changeKey: change.key,
   };
 }
 

@@ -45,5 +45,9 @@ export default {
   storage_full: 'This device is out of storage. Free some space and try again.',
   unreachable: "Can't connect\nCheck your connection and try again.",
   timeout: 'The server took too long to answer. Please try again.',
+  storage_limit: 'Your records have reached the server’s limit of {{megabytes}} MB.',
+  queue_full: 'Too much is waiting to be sent. Connect to the server, then try again.',
+  server_too_old: 'The server is older than this app. They will be sent once it is updated.',
+  sync_fault: 'The app ran into a fault while syncing. Reopen it, or update it.',
   unknown: 'Something went wrong. Please try again.',
 };

@@ -3,10 +3,26 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { SPACE } from '@/constants/layout';
-import { usePartial, useSyncStatus } from '@/hooks/sync';
+import { usePartial, useSyncStatus, useUpdate } from '@/hooks/sync';
+import { useTask } from '@/hooks/task';
 import { useText } from '@/locales';
 
 const NO_CONTACT = ['unreachable', 'timeout'];
+
+function UpdateBanner() {
+  const { t } = useText();
+  const { waiting, load } = useUpdate();
+  const { busy, run } = useTask(load);
+  if (!waiting) return null;
+  return (
+    <Banner
+      tone="info"
+      icon="arrow-up-circle"
+      text={t(load ? 'sync.update.waiting' : 'sync.update.inStore')}
+      actions={load && [{ label: t('sync.update.load'), busy, onPress: run }]}
+    />
+  );
+}
 
 export function Banners() {
   const { t, problemText } = useText();
@@ -20,6 +36,10 @@ export function Banners() {
   return (
     <>
       {storageFailed && <Banner tone="error" text={t('common.storageFull')} />}
+      <UpdateBanner />
+      {Boolean(trouble) && !offline && (
+        <Banner title={t('sync.notSyncing')} text={problemText({ code: trouble })} />
+      )}
       {offline && (
         <Banner
           icon="cloud-offline"

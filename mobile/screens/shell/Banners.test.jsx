@@ -24,3 +24,17 @@ test('the first download shows how far it is', async () => {
   await showWith({ download: { done: 2000, total: 8000 } });
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 25 });
 });
+
+test.each([
+  ['sync_fault', /ran into a fault/],
+  ['server_too_old', /older than this app/],
+])('%s is told apart from an outage', async (trouble, words) => {
+  await showWith({ trouble });
+  expect(screen.getByText(words)).toBeOnTheScreen();
+  expect(screen.queryByText('Offline – changes will sync.')).toBeNull();
+});
+
+test('a newer server asks for the app to be updated', async () => {
+  await showWith({ serverFormat: 3 });
+  expect(screen.getByText(/Update this app/)).toBeOnTheScreen();
+});

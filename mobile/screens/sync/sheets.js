@@ -1,2 +1,2 @@
 /** This folder's sheets, by the name that `openSheet` takes. */
-export default {};
+export default { needsALook: () => import('./NeedsALookSheet') };

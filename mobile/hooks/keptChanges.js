@@ -1,0 +1,91 @@
+/** "Needs a look": what was refused, replaced unseen or left in an open form, and putting it back. */
+import { formatYen } from '@couple-wallet/core/money';
+import { KINDS } from '@couple-wallet/core/records/kinds';
+import { getText } from '@/locales';
+import { readAccount } from './account';
+import { readRecord, readState, useRecords } from './records';
+import { openSheet } from './sheets';
+import { changeOrThrow, deleteRecord } from './writes';
+
+const byAmount = ({ amount }) => Number.isInteger(amount) && formatYen(amount);
+const byDay = ({ day }) => /^\d{4}-\d\d-\d\d$/.test(day) && getText().formatDay(day);
+
+/** How each kind is named to its writer, and the sheet of its form. */
+const FORMS = {
+  deposits: { sheet: 'entry', name: byAmount },
+  expenses: { sheet: 'entry', name: byAmount },
+  repayments: { name: byAmount },
+  recurring: { name: byAmount },
+  categories: { sheet: 'category', name: ({ name }) => name },
+  events: { sheet: 'date', name: ({ title }) => title },
+  logs: { sheet: 'log', name: byDay },
+};
+
+const presentRecord = ({ kind, recordId }) => KINDS[kind] && readRecord(kind, recordId);
+const wholeOf = (kept) => ({ ...kept.record, ...presentRecord(kept), ...kept.fields });
+const changeOf = (kept) => JSON.parse(kept.change);
+
+/** The entries, in no order. */
+export const useKeptChanges = () => useRecords('keptChanges');
+
+/** What an entry is about, such as "The expense of ¥1,200". */
+export function nameOf(kept) {
+  const name = FORMS[kept.kind]?.name(wholeOf(kept));
+  return getText().t(`sync.recordNames.${name ? kept.kind : 'other'}`, { name });
+}
+
+/** Whether it was a delete that the server refused. */
+export const isRefusedDelete = (kept) => changeOf(kept)?.name === 'delete';
+
+/** Each `{field, text}` that was typed. */
+export function typedTexts(kept) {
+  const { text } = changeOf(kept)?.args ?? {};
+  const typed = (KINDS[kept.kind]?.texts ?? []).map((field) => ({
+    field,
+    text: kept.fields[field],
+  }));
+  const items = [kept.fields.checklist]
+    .flat()
+    .map((item) => ({ field: 'other', text: item?.text }));
+  return [...typed, ...items, { field: 'other', text }].filter(
+    (each) => each.text && typeof each.text === 'string',
+  );
+}
+
+/** How an entry can be put back: by its 'form', 'atOnce', by a 'retry', or not at all. */
+export function wayBack(kept) {
+  const { kind, reason, fields, problem } = kept;
+  if (!KINDS[kind] || (KINDS[kind].owner === 'couple' && !readAccount().linked)) return null;
+  // Only a log's form says who will see the note.
+  if (reason === 'overwritten' && kind !== 'logs') return 'atOnce';
+  const isTyped = Object.keys(fields).length > 0 && (kind !== 'logs' || fields.day);
+  if (FORMS[kind]?.sheet && isTyped) return 'form';
+  // What was meant for a former couple must not go to a new one unseen.
+  return kept.change && problem.code !== 'couple_changed' ? 'retry' : null;
+}
+
+/** Opens an entry's form with what was typed. Resolves to whether it was then saved. */
+export async function reopen(kept) {
+  const { kind } = kept;
+  const present = presentRecord(kept);
+  const draft = present ? kept.fields : wholeOf(kept);
+  const target = kind === 'logs' ? { day: draft.day } : { id: present?.id };
+  const before = readState().changesMade;
+  await openSheet(FORMS[kind].sheet, { kind, ...target, draft }, { unsaved: true });
+  return readState().changesMade > before;
+}
+
+/** Takes an entry off the list, and resolves to the function that undoes that. */
+export const dismiss = (kept) => deleteRecord('keptChanges', kept.id);
+
+/** Puts an entry back, and takes it off the list. Resolves to whether it did; throws a Problem. */
+export async function putBack(kept) {
+  const { kind, recordId: id, fields, record } = kept;
+  const way = wayBack(kept);
+  if (way === 'form' && !(await reopen(kept))) return false;
+  if (way === 'atOnce')
+    await changeOrThrow('save', { kind, id, fields, opened: record ?? undefined });
+  if (way === 'retry') await changeOrThrow(changeOf(kept).name, changeOf(kept).args);
+  await dismiss(kept);
+  return true;
+}
