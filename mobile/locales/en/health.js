@@ -51,13 +51,11 @@ export default {
       past: 'From temperature: period was expected around {{day}}, likely {{range}}. Its accuracy is unmeasured.',
     },
   },
+  unreliable: 'No reliable estimate yet',
   long: {
     title: 'Recent cycles are over 60 days',
     day: 'Cycle day {{day}}',
-    text_one:
-      'The last cycle took {{lengths}} days. Only cycles of up to 60 days are counted, so the estimate may be far off.',
-    text_other:
-      'The last cycles took {{lengths}} days. Only cycles of up to 60 days are counted, so the estimate may be far off. A doctor can say why they are long.',
+    text: 'They have taken {{days}} days. Only cycles of up to 60 days are counted, so the estimate may be far off. Long cycles are worth raising with a doctor.',
     assumed: 'By a {{days}}-day cycle',
   },
   marks: {
@@ -290,7 +288,8 @@ export default {
     questionText:
       'New logs are shared unless you switch parts off, and earlier ones stay hidden unless you share them. {{name}} always sees the estimate. Whoever runs the server can read its database.',
     choose: 'Choose what to share',
-    look: 'Preview {{name}}’s screen',
+    look: 'Preview',
+    lookAt: 'Preview {{name}}’s screen',
     withdrawn: 'What you switch off leaves {{name}}’s phone once both phones have been online.',
     preview: 'See it as {{name}} does',
     previewing: 'This is what {{name}} sees',

@@ -104,6 +104,12 @@ describe.each([
     expect(screen.queryByText(/days ago|Did you forget/)).toBeNull();
   });
 
+  test('does not alarm a partner from whom those cycles are hidden', async () => {
+    const { prediction } = holding(cyclesOf([70, 75], addDays(today, -213)));
+    await renderScreen(<View />, { prediction, me: AS_BEN });
+    expect(screen.getByText('No reliable estimate yet')).toBeTruthy();
+  });
+
   test('shows the partner what helps from three days ahead, and not before', async () => {
     const { records } = withTracking({ whatHelps: 'Tea', whatHelpsFor: COUPLE_ID });
     await renderScreen(<View />, { ...held, records, me: AS_BEN });

@@ -17,11 +17,12 @@ import { joined } from '@/locales/formats';
 import { PeriodButton } from './PeriodButton';
 import { SharingQuestion } from './SharingQuestion';
 import { WhatHelps } from './WhatHelps';
-import { headline } from './wording';
+import { headline, isStaleGuess } from './wording';
 
 /** The row's `{title, note, value, detail}`. */
-function rowOf(words, { owner, editable, prediction, cycles, today }, status, complete) {
+function rowOf(words, view, status, complete) {
   const { t } = words;
+  const { owner, editable, prediction, cycles, today } = view;
   const name = owner.displayName;
   const title = editable ? t('health.nextPeriod') : t('health.partner.nextPeriod', { name });
   if (!status) {
@@ -39,6 +40,7 @@ function rowOf(words, { owner, editable, prediction, cycles, today }, status, co
     const day = t('health.long.day', { day: status.cycleDay });
     return { title: t('health.long.title'), note: joined(whose, day) };
   }
+  if (isStaleGuess(view, status)) return { title, note: t('health.unreliable') };
   return { title, note: headline(words, status.daysLeft, 'brief'), value };
 }
 

@@ -24,7 +24,11 @@ export function SharingQuestion({ sharing: { tracking, coupleId } }) {
       text={t('health.sharing.questionText', { name })}
       actions={[
         { label: t('health.sharing.choose'), onPress: () => openSharing().then(putAway) },
-        { label: t('health.sharing.look', { name }), onPress: startPreview },
+        {
+          label: t('health.sharing.look'),
+          spokenLabel: t('health.sharing.lookAt', { name }),
+          onPress: startPreview,
+        },
       ]}
       onDismiss={putAway}
     />

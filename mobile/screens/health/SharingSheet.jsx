@@ -17,7 +17,7 @@ export default function SharingSheet({ close }) {
   const name = partner?.displayName;
   const forThisCouple = (field) => ({
     value: tracking[field] === couple?.id,
-    onChange: (value) => changeTracking({ [field]: value ? couple.id : null }),
+    onChange: (value) => changeTracking({ [field]: value ? couple?.id : null }),
   });
   return (
     <Sheet

@@ -17,7 +17,7 @@ import { openSheet } from '@/hooks/sheets';
 import { useText } from '@/locales';
 import { CycleRing } from './CycleRing';
 import { Facts } from './Facts';
-import { headline, listOf, rangeName } from './wording';
+import { headline, isStaleGuess, rangeName, spanOf } from './wording';
 
 // With less room than this beside the ring, as with large text, the headline goes under it.
 const HEADLINE_WIDTH = 140;
@@ -45,10 +45,12 @@ function RefinedEstimate({ view }) {
 }
 
 /** The headline and the line under it. Today's period comes first, then cycles too long to count. */
-function leadOf(words, { cycleDay, periodDay, phase, daysLeft }, longCycles) {
+function leadOf(words, view, status, longCycles) {
   const { t } = words;
+  const { cycleDay, periodDay, phase, daysLeft } = status;
   if (periodDay) return [t('health.periodToday', { day: periodDay })];
   if (longCycles) return [t('health.long.title'), t('health.long.day', { day: cycleDay })];
+  if (isStaleGuess(view, status)) return [t('health.unreliable')];
   const line = phase && t('health.status', { day: cycleDay, phase: t(`health.phases.${phase}`) });
   return [headline(words, daysLeft), line];
 }
@@ -60,9 +62,10 @@ function Estimates({ view, status }) {
   const { prediction, today, mode } = view;
   const { fontScale } = useWindowDimensions();
   const longCycles = lengthsBeyondRule(view.cycles ?? []);
-  const [lead, line] = leadOf(words, status, longCycles);
+  const [lead, line] = leadOf(words, view, status, longCycles);
   const isWindowAhead = today <= prediction.fertileEnd;
-  const dateName = longCycles ? 'long.assumed' : status.daysLeft < 0 ? 'wasExpected' : 'nextPeriod';
+  const isAssumed = Boolean(longCycles) || isStaleGuess(view, status);
+  const dateName = isAssumed ? 'long.assumed' : status.daysLeft < 0 ? 'wasExpected' : 'nextPeriod';
   return (
     <Card tint="pink" style={styles.card}>
       <Stack row wrap>
@@ -78,12 +81,7 @@ function Estimates({ view, status }) {
       </Stack>
       <Stack style={styles.panel}>
         {longCycles && (
-          <Text variant="small">
-            {t('health.long.text', {
-              count: longCycles.length,
-              lengths: listOf(words, longCycles),
-            })}
-          </Text>
+          <Text variant="small">{t('health.long.text', { days: spanOf(words, longCycles) })}</Text>
         )}
         <Facts
           facts={[
@@ -91,7 +89,7 @@ function Estimates({ view, status }) {
               name: t(`health.${dateName}`, { days: prediction.avgCycleDays }),
               value: words.nameDay(prediction.nextPeriodStart, today),
               detail:
-                !longCycles &&
+                !isAssumed &&
                 t('health.likely', {
                   range: formatDayRange(prediction.likelyStart, prediction.likelyEnd),
                 }),

@@ -62,6 +62,24 @@ function Underlay({ days, plot, domain: [lowest, highest], width }) {
   );
 }
 
+// The library's own tap takes a touch as it begins, which stops a browser from scrolling the page.
+function TapArea({ days, plot, onChoose }) {
+  function chooseNearest({ nativeEvent: { locationX } }) {
+    const position = ((locationX - plot.x) / plot.width) * (days.length - 1);
+    const distance = (entry) => Math.abs(days.indexOf(entry) - position);
+    const measured = days.filter(({ reading }) => reading !== null);
+    onChoose(measured.sort((a, b) => distance(a) - distance(b))[0].day);
+  }
+  return (
+    <View
+      testID="temperature-chart"
+      style={StyleSheet.absoluteFill}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={chooseNearest}
+    />
+  );
+}
+
 /** `days` are from `chartDays`, and `onChoose`, if any, gets the day of the reading nearest to a tap. */
 export default function TemperatureChart({ days, width, description, chosenIndex, onChoose }) {
   const { colors } = useTheme();
@@ -103,13 +121,6 @@ export default function TemperatureChart({ days, width, description, chosenIndex
     activeDot: { radius: 5, fill: 'series', stroke: colors.background, strokeWidth: 2 },
     formatXLabel: (day) => formatDay(day, 'numeric'),
   };
-  // The library's own tap takes a touch as it begins, which stops a browser from scrolling the page.
-  function chooseNearest({ nativeEvent: { locationX } }) {
-    const position = ((locationX - plot.x) / plot.width) * (days.length - 1);
-    const distance = (entry) => Math.abs(days.indexOf(entry) - position);
-    const measured = days.filter(({ reading }) => reading !== null);
-    onChoose(measured.sort((a, b) => distance(a) - distance(b))[0].day);
-  }
   return (
     <View>
       {plot && <Underlay days={days} plot={plot} domain={chart.yDomain} width={width} />}
@@ -128,14 +139,7 @@ export default function TemperatureChart({ days, width, description, chosenIndex
         onLayoutDebug={notePlot}
         accessibilityLabel={description}
       />
-      {plot && onChoose && (
-        <View
-          testID="temperature-chart"
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={chooseNearest}
-        />
-      )}
+      {plot && onChoose && <TapArea days={days} plot={plot} onChoose={onChoose} />}
     </View>
   );
 }

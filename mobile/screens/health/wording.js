@@ -5,12 +5,27 @@ import { hasTemperature } from '@couple-wallet/core/cycle/temperature';
 import { addDays } from '@couple-wallet/core/days';
 import { joined } from '@/locales/formats';
 
+const DAYS_TO_TRUST_GUESS = 14;
+
 export const formatTemperature = (degrees) => `${degrees.toFixed(2)} °C`;
 
 /** The plain line about the next period. `length` is 'headline', or 'brief' under a title. */
 export function headline({ t }, daysLeft, length = 'headline') {
   const when = daysLeft < 0 ? 'past' : (['today', 'tomorrow'][daysLeft] ?? 'ahead');
   return t(`health.${length}.${when}`, { count: Math.abs(daysLeft) });
+}
+
+/**
+ * Whether the partner's estimate is an assumed cycle that passed long ago. The logs that would tell
+ * him why may be hidden, and "expected 40 days ago" would only alarm him.
+ */
+export const isStaleGuess = ({ editable, prediction }, { daysLeft }) =>
+  !editable && prediction.basedOnCycles === 0 && daysLeft < -DAYS_TO_TRUST_GUESS;
+
+/** The least and the most of some numbers, or the one that they all are. */
+export function spanOf({ t }, numbers) {
+  const [first, last] = [Math.min(...numbers), Math.max(...numbers)];
+  return first === last ? first : t('health.span', { first, last });
 }
 
 /** A stretch of days, with its year unless that is this one. */
@@ -75,9 +90,7 @@ export const logSummary = (words, log, signs) =>
 /** The cycle days on which a symptom is usual. */
 export function usualDaysText(words, usualDays) {
   if (usualDays.length === 0) return words.t('cycles.patterns.irregular');
-  const runs = usualDays.map(([first, last]) =>
-    first === last ? first : words.t('health.span', { first, last }),
-  );
+  const runs = usualDays.map((run) => spanOf(words, run));
   const single = usualDays.length === 1 && usualDays[0][0] === usualDays[0][1];
   return words.t('cycles.patterns.usual', { days: listOf(words, runs), count: single ? 1 : 2 });
 }
