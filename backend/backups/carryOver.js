@@ -20,19 +20,25 @@ const find = (db, table, match) =>
     .where((eb) => eb.and(match))
     .executeTakeFirst();
 
-/** Each is repeated at its own time, so that an unlinked couple's 30 days do not start again. */
-async function repeatDepartures(database, replaced) {
-  const departures = await all(replaced, 'departures');
-  // Kept even for those whom this backup never knew, as a later restore may bring one that does.
+/** Adds the rows of a replaced table that the restored one lacks, and returns them all. */
+async function addMissingRows(database, replaced, table) {
+  const rows = await all(replaced, table);
   await database.transact(async (tx) => {
-    for (const departure of departures) {
+    for (const row of rows) {
       await tx
-        .insertInto('departures')
-        .values(departure)
+        .insertInto(table)
+        .values(row)
         .onConflict((conflict) => conflict.doNothing())
         .execute();
     }
   });
+  return rows;
+}
+
+/** Each is repeated at its own time, so that an unlinked couple's 30 days do not start again. */
+async function repeatDepartures(database, replaced) {
+  // Kept even for those whom this backup never knew, as a later restore may bring one that does.
+  const departures = await addMissingRows(database, replaced, 'departures');
   const times = new Map(departures.map(({ idHash, at }) => [idHash, Date.parse(at)]));
   const hasLeft = (id) => Boolean(id) && times.has(departureHash(id));
   const asItLeft = (id) => createContext({ database, now: () => times.get(departureHash(id)) });
@@ -98,9 +104,14 @@ async function carryWithdrawals(context, replaced, userId) {
 async function followUser(context, replaced, user, later) {
   const { database } = context;
   const writer = { userId: user.id };
-  const { passwordHash, recoveryHash } = later;
+  // A repeated unlink cannot tell which of the two left, so that too is taken from here.
+  const { passwordHash, recoveryHash, partnerLeft } = later;
   await database.transact((tx) =>
-    tx.updateTable('users').set({ passwordHash, recoveryHash }).where('id', '=', user.id).execute(),
+    tx
+      .updateTable('users')
+      .set({ passwordHash, recoveryHash, partnerLeft })
+      .where('id', '=', user.id)
+      .execute(),
   );
   if (user.isTracker && !later.isTracker)
     await updateProfile(context, writer, { isTracker: false });
@@ -124,6 +135,8 @@ export const revokeAccess = (database) =>
 export async function carryOver(database, replaced) {
   const context = createContext({ database });
   const counts = { followed: 0, unknown: 0, ...(await repeatDepartures(database, replaced)) };
+  // A server that had closed its sign-up stays closed.
+  await addMissingRows(database, replaced, 'serverEvents');
   const laterUsers = new Map((await all(replaced, 'users')).map((user) => [user.id, user]));
   for (const user of await all(database.db, 'users')) {
     const later = laterUsers.get(user.id);

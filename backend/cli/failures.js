@@ -2,6 +2,7 @@
 import { Problem } from '@couple-wallet/core/problem';
 
 const DAMAGED = /^SQLITE_(CORRUPT|NOTADB)/;
+const READ_ONLY = /^SQLITE_READONLY/;
 const FULL = /^(SQLITE_FULL|ENOSPC|EDQUOT)$/;
 
 function explainListening({ code, port, address, hostname }) {
@@ -19,6 +20,9 @@ function explain(error) {
   if (FULL.test(error.code)) return 'The disk is full. Free some space, then try again.';
   if (DAMAGED.test(error.code)) {
     return `The database is damaged (${error.message}). Bring back a backup with: couple-wallet restore <file>`;
+  }
+  if (READ_ONLY.test(error.code)) {
+    return 'The database is read-only. This user must be able to write wallet.db, the files beside it and their folder: check their owner and mode, and how the disk is mounted.';
   }
   if (error.code?.startsWith?.('SQLITE_'))
     return `The database file cannot be used: ${error.message}.`;

@@ -16,7 +16,7 @@ Settings, from the environment
   DATABASE_URL       Use PostgreSQL instead: postgres://user:password@host/database
   TLS_CERT, TLS_KEY  Serve HTTPS with these PEM files
   TRUST_PROXY        The addresses of an HTTPS proxy in front, such as loopback
-  SIGN_UP            open or closed (open)
+  SIGN_UP            open or closed (by invite, once the first couple has linked)
   SMTP_URL           Mail reset codes through smtps://user:password@host
   MAIL_FROM          The sender of those mails
   RATE_LIMIT         off, for benchmarks only (on)`;

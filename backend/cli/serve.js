@@ -3,6 +3,7 @@ import { existsSync, statSync } from 'node:fs';
 import { isIPv6 } from 'node:net';
 import { Problem } from '@couple-wallet/core/problem';
 import { createApp } from '../app/createApp.js';
+import { isLoopback } from '../app/http/addresses.js';
 import { everyHour, latestDailyCopy, removeOldCopies, tendCopies } from '../backups/automatic.js';
 import { backupsFolder, claimDataFolder, databaseFile } from '../backups/dataFolder.js';
 import { followRenewals, readCertificate } from './certificate.js';
@@ -12,8 +13,7 @@ import { openConfigured } from './databases.js';
 const GRACE_MS = 8000;
 const EVERY_ADDRESS = ['0.0.0.0', '::'];
 
-/** Whether only this computer can reach a server that listens on `host`. */
-export const isLoopback = (host) => /^(localhost|127\..*|::1)$/.test(host);
+export { isLoopback };
 
 function addressOf({ host, tls }, port) {
   const name = isIPv6(host) ? `[${host}]` : host;

@@ -55,7 +55,7 @@ export function readSettings(environment = process.env) {
     databaseUrl: given.DATABASE_URL,
     tls: given.TLS_CERT && { certFile: given.TLS_CERT, keyFile: given.TLS_KEY },
     trustProxy: given.TRUST_PROXY && proxiesIn(given.TRUST_PROXY),
-    signUp: given.SIGN_UP !== 'closed',
+    signUp: given.SIGN_UP && given.SIGN_UP === 'open',
     rateLimit: given.RATE_LIMIT !== 'off',
     smtpUrl: given.SMTP_URL,
     mailFrom: given.MAIL_FROM,

@@ -7,9 +7,14 @@ test('with nothing set, the server is private to this computer and throttled', (
   const { port, host, signUp, rateLimit, trustProxy, tls, dataDir } = readSettings({ PORT: '' });
   assert.deepEqual(
     [port, host, signUp, rateLimit, trustProxy, tls],
-    [4300, '127.0.0.1', true, true, undefined, undefined],
+    [4300, '127.0.0.1', undefined, true, undefined, undefined],
   );
   assert.match(dataDir, /couple-wallet/);
+});
+
+test('sign-up can be opened or closed to everyone', () => {
+  const signUpWith = (SIGN_UP) => readSettings({ SIGN_UP }).signUp;
+  assert.deepEqual(['open', 'closed', ''].map(signUpWith), [true, false, undefined]);
 });
 
 test('proxies are addresses, ranges or named ranges', () => {

@@ -15,9 +15,15 @@ const newPassword = text(128).check(
 );
 
 /** A password being tried, which is only ever right or wrong. */
-export const typedPassword = text(128).check(rule(Boolean, 'required', 'is required'));
+const typedPassword = text(128).check(rule(Boolean, 'required', 'is required'));
 
-export const signUpSchema = z.object({ email, password: newPassword, timezone: z.optional(zone) });
+export const signUpSchema = z.object({
+  email,
+  password: newPassword,
+  timezone: z.optional(zone),
+  code: z.optional(text(64)),
+});
+export const passwordSchema = z.object({ password: typedPassword });
 export const signInSchema = z.object({ email, password: typedPassword });
 export const resetSchema = z.object({
   email,
@@ -32,6 +38,10 @@ export const deviceSchema = z.object({
   token: text(500, { required: true }),
   platform: z.enum(['ios', 'android', 'web']),
 });
+
+export const calendarFeedSchema = z.partial(
+  z.object({ language: z.enum(['en', 'ja']), timezone: zone }),
+);
 
 export const profileSchema = z.partial(
   z.object({ displayName: text(20, { required: true }), isTracker: z.boolean(), timezone: zone }),

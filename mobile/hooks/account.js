@@ -88,7 +88,7 @@ export const unlink = () => changeAccount('POST', '/couples/unlink');
 /** Deletes the account on the server, then everything of it on this device. */
 export const deleteAccount = (password) => appStore.deleteAccount(password);
 
-/** `{address, unencrypted, onThisDevice, problem}` of the server in use; `problem` says why it cannot be. */
+/** `{address, unencrypted, onThisDevice, problem}` of the server; `problem` says why it is unfit. */
 export function useServerAddress() {
   const server = useAppState((state) => state.server);
   return useMemo(() => {

@@ -2,28 +2,48 @@
 import {
   email,
   passwordChangeSchema,
+  passwordSchema,
   resetSchema,
   signInSchema,
   signUpSchema,
 } from '@couple-wallet/core/accounts/schemas';
 import * as z from 'zod/mini';
+import { isLocalCaller } from '../http/addresses.js';
 import * as replies from '../http/replies.js';
-import { callerOf } from '../http/session.js';
+import { callerOf, writeHeaders as headers } from '../http/session.js';
 import { countTry, throttled } from '../http/throttle.js';
+import { needsInvite } from './admission.js';
 import { createResetMail } from './resetMail.js';
-import { changePassword, resetPassword, signIn, signOut, signOutOthers, signUp } from './writes.js';
+import { repeatable } from './sealedReplies.js';
+import {
+  changePassword,
+  confirmPassword,
+  replaceRecoveryCode,
+  resetPassword,
+  signIn,
+  signOut,
+  signOutOthers,
+  signUp,
+} from './writes.js';
 
-const open = (summary, body, returns) => ({
+const open = (summary, body, returns, more) => ({
   config: { public: true },
-  schema: { summary, body, returns },
+  schema: { summary, body, returns, ...more },
 });
 
 export async function authRoutes(app, context) {
   const mailCode = createResetMail(app, context);
 
-  app.post('/auth/signup', open('Sign up', signUpSchema, replies.newSession), async (request) => {
+  const signingUp = open('Sign up', signUpSchema, replies.newSession, { headers });
+  app.post('/auth/signup', signingUp, async (request) => {
+    const { body } = request;
+    const isLocal = isLocalCaller(request, context.settings);
+    const byInvite = await needsInvite(context, isLocal);
+    const create = () =>
+      repeatable(context, request, (keep) => signUp(context, body, { byInvite, keep }));
     await countTry(context, 'signUp', callerOf(request));
-    return signUp(context, request.body);
+    const guessesCode = byInvite && body.code;
+    return guessesCode ? throttled(context, 'inviteCode', callerOf(request), create) : create();
   });
 
   app.post('/auth/login', open('Sign in', signInSchema, replies.session), (request) =>
@@ -42,9 +62,11 @@ export async function authRoutes(app, context) {
     return { mail: true };
   });
 
-  const confirming = open('Set a password by a code', resetSchema, replies.newSession);
+  const confirming = open('Set a password by a code', resetSchema, replies.newSession, { headers });
   app.post('/auth/password-reset/confirm', confirming, (request) =>
-    throttled(context, 'resetCode', callerOf(request), () => resetPassword(context, request.body)),
+    throttled(context, 'resetCode', callerOf(request), () =>
+      repeatable(context, request, (keep) => resetPassword(context, request.body, keep)),
+    ),
   );
 
   for (const [url, summary, end] of [
@@ -57,15 +79,35 @@ export async function authRoutes(app, context) {
     });
   }
 
+  const tryPassword = (request, work) => throttled(context, 'password', callerOf(request), work);
+
   const changing = {
     summary: 'Change password, ending other sessions',
+    headers,
     body: passwordChangeSchema,
   };
   app.post('/auth/password', replies.empty(changing), async (request, reply) => {
     const session = { userId: request.userId, sessionHash: request.sessionHash };
-    await throttled(context, 'password', callerOf(request), () =>
-      changePassword(context, session, request.body),
+    await tryPassword(request, () =>
+      repeatable(context, request, (keep) => changePassword(context, session, request.body, keep)),
     );
     return reply.code(204).send();
   });
+
+  const checking = { summary: "Check the caller's password", body: passwordSchema };
+  app.post('/auth/password/check', replies.empty(checking), async (request, reply) => {
+    await tryPassword(request, () =>
+      confirmPassword(context, request.userId, request.body.password),
+    );
+    return reply.code(204).send();
+  });
+
+  const replacing = {
+    summary: 'Make a new recovery code, which voids the last',
+    body: passwordSchema,
+    returns: z.object({ recoveryCode: z.string() }),
+  };
+  app.post('/auth/recovery-code', { schema: replacing }, (request) =>
+    tryPassword(request, () => replaceRecoveryCode(context, request.userId, request.body.password)),
+  );
 }

@@ -55,6 +55,22 @@ onEachEngine('accounts', (server) => {
     }
   });
 
+  test('a new recovery code needs the password, and voids the old one', async () => {
+    const user = await server.signUp();
+    const replace = (password) => user.post('/auth/recovery-code', { password });
+    await refused(replace('not the password'), 403, 'wrong_password', 'password');
+    const { recoveryCode } = await replace(user.password);
+    await refused(reset(user, user.recoveryCode), 400, 'bad_code', 'code');
+    assert.equal((await reset(user, recoveryCode)).user.id, user.id);
+  });
+
+  test('a password can be checked, and a wrong one ends no session', async () => {
+    const user = await server.signUp();
+    const check = (password) => user.post('/auth/password/check', { password });
+    await refused(check('not the password'), 403, 'wrong_password', 'password');
+    await check(user.password);
+  });
+
   test('signing out ends that session and its device record only', async () => {
     const user = await server.signUp();
     const tablet = await signIn(user);

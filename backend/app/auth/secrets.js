@@ -1,7 +1,7 @@
 /** Making and hashing passwords, tokens and codes. None is ever stored as it is. */
 import { hash as sha, randomBytes, randomInt } from 'node:crypto';
 import { INVITE_ALPHABET, readInviteCode } from '@couple-wallet/core/accounts/inviteCode';
-import { hash, verify } from '@node-rs/argon2';
+import { hash, hashRaw, verify } from '@node-rs/argon2';
 
 /** The hash of something too random to guess, for which a fast hash is enough. */
 export const digest = (text) => sha('sha256', text, 'base64url');
@@ -24,6 +24,9 @@ const asTyped = (password) => password.normalize('NFKC');
 
 /** An argon2id hash, at the library's default cost of 19 MiB and two passes. */
 export const hashPassword = (password) => hash(asTyped(password));
+
+/** 32 bytes made from a secret that holds a password, at the same cost. */
+export const deriveKey = (secret, salt) => hashRaw(secret, { salt });
 
 /** Whether the password fits the hash. With no hash it takes as long, and is false. */
 export async function passwordFits(passwordHash, password) {

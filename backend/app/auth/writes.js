@@ -1,12 +1,15 @@
-/** Accounts, sessions and passwords. */
+/** Accounts, sessions and passwords. Where a function takes `keep`, see sealedReplies.js. */
 import { randomUUID } from 'node:crypto';
 import { Problem } from '@couple-wallet/core/problem';
 import { KINDS } from '@couple-wallet/core/records/kinds';
-import { readMember } from '../sync/members.js';
+import { memberBySession, readMember, signedOut } from '../sync/members.js';
+import { endCalendarFeeds } from '../feed/writes.js';
 import { forgetTries } from '../http/throttle.js';
 import { inTransaction } from '../sync/inTransaction.js';
 import { Transaction } from '../sync/transaction.js';
 import { seedRecord } from '../sync/apply.js';
+import { admitByInvite } from './admission.js';
+import { forgetReplies } from './sealedReplies.js';
 import {
   digest,
   digestCode,
@@ -49,16 +52,28 @@ async function closeSessions({ tx, wake }, userId, comparison, tokenHash) {
   wake(userId);
 }
 
-/** Makes an account: `{token, user, recoveryCode}`. */
-export async function signUp(context, { email, password, timezone }) {
-  const { database, settings } = context;
-  if (settings.signUp === false) {
-    throw new Problem('signup_closed', 'This server takes no new accounts');
-  }
+/** Opens a session for a user who has just been given a recovery code, and keeps that reply. */
+async function openWithCode(transaction, userId, recoveryCode, keep) {
+  const reply = { ...(await openSession(transaction, userId)), recoveryCode };
+  await keep(transaction.tx, digest(reply.token), reply);
+  return reply;
+}
+
+/** Ends all that the last password gave access to, except the session `sparedHash`. */
+async function revokeOldAccess(transaction, userId, sparedHash = '') {
+  await closeSessions(transaction, userId, '!=', sparedHash);
+  await forgetReplies(transaction.tx, userId);
+  await endCalendarFeeds(transaction.tx, [userId]);
+}
+
+/** Makes an account: `{token, user, recoveryCode}`. If `byInvite`, its code must admit it. */
+export async function signUp(context, { email, password, timezone, code }, { byInvite, keep }) {
+  const { database } = context;
   const passwordHash = await hashPassword(password);
   const { recoveryCode, recoveryHash } = newRecoveryCode();
   return database.transact(async (tx, wake) => {
     const transaction = new Transaction(context, tx, wake);
+    if (byInvite) await admitByInvite(transaction, code);
     const id = randomUUID();
     const profile = { displayName: '', timezone: timezone ?? KINDS.settings.defaults.timezone };
     const added = await tx
@@ -75,7 +90,7 @@ export async function signUp(context, { email, password, timezone }) {
       await seedRecord(transaction, { kind, id }, { userId: id, coupleId: null });
     }
     await transaction.close();
-    return { ...(await openSession(transaction, id)), recoveryCode };
+    return openWithCode(transaction, id, recoveryCode, keep);
   });
 }
 
@@ -111,13 +126,32 @@ export async function confirmPassword({ database }, userId, password) {
 }
 
 /** Sets a new password, and ends every session but the caller's. */
-export async function changePassword(context, { userId, sessionHash }, { password, newPassword }) {
+export async function changePassword(
+  context,
+  { userId, sessionHash },
+  { password, newPassword },
+  keep,
+) {
   const user = await confirmPassword(context, userId, password);
   const changes = { passwordHash: await hashPassword(newPassword), ...NO_RESET };
   await whilePasswordHolds(context, user, wrongPassword, async (transaction) => {
     await transaction.tx.updateTable('users').set(changes).where('id', '=', userId).execute();
-    await closeSessions(transaction, userId, '!=', sessionHash);
+    // Another device may have ended this session while the password was being checked.
+    if (!(await memberBySession(transaction.tx, sessionHash))) throw signedOut();
+    await revokeOldAccess(transaction, userId, sessionHash);
+    await keep(transaction.tx, sessionHash, {});
   });
+}
+
+/** Voids the user's recovery code, and returns a new one: `{recoveryCode}`. */
+export async function replaceRecoveryCode(context, userId, password) {
+  const user = await confirmPassword(context, userId, password);
+  const { recoveryCode, recoveryHash } = newRecoveryCode();
+  await whilePasswordHolds(context, user, wrongPassword, async ({ tx }) => {
+    await tx.updateTable('users').set({ recoveryHash }).where('id', '=', userId).execute();
+    await forgetReplies(tx, userId);
+  });
+  return { recoveryCode };
 }
 
 /**
@@ -139,7 +173,7 @@ export async function issueResetCode({ database, now }, email, lifeMs = 24 * 3_6
 }
 
 /** Sets a password by a recovery or reset code, and ends every other session. */
-export async function resetPassword(context, { email, code, password }) {
+export async function resetPassword(context, { email, code, password }, keep) {
   const { database } = context;
   const passwordHash = await hashPassword(password);
   const { recoveryCode, recoveryHash } = newRecoveryCode();
@@ -159,8 +193,8 @@ export async function resetPassword(context, { email, code, password }) {
       .returning('id')
       .executeTakeFirst();
     if (!user) throw badCode();
-    await closeSessions(transaction, user.id, '!=', '');
+    await revokeOldAccess(transaction, user.id);
     await forgetTries(tx, email);
-    return { ...(await openSession(transaction, user.id)), recoveryCode };
+    return openWithCode(transaction, user.id, recoveryCode, keep);
   });
 }

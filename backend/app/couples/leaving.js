@@ -2,6 +2,7 @@
 import { RETENTION_MS } from '@couple-wallet/core/records/record';
 import { sql } from 'kysely';
 import { dropCopies } from '../sync/copies.js';
+import { endCalendarFeeds } from '../feed/writes.js';
 import { forgetTries } from '../http/throttle.js';
 import { inTransaction } from '../sync/inTransaction.js';
 import { once } from '../sync/receipts.js';
@@ -16,8 +17,11 @@ async function removeCouple(tx, coupleId) {
   await tx.deleteFrom('feeds').where('id', '=', coupleId).execute();
 }
 
-/** Takes the member, and any partner, out of their couple. One that nobody joined goes at once. */
-export async function endCouple(transaction, { couple }) {
+/**
+ * Takes the member, and any partner, out of their couple. One that nobody joined goes at once.
+ * @param reason what the partner is told: 'unlinked' or 'deleted'
+ */
+export async function endCouple(transaction, { couple, partner }, reason = 'unlinked') {
   if (!couple) return;
   const { tx } = transaction;
   await tx.updateTable('users').set({ coupleId: null }).where('coupleId', '=', couple.id).execute();
@@ -28,6 +32,12 @@ export async function endCouple(transaction, { couple }) {
     .set({ status: 'unlinked', unlinkedAt: transaction.instant })
     .where('id', '=', couple.id)
     .execute();
+  await tx
+    .updateTable('users')
+    .set({ partnerLeft: JSON.stringify({ reason, at: transaction.instant }) })
+    .where('id', '=', partner.id)
+    .execute();
+  await endCalendarFeeds(tx, couple.memberIds);
   await dropCopies(transaction, couple.memberIds);
   await noteDeparture(transaction, couple.id);
 }
@@ -61,7 +71,7 @@ async function removeFromFormerCouples(tx, userId) {
 export const deleteAccount = (context, userId) =>
   inTransaction(context, { userId }, async (transaction, member) => {
     const { tx } = transaction;
-    await endCouple(transaction, member);
+    await endCouple(transaction, member, 'deleted');
     await removeFromFormerCouples(tx, userId);
     await transaction.closeFeed(userId);
     await tx.deleteFrom('users').where('id', '=', userId).execute();

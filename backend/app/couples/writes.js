@@ -4,6 +4,7 @@ import { INVITE_LENGTH, readInviteCode } from '@couple-wallet/core/accounts/invi
 import { Problem } from '@couple-wallet/core/problem';
 import { DEFAULT_CATEGORIES, defaultCategoryId } from '@couple-wallet/core/wallet/categories';
 import { dayIn } from '@couple-wallet/core/zones';
+import { noteFirstLink } from '../auth/admission.js';
 import { randomCode } from '../auth/secrets.js';
 import { copyEverything } from '../sync/copies.js';
 import { inTransaction } from '../sync/inTransaction.js';
@@ -104,6 +105,12 @@ async function link(transaction, joiner, { coupleId, createdBy }) {
     .set({ coupleId, isTracker: Number(joiner.user.isTracker && !creator.isTracker) })
     .where('id', '=', joinerId)
     .execute();
+  await tx
+    .updateTable('users')
+    .set({ partnerLeft: null })
+    .where('coupleId', '=', coupleId)
+    .execute();
+  await noteFirstLink(tx, transaction.instant);
   await seedCouple(transaction, coupleId, creator);
   for (const userId of [createdBy, joinerId]) {
     const member = await readMember(tx, userId);

@@ -22,7 +22,12 @@ const couple = z.object({
   invite: z.nullable(invite),
 });
 
-export const me = z.object({ user, couple: z.nullable(couple), partner: z.nullable(partner) });
+export const me = z.object({
+  user,
+  couple: z.nullable(couple),
+  partner: z.nullable(partner),
+  partnerLeft: z.optional(z.object({ reason: z.enum(['unlinked', 'deleted']), at: instant })),
+});
 export const session = z.object({ token: text, user });
 export const newSession = z.extend(session, { recoveryCode: text });
 

@@ -1,7 +1,6 @@
 /** The caller's own account, devices and preferences, and the couple's settings. */
 import { Readable } from 'node:stream';
-import { deviceSchema, profileSchema, typedPassword } from '@couple-wallet/core/accounts/schemas';
-import * as z from 'zod/mini';
+import { deviceSchema, passwordSchema, profileSchema } from '@couple-wallet/core/accounts/schemas';
 import { confirmPassword } from '../auth/writes.js';
 import { deleteAccount } from '../couples/leaving.js';
 import { meOf } from '../sync/members.js';
@@ -24,7 +23,7 @@ export async function settingsRoutes(app, context) {
     updateProfile(context, writerOf(request), request.body),
   );
 
-  const leaving = { summary: 'Delete the account', body: z.object({ password: typedPassword }) };
+  const leaving = { summary: 'Delete the account', body: passwordSchema };
   app.delete('/me', replies.empty(leaving), async (request, reply) => {
     const { id } = request.member.user;
     await throttled(context, 'password', callerOf(request), () =>

@@ -8,6 +8,10 @@ export default {
   signUp: 'Sign up',
   forgot: 'Forgot password?',
   sessionEnded: 'Your session has ended. Sign in again, and any unsent changes will sync.',
+  sessionEndedUnsent_one:
+    'Your session has ended. Sign in again to sync your {{count}} unsent change.',
+  sessionEndedUnsent_other:
+    'Your session has ended. Sign in again to sync your {{count}} unsent changes.',
   accountDeleted: 'This account was deleted, and its data has been removed from this device.',
 
   signUpTitle: 'Create your account',

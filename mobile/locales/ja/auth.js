@@ -9,6 +9,10 @@ export default {
   forgot: 'パスワードを忘れた場合',
   sessionEnded:
     'ログインの有効期限が切れました。もう一度ログインすると、未送信の変更も同期されます。',
+  sessionEndedUnsent_one:
+    'ログインの有効期限が切れました。もう一度ログインすると、未送信の変更{{count}}件が同期されます。',
+  sessionEndedUnsent_other:
+    'ログインの有効期限が切れました。もう一度ログインすると、未送信の変更{{count}}件が同期されます。',
   accountDeleted: 'このアカウントは削除されました。この端末のデータも消去しました。',
 
   signUpTitle: 'アカウントを作成',

@@ -14,17 +14,23 @@ import { Poster } from './Poster';
 import { ServerLine } from './ServerLine';
 import { EmailField, PasswordField, Submit, checkedBy } from './parts';
 
+function explain({ reason, unsent }, t) {
+  if (reason === 'deleted') return t('auth.accountDeleted');
+  return unsent > 0 ? t('auth.sessionEndedUnsent', { count: unsent }) : t('auth.sessionEnded');
+}
+
 export function WelcomeScreen({ email, go }) {
   const { t } = useText();
-  const expired = useEndedSession()?.reason === 'expired';
+  const ended = useEndedSession();
+  const lastEmail = ended?.reason === 'expired' ? ended.email : '';
   const password = useRef(null);
   const form = useForm({
-    initial: { email, password: '' },
+    initial: { email: email || lastEmail, password: '' },
     onSubmit: checkedBy(signInSchema, signIn),
   });
   return (
     <Poster picture={<WalletPicture />} title={t('common.appName')} text={t('auth.tagline')}>
-      {expired && <Notice text={t('auth.sessionEnded')} />}
+      {ended && <Notice text={explain(ended, t)} />}
       {phoneBrowser === 'iphone' && <HomeScreenHint />}
       <ServerLine />
       <EmailField form={form} next={password} />
