@@ -35,8 +35,8 @@ export async function feedRoutes(app, context) {
     config: { public: true },
     schema: { summary: 'A calendar feed, as iCalendar', returns: z.string() },
   };
-  app.get('/feed/:token.ics', reading, async ({ params }, reply) => {
-    const text = await readCalendarFeed(context, params.token);
+  app.get('/feed/:id.ics', reading, async ({ params }, reply) => {
+    const text = await readCalendarFeed(context, params.id);
     return reply.type('text/calendar; charset=utf-8').send(text);
   });
 }

@@ -1,6 +1,6 @@
 /** The way in: sign in, keep the recovery code, set up a profile, and link with the partner. */
 import { useState } from 'react';
-import { useAccount, useServerAddress, useSessionStatus } from '@/hooks/account';
+import { useAccount, useEndedSession, useServerAddress, useSessionStatus } from '@/hooks/account';
 import { useHeldInvite } from '@/hooks/invite';
 import { useRecoveryCode } from '@/hooks/recoveryCode';
 import { LinkScreen } from '../link/LinkScreen';
@@ -25,13 +25,16 @@ export default function Entrance() {
   const { user } = useAccount();
   const recoveryCode = useRecoveryCode();
   const invite = useHeldInvite();
+  const ended = useEndedSession();
   const { address } = useServerAddress();
 
   // The code comes first: even if the connection drops now, it is the only copy.
   if (recoveryCode) return <RecoveryCodeScreen code={recoveryCode} />;
   if (invite && invite.server !== address) return <OtherServerScreen server={invite.server} />;
   if (status !== 'signedIn') {
-    return <SignedOut key={invite?.code} firstPage={invite ? 'signUp' : 'welcome'} />;
+    // An ended session may turn out to be a deleted account, whose address must leave the form.
+    const key = invite?.code ?? String(ended?.reason === 'deleted');
+    return <SignedOut key={key} firstPage={invite ? 'signUp' : 'welcome'} />;
   }
   return user.displayName ? <LinkScreen /> : <ProfileScreen />;
 }

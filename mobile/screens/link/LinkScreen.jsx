@@ -11,6 +11,8 @@ import { LinkPicture } from '../auth/Pictures';
 import { Poster } from '../auth/Poster';
 import DueReminders from '../settings/DueReminders';
 import { Banners } from '../shell/Banners';
+import LostCopy from '../sync/LostCopy';
+import NeedsALook from '../sync/NeedsALook';
 import { GiveCode } from './GiveCode';
 import { OwnHealth } from './OwnHealth';
 import { PartnerLeft } from './PartnerLeft';
@@ -38,6 +40,8 @@ export function LinkScreen() {
       banners={<Banners />}
     >
       <PartnerLeft />
+      <LostCopy />
+      <NeedsALook />
       <Stack>
         <GiveCode />
         <Button label={t('link.take')} variant="secondary" onPress={() => setPage('take')} />

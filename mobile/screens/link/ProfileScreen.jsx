@@ -3,12 +3,15 @@ import { profileSchema } from '@couple-wallet/core/accounts/schemas';
 import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/Chip';
 import { Field } from '@/components/Field';
-import { signOut, updateProfile } from '@/hooks/account';
+import { updateProfile } from '@/hooks/account';
 import { useForm } from '@/hooks/form';
+import { askAndSignOut } from '@/hooks/settings/signOut';
 import { useText } from '@/locales';
 import { ProfilePicture } from '../auth/Pictures';
 import { Poster } from '../auth/Poster';
 import { Submit, checkedBy } from '../auth/parts';
+import LostCopy from '../sync/LostCopy';
+import NeedsALook from '../sync/NeedsALook';
 
 export function ProfileScreen() {
   const { t } = useText();
@@ -18,6 +21,8 @@ export function ProfileScreen() {
   });
   return (
     <Poster picture={<ProfilePicture />} title={t('link.profileTitle')}>
+      <LostCopy />
+      <NeedsALook />
       <Field
         label={t('link.displayName')}
         hint={t('link.displayNameHint')}
@@ -34,7 +39,7 @@ export function ProfileScreen() {
         {...form.field('isTracker')}
       />
       <Submit form={form} label={t('common.continue')} />
-      <Button label={t('link.signOut')} variant="text" small onPress={signOut} />
+      <Button label={t('link.signOut')} variant="text" small onPress={askAndSignOut} />
     </Poster>
   );
 }

@@ -4,5 +4,5 @@ export const calls = () => ({
   'POST /me/feed': { body: { language: 'ja', timezone: 'UTC' } },
   'GET /me/feed': {},
   'DELETE /me/feed': {},
-  'GET /feed/:token.ics': { open: true },
+  'GET /feed/:id.ics': { open: true, id: 'no-such-token' },
 });
