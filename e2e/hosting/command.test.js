@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { chmodSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { get } from 'node:https';
 import path from 'node:path';
 import { test } from 'node:test';
@@ -87,6 +87,19 @@ test('a newer, damaged or vanished database stops it with the reason', async (t)
   rmSync(file);
   await assertRefused(wallet.run([]), /missing.*couple-wallet restore.*daily\.db/);
   await assertRefused(wallet.run([], { DATA_DIR: inProject('package.json') }), /^DATA_DIR must/);
+});
+
+// Root may write any file, unless it gives that up.
+const AS_ANY_USER = process.getuid?.() === 0 ? ['setpriv', '--bounding-set=-dac_override'] : [];
+
+test('a read-only database stops it with the reason, until that is mended', async (t) => {
+  const wallet = install(t);
+  await (await wallet.serve()).stop();
+  const file = path.join(wallet.dataDir, 'wallet.db');
+  chmodSync(file, 0o400);
+  await assertRefused(wallet.run([], {}, AS_ANY_USER), /^The database is read-only.*wallet\.db/);
+  chmodSync(file, 0o600);
+  await signUp((await wallet.serve({}, AS_ANY_USER)).url);
 });
 
 test('SIGTERM to npm stops the server that `npm start` began', async (t) => {

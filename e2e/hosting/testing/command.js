@@ -65,7 +65,7 @@ export function install(t, settings) {
     /** Starts any program: `{child, output, ended, stop}`. */
     begin,
     /** Runs a command to its end: `{status, output}`. */
-    run: (args, more) => begin([...COMMAND, ...args], more).ended,
+    run: (args, more, wrapper = []) => begin([...wrapper, ...COMMAND, ...args], more).ended,
     /** Starts the server, perhaps through a `wrapper` command: `{url, port, pid, stop}`. */
     async serve(more, wrapper = []) {
       const running = begin([...wrapper, ...COMMAND], more);

@@ -134,6 +134,9 @@ export default {
       '{{count}} change is only on this device. Signing out now loses it. Connect first to keep it.',
     unsent_other:
       '{{count}} changes are only on this device. Signing out now loses them. Connect first to keep them.',
+    lostCopyTitle: 'This may be the last copy',
+    lostCopy:
+      'This device holds records that the server lost. Signing out erases them. Export them first to keep them.',
     anyway: 'Sign out anyway',
   },
   unlink: {
