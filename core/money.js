@@ -23,3 +23,22 @@ export function parseYen(text) {
   const match = /^¥?\s*(\d+|\d{1,3}(?:,\d{3})+)\s*円?$/.exec(typed);
   return match ? Number(match[1].replace(/,/g, '')) : NaN;
 }
+
+/** Reads an amount or a sum, such as '1280+450' or '3000-500', as `parseYen` reads an amount. */
+export function parseYenSum(text) {
+  // Japanese keyboards type a minus as − or ー. A sign with nothing after it is a sum being typed.
+  const typed = text
+    .normalize('NFKC')
+    .replace(/[−ー]/g, '-')
+    .replace(/\+\s*$/, '');
+  const [first, ...rest] = typed.split(/(?=[+-])/);
+  if (rest.length === 0) return parseYen(first);
+  const signed = (term) => (term[0] === '-' ? -1 : 1) * (parseYen(term.slice(1)) ?? NaN);
+  return rest.reduce((sum, term) => sum + signed(term), parseYen(first) ?? NaN);
+}
+
+/** Reads an amount that may be below zero, as a bank's balance can. */
+export function parseSignedYen(text) {
+  const [, minus, digits] = /^\s*([-−ー]?)([^]*)$/.exec(text.normalize('NFKC'));
+  return minus ? 0 - (parseYen(digits) ?? NaN) : parseYen(digits);
+}

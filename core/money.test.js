@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatYen, parseYen, sumYen } from './money.js';
+import { formatYen, parseSignedYen, parseYen, parseYenSum, sumYen } from './money.js';
 
 test('yen are shown exactly, with their sign', () => {
   assert.deepEqual(
@@ -22,4 +22,22 @@ test('anything that might not be whole yen is not guessed at', () => {
     assert.ok(Number.isNaN(parseYen(typed)), typed);
   }
   assert.throws(() => sumYen([{ amount: 1 }, { amount: 0.5 }]), /whole yen/);
+});
+
+test('a sum is read in either width, and anything else is not a number', () => {
+  const sums = {
+    '1280+450': 1730,
+    '１，２８０＋４５０円': 1730,
+    '3000 - 500+1': 2501,
+    '1280+': 1280,
+    '5ー2': 3,
+  };
+  for (const [text, amount] of Object.entries(sums)) assert.equal(parseYenSum(text), amount);
+  for (const text of ['1++2', '1+x', '-5', '1.5+1', '2*3'])
+    assert.equal(parseYenSum(text), NaN, text);
+  assert.equal(parseYenSum(' '), null);
+});
+
+test("a bank's balance may be zero or below", () => {
+  assert.deepEqual(['0', '－3,000', '-¥5', '', '-'].map(parseSignedYen), [0, -3000, -5, null, NaN]);
 });

@@ -39,7 +39,7 @@ export function walletCsvLine(kind, entry, names) {
     Boolean(entry.ownPocket),
     entry.id,
     payerId,
-    entry.refundOf ?? entry.payInId ?? '',
+    entry.refundOf ?? entry.payInId ?? entry.corrects ?? '',
   ]);
 }
 

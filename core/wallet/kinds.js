@@ -1,110 +1,220 @@
-/** Categories, deposits and expenses as kinds of record. */
-import { standsAsDate, storeOccurrence } from '../calendar/plainWrites.js';
+/** The wallet's kinds of record. */
 import { addMonthsToDay, monthOf } from '../days.js';
 import { Problem } from '../problem.js';
-import { isErased, isLive } from '../records/record.js';
+import { plainWrite } from '../records/changes.js';
+import { isErased } from '../records/record.js';
+import { offsetImportedMonths, refuseOffsetWrite } from '../transfer/importedEntries.js';
 import { dayIn } from '../zones.js';
-import { defaultCategoryId, isFallbackCategory } from './categories.js';
+import { withTrace } from './activity.js';
+import { nameKey } from './categories.js';
+import { checkCategory, writeCategory } from './categoryRules.js';
+import { MATCHED_TOTAL } from './corrections.js';
+import { payerOf } from './entries.js';
+import {
+  PURPOSES,
+  checkEntry,
+  checkTemplate,
+  refileRefunds,
+  refuseStrangers,
+} from './entryRules.js';
+import { shareId } from './payingIn.js';
+import {
+  checkRule,
+  correctLatePostings,
+  postDueEntries,
+  postingDueAt,
+  writeRule,
+} from './recurring.js';
+import { writeEntry } from './settling.js';
+import { balanceChangeOf, owedChangeOf, owedTotal, repaidTotal } from './totals.js';
 
-const unknown = (field, what) =>
-  new Problem('unknown_reference', `${field} is not ${what} of this couple`, { field });
-
-function refuseStrangers({ couple }, { payerId }) {
-  if (payerId && !couple.memberIds.includes(payerId)) throw unknown('payerId', 'a member');
-}
+const indexesBy = (...fields) =>
+  Object.fromEntries(fields.map((field) => [field, (record) => record[field]]));
 
 const categories = {
   owner: 'couple',
-  defaults: { icon: 'pricetag', archived: false, sortOrder: 0 },
-  fields: ({ z, text, wholeNumber }) => ({
-    name: text(20, { required: true }),
+  defaults: { icon: 'pricetag', archived: false, sortOrder: 0, monthlyLimit: null },
+  fields: ({ z, rule, text, wholeNumber, yen }) => ({
+    name: text(20, { required: true }).check(rule(nameKey, 'required', 'is required')),
     icon: text(40),
     archived: z.boolean(),
     sortOrder: wholeNumber(0, 1_000_000),
+    monthlyLimit: z.nullable(yen),
   }),
+  derivedFields: ({ id }) => ({ mergedInto: id }),
   texts: ['name'],
   sortKey: ({ sortOrder }) => String(sortOrder).padStart(7, '0'),
-  beforeStore(records, category) {
-    if (isLive(category)) return category;
-    if (isFallbackCategory(category)) {
-      throw new Problem('category_fixed', 'The category "other" cannot be deleted');
-    }
-    if (records.by('expenses', 'categoryId', category.id).length > 0) {
-      throw new Problem('category_in_use', 'This category has expenses; archive it instead');
-    }
-    return category;
+  write: writeCategory,
+  beforeStore: (records, category, { before }) => checkCategory(records, category, before),
+};
+
+/** Makes the writer the payer, or the payee, of a new record that names none. */
+const withWriterAs = (field, fields, { current, userId }) =>
+  current ? fields : { ...fields, [field]: fields[field] ?? userId };
+
+function refuseFarAhead(fields, { now, timezone }) {
+  if (fields.on > addMonthsToDay(dayIn(now, timezone), 12)) {
+    throw new Problem('too_far_ahead', 'on must be at most one year ahead', { field: 'on' });
+  }
+  return fields;
+}
+
+// What a deposit, an expense and a repayment have in common.
+const dated = {
+  owner: 'couple',
+  defaults: { note: '', importId: null },
+  derivedFields: ({ z, id, instant, yen }) => ({
+    importId: z.nullable(id),
+    changedBy: id,
+    changedAt: instant,
+    earlierAmount: yen,
+    amountChangedBy: id,
+  }),
+  texts: ['note'],
+  dayOf: ({ on }) => on,
+  phoneIndexes: { month: ({ on }) => monthOf(on), ...indexesBy('changedBy') },
+};
+
+// What a deposit or an expense has in common with the recurring entry that posts it.
+const FILING_DEFAULTS = { note: '', categoryId: null, dateEventId: null, ownPocket: false };
+const filingFields = ({ z, id, text, yen }) => ({
+  payerId: z.optional(id),
+  amount: yen,
+  note: text(100),
+  categoryId: z.nullable(id),
+  dateEventId: z.nullable(id),
+  ownPocket: z.boolean(),
+});
+
+function entryTotals(kind, entry) {
+  const balance = balanceChangeOf(kind, entry);
+  const totals = { balance };
+  if (entry.ownPocket) totals[owedTotal(entry.payerId)] = owedChangeOf(kind, entry);
+  if (entry.corrects === 'bank') totals[MATCHED_TOTAL] = balance;
+  return totals;
+}
+
+const entryKind = (kind) => ({
+  ...dated,
+  defaults: {
+    ...dated.defaults,
+    ...FILING_DEFAULTS,
+    purpose: PURPOSES[kind][0],
+    unlinkedFrom: null,
+    importedAs: null,
+  },
+  fields: ({ z, day, ...builders }) => ({
+    ...filingFields({ z, ...builders }),
+    on: day,
+    purpose: z.enum(PURPOSES[kind]),
+  }),
+  derivedFields: ({ z, id, ...builders }) => ({
+    ...dated.derivedFields({ z, id, ...builders }),
+    // The deleted date that it was linked to, and is linked to again if that returns.
+    unlinkedFrom: z.nullable(id),
+    importedAs: z.nullable(z.enum(['history', 'own', 'offset'])),
+    recurringId: id,
+    corrects: z.nullable(z.enum(['opening', 'bank'])),
+  }),
+  check: (fields, context) => withWriterAs('payerId', refuseFarAhead(fields, context), context),
+  indexes: indexesBy('categoryId', 'dateEventId', 'unlinkedFrom', 'importId'),
+  totals: (entry) => entryTotals(kind, entry),
+  write(records, write) {
+    refuseOffsetWrite(records, kind, write.id);
+    return writeEntry(records, kind, write);
+  },
+  beforeStore: (records, entry, write) => checkEntry(records, kind, entry, write),
+});
+
+const expenses = {
+  ...entryKind('expenses'),
+  afterStore(records, expense, before) {
+    refileRefunds(records, expense, before);
+    offsetImportedMonths(records, expense, before);
   },
 };
 
-const entry = {
-  owner: 'couple',
+const anyDeposit = entryKind('deposits');
+const deposits = {
+  ...anyDeposit,
+  defaults: { ...anyDeposit.defaults, refundOf: null },
+  fields: ({ z, id, ...builders }) => ({
+    ...anyDeposit.fields({ z, id, ...builders }),
+    refundOf: z.nullable(id),
+  }),
+  indexes: { ...anyDeposit.indexes, ...indexesBy('refundOf') },
+  afterStore: offsetImportedMonths,
+};
+
+const repayments = {
+  ...dated,
+  defaults: { ...dated.defaults, toWallet: false, payInId: null },
   fields: ({ z, day, id, text, yen }) => ({
-    payerId: z.optional(id),
+    payeeId: z.optional(id),
     amount: yen,
     on: day,
     note: text(100),
+    toWallet: z.boolean(),
   }),
-  // Refuses a day more than a year ahead, and makes the writer the payer of a new entry.
-  check(fields, { current, now, userId, timezone }) {
-    if (fields.on > addMonthsToDay(dayIn(now, timezone), 12)) {
-      throw new Problem('too_far_ahead', 'on must be at most one year ahead', { field: 'on' });
-    }
-    return current ? fields : { ...fields, payerId: fields.payerId ?? userId };
+  derivedFields: ({ z, id, ...builders }) => ({
+    ...dated.derivedFields({ z, id, ...builders }),
+    payInId: z.nullable(id),
+  }),
+  check: (fields, context) => withWriterAs('payeeId', refuseFarAhead(fields, context), context),
+  indexes: indexesBy('importId'),
+  totals(repayment) {
+    const [payeeId, owed] = [payerOf(repayment), owedChangeOf('repayments', repayment)];
+    return { [owedTotal(payeeId)]: owed, [repaidTotal(payeeId)]: -owed };
   },
+  write: (records, write) => writeEntry(records, 'repayments', write),
+  beforeStore(records, repayment, { before, fields }) {
+    refuseStrangers(records, fields);
+    return withTrace(records, repayment, before);
+  },
+};
+
+const recurring = {
+  owner: 'couple',
+  defaults: { ...FILING_DEFAULTS, purpose: null, lastOn: null, paused: false, postedThrough: null },
+  fields: ({ z, day, text, ...builders }) => ({
+    ...filingFields({ z, text, ...builders }),
+    kind: z.enum(Object.keys(PURPOSES)),
+    purpose: z.nullable(z.enum([...new Set(Object.values(PURPOSES).flat())])),
+    firstOn: day,
+    repeat: text(500, { required: true }),
+    lastOn: z.nullable(day),
+    paused: z.boolean(),
+  }),
+  derivedFields: ({ z, day }) => ({ postedThrough: z.nullable(day) }),
+  check: (fields, context) => withWriterAs('payerId', fields, context),
+  groups: { schedule: ['firstOn', 'repeat'] },
   texts: ['note'],
-  dayOf: ({ on }) => on,
-  phoneIndexes: { month: ({ on }) => monthOf(on) },
+  indexes: indexesBy('categoryId'),
+  write: writeRule,
+  beforeStore: (records, rule, write) =>
+    checkRule(records, checkTemplate(records, rule, write), write.before),
+  afterStore: correctLatePostings,
+  dueAt: postingDueAt,
+  onDue: (records, rule) => postDueEntries(records, rule),
 };
 
-const deposits = {
-  ...entry,
-  defaults: { note: '' },
-  totals: ({ amount }) => ({ balance: amount }),
-  beforeStore: (records, deposit, { fields }) => refuseStrangers(records, fields),
-};
-
-/** The link is merged as the user set it, and shown only while its date stands. */
-function linkOf(records, expense, { before, fields }) {
-  const wasSet =
-    'dateEventId' in fields && expense.stamps.dateEventId !== before?.stamps?.dateEventId;
-  const id = expense.dateEventId ?? (wasSet ? null : expense.unlinkedFrom);
-  if (!id) return { dateEventId: null, unlinkedFrom: null };
-  storeOccurrence(records, id);
-  const date = records.find('events', id);
-  if (!date) throw unknown('dateEventId', 'a date');
-  return standsAsDate(date)
-    ? { dateEventId: id, unlinkedFrom: null }
-    : { dateEventId: null, unlinkedFrom: id };
-}
-
-const expenses = {
-  ...entry,
-  defaults: { note: '', dateEventId: null, unlinkedFrom: null },
-  fields: ({ z, id, ...builders }) => ({
-    ...entry.fields({ z, id, ...builders }),
-    categoryId: id,
-    dateEventId: z.nullable(id),
-  }),
-  // The deleted date that it was linked to, and is linked to again if that returns.
-  derivedFields: ({ z, id }) => ({ unlinkedFrom: z.nullable(id) }),
-  indexes: {
-    categoryId: (expense) => expense.categoryId,
-    dateEventId: (expense) => expense.dateEventId,
-    unlinkedFrom: (expense) => expense.unlinkedFrom,
+// A member's monthly amount. Each has a record, so that both can set theirs at once.
+const shares = {
+  owner: 'couple',
+  defaults: { amount: null },
+  fields: ({ z, id, yen }) => ({ payerId: z.optional(id), amount: z.nullable(yen) }),
+  check: (fields, context) => withWriterAs('payerId', fields, context),
+  write(records, write) {
+    const { action, id, fields } = write;
+    const isNew = action === 'save' && !records.find('shares', id);
+    const own = isNew ? shareId(records.check('shares', fields).payerId) : id;
+    return plainWrite(records, 'shares', { ...write, id: own });
   },
-  totals: ({ amount }) => ({ balance: -amount }),
-  beforeStore(records, expense, write) {
-    if (isErased(expense)) return expense;
-    refuseStrangers(records, write.fields);
-    const category = records.find('categories', expense.categoryId);
-    if (!category) throw unknown('categoryId', 'a category');
-    const orphaned = isLive(expense) && !isLive(category);
-    return {
-      ...expense,
-      ...(orphaned && { categoryId: defaultCategoryId(records.couple.id, 'other') }),
-      ...linkOf(records, expense, write),
-    };
+  beforeStore(records, share, { fields }) {
+    refuseStrangers(records, fields);
+    if (isErased(share) || share.id === shareId(share.payerId)) return share;
+    throw new Problem('bad_value', 'payerId cannot be changed', { field: 'payerId' });
   },
 };
 
-export default { categories, deposits, expenses };
+export default { categories, expenses, deposits, repayments, recurring, shares };

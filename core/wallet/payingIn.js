@@ -1,6 +1,7 @@
 /** Who has paid in for a closing day. A pay-in on that day counts for it; a later one, for the next. */
 import { addDays, addMonthsToDay, dateOf, firstDayOf, monthOf } from '../days.js';
 import { sumYen } from '../money.js';
+import { Problem } from '../problem.js';
 import { derivedId } from '../records/ids.js';
 import { isPayIn } from './totals.js';
 
@@ -29,4 +30,17 @@ export function payInStatus({ deposits, shares }, payerId, closing) {
   const share = shares.find((each) => each.payerId === payerId)?.amount ?? null;
   const left = Math.max(0, (share ?? 0) - paid);
   return { share, paid, left, done: paid > 0 && left === 0 };
+}
+
+/**
+ * Pays in the rest of a monthly amount. `paidBefore` is what the writer saw as paid for that closing:
+ * if more has been recorded since, it may be this same money.
+ */
+export function payRest(records, { id, payerId, amount, on, closing, paidBefore }) {
+  if (records.find('deposits', id)) return;
+  const deposits = records.between('deposits', firstDayFor(closing), closing);
+  if (payInStatus({ deposits, shares: [] }, payerId, closing).paid > paidBefore) {
+    throw new Problem('paid_meanwhile', 'Another pay-in was recorded meanwhile', { status: 409 });
+  }
+  records.save('deposits', id, { payerId, amount, on });
 }

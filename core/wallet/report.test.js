@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { totalOf } from '../calendar/edits.js';
 import { MAX_AMOUNT, sumYen } from '../money.js';
-import { monthlyReport } from './report.js';
-import { balanceOf } from './totals.js';
+import { headlineOf, reportOf as periodReport, spendingByWeek } from './report.js';
+import { balanceOf, costWithRefunds, filterEntries } from './totals.js';
 
 const spend = (on, categoryId, amount, more) => ({ on, categoryId, amount, ...more });
-const reportOf = (month, expenses, deposits = []) => monthlyReport(month, { expenses, deposits });
+const refund = (on, categoryId, amount) => spend(on, categoryId, amount, { purpose: 'refund' });
+const reportOf = (month, expenses, deposits = []) => periodReport(month, { expenses, deposits });
 
 test('¥6,000 of food and ¥4,000 of transport are 60% and 40%', () => {
   const report = reportOf('2027-03', [
@@ -64,8 +64,11 @@ test("a hotel paid on April 10 for a May trip is in April's report and in the tr
   ];
   assert.equal(reportOf('2027-04', expenses).total, 24_000);
   assert.equal(reportOf('2027-05', expenses).total, 3800);
-  const expensesOf = (id) => expenses.filter(({ dateEventId }) => dateEventId === id);
-  assert.equal(totalOf({ events: [], expensesOf }, { id: 'trip' }), 27_000);
+  const linked = {
+    expenses: expenses.slice(0, 2),
+    deposits: [refund('2027-05-09', 'dates', 4000)],
+  };
+  assert.deepEqual(costWithRefunds(linked), { total: 27_000, refunded: 4000, net: 23_000 });
 });
 
 test('the balance may go negative', () => {
@@ -89,4 +92,61 @@ test('shares add up to 100, changes to the change in the total, in any order of 
     assert.deepEqual(reportOf('2027-03', [...expenses].reverse()), report);
   };
   fc.assert(fc.property(fc.array(expense, { maxLength: 30 }), holds), { seed: 1, numRuns: 300 });
+});
+
+test('a refund counts in the month that it arrives, and a category below zero has no share', () => {
+  const expenses = [spend('2027-02-20', 'dates', 9000), spend('2027-03-02', 'food', 3000)];
+  const deposits = [refund('2027-03-05', 'dates', 4000), refund('2027-03-05', 'food', 500)];
+  const report = reportOf('2027-03', expenses, deposits);
+  assert.deepEqual([report.total, report.deposits], [-1500, []]);
+  assert.deepEqual(report.categories, [
+    { categoryId: 'food', amount: 2500, percent: 100, change: 2500 },
+    { categoryId: 'dates', amount: -4000, percent: 0, change: -13_000 },
+  ]);
+  assert.equal(reportOf('2027-02', expenses, deposits).total, 9000);
+});
+
+test('the headline of a period under way compares the same days of the one before', () => {
+  const days = ['2026-03-10', '2026-03-11', '2027-02-10', '2027-02-28', '2027-03-10', '2027-03-31'];
+  const entries = { expenses: days.map((on, index) => spend(on, 'food', 10 ** index)) };
+  const change = (period, today) => headlineOf(period, entries, today).change;
+  assert.equal(change('2027-03', '2027-03-10'), 10_000 - 100);
+  assert.equal(change('2027-03', '2027-03-30'), 10_000 - 1100);
+  assert.equal(change('2027-03', '2027-04-01'), 110_000 - 1100);
+  assert.equal(change('2027', '2027-03-10'), 11_100 - 1);
+});
+
+test("weeks start on the reader's first weekday, and are cut at the month's ends", () => {
+  const starts = (firstWeekday) =>
+    spendingByWeek('2027-05', {}, firstWeekday).map(({ from }) => Number(from.slice(8)));
+  assert.deepEqual(starts(0), [1, 2, 9, 16, 23, 30]);
+  assert.deepEqual(starts(1), [1, 3, 10, 17, 24, 31]);
+});
+
+test("a report's parts add up to the change in the balance, for a month and for a year", () => {
+  const entry = (...purposes) =>
+    fc.record({
+      on: fc.constantFrom('2026-12-31', '2027-02-28', '2027-03-01', '2027-03-31', '2028-01-01'),
+      amount: fc.oneof(fc.constant(100), fc.integer({ min: 1, max: MAX_AMOUNT })),
+      purpose: fc.constantFrom(...purposes),
+      categoryId: fc.constantFrom(...'abc'),
+      payerId: fc.constantFrom('aki', 'ren'),
+      ownPocket: fc.boolean(),
+    });
+  const wallet = fc.record({
+    expenses: fc.array(entry('spending', 'correction'), { maxLength: 20 }),
+    deposits: fc.array(entry('payIn', 'refund', 'correction'), { maxLength: 20 }),
+  });
+  const holds = (entries, period) => {
+    const { total, categories, deposits, corrections, trend } = periodReport(period, entries);
+    const own = filterEntries(entries, ({ on }) => on.startsWith(period));
+    const change = sumYen(own.deposits) - sumYen(own.expenses);
+    assert.equal(sumYen(deposits) - sumYen(categories) + corrections, change);
+    assert.equal(sumYen(categories), total);
+    assert.equal(sumYen(period === '2027' ? trend : spendingByWeek(period, entries, 0)), total);
+    const shares = categories.reduce((sum, { percent }) => sum + percent, 0);
+    assert.equal(shares, categories.some(({ amount }) => amount > 0) ? 100 : 0);
+  };
+  const period = fc.constantFrom('2027-03', '2027');
+  fc.assert(fc.property(wallet, period, holds), { seed: 2, numRuns: 300 });
 });

@@ -62,13 +62,18 @@ test('the whole form: limits, a linked date, a payer, then edit, delete and undo
   await pick(phone, 'Paid by', 'Ben');
   await pick(phone, 'Linked date', 'May 3 · Kyoto');
   await save(phone);
-  await partner.sees('Ben · Hotel');
+  await Promise.all([
+    partner.sees('Hotel'),
+    partner.sees('Dates · Ben'),
+    partner.sees('Dated ahead'),
+  ]);
+  await partner.sees('Includes -¥24,000 dated ahead');
   const [{ id, amount, on, payerId, categoryId, dateEventId }] = (await b.get('/expenses')).items;
   assert.deepEqual(
     [amount, on, payerId, categoryId, dateEventId],
     [24_000, '2027-04-10', b.id, categories.dates, trip.id],
   );
-  const balance = partner.page.getByText('-¥24,000').filter({ visible: true });
+  const balance = partner.page.getByText('-¥24,000', { exact: true }).filter({ visible: true });
   assert.equal(await balance.evaluate((text) => getComputedStyle(text).color), 'rgb(183, 28, 28)');
 
   // An edit leaves alone what the partner changed while the form was open.
@@ -76,13 +81,13 @@ test('the whole form: limits, a linked date, a payer, then edit, delete and undo
   await type(phone, 'Amount', '26000');
   await b.patch(`/expenses/${id}`, { note: 'Ryokan' });
   await save(phone);
-  await Promise.all([partner.sees('-¥26,000'), partner.sees('Ben · Ryokan')]);
+  await Promise.all([partner.sees('-¥26,000'), partner.sees('Ryokan')]);
 
   await press(phone, /Ryokan/);
   await press(phone, 'Delete');
   await partner.sees('No records this month.');
   await press(phone, 'Undo');
-  await partner.sees('Ben · Ryokan');
+  await partner.sees('Ryokan');
   assert.equal((await b.get(`/events/${trip.id}`)).total, 26_000);
 });
 
@@ -104,11 +109,9 @@ test('a new entry keeps its amount when its type changes, and the list turns to 
   await phone.checkAccess();
   await save(phone);
   await Promise.all([phone.sees('February 2027'), phone.sees('+¥50,000')]);
-  const notes = await phone.page.getByText(/^Aoi · /).allTextContents();
-  assert.deepEqual(
-    notes,
-    ['third', 'second', 'salary', 'first'].map((note) => `Aoi · ${note}`),
-  );
+  const notes = phone.page.getByText(/^(first|second|third|salary)$/).filter({ visible: true });
+  assert.deepEqual(await notes.allTextContents(), ['third', 'second', 'salary', 'first']);
+  await phone.sees('Spent ¥200');
   await phone.checkAccess();
 });
 

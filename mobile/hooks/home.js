@@ -1,15 +1,12 @@
 /** What Home shows of the wallet. */
 import { monthOf } from '@couple-wallet/core/days';
-import { sumYen } from '@couple-wallet/core/money';
-import { useToday } from './clock';
-import { useCoupleSettings, useRecordsBy } from './records';
+import { summarise } from '@couple-wallet/core/wallet/totals';
 import { usePartial } from './sync';
+import { useEntriesIn, useWalletToday } from './wallet/months';
 
-/** `{deposited, spent}` in the couple's present month; null while a new device has only part. */
+/** `{paidIn, spent}` in the couple's present month; null while a new device has only part. */
 export function useMonthTotals() {
-  const month = monthOf(useToday(useCoupleSettings().timezone));
-  const deposits = useRecordsBy('deposits', 'month', month);
-  const expenses = useRecordsBy('expenses', 'month', month);
+  const entries = useEntriesIn([monthOf(useWalletToday())]);
   const partial = usePartial();
-  return partial ? null : { deposited: sumYen(deposits), spent: sumYen(expenses) };
+  return partial ? null : summarise(entries);
 }

@@ -6,11 +6,12 @@ const text = z.string();
 const whole = z.int();
 const list = (shape) => z.array(z.object(shape));
 
-export const balance = z.object({ balance: whole });
+export const balance = z.object({ balance: whole, owed: list({ userId: id, amount: whole }) });
 
 export const report = z.object({
   total: whole,
   categories: list({ categoryId: id, amount: whole, percent: whole, change: whole }),
   deposits: list({ payerId: id, amount: whole }),
+  corrections: whole,
   trend: list({ month: text, amount: whole }),
 });

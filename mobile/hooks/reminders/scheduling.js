@@ -22,7 +22,6 @@ import { openNotice, wordsFor } from './notices';
 
 // Several changes of the store in a row lead to one refresh.
 const DEBOUNCE_MS = 300;
-const NO_SHARES = [];
 
 function readFacts() {
   const { status, complete, prediction } = readState();
@@ -40,7 +39,7 @@ function readFacts() {
     closingDay: readCoupleSettings().closingDay,
     events: readRecords('events'),
     deposits: readRecords('deposits'),
-    shares: NO_SHARES,
+    shares: readRecords('shares'),
     logs: readRecordsBy('logs', 'userId', user.id),
     pauses: readTracking(user.id).pauses,
     partnerTracking: readTracking(partner?.id),

@@ -1,27 +1,37 @@
 /** Changing the couple's categories. */
 import { Problem } from '@couple-wallet/core/problem';
-import { foldForSearch } from '@couple-wallet/core/text';
+import { findCategoryNamed } from '@couple-wallet/core/wallet/categories';
 import { useState } from 'react';
 import { useRecordForm } from '@/hooks/recordForm';
-import { readRecord } from '@/hooks/records';
-import { tellIfRefused } from '@/hooks/toasts';
+import { readRecord, useRecordsBy } from '@/hooks/records';
+import { showProblem, showUndo } from '@/hooks/toasts';
 import { categoryLabel, useCategories } from '@/hooks/wallet/categories';
-import { saveRecord } from '@/hooks/writes';
-import { useText } from '@/locales';
+import { changeOrThrow, saveRecord } from '@/hooks/writes';
+import { getText, useText } from '@/locales';
 
-/** Hides a category from new entries, or brings it back. */
-export const setArchived = (id, archived) =>
-  saveRecord('categories', id, { archived }).then(tellIfRefused);
+/** Hides a category from new entries, or brings it back, and offers Undo. */
+export function setArchived({ id, label }, archived) {
+  const text = getText().t(`wallet.categories.${archived ? 'archived' : 'restored'}`, {
+    name: label,
+  });
+  return changeOrThrow('save', { kind: 'categories', id, fields: { archived } }).then(
+    ({ undo }) => showUndo(text, undo),
+    showProblem,
+  );
+}
+
+/** How many expenses, refunds and recurring entries are filed under a category. */
+export const useCategoryUses = (id) =>
+  useRecordsBy('expenses', 'categoryId', id).length +
+  useRecordsBy('deposits', 'categoryId', id).length +
+  useRecordsBy('recurring', 'categoryId', id).length;
 
 /** A category's form. A default opens with its translated name, which is saved only if changed. */
 export function useCategoryForm({ id, draft, onSaved }) {
   const { t } = useText();
   const { all } = useCategories();
   const [opened] = useState(() => readRecord('categories', id));
-  const isTaken = (name) =>
-    all.some(
-      (other) => other.id !== id && foldForSearch(other.label) === foldForSearch(name.trim()),
-    );
+  const others = all.filter((other) => other.id !== id);
   return useRecordForm({
     kind: 'categories',
     id,
@@ -32,7 +42,7 @@ export function useCategoryForm({ id, draft, onSaved }) {
       name: opened ? categoryLabel({ ...opened, ...fields }, t) : fields.name,
     }),
     save(fields) {
-      if (fields.name && isTaken(fields.name)) {
+      if (fields.name && findCategoryNamed(others, fields.name)) {
         throw new Problem('category_exists', 'name is taken', { field: 'name' });
       }
       return saveRecord('categories', id, fields, { opened });

@@ -1,7 +1,9 @@
 /** The couple's categories as a reader sees them: in order, in their language, each with a colour. */
+import { Problem } from '@couple-wallet/core/problem';
 import { defaultKeyOf } from '@couple-wallet/core/wallet/categories';
 import { useTheme } from '@/components/theme';
-import { useRecords } from '@/hooks/records';
+import { chartColor } from '@/constants/palette';
+import { readRecord, useRecords } from '@/hooks/records';
 import { useText } from '@/locales';
 
 // A row's tint with the place of its nearest chart colour. Green rows are kept for deposits.
@@ -9,11 +11,15 @@ const LOOKS = [
   ['orange', 6],
   ['blue', 0],
   ['purple', 5],
-  ['teal', 2],
+  ['teal', 9],
   ['pink', 3],
   [undefined, 7],
   ['yellow', 1],
   ['blue', 4],
+  ['pink', 8],
+  ['teal', 2],
+  ['orange', 10],
+  ['purple', 11],
 ];
 
 /** A category's name, translated while it is a default that was never renamed. */
@@ -26,11 +32,12 @@ function describe(records, t, colors) {
   const all = [...records]
     .sort((a, b) => a.sortOrder - b.sortOrder || (a.id < b.id ? -1 : 1))
     .map((category, index) => {
-      const [tint, place] = LOOKS[index % LOOKS.length];
-      return { ...category, label: categoryLabel(category, t), tint, color: colors.chart[place] };
+      const [tint] = LOOKS[index % LOOKS.length];
+      const color = chartColor(colors, LOOKS[index]?.[1] ?? index);
+      return { ...category, label: categoryLabel(category, t), tint, color };
     });
   const byId = new Map(all.map((category) => [category.id, category]));
-  // An unsent expense can name a category that the partner deleted; the server moves it to "other".
+  // A deleted entry can name a category that has been deleted since.
   const gone = {
     label: t('wallet.defaultCategories.other'),
     icon: 'pricetag',
@@ -55,3 +62,10 @@ function describeOnce(records, t, colors) {
 /** `{all, active, find(id)}`; each category is its record with `label`, `tint` and `color`. */
 export const useCategories = () =>
   describeOnce(useRecords('categories'), useText().t, useTheme().colors);
+
+/** The Problem with a form's category, if none is chosen or the chosen one has been deleted. */
+export function categoryProblem(id) {
+  if (readRecord('categories', id)) return undefined;
+  const code = id ? 'category_gone' : 'required';
+  return new Problem(code, 'categoryId must be a category', { field: 'categoryId' });
+}

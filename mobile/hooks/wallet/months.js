@@ -1,31 +1,31 @@
-/** One month of the wallet, read through the month index so that earlier years cost nothing. */
-import { sumYen } from '@couple-wallet/core/money';
-import { listEntries } from '@couple-wallet/core/wallet/entries';
-import { monthlyReport, reportMonths } from '@couple-wallet/core/wallet/report';
-import { useMemo } from 'react';
+/** The wallet's entries by month, read through the month index so that other years cost nothing. */
+import { addMonths, monthOf, monthsFrom } from '@couple-wallet/core/days';
+import { lastEntryDay } from '@couple-wallet/core/wallet/corrections';
+import { filterEntries } from '@couple-wallet/core/wallet/totals';
 import { useToday } from '@/hooks/clock';
-import { useCoupleSettings, useRecordsBy, useRecordsByKeys } from '@/hooks/records';
+import { useCoupleSettings, useRecordsByKeys } from '@/hooks/records';
+import { useComplete } from '@/hooks/sync';
 
 /** Today in the couple's zone, which is the wallet's. */
 export const useWalletToday = () => useToday(useCoupleSettings().timezone);
 
-/** `{entries, paidIn, spent}`: the month's list, newest first, and its two totals. */
-export function useWalletMonth(month) {
-  const deposits = useRecordsBy('deposits', 'month', month);
-  const expenses = useRecordsBy('expenses', 'month', month);
-  return useMemo(
-    () => ({
-      entries: listEntries({ deposits, expenses }),
-      paidIn: sumYen(deposits),
-      spent: sumYen(expenses),
-    }),
-    [deposits, expenses],
-  );
+/** The live `{deposits, expenses, repayments}` of these months. */
+export function useEntriesIn(months) {
+  const deposits = useRecordsByKeys('deposits', 'month', months);
+  const expenses = useRecordsByKeys('expenses', 'month', months);
+  const repayments = useRecordsByKeys('repayments', 'month', months);
+  return { deposits, expenses, repayments };
 }
 
-/** The month's report, worked out on the device. */
-export function useReport(month) {
-  const deposits = useRecordsBy('deposits', 'month', month);
-  const expenses = useRecordsByKeys('expenses', 'month', reportMonths(month));
-  return useMemo(() => monthlyReport(month, { deposits, expenses }), [month, deposits, expenses]);
+/** Whether a month has been read. After launch, those before last month take a moment longer. */
+export function useMonthLoaded(month) {
+  const lastMonth = addMonths(monthOf(useWalletToday()), -1);
+  return useComplete() || month >= lastMonth;
+}
+
+/** The entries dated after today. */
+export function useEntriesAhead() {
+  const today = useWalletToday();
+  const entries = useEntriesIn(monthsFrom(monthOf(today), monthOf(lastEntryDay(today))));
+  return filterEntries(entries, ({ on }) => on > today);
 }

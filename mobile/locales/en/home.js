@@ -8,4 +8,15 @@ export default {
   addExpense: 'Add expense',
   addDeposit: 'Add deposit',
   logToday: 'Log today',
+  limit: 'This month’s limit: {{standing}}',
+  recent: {
+    title: 'Recent entries',
+    all: 'See all',
+    added: 'Added by {{name}}',
+    changed: 'Changed by {{name}}',
+    deleted: 'Deleted by {{name}}',
+    was: 'was {{amount}}',
+    more_one: 'Show {{count}} more change',
+    more_other: 'Show {{count}} more changes',
+  },
 };

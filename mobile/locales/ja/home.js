@@ -8,4 +8,15 @@ export default {
   addExpense: '支出を追加',
   addDeposit: '入金を追加',
   logToday: '今日の記録',
+  limit: '今月の予算：{{standing}}',
+  recent: {
+    title: '最近の記録',
+    all: 'すべて見る',
+    added: '{{name}}さんが追加',
+    changed: '{{name}}さんが変更',
+    deleted: '{{name}}さんが削除',
+    was: '変更前 {{amount}}',
+    more_one: 'ほか{{count}}件の変更を表示',
+    more_other: 'ほか{{count}}件の変更を表示',
+  },
 };

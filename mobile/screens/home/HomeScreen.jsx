@@ -10,6 +10,8 @@ import HomeMemories from '../dates/HomeMemories';
 import HomeCycle from '../health/HomeCycle';
 import DueReminders from '../settings/DueReminders';
 import SetUpCard from '../settings/SetUpCard';
+import HomeMoney from '../wallet/home/HomeMoney';
+import HomeRecent from '../wallet/home/HomeRecent';
 import { BalanceCard } from './BalanceCard';
 import { CoupleBadge } from './CoupleBadge';
 import { QuickActions } from './QuickActions';
@@ -20,7 +22,22 @@ const Memories = () => (
   </BelowFold>
 );
 
-const CARDS = [SetUpCard, DueReminders, HomeDates, HomeCycle, Memories, HomeScreenHint];
+const Recent = () => (
+  <BelowFold>
+    <HomeRecent />
+  </BelowFold>
+);
+
+const CARDS = [
+  SetUpCard,
+  DueReminders,
+  HomeDates,
+  HomeCycle,
+  HomeMoney,
+  Recent,
+  Memories,
+  HomeScreenHint,
+];
 
 export default function HomeScreen() {
   const { t } = useText();

@@ -25,7 +25,8 @@ function CategoryList({ categories }) {
               label={t(`settings.categories.${archived ? 'restore' : 'archive'}`, { name: label })}
               icon={archived ? 'arrow-undo-outline' : 'archive-outline'}
               tone="link"
-              onPress={() => setArchived(id, !archived)}
+              singleTap
+              onPress={() => setArchived({ id, label }, !archived)}
             />
           }
         />

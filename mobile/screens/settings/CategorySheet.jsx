@@ -5,8 +5,8 @@ import { ChipGroup } from '@/components/Chip';
 import { Field } from '@/components/Field';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { useRecord, useRecordsBy } from '@/hooks/records';
-import { useCategoryForm } from '@/hooks/settings/categories';
+import { useRecord } from '@/hooks/records';
+import { useCategoryForm, useCategoryUses } from '@/hooks/settings/categories';
 import { showProblem, showUndo } from '@/hooks/toasts';
 import { deleteRecord } from '@/hooks/writes';
 import { useText } from '@/locales';
@@ -18,11 +18,11 @@ const ICONS = [
 
 function Removal({ category, onDeleted }) {
   const { t } = useText();
-  const count = useRecordsBy('expenses', 'categoryId', category.id).length;
+  const count = useCategoryUses(category.id);
   if (count > 0 || isFallbackCategory(category)) {
     return (
       <Text variant="small" tone="muted">
-        {t(count > 0 ? 'settings.categories.inUse' : 'settings.categories.fallback', { count })}
+        {t(count > 0 ? 'wallet.categories.inUse' : 'settings.categories.fallback', { count })}
       </Text>
     );
   }

@@ -1,122 +1,88 @@
 /** Adding or editing a deposit or an expense. A usual expense needs an amount and a category. */
 import { addMonthsToDay } from '@couple-wallet/core/days';
 import { formatYen } from '@couple-wallet/core/money';
+import { isImportedHistory } from '@couple-wallet/core/transfer/importedEntries';
+import { pairedRepaymentId } from '@couple-wallet/core/wallet/settling';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { IconButton } from '@/components/Button';
-import { ChipGroup } from '@/components/Chip';
+import { BelowFold } from '@/components/BelowFold';
 import { DayField } from '@/components/DayField';
-import { Field } from '@/components/Field';
-import { Select } from '@/components/Select';
+import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
-import { Stack } from '@/components/Stack';
-import { showProblem, showToast, showUndo } from '@/hooks/toasts';
-import { useCategories } from '@/hooks/wallet/categories';
-import { useEntryForm } from '@/hooks/wallet/entryForm';
-import { useMembers } from '@/hooks/wallet/members';
+import { useRecord } from '@/hooks/records';
+import { takesCategory, useEntryForm } from '@/hooks/wallet/entryForm';
 import { useWalletToday } from '@/hooks/wallet/months';
-import { deleteRecord } from '@/hooks/writes';
+import { announceSaved, readPassedLimits } from '@/hooks/wallet/savedNotice';
 import { useText } from '@/locales';
-import { DateLinkField, DateOffers } from './DateLink';
+import { Pair } from './Pair';
+import { AmountField } from './form/AmountField';
+import { DateLinkField, DateOffers } from './form/DateLink';
+import { DeleteButton } from './form/DeleteButton';
+import { EntryExtras } from './form/EntryExtras';
+import { EntryTrace } from './form/EntryTrace';
+import { ShopChips } from './form/ShopChips';
+import { CategoryField, NoteField, OwnPocketField, PayerField, TypeField } from './form/fields';
 
-// More chips than this would push the rest of the form out of sight.
-const MOST_CHIPS = 9;
-const PICKER_WIDTH = 128;
+const SORTS = { refund: 'refunds', correction: 'correcting' };
 
-// An archived category is offered only to an entry that already has it.
-function CategoryField(field) {
-  const { t } = useText();
-  const [original] = useState(field.value);
-  const options = useCategories()
-    .all.filter(({ id, archived }) => !archived || id === original || id === field.value)
-    .map(({ id, label, icon }) => ({ value: id, label, icon }));
-  const Control = options.length > MOST_CHIPS ? Select : ChipGroup;
+/** The group of `wallet` words for an entry: expenses, deposits, refunds or correcting. */
+const sortOf = ({ kind, purpose }) => SORTS[purpose] ?? kind;
+
+function RarerFields({ form, stored }) {
+  const sort = sortOf(form.values);
+  if (sort === 'correcting') return null;
+  const isFiled = takesCategory(form.values);
   return (
-    <Control
-      label={t('wallet.category')}
-      hint={options.length === 0 ? t('wallet.noCategories') : undefined}
-      options={options}
-      {...field}
-    />
+    <>
+      {isFiled && !(stored && isImportedHistory(stored)) && <OwnPocketField form={form} />}
+      <Pair>
+        <PayerField form={form} />
+        {form.isNew && sort !== 'refunds' && <TypeField form={form} />}
+      </Pair>
+      {isFiled && <DateLinkField form={form} />}
+    </>
   );
 }
 
 export default function EntrySheet({ kind: firstKind = 'expenses', id, draft, close }) {
   const { t } = useText();
   const today = useWalletToday();
-  const members = useMembers();
+  const stored = useRecord(firstKind, id);
+  const isPaired = Boolean(useRecord('repayments', id && pairedRepaymentId(id)));
+  const [passedBefore] = useState(readPassedLimits);
   const form = useEntryForm({ kind: firstKind, id, draft, onSaved });
-  const { kind } = form.values;
-  // With large text, each of the two pickers takes a line of its own.
-  const half = {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: PICKER_WIDTH * useWindowDimensions().fontScale,
-  };
+  const sort = sortOf(form.values);
+  const isExpense = sort === 'expenses';
 
   function onSaved(record) {
-    showToast(t(`wallet.${kind}.saved`, { amount: formatYen(record.amount) }));
-    close(record);
+    const amount = formatYen(record.amount);
+    if (record.deletedAt) return close();
+    announceSaved(record, t(`wallet.${sort}.saved`, { amount }), passedBefore);
+    return close(record);
   }
 
-  const remove = () =>
-    deleteRecord(kind, id).then((undo) => {
-      showUndo(t(`wallet.${kind}.deleted`), undo);
-      close();
-    }, showProblem);
-
+  const remove = stored && (
+    <DeleteButton
+      kind={firstKind}
+      id={id}
+      message={t(`wallet.${sort}.deleted`, { amount: formatYen(stored.amount) })}
+      onDeleted={close}
+    />
+  );
+  const hints = { refunds: 'wallet.refunds.hint', correcting: `wallet.correcting.${firstKind}` };
   return (
-    <Sheet
-      title={t(`wallet.${kind}.${form.isNew ? 'add' : 'edit'}`)}
-      form={form}
-      action={
-        !form.isNew && (
-          <IconButton
-            label={t('common.delete')}
-            icon="trash-outline"
-            tone="danger"
-            onPress={remove}
-          />
-        )
-      }
-    >
-      <Stack row wrap style={styles.pair}>
-        {form.isNew && (
-          <Select
-            label={t('wallet.type')}
-            options={[
-              { value: 'expenses', label: t('wallet.expense') },
-              { value: 'deposits', label: t('wallet.deposit') },
-            ]}
-            style={half}
-            {...form.field('kind')}
-          />
-        )}
-        <Select
-          label={t('wallet.payer')}
-          options={members.map((member) => ({ value: member.id, label: member.displayName }))}
-          style={half}
-          {...form.field('payerId')}
-        />
-      </Stack>
-      <Field
-        label={t('wallet.amount')}
-        prefix="¥"
-        large
-        inputMode="numeric"
-        autoFocus={form.isNew}
-        onSubmit={form.submit}
-        {...form.field('amount')}
-      />
-      {kind === 'expenses' && <CategoryField {...form.field('categoryId')} />}
-      {kind === 'expenses' && <DateOffers form={form} />}
-      <DayField label={t('wallet.day')} max={addMonthsToDay(today, 12)} {...form.field('on')} />
-      <Field label={t('wallet.note')} onSubmit={form.submit} {...form.field('note')} />
-      {kind === 'expenses' && <DateLinkField form={form} />}
+    <Sheet title={t(`wallet.${sort}.${form.isNew ? 'add' : 'edit'}`)} form={form} action={remove}>
+      <AmountField form={form} autoFocus={form.isNew} hint={hints[sort] && t(hints[sort])} />
+      {isPaired && <Notice text={t('wallet.owed.paired')} />}
+      {stored && <EntryTrace entry={stored} />}
+      {isExpense && form.isNew && <ShopChips form={form} />}
+      {takesCategory(form.values) && <CategoryField form={form} />}
+      <BelowFold>
+        {isExpense && <DateOffers form={form} />}
+        {stored && <EntryExtras kind={firstKind} entry={stored} form={form} close={close} />}
+        <NoteField form={form} placeholder={isExpense ? t('wallet.notePlaceholder') : undefined} />
+        <DayField label={t('wallet.day')} max={addMonthsToDay(today, 12)} {...form.field('on')} />
+        <RarerFields form={form} stored={stored} />
+      </BelowFold>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { alignItems: 'flex-start' },
-});

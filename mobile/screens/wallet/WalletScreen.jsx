@@ -1,129 +1,129 @@
-/** The Wallet tab: the balance, and one month's deposits and expenses. */
+/** The Wallet tab: the balance, the ways to its plans, and one month's entries. */
 import { monthOf } from '@couple-wallet/core/days';
 import { formatYen } from '@couple-wallet/core/money';
-import { useDeferredValue, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { AddButton, Button } from '@/components/Button';
+import { summarise } from '@couple-wallet/core/wallet/totals';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { AddButton, Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Chip, ChipRow } from '@/components/Chip';
 import { EmptyState, Loading } from '@/components/EmptyState';
-import { LIST_PADDING, Screen } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/constants/layout';
 import { useBalance } from '@/hooks/records';
 import { openSheet } from '@/hooks/sheets';
-import { useComplete } from '@/hooks/sync';
-import { useWalletMonth, useWalletToday } from '@/hooks/wallet/months';
+import { usePartial } from '@/hooks/sync';
+import { useEntriesIn, useMonthLoaded, useWalletToday } from '@/hooks/wallet/months';
+import { useEntryToShow } from '@/hooks/wallet/savedEntry';
 import { useText } from '@/locales';
-import { EntryRow } from './EntryRow';
 import { MonthChooser } from './MonthChooser';
+import { MonthList } from './MonthList';
+import { AheadNote, Sums } from './Sums';
 
-const FIRST_SCREEN = 8;
+const PLANS = [
+  ['limits', 'wallet.limits.title', 'speedometer-outline'],
+  ['recurringList', 'wallet.recurring.title', 'repeat'],
+  ['walletMore', 'wallet.more.title', 'ellipsis-horizontal'],
+];
 
-const renderEntry = ({ item }) => <EntryRow kind={item.kind} entry={item.entry} />;
-const keyOf = ({ kind, entry }) => `${kind}/${entry.id}`;
-
-function Balance() {
+function Overview() {
   const { t } = useText();
   const balance = useBalance();
   return (
-    <Card tint="summary" accessible style={styles.balance}>
-      <Text variant="small" center>
-        {t('home.balance')}
-      </Text>
-      <Text variant="figure" tone={balance < 0 ? 'danger' : 'text'} center>
-        {formatYen(balance)}
-      </Text>
-    </Card>
+    <>
+      <Card tint="summary" accessible style={styles.balance}>
+        <Text variant="small" center>
+          {t('home.balance')}
+        </Text>
+        <Text variant="figure" tone={balance < 0 ? 'danger' : 'text'} center>
+          {formatYen(balance)}
+        </Text>
+        <AheadNote />
+      </Card>
+      <Stack style={styles.plans}>
+        <ChipRow>
+          {PLANS.map(([sheet, key, icon]) => (
+            <Chip key={sheet} label={t(key)} icon={icon} onPress={() => openSheet(sheet)} />
+          ))}
+        </ChipRow>
+      </Stack>
+    </>
   );
 }
 
-function Total({ label, amount }) {
-  return (
-    <Stack gap="xs" row wrap accessible>
-      <Text variant="small" tone="muted">
-        {label}
-      </Text>
-      <Text variant="label">{formatYen(amount)}</Text>
-    </Stack>
-  );
-}
-
-function MonthList({ month, onMonthChange, onAdd }) {
+function Month({ month, onChange }) {
   const { t } = useText();
-  const { entries, paidIn, spent } = useWalletMonth(month);
-  // A month that has just been turned to shows one screenful first.
-  const justTurned = useDeferredValue(month) !== month;
+  const entries = useEntriesIn([month]);
+  const loaded = useMonthLoaded(month);
   const header = (
     <Stack gap="xs">
-      <Balance />
-      <MonthChooser month={month} onChange={onMonthChange} />
-      {entries.length > 0 && (
-        <Stack row wrap gap="sm" style={styles.totals}>
-          <Total label={t('wallet.paidIn')} amount={paidIn} />
-          <Total label={t('wallet.spent')} amount={spent} />
-        </Stack>
-      )}
+      <Overview />
+      <MonthChooser month={month} onChange={onChange} />
+      {entries.deposits.length + entries.expenses.length > 0 && <Sums sums={summarise(entries)} />}
     </Stack>
   );
-  return (
-    <FlatList
-      data={justTurned ? entries.slice(0, FIRST_SCREEN) : entries}
-      renderItem={renderEntry}
-      keyExtractor={keyOf}
-      initialNumToRender={FIRST_SCREEN}
-      windowSize={3}
-      contentContainerStyle={styles.list}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        <EmptyState
-          icon="wallet"
-          title={t('wallet.noRecords')}
-          text={t('wallet.noRecordsHint')}
-          action={{ label: t('home.addDeposit'), onPress: () => onAdd('deposits') }}
-        />
-      }
+  const addDeposit = () => openSheet('entry', { kind: 'deposits' });
+  const empty = (
+    <EmptyState
+      icon="wallet"
+      title={t('wallet.noRecords')}
+      text={t('wallet.noRecordsHint')}
+      action={{ label: t('home.addDeposit'), onPress: addDeposit }}
     />
   );
+  return <MonthList {...{ month, entries, header }} empty={loaded ? empty : <Loading />} />;
+}
+
+/** `[month, show]`. It follows the present month, also past midnight, until another is chosen. */
+function useShownMonth() {
+  const thisMonth = monthOf(useWalletToday());
+  const [chosen, setChosen] = useState(null);
+  const show = (month) => setChosen(month === thisMonth ? null : month);
+  const wanted = useEntryToShow();
+  const [turnedTo, setTurnedTo] = useState(null);
+  if (wanted && wanted !== turnedTo) {
+    setTurnedTo(wanted);
+    show(monthOf(wanted.on));
+  }
+  return [chosen ?? thisMonth, show];
 }
 
 export default function WalletScreen() {
   const { t } = useText();
-  const complete = useComplete();
-  const thisMonth = monthOf(useWalletToday());
-  // Null follows the present month, also past midnight.
-  const [chosen, setChosen] = useState(null);
-  const month = chosen ?? thisMonth;
-  const show = (next) => setChosen(next === thisMonth ? null : next);
-
-  async function add(kind) {
-    const saved = await openSheet('entry', { kind });
-    if (saved) show(monthOf(saved.on));
-  }
-
+  const partial = usePartial();
+  const [month, show] = useShownMonth();
   const actions = (
-    <Button
-      label={t('wallet.report.title')}
-      icon="pie-chart"
-      variant="secondary"
-      small
-      onPress={() => openSheet('report', { month })}
-    />
+    <>
+      <IconButton
+        label={t('wallet.search.title')}
+        icon="search"
+        onPress={() => openSheet('walletSearch')}
+      />
+      <Button
+        label={t('wallet.report.title')}
+        icon="pie-chart"
+        variant="secondary"
+        small
+        onPress={() => openSheet('report', { month })}
+      />
+    </>
   );
+  const add = () => openSheet('entry', { kind: 'expenses' });
   return (
     <Screen
       title={t('common.tabs.Wallet')}
       scroll={false}
-      actions={complete && actions}
-      floating={complete && <AddButton label={t('wallet.add')} onPress={() => add('expenses')} />}
+      actions={!partial && actions}
+      floating={!partial && <AddButton label={t('wallet.add')} onPress={add} />}
     >
-      {complete ? <MonthList month={month} onMonthChange={show} onAdd={add} /> : <Loading />}
+      {partial ? <Loading /> : <Month month={month} onChange={show} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { ...LIST_PADDING, gap: SPACE.md },
-  balance: { gap: 0, paddingVertical: SPACE.md, marginBottom: SPACE.xs },
-  totals: { justifyContent: 'space-between', paddingHorizontal: SPACE.xs },
+  balance: { gap: 0, paddingVertical: SPACE.md },
+  plans: { alignItems: 'center' },
 });

@@ -1,0 +1,45 @@
+/** Home's cards about money that needs doing. Each shows only when it has something to say. */
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { useRecords } from '@/hooks/records';
+import { openSheet } from '@/hooks/sheets';
+import { usePartial } from '@/hooks/sync';
+import { useLimitNotices } from '@/hooks/wallet/limits';
+import { useMembers } from '@/hooks/wallet/members';
+import { usePostRecurring } from '@/hooks/wallet/posting';
+import { overLimitText } from '@/hooks/wallet/savedNotice';
+import { useText } from '@/locales';
+import { OwedCard } from './OwedCard';
+import { PayInCard } from './PayInCard';
+
+function PassedLimits() {
+  const { t } = useText();
+  const categories = useRecords('categories');
+  const { passed, dismiss } = useLimitNotices();
+  if (passed.length === 0) return null;
+  const actions = [{ label: t('wallet.limits.see'), onPress: () => openSheet('limits') }];
+  return (
+    <Notice tone="warning" actions={actions} onDismiss={dismiss}>
+      {passed.map((limit) => (
+        <Text key={limit.id} variant="small">
+          {overLimitText(limit, categories, t)}
+        </Text>
+      ))}
+    </Notice>
+  );
+}
+
+export default function HomeMoney() {
+  const members = useMembers();
+  usePostRecurring();
+  if (usePartial()) return null;
+  return (
+    <>
+      <PassedLimits />
+      {members.map((member, place) => (
+        <OwedCard key={member.id} member={member} isUser={place === 0} />
+      ))}
+      <PayInCard />
+    </>
+  );
+}
