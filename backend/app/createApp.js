@@ -7,6 +7,7 @@ import { authRoutes } from './auth/routes.js';
 import { createContext } from './context.js';
 import { coupleRoutes } from './couples/routes.js';
 import { dateRoutes } from './dates/routes.js';
+import { feedRoutes } from './feed/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { describeApi } from './http/description.js';
 import { sendError } from './http/errors.js';
@@ -31,6 +32,7 @@ const FEATURES = [
   dateRoutes,
   healthRoutes,
   settingsRoutes,
+  feedRoutes,
   syncRoutes,
   transferRoutes,
 ];
@@ -45,9 +47,10 @@ function signalClosing(app) {
 
 /**
  * The Fastify app, not yet listening. Whoever opened the database closes it, after the app.
- * @param options `{database, now, settings}`. The settings are `{storageLimit, webDir, https, trustProxy, allowedOrigins, signUp, rateLimit,
- *   requestsAMinute, smtpUrl, mailFrom, logger}`, all optional; `signUp` and `rateLimit` are on
- *   unless false
+ * @param options `{database, now, settings}`. The settings are `{storageLimit, webDir, https,
+ *   trustProxy, allowedOrigins, signUp, rateLimit, requestsAMinute, smtpUrl, mailFrom, logger}`, all
+ *   optional. `signUp` is true for anyone, false for nobody, or unset for the invited. `rateLimit` is
+ *   on unless false.
  */
 export async function createApp(options) {
   const context = createContext(options);

@@ -1,4 +1,5 @@
 /** Removes what has outlived its time. It looks at dates, so a day of downtime loses nothing. */
+import { pruneSealedReplies } from './auth/sealedReplies.js';
 import { purgeCouples } from './couples/leaving.js';
 import { loggable } from './http/errors.js';
 import { eraseTombstones } from './sync/erasure.js';
@@ -25,6 +26,7 @@ export async function runUpkeep(context) {
   await purgeCouples(context);
   await eraseTombstones(context);
   await pruneHistory(context);
+  await pruneSealedReplies(context);
   const now = new Date(context.now()).toISOString();
   await catchUpCouples(context, now);
   await context.database.transact((tx) =>
