@@ -87,6 +87,12 @@ export function useRecentLogs(view) {
   return view.startHidden ? null : logs;
 }
 
+/** `useRecentLogs` of the couple's tracker, for a screen outside Health. */
+export function useTrackersRecentLogs() {
+  const { user, tracker } = useAccount();
+  return useRecentLogs(useHealthView(tracker === user ? 'own' : 'partner'));
+}
+
 /** One day's log, or undefined. */
 export function useLogOn(view, day) {
   return useLogsAround(view, [[day, day]]).find((log) => log.day === day);

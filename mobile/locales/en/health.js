@@ -279,8 +279,7 @@ export default {
     shareSymptoms: 'Symptoms',
     shareTemperature: 'Temperature',
     history: 'Earlier and imported logs',
-    historyHint:
-      'What you logged before linking or while not tracking, what came from a file, and what is drawn from them.',
+    historyHint: 'From before you linked, from while you were not tracking, or from a file.',
     tellStart: 'Tell {{name}} when a period starts',
     tellStartHint: 'One notice, when you log a start that is shared.',
     operator: 'Whoever runs the server can read its database, hidden logs included.',

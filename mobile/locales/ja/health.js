@@ -42,12 +42,12 @@ export default {
   periodToday: '生理{{day}}日目',
   refined: {
     test: {
-      ahead: '排卵検査からの予測：{{day}}ごろ（目安 {{range}}）',
-      past: '排卵検査からの予測：{{day}}ごろでした（目安 {{range}}）',
+      ahead: '排卵検査からの予測：\n{{day}}ごろ（目安 {{range}}）',
+      past: '排卵検査からの予測：\n{{day}}ごろでした（目安 {{range}}）',
     },
     temperature: {
-      ahead: '体温からの予測：{{day}}ごろ（目安 {{range}}）。精度は未検証です。',
-      past: '体温からの予測：{{day}}ごろでした（目安 {{range}}）。精度は未検証です。',
+      ahead: '体温からの予測：\n{{day}}ごろ（目安 {{range}}）。精度は未検証です。',
+      past: '体温からの予測：\n{{day}}ごろでした（目安 {{range}}）。精度は未検証です。',
     },
   },
   unreliable: 'まだ確かな予測はありません',
@@ -280,8 +280,7 @@ export default {
     shareSymptoms: '症状',
     shareTemperature: '基礎体温',
     history: '以前の記録・取り込んだ記録',
-    historyHint:
-      '連携前や周期の記録をオフにしていた間の記録、ファイルから取り込んだ記録と、そこからわかる履歴・傾向です。',
+    historyHint: '連携前や記録オフの間に書いたものと、ファイルから取り込んだものです。',
     tellStart: '生理が始まったら{{name}}さんに知らせる',
     tellStartHint: '共有される開始日を記録したときに、1回だけ通知します。',
     operator: 'サーバーの運営者は、非表示の記録も含めてデータベースを読めます。',

@@ -43,6 +43,8 @@ export default function SharingSheet({ close }) {
             onChange={(value) => changeTracking({ [field]: value })}
           />
         ))}
+      </Stack>
+      <Stack>
         <Toggle
           label={t('health.sharing.history')}
           hint={t('health.sharing.historyHint')}

@@ -8,7 +8,7 @@ import { escape } from 'html-escaper';
 import { PALETTES } from '@/constants/palette';
 
 const WIDTH = 700;
-const PLOT = { left: 58, top: 8, width: 636, height: 168 };
+const PLOT = { left: 58, top: 8, width: 636, height: 192 };
 const BOTTOM = PLOT.top + PLOT.height;
 const LINE_HEIGHT = 14;
 // One fever must not flatten the rest, so a reading past these is drawn at the edge with its figure.
@@ -84,7 +84,14 @@ function drawChart(words, { days, firstCycleDay, dayCount }, [lowest, highest]) 
     path('frame', [`${across(PLOT.top)}V${foot}H${PLOT.left}Z`, across(BOTTOM)]),
     ...tenths
       .filter((degrees, index) => index % 2 === 0)
-      .map((degrees) => text('name', PLOT.left - 5, yOf(degrees) + 2, `${degrees.toFixed(1)} °C`)),
+      .map((degrees) =>
+        text(
+          'name',
+          PLOT.left - 5,
+          Math.min(yOf(degrees) + 3, BOTTOM - 2),
+          `${degrees.toFixed(1)} °C`,
+        ),
+      ),
     ...stretchesOf(days, 'coverLine').map(({ value, first, last }) =>
       path('cover', [`M${edgeOf(first)} ${round(yOf(value))}H${edgeOf(last + 1)}`]),
     ),
