@@ -41,7 +41,6 @@ const plan = (kinds, { preferences, ...facts } = {}) =>
     ...facts,
     preferences: {
       ...KINDS.preferences.defaults,
-      ownPeriodNoticeTime: '09:00',
       ...Object.fromEntries(REMINDER_KINDS.map((kind) => [kind, kinds.includes(kind)])),
       ...preferences,
     },

@@ -24,6 +24,9 @@ export function useLockStatus() {
   });
 }
 
+/** Whether the app may not be seen or used. While it is only away, it keeps its focus. */
+export const useIsLocked = () => ['locked', 'unknown'].includes(useLockStatus());
+
 /** Keeps the app out of the system's switcher for as long as there is a lock. */
 export function useHiddenInAppSwitcher() {
   const hasLock = Boolean(useLock());

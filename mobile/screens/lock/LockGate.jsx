@@ -5,7 +5,7 @@ import { Icon } from '@/components/Icon';
 import { coveredProps } from '@/components/focus';
 import { lazyView } from '@/components/lazyView';
 import { ThemeProvider, makeStyles } from '@/components/theme';
-import { useHiddenInAppSwitcher, useLock, useLockStatus } from '@/hooks/lock/state';
+import { useHiddenInAppSwitcher, useIsLocked, useLock, useLockStatus } from '@/hooks/lock/state';
 
 const LockScreen = lazyView(() => import('./LockScreen'), null);
 
@@ -26,13 +26,12 @@ export function LockGate({ children }) {
   const styles = useStyles();
   const status = useLockStatus();
   const hasLock = Boolean(useLock());
-  // While only away, the app keeps its focus, so that typing goes on after a glance elsewhere.
-  const shut = status === 'locked' || status === 'unknown';
+  const locked = useIsLocked();
 
   useHiddenInAppSwitcher();
   useEffect(() => {
-    if (shut) Keyboard.dismiss();
-  }, [shut]);
+    if (locked) Keyboard.dismiss();
+  }, [locked]);
   // Fetched ahead, since the connection may be gone by the time that it is needed.
   useEffect(() => {
     if (hasLock) LockScreen.preload().catch(() => {});
@@ -40,7 +39,7 @@ export function LockGate({ children }) {
 
   return (
     <View style={styles.fill}>
-      <View style={[styles.fill, shut && styles.hidden]} {...coveredProps(shut)}>
+      <View style={[styles.fill, locked && styles.hidden]} {...coveredProps(locked)}>
         {children}
       </View>
       {(status === 'locked' || status === 'away') && (
