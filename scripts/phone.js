@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { inReadyCheckout } from './support/checkout.js';
 import { expoOptions, say, start, tool } from './support/commands.js';
 import { inProject } from './support/project.js';
+import { stopWithNpm } from './support/stopWithNpm.js';
 
 // Pressing W in Expo opens the app in a browser, from a port of Expo's own.
 const EXPO_IN_BROWSER = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
@@ -18,7 +19,8 @@ function explainExpoGo() {
 }
 
 async function serveBesideExpo() {
-  const { isLoopback, serve } = await import('../backend/cli/serve.js');
+  const { isLoopback } = await import('../backend/app/http/addresses.js');
+  const { serve } = await import('../backend/cli/serve.js');
   const { readSettings } = await import('../backend/cli/settings.js');
   const host = process.env.HOST || '0.0.0.0';
   const settings = { ...readSettings(), host, tls: undefined, allowedOrigins: [EXPO_IN_BROWSER] };
@@ -43,6 +45,7 @@ async function serveBesideExpo() {
   process.exitCode = status ?? 0;
 }
 
+stopWithNpm();
 await inReadyCheckout(async () => {
   const { runCommand } = await import('../backend/cli/failures.js');
   await runCommand(serveBesideExpo);
