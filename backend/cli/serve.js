@@ -13,8 +13,6 @@ import { openConfigured } from './databases.js';
 const GRACE_MS = 8000;
 const EVERY_ADDRESS = ['0.0.0.0', '::'];
 
-export { isLoopback };
-
 function addressOf({ host, tls }, port) {
   const name = isIPv6(host) ? `[${host}]` : host;
   return `${tls ? 'https' : 'http'}://${EVERY_ADDRESS.includes(host) ? 'localhost' : name}:${port}`;

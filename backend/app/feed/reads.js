@@ -6,7 +6,7 @@ import { dayIn } from '@couple-wallet/core/zones';
 import { digest } from '../auth/secrets.js';
 import { readOccurrences } from '../dates/reads.js';
 import { readMember } from '../sync/members.js';
-import { readBetween, readOne, readerOf } from '../sync/reads.js';
+import { readBetween, readOne, readWhere, readerOf } from '../sync/reads.js';
 import { writeFeed } from './calendar.js';
 
 const DAYS_BACK = 31;
@@ -40,6 +40,7 @@ async function readDepositDays(reader, member, today) {
   const facts = {
     user: member.user,
     closingDay: member.couple.closingDay,
+    shares: await readWhere(reader, member, 'shares', (rows) => rows),
     deposits: await readBetween(reader, member, 'deposits', addDays(today, -31), addDays(last, 2)),
   };
   return depositReminders(facts, today, last)

@@ -72,6 +72,18 @@ onEachEngine('the calendar feed', (server) => {
     assert.equal((await entriesOf(url))[0].start, '2027-04-23T11:00:00.000Z');
   });
 
+  test('with a monthly amount, the deposit reminder stays until all of it is paid', async () => {
+    const { a, url } = await subscribed();
+    await a.patch(`/preferences/${a.id}`, { depositReminder: true });
+    await server.seed(a, [{ kind: 'shares', fields: { payerId: a.id, amount: 50_000 } }]);
+    const nextMonthAfterPaying = async (amount) => {
+      await a.post('/deposits', { amount, on: '2027-03-01' });
+      return (await entriesOf(url))[0].start.slice(0, 7);
+    };
+    assert.equal(await nextMonthAfterPaying(30_000), '2027-03');
+    assert.equal(await nextMonthAfterPaying(20_000), '2027-04');
+  });
+
   test('it holds no amount, place, memo or word of the cycle', async () => {
     const { a, b, categories } = await subscribed();
     const secret = 'QUIET';

@@ -53,8 +53,6 @@ export default {
     archived: 'Archived',
     delete: 'Delete category',
     deleted: 'Category deleted',
-    inUse_one: '{{count}} expense uses this category, so it can be archived but not deleted.',
-    inUse_other: '{{count}} expenses use this category, so it can be archived but not deleted.',
     fallback: 'This category takes in expenses that lose theirs, so it cannot be deleted.',
     icon: 'Icon',
     icons: {

@@ -53,8 +53,6 @@ export default {
     archived: 'アーカイブ済み',
     delete: 'カテゴリを削除',
     deleted: 'カテゴリを削除しました',
-    inUse_one: '{{count}}件の支出で使われているため削除できません。アーカイブはできます。',
-    inUse_other: '{{count}}件の支出で使われているため削除できません。アーカイブはできます。',
     fallback: 'カテゴリがなくなった支出の移動先になるため、削除できません。',
     icon: 'アイコン',
     icons: {

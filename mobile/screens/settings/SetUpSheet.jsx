@@ -8,6 +8,7 @@ import { useAccount } from '@/hooks/account';
 import { usePreferenceField } from '@/hooks/settings/instantField';
 import { useSetUp } from '@/hooks/settings/setUp';
 import { useText } from '@/locales';
+import WalletSetUp from '../wallet/WalletSetUp';
 import { CalendarFeedRow } from './CalendarFeedRow';
 import { ClosingDayField, TogetherSinceField } from './CoupleFields';
 
@@ -38,6 +39,7 @@ export default function SetUpSheet({ close }) {
       <SectionHeading title={t('settings.couple', { name: partner?.displayName })} />
       <TogetherSinceField />
       <ClosingDayField />
+      <WalletSetUp />
       <SectionHeading title={t('settings.setUp.reminders')} />
       <ReminderSwitch kind="dateReminder" />
       <ReminderSwitch kind="depositReminder" />
