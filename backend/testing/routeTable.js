@@ -14,7 +14,8 @@ subscribe('fastify.initialization', ({ fastify }) =>
 );
 
 // A feature's `testing/calls.js` exports `fields(text, categoryId)`, valid fields for each of its
-// kinds that has the usual routes, and `calls(ids)`, a call to each of its other routes.
+// kinds that has the usual routes, and `calls(ids)`, a call to each of its other routes. Its
+// `save(user, ids)` makes any other records that those calls aim at, and returns their ids by kind.
 const FEATURES = await Promise.all(
   readdirSync(new URL('../app', import.meta.url))
     .map((folder) => new URL(`../app/${folder}/testing/calls.js`, import.meta.url))
@@ -78,5 +79,6 @@ export async function saveOneOfEach(user, coupleId, fields) {
       : await user.post(`/${kind}`, fields[kind]);
     ids[kind] = saved.id;
   }
+  for (const feature of FEATURES) Object.assign(ids, await feature.save?.(user, ids));
   return ids;
 }

@@ -1,125 +1,214 @@
-/** Two phones go through random edits, deletes, outages, lost replies, crashes and wrong clocks. */
+/**
+ * The tracker's phone and tablet and her partner's phone go through random changes, outages, lost
+ * replies, crashes, wrong clocks and restores.
+ *
+ * Each file of `steps/` exports `steps`, by name, and perhaps `check({phones, couple, memory,
+ * touchedByOthers})` for when all have converged. A step may throw a Problem, and gets:
+ * - `phone`, `user`, `isTracker`, `couple`; `choice`, a random number; `serial`, a unique one
+ * - `memory`, a Map that its file has to itself for the run
+ * - `typed(text)`: the text must end in a record or in "Needs a look", unless it was replaced on a
+ *   device that showed it
+ * - `hidden(text)`: the other partner must never receive it
+ * - `undoable({undo})`: a later step may undo this
+ */
 import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
 import { test } from 'node:test';
-import { addDays } from '@couple-wallet/core/days';
+import { sumYen } from '@couple-wallet/core/money';
+import { KINDS } from '@couple-wallet/core/records/kinds';
+import { RULES } from '@couple-wallet/core/records/rules';
 import fc from 'fast-check';
 import { ENGINES } from '../../backend/testing/databases.js';
 import { startServer } from '../../backend/testing/startServer.js';
-import { NOW, TODAY, assertMatchesServer, settle, twoPhones } from './testing/twoPhones.js';
+import { backUp, signInAgain } from './testing/backups.js';
+import { NOW, assertMatchesServer, phoneOf, settle, twoPhones } from './testing/twoPhones.js';
 
-const HOUR_MS = 3_600_000;
-const RUNS = Number(process.env.SYNC_RUNS ?? 15);
-// Only one phone writes each of these, so its last value must be the one that stands.
-const OWN_FIELD = ['amount', 'note'];
+const RUNS = Number(process.env.SYNC_RUNS ?? 12);
+const SEED = Number(process.env.SYNC_SEED ?? 20270106);
 
-const pick = (list, choice) => list[choice % list.length];
+const files = readdirSync(new URL('steps', import.meta.url));
+const features = await Promise.all(files.map((file) => import(`./steps/${file}`)));
 
-function valueFor(field, serial) {
-  if (field === 'amount') return serial;
-  return field === 'note' ? `note ${serial}` : addDays(TODAY, -serial);
-}
+const recordsOn = (phone) =>
+  Object.keys(KINDS).flatMap((kind) => phone.list(kind).map((record) => ({ kind, record })));
+const placeOf = (phone, text) =>
+  recordsOn(phone).find(({ record }) => JSON.stringify(record).includes(text));
 
-async function edit({ phone, side, choice, serial, history }, field) {
-  const expense = pick(phone.list('expenses'), choice);
-  if (!expense) return;
-  const value = valueFor(field, serial);
-  await phone.save('expenses', expense.id, { [field]: value });
-  const past = history.get(expense.id);
-  past.last[side][field] = value;
-  past.revivable = true;
-}
-
-const ACTIONS = {
-  async add({ phone, serial, history, couple }) {
-    const { id } = await phone.save('expenses', null, couple.expense({ amount: serial }));
-    history.set(id, { last: [{ amount: serial }, {}], deleted: false, revivable: false });
-  },
-  editOwnField: (step) => edit(step, OWN_FIELD[step.side]),
-  editSharedField: (step) => edit(step, 'on'),
-  async remove({ phone, choice, history, undo }) {
-    const expense = pick(phone.list('expenses'), choice);
-    if (!expense) return;
-    undo.set(phone, [expense.id, await phone.store.remove('expenses', expense.id)]);
-    history.get(expense.id).deleted = true;
-  },
-  async undoRemove({ phone, history, undo }) {
-    const [id, bringBack] = undo.get(phone) ?? [];
-    if (!id) return;
-    undo.delete(phone);
-    await bringBack();
-    history.get(id).revivable = true;
-  },
-  plan: ({ phone, serial }) =>
-    phone.save('events', null, { title: `Date ${serial}`, startDay: TODAY }),
-  async link({ phone, choice, history }) {
-    const [expense, event] = ['expenses', 'events'].map((kind) => pick(phone.list(kind), choice));
-    if (!expense || !event) return;
-    await phone.save('expenses', expense.id, { dateEventId: event.id });
-    history.get(expense.id).revivable = true;
-  },
-  async dropDate({ phone, choice }) {
-    const event = pick(phone.list('events'), choice);
-    if (event) await phone.store.remove('events', event.id);
-  },
-  async log({ phone, side, choice }) {
-    const day = addDays(TODAY, -28 * (choice % 3));
-    if (side === 0)
-      await phone.save('logs', null, { day, periodFlag: pick(['start', 'none'], choice) });
-  },
-  setNetwork: ({ phone, choice }) => (phone.network = pick(['online', 'offline', 'deaf'], choice)),
-  setClock: ({ phone, choice }) => (phone.clockError = ((choice % 49) - 24) * HOUR_MS),
-  sync: ({ phone }) => phone.sync(),
-  async crash({ phone, undo }) {
-    undo.delete(phone);
-    await phone.restart();
-  },
-};
-
-const likely = ['add', 'editOwnField', 'editOwnField', 'editSharedField', 'sync', 'sync', 'sync'];
-const steps = fc.array(
-  fc.record({
-    action: fc.constantFrom(...Object.keys(ACTIONS), ...likely),
-    side: fc.constantFrom(0, 1),
-    choice: fc.nat(1000),
-  }),
-  { minLength: 40, maxLength: 80 },
-);
-
-function assertNothingLostOrDoubled(expenses, history) {
-  for (const { id } of expenses) assert.ok(history.has(id), 'an expense that nobody added');
-  for (const [id, { last, deleted, revivable }] of history) {
-    const expense = expenses.find((candidate) => candidate.id === id);
-    if (!deleted) assert.ok(expense, 'an expense was lost');
-    if (deleted && !revivable) assert.ok(!expense, 'a delete was lost');
-    if (!expense) continue;
-    assert.equal(expense.amount, last[0].amount);
-    assert.equal(expense.note, last[1].note ?? '');
-    const days = last.flatMap(({ on }) => on ?? []);
-    assert.ok((days.length > 0 ? days : [TODAY]).includes(expense.on), 'a stale day won');
+/**
+ * A record's stamps cannot tell whether its text was replaced knowingly while the server that knew
+ * is being restored. So text from before a restore may also lose to a later change of its record.
+ */
+function noteTextsAtRestore({ phones, texts }) {
+  const unsent = phones.flatMap(({ disk }) =>
+    [...disk.texts].filter(([key]) => key.startsWith('queue/')),
+  );
+  for (const text of texts.keys()) {
+    if (unsent.some(([, entry]) => entry.includes(text))) continue;
+    const place = phones.map((phone) => placeOf(phone, text)).find(Boolean);
+    if (place) texts.set(text, place);
+    else texts.delete(text);
   }
 }
 
-for (const engine of ENGINES) {
-  test(`two phones end equal to the server, on ${engine}`, async (t) => {
-    const server = await startServer({ engine, now: NOW, settings: { rateLimit: false } });
-    t.after(server.close);
-    const property = fc.asyncProperty(steps, async (script) => {
-      const couple = await twoPhones(t, server);
-      const phones = [couple.phoneA, couple.phoneB];
-      const shared = { couple, history: new Map(), undo: new Map() };
-      for (const [index, { action, ...step }] of script.entries()) {
-        server.clock.advance(step.choice * 100);
-        await ACTIONS[action]({ ...shared, ...step, phone: phones[step.side], serial: index + 1 });
-      }
-      await settle(...phones);
-      assert.deepEqual(
-        phones.flatMap(({ refusals }) => refusals),
-        [],
-      );
-      await assertMatchesServer(couple.phoneA, couple.a);
-      await assertMatchesServer(couple.phoneB, couple.b);
-      assertNothingLostOrDoubled(couple.phoneA.list('expenses'), shared.history);
+const MISHAPS = {
+  setNetwork: ({ phone, choice }) => (phone.network = ['online', 'offline', 'deaf'][choice % 3]),
+  async sync({ phone, user }) {
+    await phone.sync();
+    if (phone.state.status === 'signedOut') await signInAgain(phone, user);
+  },
+  async crash({ phone, run }) {
+    run.undos.delete(phone);
+    await phone.restart();
+  },
+  async undo({ phone, run }) {
+    await run.undos.get(phone)?.pop()?.();
+  },
+  async backUpOrRestore({ run }) {
+    if (!run.restore) return void (run.restore = await backUp(run.t, run.server));
+    for (const phone of run.phones) await phone.sync();
+    noteTextsAtRestore(run);
+    await run.restore();
+    run.restore = null;
+    run.undos.clear();
+    return undefined;
+  },
+};
+
+const STEPS = [
+  ...features.flatMap((feature) =>
+    Object.entries(feature.steps).map(([name, act]) => ({ name, act, feature })),
+  ),
+];
+const mishaps = [
+  ...Object.keys(MISHAPS),
+  'sync',
+  'sync',
+  'sync',
+  'sync',
+  'sync',
+  'setNetwork',
+  'undo',
+];
+
+/** A run keeps to the common steps and one feature's, so that its changes often meet. */
+const scripts = fc.constantFrom(...features).chain((focus) => {
+  const named = (list) => fc.constantFrom(...list.map((step) => STEPS.indexOf(step)));
+  const step = fc.oneof(
+    { weight: 4, arbitrary: named(STEPS.filter(({ feature }) => feature === focus)) },
+    { weight: 1, arbitrary: named(STEPS) },
+    { weight: 3, arbitrary: fc.constantFrom(...mishaps) },
+  );
+  return fc.array(fc.record({ step, device: fc.nat(2), choice: fc.nat(1000) }), {
+    minLength: 70,
+    maxLength: 110,
+  });
+});
+
+async function takeStep(run, { step, device, choice }, serial) {
+  const { phones, couple, texts, secrets, undos } = run;
+  const phone = phones[device];
+  const user = device < 2 ? couple.a : couple.b;
+  const { act, feature } = STEPS[step] ?? { act: MISHAPS[step] };
+  if (phone.state.status === 'signedOut') await signInAgain(phone, user);
+  const isChange = Boolean(feature) || step === 'undo';
+  const shown = isChange ? JSON.stringify(recordsOn(phone)) : '';
+  const before = new Map(phone.list('expenses').map((expense) => [expense.id, expense]));
+  const typedNow = [];
+  try {
+    await act({
+      ...{ run, phone, user, couple, choice, serial, isTracker: device < 2 },
+      memory: run.memories.get(feature),
+      typed: (text) => (typedNow.push(text), text),
+      hidden: (text) => (secrets.push({ text, from: device < 2 ? [2] : [0, 1] }), text),
+      undoable(outcome) {
+        if (outcome?.undo) undos.set(phone, [...(undos.get(phone) ?? []), outcome.undo]);
+        return outcome;
+      },
     });
-    await fc.assert(property, { seed: 20270106, numRuns: RUNS, endOnFailure: true });
+  } catch (error) {
+    if (error.name !== 'Problem') throw error;
+    return;
+  }
+  if (!isChange) return;
+  const showsNow = JSON.stringify(recordsOn(phone));
+  for (const text of texts.keys()) {
+    if (shown.includes(text) && !showsNow.includes(text)) texts.delete(text);
+  }
+  for (const text of typedNow) if (showsNow.includes(text)) texts.set(text, null);
+  for (const [id, expense] of feature ? before : []) {
+    if (phone.get('expenses', id) !== expense) run.touched.push({ id, feature });
+  }
+  // What a step set going in the background must not race the next.
+  await phone.quiet();
+}
+
+function assertTextsAccountedFor({ phones, texts }) {
+  for (const [text, atRestore] of texts) {
+    if (phones.some((phone) => placeOf(phone, text))) continue;
+    const latest =
+      atRestore && phones.map((phone) => phone.get(atRestore.kind, atRestore.record.id));
+    const changedSince = latest?.every(
+      (record) => record?.updatedAt !== atRestore.record.updatedAt,
+    );
+    assert.ok(changedSince, `"${text}" is nowhere`);
+  }
+}
+
+async function play(t, engine, script) {
+  const server = await startServer({ engine, now: NOW, settings: { rateLimit: false } });
+  const couple = await twoPhones(null, server);
+  const phones = [couple.phoneA, await phoneOf(null, server, couple.a), couple.phoneB];
+  const users = [couple.a, couple.a, couple.b];
+  const memories = new Map(features.map((feature) => [feature, new Map()]));
+  const run = { t, server, couple, phones, memories };
+  Object.assign(run, { texts: new Map(), secrets: [], undos: new Map(), touched: [] });
+  try {
+    for (const [index, each] of script.entries()) {
+      server.clock.advance(1000 + each.choice * 100);
+      await takeStep(run, each, index + 1);
+    }
+    for (const [index, phone] of phones.entries()) await signInAgain(phone, users[index]);
+    await settle(...phones);
+
+    for (const phone of phones) {
+      await assertMatchesServer(phone, server.client(phone.store.connection().token));
+      const [paidIn, spent] = ['deposits', 'expenses'].map((kind) => sumYen(phone.list(kind)));
+      assert.equal(phone.state.balance, paidIn - spent);
+      const faults = phone.refusals.filter(({ problem }) => problem.code === 'server_error');
+      assert.deepEqual([phone.state.trouble, faults], [null, []]);
+    }
+    assertTextsAccountedFor(run);
+    const received = phones.map(({ replies }) => JSON.stringify(replies));
+    for (const { text, from } of run.secrets) {
+      assert.ok(!from.some((device) => received[device].includes(text)), `"${text}" was revealed`);
+    }
+    for (const feature of features) {
+      const touchedByOthers = (id) =>
+        run.touched.some((each) => each.id === id && each.feature !== feature);
+      await feature.check?.({ phones, couple, memory: memories.get(feature), touchedByOthers });
+    }
+    return phones.flatMap(({ calls }) => calls.flatMap(({ data }) => data?.changes ?? []));
+  } finally {
+    for (const phone of phones) await phone.kill();
+    await server.close();
+  }
+}
+
+const sent = new Set();
+
+for (const [index, engine] of ENGINES.entries()) {
+  test(`three devices converge, and lose and reveal nothing, on ${engine}`, async (t) => {
+    const property = fc.asyncProperty(scripts, async (script) => {
+      for (const { name } of await play(t, engine, script)) sent.add(name);
+    });
+    const numRuns = engine === 'postgres' ? Math.ceil(RUNS / 3) : RUNS;
+    await fc.assert(property, { seed: SEED + index, numRuns, endOnFailure: true, unbiased: true });
   });
 }
+
+test('those runs sent every named change', () => {
+  assert.deepEqual(
+    Object.keys(RULES.changes).filter((name) => !sent.has(name)),
+    [],
+  );
+});

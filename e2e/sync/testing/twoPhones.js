@@ -1,5 +1,6 @@
 /** A linked couple with a virtual phone each, and the check that all three copies agree. */
 import assert from 'node:assert/strict';
+import { KINDS } from '@couple-wallet/core/records/kinds';
 import { VirtualPhone } from './virtualPhone.js';
 
 export const TODAY = '2027-03-10';
@@ -38,12 +39,13 @@ export async function settle(...phones) {
 /** Asserts that a phone has sent everything and shows exactly what the server has. */
 export async function assertMatchesServer(phone, user) {
   assert.equal(phone.state.unsent, 0);
-  for (const kind of ['categories', 'events', 'deposits', 'expenses', 'logs']) {
-    const { items } = await user.get(`/${kind}?limit=1000`);
-    const stored = items
-      .map(({ total, ...record }) => record)
-      .sort((a, b) => (a.id < b.id ? -1 : 1));
-    assert.deepEqual(phone.list(kind), stored, kind);
+  const stored = await user.get('/me/export');
+  for (const kind of Object.keys(KINDS)) {
+    assert.deepEqual(
+      phone.list(kind),
+      stored[kind].sort((a, b) => (a.id < b.id ? -1 : 1)),
+      kind,
+    );
   }
   assert.equal(phone.state.balance, (await user.get('/balance')).balance);
   assert.deepEqual(phone.state.prediction, (await user.get('/prediction')).prediction);

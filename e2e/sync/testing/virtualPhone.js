@@ -38,6 +38,8 @@ export class VirtualPhone {
   onArrival = () => {};
   refusals = [];
   calls = [];
+  /** The body of every reply that reached the phone. */
+  replies = [];
   /** Every state that a screen could have shown. */
   states = [];
   #inFlight = new Set();
@@ -65,6 +67,7 @@ export class VirtualPhone {
     this.#inFlight.add(reply);
     const body = await reply.finally(() => this.#inFlight.delete(reply));
     if (network === 'deaf' && options.method) throw cut;
+    this.replies.push(body);
     return body;
   };
 
@@ -91,6 +94,14 @@ export class VirtualPhone {
   async kill() {
     await this.store.stop();
     await Promise.allSettled(this.#inFlight);
+  }
+
+  /** Resolves once no call is on its way. */
+  async quiet() {
+    do {
+      await Promise.allSettled(this.#inFlight);
+      await new Promise(setImmediate);
+    } while (this.#inFlight.size > 0);
   }
 
   async restart() {

@@ -29,14 +29,14 @@ function Entry({ kept }) {
   const { t, problemText } = useText();
   const name = nameOf(kept);
   const way = wayBack(kept);
-  const task = useTask(async (work) => work());
-  const restore = async () =>
-    (await putBack(kept)) && way !== 'form' && showToast(t('common.saved'));
-  const remove = async () => showUndo(t('sync.dismissed'), await dismiss(kept));
-  const action = (key, work) => ({
+  const restoring = useTask(async () => {
+    if ((await putBack(kept)) && way !== 'form') showToast(t('common.saved'));
+  });
+  const dismissing = useTask(async () => showUndo(t('sync.dismissed'), await dismiss(kept)));
+  const action = (key, { run }) => ({
     label: t(key),
     spokenLabel: `${t(key)}: ${name}`,
-    onPress: () => task.run(work),
+    onPress: run,
   });
   const reason = isRefusedDelete(kept) ? 'notDeleted' : kept.reason;
   return (
@@ -45,7 +45,10 @@ function Entry({ kept }) {
       icon={kept.reason === 'draft' ? 'create' : 'alert-circle'}
       title={name}
       text={t(`sync.reasons.${reason}`, { reason: kept.problem && problemText(kept.problem) })}
-      actions={[...(way ? [action(LABELS[way], restore)] : []), action('common.dismiss', remove)]}
+      actions={[
+        ...(way ? [action(LABELS[way], restoring)] : []),
+        action('common.dismiss', dismissing),
+      ]}
     >
       {typedTexts(kept).map(({ field, text }, place) => (
         <View key={place} style={styles.typed}>

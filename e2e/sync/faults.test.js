@@ -1,0 +1,307 @@
+/** Two devices that change the same thing unseen, and what goes wrong on the way to the server. */
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { after, test } from 'node:test';
+import { addDays } from '@couple-wallet/core/days';
+import { startServer } from '../../backend/testing/startServer.js';
+import {
+  NOW,
+  TODAY,
+  assertMatchesServer,
+  phoneOf,
+  settle,
+  twoPhones,
+} from './testing/twoPhones.js';
+
+const [MINUTE_MS, YEAR_MS] = [60_000, 365 * 86_400_000];
+const server = await startServer({ now: NOW, settings: { rateLimit: false } });
+after(server.close);
+
+const goOffline = (...phones) => phones.forEach((phone) => (phone.network = 'offline'));
+const keptOn = (phone) => phone.list('keptChanges').map(({ reason, fields }) => [reason, fields]);
+const batchesOf = (phone) => phone.calls.filter(({ url, method }) => url === '/changes' && method);
+
+const WITHDRAWALS = {
+  reworded: (phone) => phone.save('logs', null, { day: TODAY, note: 'Fine' }),
+  deleted: (phone, id) => phone.store.remove('logs', id),
+  'switched off': (phone) => phone.save('tracking', null, { shareNotes: false }),
+};
+
+for (const [how, withdraw] of Object.entries(WITHDRAWALS)) {
+  test(`a note ${how} offline never reaches the partner, however long the queue`, async (t) => {
+    const { phoneA, phoneB, expense } = await twoPhones(t, server);
+    goOffline(phoneA);
+    const { id } = await phoneA.save('logs', null, { day: TODAY, note: 'Withdrawn words' });
+    await phoneA.store.save(
+      Array.from({ length: 300 }, () => ({ kind: 'expenses', values: expense() })),
+    );
+    await withdraw(phoneA, id);
+    // The signal drops after the first batch.
+    phoneA.network = 'online';
+    phoneA.onArrival = () => batchesOf(phoneA).length > 0 && goOffline(phoneA);
+    await phoneA.sync();
+    await phoneB.sync();
+    assert.ok(phoneA.state.unsent > 0 && phoneB.state.balance < 0);
+    phoneA.onArrival = () => {};
+    await settle(phoneA, phoneB);
+    assert.equal(phoneB.state.balance, -300_000);
+    assert.doesNotMatch(JSON.stringify(phoneB.replies), /Withdrawn/);
+  });
+}
+
+test('500 queued writes arrive in two calls', async (t) => {
+  const { phoneA, a, expense } = await twoPhones(t, server);
+  goOffline(phoneA);
+  await phoneA.sync();
+  for (let count = 0; count < 500; count += 1) await phoneA.save('expenses', null, expense());
+  await settle(phoneA);
+  assert.deepEqual([batchesOf(phoneA).length, phoneA.state.balance], [2, -500_000]);
+  await assertMatchesServer(phoneA, a);
+});
+
+for (const field of ['memo', 'memory']) {
+  for (const order of ['earlier', 'later']) {
+    test(`of two ${field}s the later wins and the other is kept, the ${order} arriving first`, async (t) => {
+      const { phoneA, phoneB } = await twoPhones(t, server);
+      const { id } = await phoneA.save('events', null, { title: 'Tea', startDay: TODAY });
+      await settle(phoneA, phoneB);
+      goOffline(phoneA, phoneB);
+      await phoneA.save('events', id, { [field]: 'Hers' });
+      server.clock.advance(MINUTE_MS);
+      await phoneB.save('events', id, { [field]: 'His' });
+      await settle(...(order === 'earlier' ? [phoneA, phoneB] : [phoneB, phoneA]));
+      assert.equal(phoneA.get('events', id)[field], 'His');
+      assert.deepEqual(
+        [keptOn(phoneA), keptOn(phoneB)],
+        [[['overwritten', { [field]: 'Hers' }]], []],
+      );
+    });
+  }
+}
+
+test('text that was seen is replaced quietly, but not text that came while the form was open', async (t) => {
+  const { phoneA, phoneB } = await twoPhones(t, server);
+  const { id } = await phoneA.save('events', null, { title: 'Tea', startDay: TODAY, memo: 'One' });
+  await settle(phoneA, phoneB);
+  const opened = await phoneB.save('events', id, { memo: 'Two' });
+  await settle(phoneB, phoneA);
+  await phoneA.save('events', id, { memo: 'Three' });
+  await settle(phoneA, phoneB);
+  await phoneB.store.save([{ kind: 'events', id, values: { memo: 'Four' }, opened }]);
+  await settle(phoneB, phoneA);
+  assert.deepEqual([keptOn(phoneA), keptOn(phoneB)], [[['overwritten', { memo: 'Three' }]], []]);
+});
+
+test('a note that loses to a delete is kept, with the entry to make again', async (t) => {
+  const { phoneA, phoneB, expense } = await twoPhones(t, server);
+  const { id } = await phoneA.save('expenses', null, expense());
+  await settle(phoneA, phoneB);
+  goOffline(phoneA);
+  await phoneA.save('expenses', id, { note: 'For the trip' });
+  server.clock.advance(MINUTE_MS);
+  await phoneB.store.remove('expenses', id);
+  await settle(phoneB, phoneA);
+  const [{ fields, record }] = phoneA.list('keptChanges');
+  assert.deepEqual(
+    [phoneA.state.balance, fields, record.amount],
+    [0, { note: 'For the trip' }, 1000],
+  );
+});
+
+test('deleting an occurrence does not bring back its deleted expense', async (t) => {
+  const { phoneA, phoneB, a, expense } = await twoPhones(t, server);
+  await a.post('/events', { title: 'Gym', startDay: TODAY, repeat: 'FREQ=WEEKLY' });
+  const day = addDays(TODAY, 7);
+  const [{ id: dateEventId }] = (await a.get(`/events?from=${day}&to=${day}`)).items;
+  const { id } = await a.post('/expenses', expense({ dateEventId }));
+  await settle(phoneA, phoneB);
+  goOffline(phoneA);
+  await phoneB.store.remove('expenses', id);
+  server.clock.advance(MINUTE_MS);
+  await phoneA.store.remove('events', dateEventId);
+  await settle(phoneB, phoneA);
+  assert.deepEqual([phoneA.state.balance, phoneB.list('expenses')], [0, []]);
+});
+
+test('saving an untouched form leaves a deleted entry deleted, and an edit brings it back', async (t) => {
+  const { phoneA, phoneB, expense } = await twoPhones(t, server);
+  const opened = await phoneA.save('expenses', null, expense());
+  await settle(phoneA, phoneB);
+  await phoneB.store.remove('expenses', opened.id);
+  await settle(phoneB, phoneA);
+  const save = (values) => phoneA.store.save([{ kind: 'expenses', id: opened.id, values, opened }]);
+  await save({});
+  await settle(phoneA, phoneB);
+  assert.equal(phoneB.state.balance, 0);
+  await save({ amount: 5 });
+  await settle(phoneA, phoneB);
+  assert.equal(phoneB.state.balance, -5);
+});
+
+test('Undo leaves what the partner has changed since, and a second tap does nothing', async (t) => {
+  const { phoneA, phoneB, expense } = await twoPhones(t, server);
+  const { id } = await phoneA.save('expenses', null, expense({ note: 'Old' }));
+  const fields = { amount: 2, note: 'New' };
+  const { undo } = await phoneA.change('save', { kind: 'expenses', id, fields });
+  await settle(phoneA, phoneB);
+  goOffline(phoneA);
+  await phoneB.save('expenses', id, { amount: 3 });
+  await phoneB.sync();
+  await Promise.all([undo(), undo()]);
+  assert.equal(phoneA.state.unsent, 1);
+  await settle(phoneA, phoneB);
+  assert.deepEqual([phoneB.state.balance, phoneB.get('expenses', id).note], [-3, 'Old']);
+});
+
+const CLOCK_FAULTS = {
+  'jumps a year ahead': { before: 0, after: YEAR_MS },
+  'is corrected': { before: YEAR_MS, after: 0 },
+  'jumps three hours ahead': { before: 0, after: 180 * MINUTE_MS },
+};
+
+for (const [what, errors] of Object.entries(CLOCK_FAULTS)) {
+  for (const restarts of [false, true]) {
+    test(`edits keep their order when a clock ${what} offline${restarts ? ', over a restart' : ''}`, async (t) => {
+      const { phoneA, phoneB, expense } = await twoPhones(t, server);
+      const { id } = await phoneB.save('expenses', null, expense());
+      phoneA.clockError = errors.before;
+      await settle(phoneB, phoneA);
+      goOffline(phoneA);
+      phoneA.clockError = errors.after;
+      if (restarts) await phoneA.restart();
+      for (const [phone, values] of [
+        [phoneA, { amount: 1 }],
+        [phoneB, { amount: 2, on: '2027-01-01' }],
+        [phoneA, { on: '2027-02-02' }],
+      ]) {
+        server.clock.advance(MINUTE_MS);
+        await phone.save('expenses', id, values);
+      }
+      await phoneA.save('expenses', null, expense({ amount: 10 }));
+      await settle(phoneB, phoneA);
+      const { amount, on } = phoneB.get('expenses', id);
+      assert.deepEqual([amount, on, phoneB.state.balance], [2, '2027-02-02', -12]);
+    });
+  }
+}
+
+/** A proxy before the server, which passes each reply through `alter({headers, text}, request)`. */
+async function proxyFor(t, phone, alter) {
+  const proxy = createServer(async (request, response) => {
+    const {
+      method,
+      url,
+      headers: { authorization },
+    } = request;
+    const body = method === 'POST' ? Buffer.concat(await request.toArray()) : undefined;
+    const headers = { authorization, 'content-type': 'application/json', 'app-format': '2' };
+    const real = await fetch(server.url + url, { method, headers, body });
+    const stamps = ['server-time', 'server-format'].map((name) => [name, real.headers.get(name)]);
+    const reply = { headers: Object.fromEntries(stamps), text: await real.text() };
+    alter(reply, request);
+    response.writeHead(real.status, { 'content-type': 'application/json', ...reply.headers });
+    response.end(reply.text);
+  });
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => proxy.close().closeAllConnections());
+  phone.reroute = `http://127.0.0.1:${proxy.address().port}`;
+}
+
+for (const method of ['GET', 'POST']) {
+  test(`a reply to ${method} that a proxy cuts short is tried again`, async (t) => {
+    const { phoneA, a, expense } = await twoPhones(t, server);
+    await proxyFor(t, phoneA, (reply, request) => {
+      if (request.method === method) reply.text = reply.text.slice(0, reply.text.length / 2);
+    });
+    await phoneA.save('expenses', null, expense());
+    await phoneA.sync();
+    assert.equal(phoneA.state.trouble, 'unreachable');
+    phoneA.reroute = null;
+    await phoneA.restart();
+    await phoneA.sync();
+    assert.deepEqual([phoneA.state.trouble, phoneA.state.balance], [null, -1000]);
+    await assertMatchesServer(phoneA, a);
+  });
+}
+
+test('a fault in the loop is logged, and not called an outage', async (t) => {
+  const { phoneA } = await twoPhones(t, server);
+  const logged = t.mock.method(console, 'error', () => {});
+  await proxyFor(t, phoneA, (reply) => (reply.text = '{}'));
+  await phoneA.sync();
+  assert.deepEqual([phoneA.state.trouble, logged.mock.callCount()], ['sync_fault', 1]);
+});
+
+test('changes are held for a server that is too old, and sent once it is updated', async (t) => {
+  const { phoneA, a, expense } = await twoPhones(t, server);
+  await proxyFor(t, phoneA, ({ headers }) => delete headers['server-format']);
+  await phoneA.sync();
+  await phoneA.save('expenses', null, expense());
+  await phoneA.sync();
+  assert.deepEqual(
+    [phoneA.state.trouble, phoneA.state.unsent, batchesOf(phoneA)],
+    ['server_too_old', 1, []],
+  );
+  phoneA.reroute = null;
+  await phoneA.sync();
+  assert.deepEqual([phoneA.state.trouble, (await a.get('/balance')).balance], [null, -1000]);
+});
+
+test('kinds and fields of a later release are kept, and dropped with their couple', async (t) => {
+  const { phoneA, a, b, expense } = await twoPhones(t, server);
+  const { id } = await a.post('/expenses', expense());
+  await proxyFor(t, phoneA, (reply) => {
+    const page = JSON.parse(reply.text);
+    for (const { record } of page.changes) record.receiptNumber = 'R-17';
+    page.changes.push({ kind: 'wishes', id, record: { id, wish: 'A lighthouse', revision: 1 } });
+    Object.assign(reply, { text: JSON.stringify(page) }).headers['server-format'] = 3;
+  });
+  await phoneA.sync();
+  assert.equal(phoneA.state.serverFormat, 3);
+  goOffline(phoneA);
+  await phoneA.restart();
+  assert.equal((await phoneA.save('expenses', id, { amount: 2 })).receiptNumber, 'R-17');
+  const onDisk = () => [...phoneA.disk.texts.values()].join();
+  assert.match(onDisk(), /A lighthouse/);
+  phoneA.reroute = null;
+  await b.post('/couples/unlink');
+  await settle(phoneA);
+  assert.doesNotMatch(onDisk(), /A lighthouse/);
+});
+
+test('an open form’s draft survives an ended session, and an unlink', async (t) => {
+  const { phoneA, a, b } = await twoPhones(t, server);
+  let note = 'Half written';
+  phoneA.store.onDraftsWanted(() => ({ kind: 'deposits', recordId: null, fields: { note } }));
+  await a.post('/auth/logout-others');
+  await phoneA.sync();
+  assert.equal(phoneA.state.status, 'signedOut');
+  await phoneA.signIn(a);
+  note = 'Another';
+  await b.post('/couples/unlink');
+  await settle(phoneA);
+  const drafts = keptOn(phoneA).map(([reason, fields]) => `${reason}: ${fields.note}`);
+  assert.deepEqual(drafts.sort(), ['draft: Another', 'draft: Half written']);
+});
+
+test('every device wipes a deleted account, also if the reply is lost, but never on a bare 401', async (t) => {
+  const { phoneA, a } = await twoPhones(t, server);
+  await phoneA.save('logs', null, { day: TODAY, note: 'Private words', notePrivate: true });
+  await phoneA.sync();
+  const expired = await phoneOf(t, server, a);
+  const holds = (phone) => [...phone.disk.texts.values()].join().includes('Private words');
+  await phoneA.store.call({ method: 'POST', url: '/auth/logout-others' });
+  await expired.sync();
+  assert.deepEqual([expired.state.endedSession.reason, holds(expired)], ['expired', true]);
+
+  const tablet = await phoneOf(t, server, a);
+  phoneA.network = 'deaf';
+  await assert.rejects(phoneA.store.deleteAccount(a.password), { code: 'unreachable' });
+  await expired.restart();
+  await settle(phoneA, tablet, expired);
+  for (const phone of [phoneA, tablet, expired]) {
+    await phone.restart();
+    assert.deepEqual([phone.state.endedSession.reason, holds(phone)], ['deleted', false]);
+  }
+});
