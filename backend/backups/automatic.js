@@ -39,7 +39,7 @@ export async function removeOldCopies(dataDir, time) {
 }
 
 /** Makes the copy for this day in UTC, unless there is one, and removes those that are too old. */
-export async function tendCopies(dataDir, time) {
+export async function keepDailyCopies(dataDir, time) {
   const today = nameForTime(time).slice(0, 10);
   const names = await datedFiles(dataDir);
   try {

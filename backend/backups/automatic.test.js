@@ -4,7 +4,7 @@ import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { startServer } from '../testing/startServer.js';
-import { saveDatedCopy, tendCopies } from './automatic.js';
+import { saveDatedCopy, keepDailyCopies } from './automatic.js';
 import { backupsFolder, databaseFile, makeDataFolder } from './dataFolder.js';
 import { temporaryFolder } from './testing/folders.js';
 
@@ -23,10 +23,10 @@ test('there is one copy a day, each kept for seven days, and other files are lef
   writeFileSync(path.join(backupsFolder(dataDir), '2020-mine.db'), '');
   await saveDatedCopy(dataDir, march(10), 'before-upgrade');
   for (const time of [march(10), march(10, 20), march(12), march(17)])
-    await tendCopies(dataDir, time);
+    await keepDailyCopies(dataDir, time);
   assert.equal(copies().length, 5);
 
-  await tendCopies(dataDir, march(17, '04'));
+  await keepDailyCopies(dataDir, march(17, '04'));
   assert.deepEqual(copies(), [
     '2020-mine.db',
     '2027-03-12T030000Z-daily.db',
@@ -36,11 +36,11 @@ test('there is one copy a day, each kept for seven days, and other files are lef
 
 test('a database that can no longer be read never pushes out its last good copy', async (t) => {
   const { dataDir, server, copies } = await served(t);
-  for (const day of [10, 11]) await tendCopies(dataDir, march(day));
+  for (const day of [10, 11]) await keepDailyCopies(dataDir, march(day));
   await server.close();
   rmSync(databaseFile(dataDir));
   writeFileSync(databaseFile(dataDir), 'scribbled over '.repeat(100));
 
-  await assert.rejects(tendCopies(dataDir, march(30)), { code: 'SQLITE_NOTADB' });
+  await assert.rejects(keepDailyCopies(dataDir, march(30)), { code: 'SQLITE_NOTADB' });
   assert.deepEqual(copies(), ['2027-03-11T030000Z-daily.db']);
 });

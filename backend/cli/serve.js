@@ -4,7 +4,12 @@ import { isIPv6 } from 'node:net';
 import { Problem } from '@couple-wallet/core/problem';
 import { createApp } from '../app/createApp.js';
 import { isLoopback } from '../app/http/addresses.js';
-import { everyHour, latestDailyCopy, removeOldCopies, tendCopies } from '../backups/automatic.js';
+import {
+  everyHour,
+  latestDailyCopy,
+  removeOldCopies,
+  keepDailyCopies,
+} from '../backups/automatic.js';
 import { backupsFolder, claimDataFolder, databaseFile } from '../backups/dataFolder.js';
 import { followRenewals, readCertificate } from './certificate.js';
 import { openConfigured } from './databases.js';
@@ -62,7 +67,7 @@ function keepBackups({ databaseUrl, dataDir }) {
   // On PostgreSQL, the only copies here are those that a restore left.
   if (databaseUrl && !existsSync(backupsFolder(dataDir))) return undefined;
   return everyHour(
-    (time) => (databaseUrl ? removeOldCopies : tendCopies)(dataDir, time),
+    (time) => (databaseUrl ? removeOldCopies : keepDailyCopies)(dataDir, time),
     ({ message }) =>
       console.error(`The daily backup failed, and is tried again in an hour: ${message}`),
   );

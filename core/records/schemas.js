@@ -18,11 +18,15 @@ export const schemasOf = (definition) =>
     const shape = definition.fields(BUILDERS);
     const whole = z.object(shape);
     const optional = Object.keys(shape).filter((field) => field in definition.defaults);
+    // Undo takes a derived field that was not there back to null.
+    const derived = Object.entries(definition.derivedFields?.(BUILDERS) ?? {}).map(
+      ([field, schema]) => [field, z.nullable(schema)],
+    );
     return {
       whole,
       create: z.partial(whole, Object.fromEntries(optional.map((field) => [field, true]))),
       edit: z.partial(whole),
-      stored: z.partial(z.object({ ...shape, ...definition.derivedFields?.(BUILDERS) })),
+      stored: z.partial(z.object({ ...shape, ...Object.fromEntries(derived) })),
     };
   });
 

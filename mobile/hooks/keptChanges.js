@@ -14,23 +14,41 @@ const byDay = ({ day }) => /^\d{4}-\d\d-\d\d$/.test(day) && getText().formatDay(
 const FORMS = {
   deposits: { sheet: 'entry', name: byAmount },
   expenses: { sheet: 'entry', name: byAmount },
-  repayments: { name: byAmount },
-  recurring: { name: byAmount },
+  repayments: { sheet: 'repayment', name: byAmount },
+  recurring: { sheet: 'recurring', name: byAmount },
+  signs: { name: ({ name }) => name },
   categories: { sheet: 'category', name: ({ name }) => name },
   events: { sheet: 'date', name: ({ title }) => title },
   logs: { sheet: 'log', name: byDay },
 };
 
+/** Changes that would only be refused again, and the sheet in which each is decided afresh. */
+const DECIDED_AGAIN = {
+  settleUp: ({ payeeId, amount, on, way }) => [
+    'repayment',
+    { draft: { payeeId, amount, on, toWallet: way === 'toWallet' } },
+  ],
+  payRest: ({ payerId, amount, on }) => [
+    'entry',
+    { kind: 'deposits', draft: { payerId, amount, on } },
+  ],
+  setOpeningBalance: () => ['openingBalance'],
+  matchBank: () => ['matchBank'],
+};
+
 const presentRecord = ({ kind, recordId }) => KINDS[kind] && readRecord(kind, recordId);
-const wholeOf = (kept) => ({ ...kept.record, ...presentRecord(kept), ...kept.fields });
 const changeOf = (kept) => JSON.parse(kept.change);
+const wholeOf = (kept) => ({ ...kept.record, ...presentRecord(kept), ...kept.fields });
+
+/** Whether it was stored after all, though not quite as it was entered. */
+export const wasSavedOtherwise = (kept) => kept.problem?.code === 'category_replaced';
 
 /** The entries, in no order. */
 export const useKeptChanges = () => useRecords('keptChanges');
 
 /** What an entry is about, such as "The expense of ¥1,200". */
 export function nameOf(kept) {
-  const name = FORMS[kept.kind]?.name(wholeOf(kept));
+  const name = FORMS[kept.kind]?.name({ ...changeOf(kept)?.args, ...wholeOf(kept) });
   return getText().t(`sync.recordNames.${name ? kept.kind : 'other'}`, { name });
 }
 
@@ -59,19 +77,26 @@ export function wayBack(kept) {
   // Only a log's form says who will see the note.
   if (reason === 'overwritten' && kind !== 'logs') return 'atOnce';
   const isTyped = Object.keys(fields).length > 0 && (kind !== 'logs' || fields.day);
-  if (FORMS[kind]?.sheet && isTyped) return 'form';
+  if ((FORMS[kind]?.sheet && isTyped) || DECIDED_AGAIN[changeOf(kept)?.name]) return 'form';
   // What was meant for a former couple must not go to a new one unseen.
   return kept.change && problem.code !== 'couple_changed' ? 'retry' : null;
 }
 
-/** Opens an entry's form with what was typed. Resolves to whether it was then saved. */
-export async function reopen(kept) {
+function sheetFor(kept) {
   const { kind } = kept;
+  const change = changeOf(kept);
+  if (DECIDED_AGAIN[change?.name]) return DECIDED_AGAIN[change.name](change.args);
   const present = presentRecord(kept);
   const draft = present ? kept.fields : wholeOf(kept);
   const target = kind === 'logs' ? { day: draft.day } : { id: present?.id };
+  return [FORMS[kind].sheet, { kind, ...target, draft }];
+}
+
+/** Opens an entry's form with what was typed. Resolves to whether it was then saved. */
+async function reopen(kept) {
+  const [sheet, props] = sheetFor(kept);
   const before = readState().changesMade;
-  await openSheet(FORMS[kind].sheet, { kind, ...target, draft }, { unsaved: true });
+  await openSheet(sheet, props, { unsaved: Boolean(props?.draft) });
   return readState().changesMade > before;
 }
 

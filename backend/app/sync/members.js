@@ -1,6 +1,6 @@
 /**
  * A member: a user with all that decides what they may see, read in one statement.
- * - `user`, `couple`, `partner`: as in `GET /me`.
+ * - `user`, `couple`, `partner`, `partnerLeft`: as in `GET /me`.
  * - `coupleId`: the couple's id once it has two members, else null.
  * - `heads`: `{own, shared}`, the last commit and the sums of the user's feed and the couple's.
  * - `totals`: the couple's running sums by name.
@@ -33,7 +33,7 @@ const members = (db) =>
     )
     .select(
       Object.entries({
-        user: [...PERSON, 'email', 'createdAt'],
+        user: [...PERSON, 'email', 'createdAt', 'partnerLeft'],
         partner: PERSON,
         couple: ['id', 'status', 'creatorId', 'joinerId', 'createdAt', 'linkedOn'],
         own: HEAD,
@@ -124,6 +124,7 @@ function memberIn(row) {
       isTracker: row.partner_isTracker === 1,
       timezone: row.partner_timezone,
     },
+    partnerLeft: JSON.parse(row.user_partnerLeft),
     coupleId,
     heads: { own: headOf('own', row.user_id), shared },
     totals: shared.totals,
@@ -149,7 +150,12 @@ export async function lockMember(tx, userId, otherId = userId) {
 }
 
 /** The body of `GET /me`. */
-export const meOf = ({ user, couple, partner }) => ({ user, couple, partner });
+export const meOf = ({ user, couple, partner, partnerLeft }) => ({
+  user,
+  couple,
+  partner,
+  ...(partnerLeft && { partnerLeft }),
+});
 
 /** Refuses a write that was made, by its Couple-Id header, in another couple than the present. */
 export function refuseIfCoupleChanged(member, { coupleId }) {

@@ -1,8 +1,8 @@
 /** Needs a look, and the state of sync. */
 export default {
   needsALook: 'Needs a look',
-  waiting_one: 'Something you entered was not saved',
-  waiting_other: '{{count}} things you entered were not saved',
+  waiting_one: 'One thing did not go as you entered it',
+  waiting_other: '{{count}} things did not go as you entered them',
   onlyYou: 'Only you can see this list. Each entry stays until you deal with it.',
   emptyTitle: 'Nothing needs a look',
   emptyText: 'Anything you enter that cannot be saved will wait here.',
@@ -15,6 +15,7 @@ export default {
   reasons: {
     refused: 'Not saved. {{reason}}',
     notDeleted: 'Not deleted. {{reason}}',
+    savedOtherwise: '{{reason}}',
     overwritten: 'It was changed or deleted on another device, which had not seen what you wrote.',
     draft: 'This was still open when your session or your couple changed.',
   },
@@ -25,6 +26,7 @@ export default {
     expenses: 'The expense of {{name}}',
     logs: 'The log for {{name}}',
     recurring: 'The recurring entry of {{name}}',
+    signs: 'The sign “{{name}}”',
     repayments: 'The repayment of {{name}}',
     other: 'A change',
   },

@@ -1,8 +1,8 @@
 /** Needs a look, and the state of sync. */
 export default {
   needsALook: '要確認',
-  waiting_one: '保存されていない入力が{{count}}件あります',
-  waiting_other: '保存されていない入力が{{count}}件あります',
+  waiting_one: '入力どおりに保存されなかったものが{{count}}件あります',
+  waiting_other: '入力どおりに保存されなかったものが{{count}}件あります',
   onlyYou: 'この一覧はあなただけに表示されます。対応するまで残ります。',
   emptyTitle: '確認するものはありません',
   emptyText: '保存できなかった入力は、ここに残ります。',
@@ -15,6 +15,7 @@ export default {
   reasons: {
     refused: '保存できませんでした。{{reason}}',
     notDeleted: '削除できませんでした。{{reason}}',
+    savedOtherwise: '{{reason}}',
     overwritten: 'あなたの入力が届く前に、別の端末で変更または削除されました。',
     draft: 'ログインやペアの状態が変わったときに入力中だった内容です。',
   },
@@ -25,6 +26,7 @@ export default {
     expenses: '{{name}}の支出',
     logs: '{{name}}の記録',
     recurring: '{{name}}の定期記録',
+    signs: '項目「{{name}}」',
     repayments: '{{name}}の精算',
     other: '変更',
   },

@@ -15,6 +15,7 @@ import {
   putBack,
   typedTexts,
   useKeptChanges,
+  wasSavedOtherwise,
   wayBack,
 } from '@/hooks/keptChanges';
 import { useTask } from '@/hooks/task';
@@ -38,7 +39,10 @@ function Entry({ kept }) {
     spokenLabel: `${t(key)}: ${name}`,
     onPress: run,
   });
-  const reason = isRefusedDelete(kept) ? 'notDeleted' : kept.reason;
+  const reason =
+    (isRefusedDelete(kept) && 'notDeleted') ||
+    (wasSavedOtherwise(kept) && 'savedOtherwise') ||
+    kept.reason;
   return (
     <Notice
       tone="warning"
