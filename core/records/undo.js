@@ -23,7 +23,8 @@ function stepFor(definition, userId, { before, record }) {
   // Another device may have filled the rest of this record, so its making is undone field by field.
   const keys = definition.filledPiecemeal ? keyFieldsOf(definition, was ?? became) : {};
   const [from, to] = [was, became].map((each) => each ?? { ...definition.defaults, ...keys });
-  const changed = changedFields(definition, from, to);
+  const gone = Object.keys(from).map((field) => [field, null]);
+  const changed = changedFields(definition, from, { ...Object.fromEntries(gone), ...to });
   if (Object.keys(changed).length === 0 && was && became) return null;
   const earlier = Object.keys(changed).map((field) => [field, from[field] ?? null]);
   return { was: { ...Object.fromEntries(earlier), ...keys }, became: changed };
