@@ -6,7 +6,7 @@ import { findCategoryNamed, isFallbackCategory } from './categories.js';
 export const MOST_CATEGORIES = 200;
 
 /** The kinds of record that can be filed under a category. */
-const CATEGORISED_KINDS = ['expenses', 'deposits', 'recurring'];
+export const CATEGORISED_KINDS = ['expenses', 'deposits', 'recurring'];
 
 const conflict = (code, message, details) =>
   new Problem(code, message, { ...details, status: 409 });

@@ -6,8 +6,11 @@ import {
   CALENDAR_START,
   calendarPieces,
 } from '@couple-wallet/core/transfer/calendarFile';
-import { LOG_CSV_HEADER, logCsvLine } from '@couple-wallet/core/transfer/logCsv';
-import { readPages, readerOf } from '../sync/reads.js';
+import { logCsvWriter } from '@couple-wallet/core/transfer/logCsv';
+import { categoryName } from '@couple-wallet/core/wallet/categories';
+import { WALLET_CSV_HEADER, walletCsvLine } from '@couple-wallet/core/wallet/csv';
+import { ENTRY_KINDS } from '@couple-wallet/core/wallet/entries';
+import { readOne, readPages, readWhere, readerOf } from '../sync/reads.js';
 
 const LONGEST_TURN_MS = 5;
 
@@ -29,15 +32,18 @@ async function* inTurns(pieces) {
 
 const streamOf = (pieces) => Readable.from(inTurns(pieces), { objectMode: false });
 
-async function* csvPieces(reader, member) {
-  yield LOG_CSV_HEADER;
+const everyRow = (rows) => rows;
+
+async function* logPieces(reader, member) {
+  const { header, line } = logCsvWriter(await readWhere(reader, member, 'signs', everyRow));
+  yield header;
   for await (const logs of readPages(reader, member, 'logs')) {
-    const own = logs.filter(({ userId }) => userId === member.user.id);
-    yield* own.map(logCsvLine);
+    yield* logs.filter(({ userId }) => userId === member.user.id).map(line);
   }
 }
 
-async function* icsPieces(reader, member, now) {
+// These reads give a partner's surprise only as he may see it.
+async function* eventPieces(reader, member, now) {
   yield CALENDAR_START;
   // A series is written together with its changed occurrences, so they wait for the last page.
   const waiting = [];
@@ -50,9 +56,39 @@ async function* icsPieces(reader, member, now) {
   yield CALENDAR_END;
 }
 
+async function namesFor(reader, member) {
+  const { language } = await readOne(reader, member, 'preferences', member.user.id);
+  const categories = await readWhere(reader, member, 'categories', everyRow);
+  const names = new Map([
+    ...categories.map((category) => [category.id, categoryName(category, language ?? 'en')]),
+    ...[member.user, member.partner].map(({ id, displayName }) => [id, displayName]),
+  ]);
+  return { category: (id) => names.get(id), member: (id) => names.get(id) };
+}
+
+async function* entriesOf(reader, member, kind) {
+  for await (const entries of readPages(reader, member, kind)) yield* entries;
+}
+
+async function* walletPieces(reader, member) {
+  const names = await namesFor(reader, member);
+  yield WALLET_CSV_HEADER;
+  // Each kind comes in order of day, so the earliest of their next entries is the file's next.
+  let lists = ENTRY_KINDS.map((kind) => ({ kind, rest: entriesOf(reader, member, kind) }));
+  for (const list of lists) list.entry = (await list.rest.next()).value;
+  while ((lists = lists.filter(({ entry }) => entry)).length > 0) {
+    const earliest = lists.reduce((a, b) => (b.entry.on < a.entry.on ? b : a));
+    yield walletCsvLine(earliest.kind, earliest.entry, names);
+    earliest.entry = (await earliest.rest.next()).value;
+  }
+}
+
 /** The member's own logs as a stream of CSV. */
-export const exportLogs = (context, member) => streamOf(csvPieces(readerOf(context), member));
+export const exportLogs = (context, member) => streamOf(logPieces(readerOf(context), member));
 
 /** The couple's dates as a stream of iCalendar. */
 export const exportEvents = (context, member) =>
-  streamOf(icsPieces(readerOf(context), member, context.now()));
+  streamOf(eventPieces(readerOf(context), member, context.now()));
+
+/** The couple's entries and repayments as a stream of CSV, oldest first. */
+export const exportWallet = (context, member) => streamOf(walletPieces(readerOf(context), member));

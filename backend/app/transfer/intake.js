@@ -8,7 +8,7 @@ import { withUpload } from './upload.js';
 const MOST_ADMITTED = 8;
 const MOST_PER_USER = 2;
 const LONGEST_SILENCE_MS = 60_000;
-const STREAMED_SHAPES = { logs: ['zip', 'xml'], events: [] };
+const STREAMED_SHAPES = { logs: ['zip', 'xml'], events: [], wallet: [] };
 
 /**
  * Makes `takeIn(kind, request, reply, {options, finish})`. It reads the request's file with

@@ -13,6 +13,7 @@ import { MOST_STREAMED_BYTES, MOST_TEXT_BYTES } from '@couple-wallet/core/transf
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { startServer } from '../../testing/startServer.js';
+import { damaged } from './testing/damage.js';
 import {
   TODAY,
   appleExport,
@@ -49,50 +50,7 @@ const GOOD = {
   ],
   events: [CALENDAR, zipSync({ 'a.ics': Buffer.from(CALENDAR) }, { mtime: '2027-01-01' })],
 };
-const ODD = [
-  '',
-  '\0',
-  '\\ud800',
-  '\u202e',
-  '\ufeff',
-  '👩‍❤️‍👨',
-  `e${'\u0301'.repeat(5000)}`,
-  '"',
-  ',',
-  ';',
-  ':',
-  '\n',
-  '\r\n ',
-  '9',
-  '9999999999',
-  'null',
-  '[]',
-  '{}',
-  '__proto__',
-  '<a>',
-  '&x;',
-];
-
-/** A good file with a few stretches replaced. */
-const spoilt = (kind) =>
-  fc
-    .tuple(
-      fc.constantFrom(...GOOD[kind]),
-      fc.array(fc.tuple(fc.noBias(fc.nat(999)), fc.nat(6), fc.constantFrom(...ODD)), {
-        minLength: 1,
-        maxLength: 3,
-      }),
-    )
-    .map(([file, edits]) =>
-      edits.reduce((bytes, [thousandth, length, odd]) => {
-        const at = Math.floor((bytes.length * thousandth) / 1000);
-        return Buffer.concat([
-          bytes.subarray(0, at),
-          Buffer.from(odd),
-          bytes.subarray(at + length),
-        ]);
-      }, Buffer.from(file)),
-    );
+const spoilt = (kind) => damaged(GOOD[kind]);
 
 let server, a;
 const uploads = mkdtempSync(join(tmpdir(), 'wallet-uploads-'));

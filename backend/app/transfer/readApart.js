@@ -52,9 +52,9 @@ async function* batchesIn(file, sizes) {
 }
 
 /**
- * Calls `finish` with what `readLogs` or `readEvents` makes of an upload. In place of the list of
+ * Calls `finish` with what `readLogs`, `readEvents` or `readWallet` makes of an upload. In place of the list of
  * logs or entries it has `batches()`, which yields a few hundred of them at a time.
- * @param job `{kind, upload, options}`, where `kind` is 'logs' or 'events'
+ * @param job `{kind, upload, options}`, where `kind` is 'logs', 'events' or 'wallet'
  * @param signal stops the reading, as when the caller has gone
  */
 export const readApart = (job, signal, finish) =>

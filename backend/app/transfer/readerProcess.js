@@ -8,6 +8,10 @@ import { Problem } from '@couple-wallet/core/problem';
 const [STANDARD_INPUT, STANDARD_OUTPUT] = [0, 1];
 const BATCH = 200;
 const READERS = {
+  wallet: {
+    list: 'entries',
+    load: async () => (await import('./wallet/readWallet.js')).readWallet,
+  },
   logs: { list: 'logs', load: async () => (await import('./logs/readLogs.js')).readLogs },
   events: {
     list: 'entries',
@@ -38,8 +42,10 @@ process.once('message', async ({ kind, upload, options }) => {
   try {
     const { list, load } = READERS[kind];
     const read = await load();
-    const { [list]: records, ...rest } = await read({ ...upload, fd: STANDARD_INPUT }, options);
-    process.send({ result: { ...rest, sizes: writeBatches(records) } });
+    const result = await read({ ...upload, fd: STANDARD_INPUT }, options);
+    const { [list]: records, summary, ...rest } = result;
+    const sizes = writeBatches(records);
+    process.send({ result: { ...rest, ...summary?.(), sizes } });
   } catch (error) {
     const { code, message, params, stack } = error;
     // A fault's own message may quote the file, which must stay out of the server's log.

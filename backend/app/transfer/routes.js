@@ -1,20 +1,15 @@
-/** Importing and exporting dates and logs as files. */
-import { rule } from '@couple-wallet/core/fields';
+/** Importing and exporting logs, dates and the wallet as files. */
+import { id } from '@couple-wallet/core/fields';
 import { dayIn } from '@couple-wallet/core/zones';
 import * as z from 'zod/mini';
-import { queryNumber } from '../http/input.js';
-import { coupleFeed } from '../sync/reads.js';
-import { exportEvents, exportLogs } from './exports.js';
+import { coupleFeed, readWhere, readerOf } from '../sync/reads.js';
+import { CHOICES } from './choices.js';
+import { importEvents } from './events/writes.js';
+import { exportEvents, exportLogs, exportWallet } from './exports.js';
 import { withHeartbeat } from './heartbeat.js';
 import { createIntake } from './intake.js';
-import { DAY_ORDERS } from './logs/sheetDays.js';
-import { importEvents, importLogs } from './writes.js';
-
-const flag = z.optional(z.stringbool());
-const seconds = queryNumber(z.number().check(z.gte(0.01), z.lte(60)));
-const ticks = z
-  .string()
-  .check(rule((text) => /^[\da-f]*$/i.test(text), 'bad_value', 'must be hexadecimal'));
+import { importLogs } from './logs/writes.js';
+import { importWallet, undoImport } from './wallet/writes.js';
 
 const outcome = z.looseObject({
   added: z.int(),
@@ -22,61 +17,81 @@ const outcome = z.looseObject({
   skipped: z.array(z.looseObject({ where: z.string(), reason: z.string() })),
 });
 
-const importing = (summary, choices) => ({
-  schema: {
-    summary,
-    description: "The body is the file's bytes, as application/octet-stream.",
-    querystring: z.object({ preview: flag, heartbeat: seconds, ...choices }),
-    returns: outcome,
+/** By the first part of their paths. `isCouples` files need a couple. */
+const FILES = {
+  logs: {
+    importing: { summary: 'Import a health file', store: importLogs },
+    exporting: { summary: "The caller's own logs as CSV", write: exportLogs },
+    file: { name: 'health-log.csv', type: 'text/csv' },
   },
-});
+  events: {
+    isCouples: true,
+    importing: { summary: 'Import a calendar', store: importEvents },
+    exporting: { summary: "The couple's dates as iCalendar", write: exportEvents },
+    file: { name: 'dates.ics', type: 'text/calendar' },
+  },
+  wallet: {
+    isCouples: true,
+    importing: { summary: 'Import spending from a spreadsheet', store: importWallet },
+    exporting: { summary: "The couple's entries and repayments as CSV", write: exportWallet },
+    file: { name: 'wallet.csv', type: 'text/csv' },
+  },
+};
 
-const exporting = (summary, type) => ({
-  schema: { summary, produces: [type], returns: z.string() },
-});
+function addImportRoute(app, context, intake, sort) {
+  const { isCouples, importing } = FILES[sort];
+  const schema = {
+    summary: importing.summary,
+    description: "The body is the file's bytes, as application/octet-stream.",
+    querystring: CHOICES[sort],
+    returns: outcome,
+  };
+  app.post(`/${sort}/import`, { schema }, (request, reply) => {
+    const { member, query } = request;
+    const couple = isCouples && { coupleId: coupleFeed(member), homeZone: member.couple.timezone };
+    const today = dayIn(context.now(), couple ? couple.homeZone : member.user.timezone);
+    const options = { ...query, ...couple, today };
+    const finish = (read) => importing.store(context, member, read, options);
+    return withHeartbeat(request, reply, intake(sort, request, reply, { options, finish }));
+  });
+}
 
-const sendFile = (reply, name, type, stream) =>
-  reply
-    .header('Content-Disposition', `attachment; filename="${name}"`)
-    .type(`${type}; charset=utf-8`)
-    .send(stream);
+function addExportRoute(app, context, sort) {
+  const { isCouples, exporting, file } = FILES[sort];
+  const schema = { summary: exporting.summary, produces: [file.type], returns: z.string() };
+  app.get(`/${sort}/export`, { schema }, async ({ member }, reply) => {
+    if (isCouples) coupleFeed(member);
+    return reply
+      .header('Content-Disposition', `attachment; filename="${file.name}"`)
+      .type(`${file.type}; charset=utf-8`)
+      .send(exporting.write(context, member));
+  });
+}
 
 export async function transferRoutes(app, context) {
-  const intake = createIntake(app.closing);
-  const takeIn = (kind, request, reply, job) =>
-    withHeartbeat(request, reply, intake(kind, request, reply, job));
-  const todayOf = ({ user }) => dayIn(context.now(), user.timezone);
-
-  // A file is known by its content, so whatever it is labelled, it stays an unread stream.
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', (request, body, done) => done(null));
-
-  const logChoices = { order: z.optional(z.enum(DAY_ORDERS)), share: flag, restore: flag };
-  app.post('/logs/import', importing('Import a health file', logChoices), (request, reply) => {
-    const { member, query } = request;
-    return takeIn('logs', request, reply, {
-      options: { today: todayOf(member), order: query.order, preview: query.preview },
-      finish: (read) => importLogs(context, member, read, query),
-    });
+  const listing = {
+    summary: 'The wallet imports that can be undone',
+    returns: z.object({ items: z.array(z.looseObject({ id: z.string() })) }),
+  };
+  app.get('/wallet/imports', { schema: listing }, async ({ member }) => {
+    const imports = await readWhere(readerOf(context), member, 'imports', (rows) => rows);
+    return { items: imports.filter(({ undoneAt }) => !undoneAt) };
   });
 
-  const eventChoices = { pick: z.optional(ticks) };
-  app.post('/events/import', importing('Import a calendar', eventChoices), (request, reply) => {
-    const { member, query } = request;
-    return takeIn('events', request, reply, {
-      options: { coupleId: coupleFeed(member), homeZone: member.couple.timezone },
-      finish: (read) => importEvents(context, member, read, { ...query, today: todayOf(member) }),
-    });
+  const undoing = { summary: 'Undo a wallet import', params: z.object({ id }) };
+  app.delete('/wallet/imports/:id', { schema: undoing }, async ({ member, params }, reply) => {
+    await undoImport(context, member, params.id);
+    return reply.code(204).send();
   });
 
-  const csv = exporting("The caller's own logs as CSV", 'text/csv');
-  app.get('/logs/export', csv, async ({ member }, reply) =>
-    sendFile(reply, 'health-log.csv', 'text/csv', exportLogs(context, member)),
-  );
-
-  const ics = exporting("The couple's dates as iCalendar", 'text/calendar');
-  app.get('/events/export', ics, async ({ member }, reply) => {
-    coupleFeed(member);
-    return sendFile(reply, 'dates.ics', 'text/calendar', exportEvents(context, member));
+  await app.register(async (files) => {
+    const intake = createIntake(app.closing);
+    // A file is known by its content, so whatever it is labelled, it stays an unread stream.
+    files.removeAllContentTypeParsers();
+    files.addContentTypeParser('*', (request, body, done) => done(null));
+    for (const sort of Object.keys(FILES)) {
+      addImportRoute(files, context, intake, sort);
+      addExportRoute(files, context, sort);
+    }
   });
 }

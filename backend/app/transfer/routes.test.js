@@ -65,11 +65,11 @@ for (const engine of ENGINES) {
     test('imported logs are hidden from the partner until she shares them', async () => {
       const { a, b } = await server.linkCouple();
       await a.post('/logs', { day: '2027-01-01', mood: 3 });
-      assert.deepEqual(counts(await send(a, '/logs/import', HISTORY)), [2, 1, 'already_logged']);
-      assert.deepEqual(
-        (await items(b, '/logs')).map(({ day, note }) => day + note),
-        ['2027-01-01'],
-      );
+      assert.deepEqual(counts(await send(a, '/logs/import', HISTORY)), [3, 0]);
+      const firstDayOf = async (user) =>
+        (await items(user, '/logs')).map(({ periodFlag, mood, note }) => [periodFlag, mood, note]);
+      assert.deepEqual((await firstDayOf(a))[0], ['start', 3, 'from the file']);
+      assert.deepEqual(await firstDayOf(b), [['none', 3, '']]);
       assert.equal((await b.get('/prediction')).prediction.nextPeriodStart, '2027-03-26');
 
       await send(a, '/logs/import?share=1', HISTORY);
@@ -89,7 +89,13 @@ for (const engine of ENGINES) {
       await a.delete(`/logs/${(await a.post('/logs', { day: '2027-01-29', mood: 1 })).id}`);
 
       const result = await send(a, '/logs/import', HISTORY);
-      assert.deepEqual(counts(result), [2, 0, 'already_logged', 'deleted_before']);
+      assert.deepEqual(counts(result), [
+        2,
+        0,
+        'already_logged',
+        'deleted_before',
+        'near_own_start',
+      ]);
       await a.post('/logs', { day: '2027-02-26', basalTemp: 37, updatedAt: typedOffline });
       const logs = (await items(a, '/logs')).map((log) => [
         log.day,
@@ -103,6 +109,46 @@ for (const engine of ENGINES) {
         ['2027-02-27', 'start', null, ''],
       ]);
       assert.equal((await send(a, '/logs/import?restore=1', HISTORY)).added, 1);
+    });
+
+    test('a day that she cleared and logged afresh still gains the sheet’s start', async () => {
+      const a = await server.signUp({ isTracker: true });
+      await a.delete(`/logs/${(await a.post('/logs', { day: '2027-01-29', mood: 1 })).id}`);
+      const { id } = await a.post('/logs', { day: '2027-01-29', basalTemp: 36.2 });
+      await send(a, '/logs/import', HISTORY);
+      const { periodFlag, basalTemp } = await a.get(`/logs/${id}`);
+      assert.deepEqual([periodFlag, basalTemp], ['start', 36.2]);
+    });
+
+    test('unknown symptoms are listed, become her signs when chosen, and go with her export', async () => {
+      const { a, b } = await server.linkCouple();
+      const file = 'Date,Symptoms\n2027-01-01,"acne, bloating"\n2027-01-02,眠気';
+      const preview = await send(a, '/logs/import?preview=1', file);
+      assert.deepEqual(counts(preview), [1, 0, 'unknown_sign', 'unknown_sign']);
+      const chosen = `/logs/import?signs=${encodeURIComponent('["Acne"]')}`;
+      assert.deepEqual(counts(await send(a, chosen, file)), [1, 0, 'unknown_sign']);
+      const [sign] = await items(a, '/signs');
+      assert.deepEqual([sign.name, (await items(a, '/logs'))[0].signs], ['acne', [sign.id]]);
+      assert.doesNotMatch(JSON.stringify(await b.get('/changes')), /acne/);
+
+      const another = await server.signUp({ isTracker: true });
+      const exported = await a.get('/logs/export');
+      assert.deepEqual(counts(await send(another, '/logs/import', exported)), [1, 0]);
+      assert.equal(await another.get('/logs/export'), exported);
+    });
+
+    test('a sheet’s choices go in the address, and a preview’s refusal shows the sheet', async () => {
+      const a = await server.signUp({ isTracker: true });
+      const file = Buffer.from('Tag;St\xe4rke\n3. Okt;stark', 'latin1');
+      const { body } = await a.call('POST', '/logs/import?preview=1&encoding=western', file);
+      assert.equal(body.error.params.sheet.columns[1].name, 'Stärke');
+      const choices = { columns: 'date,flow', words: '[[1,"stark","heavy"]]', year: 2026 };
+      await send(a, `/logs/import?${new URLSearchParams(choices)}`, file);
+      const [{ day, flow }] = await items(a, '/logs');
+      assert.deepEqual([day, flow], ['2026-10-03', 'heavy']);
+      for (const query of ['columns=amount', 'words=[', 'year=1', 'encoding=utf7']) {
+        assert.equal((await a.call('POST', `/logs/import?${query}`, file)).status, 400, query);
+      }
     });
 
     test('a history of many batches is shared, exported and taken back whole', async () => {
@@ -156,6 +202,27 @@ for (const engine of ENGINES) {
       assert.deepEqual(counts(await send(a, '/events/import', file)), [0, 3]);
       assert.deepEqual(counts(await send(other.a, '/events/import', file)), [3, 0]);
       assert.deepEqual(await july(other.a), await july(a));
+    });
+
+    test('a calendar can be one partner’s, in every occurrence', async () => {
+      const { a, b } = await server.linkCouple();
+      await send(a, `/events/import?who=${b.id}`, DATES);
+      assert.deepEqual(
+        (await items(a, JULY)).map(({ who }) => who),
+        [b.id, b.id, b.id],
+      );
+    });
+
+    test('no export shows the partner a surprise, and importing it leaves the surprise as it is', async () => {
+      const { a, b } = await server.linkCouple();
+      const fields = { title: 'Ring', place: 'Tower', memo: 'Kneel', startDay: '2027-07-20' };
+      const { id } = await a.post('/events', { ...fields, surprise: true });
+      const file = await b.get('/events/export');
+      assert.match(file, /SUMMARY:A surprise/);
+      assert.doesNotMatch(file + JSON.stringify(await b.get('/me/export')), /Ring|Tower|Kneel/);
+      assert.deepEqual(counts(await send(b, '/events/import?pick=f', file)), [0, 1]);
+      assert.equal((await a.get(`/events/${id}`)).title, 'Ring');
+      assert.match(await a.get('/events/export'), /SUMMARY:Ring/);
     });
 
     test('an event that was deleted since comes back only when ticked', async () => {

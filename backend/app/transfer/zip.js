@@ -19,10 +19,10 @@ async function listEntries(zip) {
 }
 
 /**
- * The files whose names match, each as `{size, open}`. A stream from `open` fails if it grows past
- * `size`, so a size can be checked before unpacking.
+ * Every file in a zip, as `{name, size, open}`. A stream from `open` fails if it grows past `size`,
+ * so a size can be checked before unpacking.
  */
-export async function filesInZip({ fd }, pattern) {
+export async function entriesInZip({ fd }) {
   let zip, entries;
   try {
     zip = await promisify(yauzl.fromFd)(fd, { lazyEntries: true, decodeStrings: false });
@@ -31,15 +31,28 @@ export async function filesInZip({ fd }, pattern) {
     throw damaged(error);
   }
   if (entries.some(({ entry }) => entry.isEncrypted())) throw refusal('file_locked');
-  // Excel's, LibreOffice's and Numbers' own files are zips too.
-  if (entries.some(({ name }) => /^(xl\/|content\.xml$|Index\/Document\.iwa$)/.test(name))) {
-    throw refusal('file_workbook');
-  }
-  const wanted = entries.filter(({ name }) => pattern.test(name) && !name.startsWith('__MACOSX/'));
-  if (wanted.length === 0) throw refusal('file_in_zip');
   const openEntry = promisify(zip.openReadStream.bind(zip));
-  return wanted.map(({ entry }) => ({
-    size: entry.uncompressedSize,
-    open: () => openEntry(entry),
-  }));
+  return entries
+    .filter(({ name }) => !name.startsWith('__MACOSX/'))
+    .map(({ entry, name }) => ({
+      name,
+      size: entry.uncompressedSize,
+      open: () => openEntry(entry),
+    }));
+}
+
+// LibreOffice's and Numbers' own files are zips too.
+const isWorkbook = (entries) =>
+  entries.some(({ name }) => /^(xl\/|content\.xml$|Index\/Document\.iwa$)/.test(name));
+
+/** The refusal of a zip that holds nothing to import as it is. */
+export const whyNotReadable = (entries) =>
+  refusal(isWorkbook(entries) ? 'file_workbook' : 'file_in_zip');
+
+/** The files of a zip whose names match; it is refused if there are none. */
+export async function filesInZip(upload, pattern) {
+  const entries = await entriesInZip(upload);
+  const wanted = entries.filter(({ name }) => pattern.test(name));
+  if (wanted.length === 0 || isWorkbook(entries)) throw whyNotReadable(entries);
+  return wanted;
 }

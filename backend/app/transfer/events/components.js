@@ -4,7 +4,7 @@
  */
 import { OWN_PROPERTIES } from '@couple-wallet/core/transfer/calendarFile';
 import ICAL from 'ical.js';
-import { decodeUnicode } from '../content.js';
+import { decodeText } from '../encodings.js';
 import { Skip, refusal, refuseIfTooMany } from '../refusals.js';
 
 const MOST_DEPTH = 10;
@@ -20,6 +20,15 @@ const KEPT = new Set([
   ...TEXTS,
   ...['dtstart', 'dtend', 'duration', 'rrule', 'rdate', 'exrule', 'exdate', 'recurrence-id'],
   ...['status', 'sequence', 'tzoffsetfrom', 'tzoffsetto', 'x-microsoft-cdo-alldayevent'],
+  'x-wr-timezone',
+]);
+// What an event can have and a date cannot, by the name under which it is counted.
+const PARTS_LEFT_OUT = new Map([
+  ['valarm', 'alarms'],
+  ['attendee', 'guests'],
+  ['attach', 'attachments'],
+  ['url', 'links'],
+  ['categories', 'categories'],
 ]);
 const TOP_LEVEL = ['vevent', 'vtodo', 'vjournal', 'vtimezone'];
 
@@ -44,8 +53,9 @@ function unfoldInPlace(bytes) {
   return bytes.subarray(0, length);
 }
 
-/** The text of a calendar. Its bytes are used up. */
-export const decodeCalendar = (bytes) => decodeUnicode(unfoldInPlace(bytes));
+/** A calendar's `{text, encoding}`. The standard asks for UTF-8. Its bytes are used up. */
+export const decodeCalendar = (bytes, chosen) =>
+  decodeText(unfoldInPlace(bytes), chosen, 'unicode');
 
 function* linesOf(text) {
   for (const [line] of text.matchAll(/[^\r\n]+(?:(?:\r\n?|\n)[ \t][^\r\n]*)*/g)) {
@@ -53,16 +63,23 @@ function* linesOf(text) {
   }
 }
 
-/** The events, tasks and zones in a file, each as `{name, lines, children}`. */
-export function componentsIn(text) {
+/**
+ * The calendars, events, tasks and zones in a file, each as `{name, lines, children}`.
+ * @param ignoredParts counts the alarms, guests and the like that are not read
+ */
+export function componentsIn(text, ignoredParts) {
+  function countIfLeftOut(key) {
+    const part = PARTS_LEFT_OUT.get(key);
+    if (part) ignoredParts[part] = (ignoredParts[part] ?? 0) + 1;
+  }
   const found = [];
   let open = [];
-  let isCalendar = false;
   for (const line of linesOf(text)) {
     const key = /^[\w-]{1,40}/.exec(line)?.[0].toLowerCase();
     if (key === 'begin') {
       const component = { name: line.slice(6, 40).trim().toLowerCase(), lines: [], children: [] };
-      isCalendar ||= component.name === 'vcalendar';
+      if (component.name === 'vcalendar') found.push(component);
+      countIfLeftOut(component.name);
       if (TOP_LEVEL.includes(component.name) && open.length > 0) {
         // This also closes a component whose END line is missing.
         open = open.slice(0, 1);
@@ -73,8 +90,9 @@ export function componentsIn(text) {
     } else if (key === 'end') {
       open = /^end:vcalendar/i.test(line) ? [] : open.slice(0, -1);
     } else if (KEPT.has(key)) open.at(-1)?.lines.push([key, line]);
+    else if (open.at(-1)?.name === 'vevent') countIfLeftOut(key);
   }
-  if (!isCalendar) throw refusal('file_not_calendar');
+  if (!found.some(({ name }) => name === 'vcalendar')) throw refusal('file_not_calendar');
   if (open.length > 0) throw refusal('file_damaged', { detail: 'END:VCALENDAR is missing' });
   return found;
 }

@@ -8,6 +8,7 @@ import { OWN_PROPERTIES } from '@couple-wallet/core/transfer/calendarFile';
 import { Skip, refuseIfTooMany } from '../refusals.js';
 import { propertiesOf, valueOf } from './components.js';
 import { splitRules } from './laterChanges.js';
+import { readRepeat, withYear } from './repeats.js';
 import { readTexts } from './texts.js';
 import { dayInSeries, momentsOf, readTimes } from './times.js';
 
@@ -27,12 +28,6 @@ function readFields(component, zones, series) {
     anniversary: valueOf(component, OWN_PROPERTIES.anniversary) === 'TRUE',
   };
   return { fields, shortened };
-}
-
-function readRepeat(component) {
-  const rules = new Set(propertiesOf(component, 'rrule').map(({ value }) => value.trim()));
-  if (rules.size > 1 || valueOf(component, 'exrule')) throw new Skip('several_rules');
-  return [...rules][0] || null;
 }
 
 /** A series' occurrence on a day, as the fields of a record that does not know its series' id yet. */
@@ -81,16 +76,18 @@ function startPart(parts, { day, fields }) {
 }
 
 /**
- * `{fields, laterParts, occurrences, shortened}`, or a Skip. `laterParts` are the series that take
+ * `{fields, laterParts, occurrences, shortened, yearless}`, or a Skip. `laterParts` are the series that take
  * over from the first. Each of `occurrences` is a record's fields with its `occurrenceDay`.
  * @param changeEvents the events that share its UID and have a RECURRENCE-ID
- * @param reading `{findZone, homeZone, attempt}`; `attempt` notes a change that cannot be read
+ * @param reading `{findZone, homeZone, localZones, today, attempt}`; `attempt` notes a change that cannot be read
  */
-export function readEntry(component, changeEvents, { findZone, homeZone, attempt }) {
+export function readEntry(written, changeEvents, reading) {
+  const { findZone, homeZone, localZones, today, attempt } = reading;
+  const component = withYear(written, today);
   const own = readFields(component, { findZone, floatingZone: homeZone });
-  const series = checked({ ...own.fields, repeat: readRepeat(component) });
+  const series = checked({ ...own.fields, repeat: readRepeat(component, own.fields, localZones) });
   const zones = { findZone, floatingZone: series.timezone ?? homeZone };
-  const dayOf = (moment) => dayInSeries(moment, series, homeZone);
+  const dayOf = (moment) => dayInSeries(moment, series, localZones);
   const falls = (day) => (series.repeat ? repeatsOn(series, day) : day === ownDayOf(series));
   const changes = changeEvents
     .flatMap((event) => attempt(event, () => readChange(event, series, zones, dayOf)) ?? [])
@@ -125,5 +122,11 @@ export function readEntry(component, changeEvents, { findZone, homeZone, attempt
   }
   const [fields, ...laterParts] = parts.map((part) => part.fields);
   const shortened = [...new Set([own, ...changes].flatMap((read) => read.shortened))];
-  return { fields, laterParts, occurrences: [...byDay.values()], shortened };
+  return {
+    fields,
+    laterParts,
+    occurrences: [...byDay.values()],
+    shortened,
+    yearless: component !== written,
+  };
 }

@@ -1,5 +1,6 @@
 /** Decides which of a file's events are written, given those that the couple already has. */
-import { readRule, untilDayOf } from '@couple-wallet/core/calendar/rule';
+import { finalDayOf } from '@couple-wallet/core/calendar/repeat';
+import { ownDayOf } from '@couple-wallet/core/calendar/when';
 import { derivedId, occurrenceId } from '@couple-wallet/core/records/ids';
 import { isLive } from '@couple-wallet/core/records/record';
 import { isTicked } from '@couple-wallet/core/transfer/ticks';
@@ -28,7 +29,7 @@ export const matchEntries = (entries, held) =>
     return { ...entry, id, family, status: statusOf(held.get(id)) };
   });
 
-const writesOf = ({ id, family, uid, importedId, fields, laterParts, occurrences }) => [
+const recordsOf = ({ id, family, uid, importedId, fields, laterParts, occurrences }) => [
   { id, fields: { ...fields, skipped: false, ...(id === importedId && { sourceUid: uid }) } },
   ...laterParts.map((part, index) => ({
     id: derivedId('imported part', id, index),
@@ -43,15 +44,16 @@ const writesOf = ({ id, family, uid, importedId, fields, laterParts, occurrences
 /**
  * `{writes, added, unchanged, skipped}`. An event that was deleted here comes back only if ticked.
  * @param pick the packed ticks, or undefined for every new event
+ * @param who whose the events are: a member's id, or null for both
  * @param first the position in the file of the first of these
  */
-export function planEvents(matched, pick, first = 0) {
+export function planEvents(matched, { pick, who = null, first = 0 } = {}) {
   const wanted = ({ status }, position) =>
     status !== 'present' &&
     (pick === undefined ? status === 'new' : isTicked(pick, first + position));
   const chosen = matched.filter(wanted);
   return {
-    writes: chosen.flatMap(writesOf),
+    writes: chosen.flatMap(recordsOf).map(({ id, fields }) => ({ id, fields: { ...fields, who } })),
     added: chosen.length,
     unchanged: matched.filter(({ status }) => status === 'present').length,
     skipped: matched
@@ -61,11 +63,16 @@ export function planEvents(matched, pick, first = 0) {
 }
 
 /** What a preview tells of an entry. */
-export function describeEntry({ fields, laterParts, status, shortened }, today) {
+export function describeEntry(
+  { fields, laterParts, occurrences, status, shortened, yearless },
+  today,
+) {
   const { title, place, startsAt, endsAt, startDay, endDay, cancelled, repeat } = fields;
   const lastPart = laterParts.at(-1) ?? fields;
-  const lastDay = repeat && untilDayOf(readRule(lastPart.repeat), lastPart);
-  const repeats = { repeats: Boolean(repeat), repeatEnded: Boolean(lastDay) && lastDay < today };
+  const lastDay = repeat && finalDayOf(lastPart);
+  const isAhead = (one) => !one.skipped && !one.cancelled && ownDayOf(one) >= today;
+  const repeatEnded = Boolean(lastDay) && lastDay < today && !occurrences.some(isAhead);
+  const repeats = { repeats: Boolean(repeat), repeatEnded };
   return {
     title,
     place,
@@ -77,5 +84,6 @@ export function describeEntry({ fields, laterParts, status, shortened }, today) 
     ...repeats,
     status,
     shortened,
+    yearless,
   };
 }

@@ -8,25 +8,27 @@ import { Skip, SkippedRows, damaged, quote, refuseIfTooMany, tooLarge } from '..
 import { filesInZip } from '../zip.js';
 import { componentsIn, decodeCalendar, valueOf } from './components.js';
 import { readEntry } from './entries.js';
-import { zoneFinder } from './zones.js';
+import { localZonesOf, zoneFinder } from './zones.js';
 
 const LONGEST_UID = 200;
 const IDENTIFYING = ['summary', 'location', 'dtstart', 'dtend', 'rrule', 'recurrence-id'];
 
-async function componentsOf(upload) {
-  if (upload.shape !== 'zip') return componentsIn(textOf(upload, decodeCalendar));
+/** Each calendar in an upload, as `{text, encoding}`. */
+async function calendarsIn(upload, chosenEncoding) {
+  const decode = (bytes) => decodeCalendar(bytes, chosenEncoding);
+  if (upload.shape !== 'zip') return [textOf(upload, decode)];
   const files = await filesInZip(upload, /\.ics$/i);
   if (files.reduce((sum, { size }) => sum + size, 0) > MOST_TEXT_BYTES) {
     throw tooLarge(MOST_TEXT_BYTES);
   }
-  const lists = [];
+  const calendars = [];
   for (const { open } of files) {
     const bytes = await open()
       .then(buffer)
       .catch((error) => Promise.reject(damaged(error)));
-    lists.push(componentsIn(decodeCalendar(bytes)));
+    calendars.push(decode(bytes));
   }
-  return lists.flat();
+  return calendars;
 }
 
 const digest = (text) => createHash('sha256').update(text).digest('hex').slice(0, 32);
@@ -71,33 +73,35 @@ function placeOf(event, index) {
 }
 
 /**
- * `{entries, skipped}`, or a Problem if the file as a whole cannot be read. An entry is what
+ * `{entries, summary}`, or a Problem if the file as a whole cannot be read. An entry is what
  * `readEntry` gives, with its `uid` and the `importedId` that it has in the couple. Entries are
- * made as they are iterated, and `skipped` is whole only after the last.
+ * made as they are iterated. After the last, `summary()` gives `{skipped, ignoredParts, encoding}`.
  * @param upload `{fd, size, shape}`
  */
-export async function readEvents(upload, { coupleId, homeZone }) {
-  const components = await componentsOf(upload);
-  const events = components.filter(({ name }) => name !== 'vtimezone');
+export async function readEvents(upload, { coupleId, homeZone, today, encoding }) {
+  const calendars = await calendarsIn(upload, encoding);
+  const ignoredParts = {};
+  const components = calendars.flatMap(({ text }) => componentsIn(text, ignoredParts));
+  const named = (name) => components.filter((component) => component.name === name);
+  const events = components.filter(({ name }) => name !== 'vtimezone' && name !== 'vcalendar');
   refuseIfTooMany(events.length);
   const places = new Map(events.map((event, index) => [event, placeOf(event, index)]));
   const skipped = new SkippedRows();
   const attempt = (event, step) => skipped.attempt(places.get(event), step);
-  const findZone = zoneFinder(
-    components.filter(({ name }) => name === 'vtimezone'),
-    homeZone,
-  );
+  const findZone = zoneFinder(named('vtimezone'), homeZone);
+  const localZones = localZonesOf([...named('vcalendar'), ...named('vtimezone')], findZone, today);
+  const reading = { findZone, homeZone, localZones: [...localZones, homeZone], today, attempt };
 
   function* entries() {
     let occurrences = 0;
     for (const [uid, { event, changes }] of groupByUid(events, attempt)) {
-      const entry = attempt(event, () =>
-        readEntry(event, changes, { findZone, homeZone, attempt }),
-      );
+      const entry = attempt(event, () => readEntry(event, changes, reading));
       if (!entry) continue;
       refuseIfTooMany((occurrences += entry.occurrences.length + entry.laterParts.length));
       yield { uid, importedId: importedId(coupleId, uid), ...entry };
     }
   }
-  return { entries: entries(), skipped: skipped.list };
+  const used = calendars.find((calendar) => calendar.encoding)?.encoding ?? null;
+  const summary = () => ({ skipped: skipped.list, ignoredParts, encoding: used });
+  return { entries: entries(), summary };
 }

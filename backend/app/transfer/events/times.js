@@ -1,7 +1,7 @@
 /** Turns an event's DTSTART, DTEND and other moments into a date's times. */
 import { addDays, isDay } from '@couple-wallet/core/days';
 import { OWN_PROPERTIES } from '@couple-wallet/core/transfer/calendarFile';
-import { dayIn, instantAt, isZone } from '@couple-wallet/core/zones';
+import { dayIn, instantAt, isZone, wallClock } from '@couple-wallet/core/zones';
 import ICAL from 'ical.js';
 import { Skip, quote } from '../refusals.js';
 import { propertiesOf, valueOf } from './components.js';
@@ -66,10 +66,22 @@ export function readTimes(component, zones) {
   return { startsAt: start.instant, endsAt: endsAt > start.instant ? endsAt : null, timezone };
 }
 
-/** The day that a moment names in a series' own zone. */
-export function dayInSeries(moment, series, homeZone) {
+/**
+ * The day that an instant begins or ends in one of these zones, if it does. Outlook writes an all-day
+ * event's days as local midnight in UTC, and Google its last day as the second before the next.
+ */
+export const wholeDayAt = (instant, zones) =>
+  zones
+    .map((zone) => wallClock(instant, zone))
+    .find(({ time }) => time === '00:00' || time === '23:59')?.day;
+
+/**
+ * The day that a moment names in a series' own zone.
+ * @param localZones the file's own zones, and last the couple's
+ */
+export function dayInSeries(moment, series, localZones) {
   if (!moment.instant) return moment.day;
   if (series.timezone) return dayIn(moment.instant, series.timezone);
-  // Outlook gives an all-day occurrence as its local midnight, sometimes written in UTC.
-  return moment.time === '00:00:00' ? moment.day : dayIn(moment.instant, homeZone);
+  if (moment.time === '00:00:00') return moment.day;
+  return wholeDayAt(moment.instant, localZones) ?? dayIn(moment.instant, localZones.at(-1));
 }

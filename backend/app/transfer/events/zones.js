@@ -18,6 +18,7 @@ const CITIES = new Map([
   ]),
   ['東京', 'Asia/Tokyo'],
 ]);
+const MOST_LOCAL_ZONES = 10;
 const WEEKS = Array.from({ length: 52 }, (_, week) => week * 7);
 
 /** The zone that a TZID names outright. */
@@ -102,3 +103,15 @@ export function zoneFinder(definitions, homeZone) {
     return zone;
   };
 }
+
+/** The zones that a file is written in, by its calendars' X-WR-TIMEZONE and its definitions. */
+export const localZonesOf = (components, findZone, day) =>
+  components.slice(0, MOST_LOCAL_ZONES).flatMap((component) => {
+    try {
+      return findZone(valueOf(component, 'tzid') || valueOf(component, 'x-wr-timezone'), day);
+    } catch (error) {
+      // An event that uses such a zone is listed for it.
+      if (error instanceof Skip) return [];
+      throw error;
+    }
+  });

@@ -1,11 +1,18 @@
-/** Streams Apple Health's XML, keeping its cycle records and nothing else. */
+/** Streams Apple Health's XML, keeping its cycle records and only counting the rest. */
 import { pipeline } from 'node:stream';
 import { addDays, isDay } from '@couple-wallet/core/days';
 import { Problem } from '@couple-wallet/core/problem';
 import { SaxesParser } from 'saxes';
 import { unicodeDecoder } from '../content.js';
-import { Skip, damaged, quote, refusal } from '../refusals.js';
-import { flowFacts, readCelsius, readFlow, readOvulationTest, readSymptom } from './values.js';
+import { Skip, damaged, quote, refusal, refuseIfTooMany } from '../refusals.js';
+import {
+  feelingFacts,
+  flowFacts,
+  nameOfCode,
+  readCelsius,
+  readFlow,
+  readOvulationTest,
+} from './values.js';
 
 const MOST_DEPTH = 20;
 const DAY_MS = 86_400_000;
@@ -17,7 +24,20 @@ const SYMPTOM_TYPES = [
   'BreastPain',
   'Nausea',
   'Fatigue',
+  // These have no symptom in a log, and are offered as signs of her own.
+  ...['Acne', 'AppetiteChanges', 'Chills', 'Constipation', 'Diarrhea', 'Dizziness', 'DrySkin'],
+  ...['HairLoss', 'HotFlashes', 'MemoryLapse', 'MoodChanges', 'NightSweats', 'PelvicPain'],
+  ...['SleepChanges', 'VaginalDryness', 'BladderIncontinence'],
 ];
+const TYPE_PREFIX = /^HK\w*?Type(Identifier)?/;
+// These describe the export, and are no records.
+const NOT_RECORDS = ['Record', 'ExportDate', 'Me'];
+
+function readTestResult({ value = '' }) {
+  const ovulationTest = readOvulationTest(value.replace('HKCategoryValueOvulationTestResult', ''));
+  if (ovulationTest) return { ovulationTest };
+  throw new Skip('bad_value', { column: 'OvulationTestResult', value: quote(value) });
+}
 
 function readMenstrualFlow({ value = '', markedStart }) {
   const word = /^HKCategoryValue(?:MenstrualFlow|VaginalBleeding)(\w+)$/.exec(value.trim())?.[1];
@@ -36,15 +56,11 @@ const READERS = new Map([
       reading: { celsius: readCelsius(value), disturbed: false, at: Date.parse(startDate) },
     }),
   ],
-  [
-    'HKCategoryTypeIdentifierOvulationTestResult',
-    ({ value = '' }) => ({
-      ovulationTest: readOvulationTest(value.replace('HKCategoryValueOvulationTestResult', '')),
-    }),
-  ],
+  ['HKCategoryTypeIdentifierOvulationTestResult', readTestResult],
   ...SYMPTOM_TYPES.map((type) => [
     `HKCategoryTypeIdentifier${type}`,
-    ({ value = '' }) => (value.endsWith('NotPresent') ? {} : { symptoms: [readSymptom(type)] }),
+    ({ value = '' }) =>
+      /(NotPresent|NoChange)$/.test(value) ? {} : feelingFacts([nameOfCode(type)]),
   ]),
 ]);
 
@@ -69,6 +85,8 @@ export async function readAppleHealth(openStream, book) {
   let count = 0;
   let record = null;
   let whole = false;
+  const others = new Map();
+  const countOther = (type) => refuseIfTooMany(others.set(type, (others.get(type) ?? 0) + 1).size);
 
   // Some releases of iOS write a faulty DTD or repeat an attribute, and those files are still good.
   parser.on('error', () => {});
@@ -80,9 +98,10 @@ export async function readAppleHealth(openStream, book) {
       count += 1;
       record = attributes;
     }
+    if (depth === 2 && !NOT_RECORDS.includes(name)) countOther(name);
     if (record && attributes.key === 'HKMenstrualCycleStart') {
       record.aboutCycle = true;
-      record.markedStart = /^(1|true)$/i.test(attributes.value) || undefined;
+      record.markedStart = /^(1|true)$/i.test(attributes.value);
     }
   });
   parser.on('closetag', () => {
@@ -91,7 +110,7 @@ export async function readAppleHealth(openStream, book) {
     if (depth !== 1 || !record) return;
     if (record.aboutCycle || READERS.has(record.type)) {
       book.skipped.attempt({ record: count }, () => addRecord(book, record));
-    }
+    } else countOther(record.type ?? 'Record');
     record = null;
   });
 
@@ -101,6 +120,9 @@ export async function readAppleHealth(openStream, book) {
     if (!whole) throw new Error('</HealthData> is missing');
   } catch (error) {
     throw error instanceof Problem ? error : damaged(error);
+  }
+  for (const [type, times] of others) {
+    book.skipped.count(type.replace(TYPE_PREFIX, ''), 'other_type', times);
   }
   return { source: 'apple' };
 }

@@ -2,12 +2,13 @@
 import { MOST_STREAMED_BYTES } from '@couple-wallet/core/transfer/limits';
 import { writeLogCsv } from '@couple-wallet/core/transfer/logCsv';
 import { streamOf } from '../content.js';
-import { refusal, tooLarge } from '../refusals.js';
+import { tooLarge } from '../refusals.js';
 import { filesInZip } from '../zip.js';
 import { LogBook } from './LogBook.js';
 import { readAppleHealth } from './readAppleHealth.js';
 import { readJson } from './readJson.js';
-import { readSheet } from './readSheet.js';
+import { readLogSheet } from './readLogSheet.js';
+import { warningsAbout } from './warnings.js';
 
 // The XML's name is in the phone's language. Beside it lie clinical documents in `…_cda.xml`.
 async function readZip(upload, book) {
@@ -21,32 +22,50 @@ const READERS = {
   zip: readZip,
   xml: (upload, book) => readAppleHealth(() => streamOf(upload), book),
   json: readJson,
-  text: readSheet,
-  workbook() {
-    throw refusal('file_workbook');
-  },
 };
 
-const previewOf = (logs, source) => ({
+/** The words that may become signs of her own, as `{name, days}`, the most frequent first. */
+function signsIn(logs) {
+  const days = new Map();
+  for (const name of logs.flatMap(({ signNames = [] }) => signNames)) {
+    days.set(name, (days.get(name) ?? 0) + 1);
+  }
+  return [...days].map(([name, count]) => ({ name, days: count })).sort((a, b) => b.days - a.days);
+}
+
+const asCsv = (logs, signs) =>
+  writeLogCsv(
+    logs.map(({ signNames = [], ...log }) => ({ ...log, signs: signNames })),
+    signs.map(({ name }) => ({ id: name, name })),
+  );
+
+const previewOf = (logs, signs, source) => ({
   found: {
     first: logs[0]?.day ?? null,
     last: logs.at(-1)?.day ?? null,
-    starts: logs.filter(({ periodFlag }) => periodFlag === 'start').map(({ day }) => day),
-    temperatures: logs.filter(({ basalTemp }) => basalTemp).length,
   },
   // Confirming with this in place of the file saves uploading gigabytes twice.
-  ...(source === 'apple' && { csv: writeLogCsv(logs) }),
+  ...(source === 'apple' && { csv: asCsv(logs, signs) }),
 });
 
 /**
- * `{source, logs, skipped, ignoredColumns}`, and for a preview `found` and perhaps `csv`; or a
- * Problem if the file as a whole cannot be read.
+ * `{source, logs, signs, skipped, ignoredColumns, warnings}`, and for a preview `found` and perhaps
+ * `csv` or `sheet`; or a Problem if the file as a whole cannot be read.
  * @param upload `{fd, size, shape}`
+ * @param choices `today`, and those of `readSheet` and `makeDayReader`
  */
-export async function readLogs(upload, { today, order, preview }) {
-  const book = new LogBook(today);
-  const { source, ignoredColumns = [] } = await READERS[upload.shape](upload, book, order);
+export async function readLogs(upload, choices) {
+  const book = new LogBook(choices.today);
+  const read = await (READERS[upload.shape] ?? readLogSheet)(upload, book, choices);
   const logs = book.logs();
-  const skipped = book.skipped.list;
-  return { source, logs, skipped, ignoredColumns, ...(preview && previewOf(logs, source)) };
+  const signs = signsIn(logs);
+  return {
+    ignoredColumns: [],
+    ...read,
+    logs,
+    signs,
+    skipped: book.skipped.list,
+    warnings: warningsAbout(logs),
+    ...(choices.preview && previewOf(logs, signs, read.source)),
+  };
 }

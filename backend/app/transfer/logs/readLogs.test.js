@@ -1,16 +1,18 @@
 /** Each app's health export, and spreadsheets as people really save and type them. */
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import Encoding from 'encoding-japanese';
 import { zipSync } from 'fflate';
-import { appleExport, appleFlow, appleRecord, logsIn } from '../testing/files.js';
+import {
+  appleExport,
+  appleFlow,
+  appleRecord,
+  flagsIn,
+  inShiftJis,
+  lines,
+  logsIn,
+  reasonsIn,
+} from '../testing/files.js';
 
-const lines = (...rows) => rows.join('\n');
-const flagsIn = async (content, options) =>
-  (await logsIn(content, options)).logs.map(
-    ({ day, periodFlag = 'none' }) => `${day} ${periodFlag}`,
-  );
-const reasonsIn = ({ skipped }) => skipped.map(({ where, code }) => `${where} ${code}`);
 const refuses = (content, code) => assert.rejects(logsIn(content), { code });
 
 describe('where a period starts', () => {
@@ -56,7 +58,7 @@ describe('spreadsheets', () => {
   const dated = (spelling) => CLEAN.replace(/2027-01-(\d\d)/g, spelling);
   const SAVED = {
     'as it is': CLEAN,
-    'in Shift_JIS': Encoding.convert(CLEAN, { from: 'UNICODE', to: 'SJIS', type: 'array' }),
+    'in Shift_JIS': inShiftJis(CLEAN),
     'in UTF-16 with tabs': Buffer.from(`\ufeff${CLEAN.replaceAll(',', '\t')}`, 'utf16le'),
     'with a byte-order mark and CRLF': `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`,
     'with carriage returns only': CLEAN.replaceAll('\n', '\r'),
@@ -108,7 +110,7 @@ describe('spreadsheets', () => {
       '2027-06-14 start',
       '2027-06-15 ongoing',
     ]);
-    assert.deepEqual(reasonsIn(await logsIn(file)), ['row 4 bad_period']);
+    assert.deepEqual(reasonsIn(await logsIn(file)), ['row 3 future', 'row 4 bad_period']);
   });
 
   test('beside a date, a start is a tick on that day or a date of its own', async () => {
@@ -144,7 +146,8 @@ describe('spreadsheets', () => {
   test('a file that is no log is refused, with the cause', async () => {
     await refuses('Date,Amount\n2027-01-01,500', 'file_no_columns');
     await refuses('date,note\n2027-01-01,"open\n2027-01-02,lost', 'file_open_quote');
-    await refuses(zipSync({ 'xl/workbook.xml': Buffer.from('<workbook/>') }), 'file_workbook');
+    await refuses(zipSync({ 'content.xml': Buffer.from('<document/>') }), 'file_workbook');
+    await refuses(zipSync({ 'xl/workbook.xml': Buffer.from('<workbook/>') }), 'file_damaged');
     await refuses(zipSync({ 'measurements.json': Buffer.from('[]') }), 'file_in_zip');
     await refuses('{"hello": 1}', 'file_not_health');
     await refuses('<html></html>', 'file_not_health');
@@ -231,8 +234,50 @@ describe('other apps', () => {
       { day: '2027-01-01', periodFlag: 'start', excludeCycle: true },
       { day: '2027-01-02', periodFlag: 'ongoing', basalTemp: 36.3 },
     ]);
-    assert.deepEqual(reasonsIn(result), ['record 1 future']);
+    assert.deepEqual(reasonsIn(result), ['record 1 future', 'temperature deleted_there']);
   });
+
+  test('Clue’s notes, energy, digestion and tests are read, and its other types listed', async () => {
+    const options = (...words) => words.map((option) => ({ option }));
+    const measurements = [
+      ['notes', { text: 'woke at four' }],
+      ['energy', options('exhausted')],
+      ['digestion', options('nauseous', 'bloated', 'gassy', 'great')],
+      ['tests', options('ovulation_positive', 'pregnancy_negative')],
+      ['sex_life', options('protected')],
+    ].map(([type, value]) => ({ type, date: '2027-01-02', value }));
+    const read = await logsIn(JSON.stringify(measurements));
+    assert.deepEqual(read.logs, [
+      {
+        day: '2027-01-02',
+        note: 'woke at four',
+        symptoms: ['bloating', 'nausea', 'tiredness'],
+        ovulationTest: 'positive',
+        signNames: ['gassy', 'digestion great'],
+      },
+    ]);
+    assert.deepEqual(reasonsIn(read), ['pregnancy negative other_type', 'sex life other_type']);
+  });
+
+  for (const section of ['operationalData', 'pointEventsManualData']) {
+    test(`Flo’s events under ${section}, with only a date, and its flows`, async () => {
+      const events = [
+        { category: 'Symptom', subcategory: 'Headache' },
+        { category: 'Temperature', subcategory: 'Basal', properties: '{"value":36.5}' },
+        { category: 'OvulationTest', subcategory: 'Positive' },
+        { category: 'Water', subcategory: 'N/A' },
+      ].map((one) => ({ ...one, date: '2027-01-10 00:00:00.0' }));
+      const cycles = [{ period_start_date: '2027-01-01', period_intensity: { 0: 4 } }];
+      const data = { operationalData: { cycles, notes: [{}] } };
+      data[section] = { ...data[section], point_events_manual_v2: events };
+      const read = await logsIn(JSON.stringify(data));
+      assert.deepEqual(read.logs, [
+        { day: '2027-01-01', periodFlag: 'start', flow: 'heavy' },
+        { day: '2027-01-10', basalTemp: 36.5, symptoms: ['headache'], ovulationTest: 'positive' },
+      ]);
+      assert.deepEqual(reasonsIn(read), ['notes other_type', 'water other_type']);
+    });
+  }
 
   const BASAL = 'HKQuantityTypeIdentifierBasalBodyTemperature';
   const APPLE = appleExport(
@@ -260,7 +305,12 @@ describe('other apps', () => {
         { day: '2027-01-03', periodFlag: 'ongoing' },
         { day: '2027-01-18', basalTemp: 36.5, symptoms: ['spotting'] },
       ]);
-      assert.deepEqual(reasonsIn(result), ['record 9 bad_value']);
+      assert.deepEqual(reasonsIn(result), [
+        'record 8 second_temperature',
+        'record 9 bad_value',
+        'StepCount other_type',
+        'Workout other_type',
+      ]);
     }
   });
 
@@ -271,14 +321,7 @@ describe('other apps', () => {
 });
 
 test('a note that came out garbled is listed, and the rest of its row is kept', async () => {
-  const inWindows1252 = Buffer.from('date,mood,note\n2027-01-01,3,caf\xe9 \x96 ok', 'latin1');
-  const withControlCharacter = 'date,mood,note\n2027-01-01,3,café\x01';
-  for (const file of [inWindows1252, withControlCharacter]) {
-    const { logs, skipped } = await logsIn(file);
-    assert.deepEqual(logs, [{ day: '2027-01-01', mood: 3 }]);
-    assert.deepEqual(
-      skipped.map(({ where, code }) => [where, code]),
-      [['row 2', 'not_utf8']],
-    );
-  }
+  const read = await logsIn('date,mood,note\n2027-01-01,3,cafÃ©');
+  assert.deepEqual(read.logs, [{ day: '2027-01-01', mood: 3 }]);
+  assert.deepEqual(reasonsIn(read), ['row 2 not_utf8']);
 });

@@ -1,35 +1,26 @@
-/** What a spreadsheet's columns mean, drip's and our own export's among them. */
-import { PERIOD_FLAGS } from '@couple-wallet/core/cycle/defaults';
-import { cellToNote } from '@couple-wallet/core/transfer/logCsv';
-import { looksLikeDay } from './sheetDays.js';
-import {
-  checkNote,
-  feelingFacts,
-  flowFacts,
-  fold,
-  readCelsius,
-  readFlow,
-  readMood,
-  readOvulationTest,
-  readSymptom,
-  readYesOrNo,
-  vocabulary,
-} from './values.js';
+/** Guesses what a health sheet's columns mean, from their names and then from what they hold. */
+import { SHORTEST_CYCLE } from '@couple-wallet/core/cycle/cycles';
+import { daysBetween } from '@couple-wallet/core/days';
+import { DAY_ORDERS } from '@couple-wallet/core/transfer/sheetRoles';
+import { DATE_NAMES, holdsMostly, sampleOf, withDateColumns } from '../sheets/dateColumns.js';
+import { looksLikeDay, readingsOf } from '../sheets/days.js';
+import { vocabulary, withoutUnit } from '../sheets/words.js';
+import { nameOfCode, readSymptom } from './values.js';
 
-const roleOfName = vocabulary([
-  ['date', 'date logdate entrydate 日付 日にち 年月日 記録日 日時 月日'],
-  ['day', 'day 日'],
+const roleOfWord = vocabulary([
+  ...DATE_NAMES,
+  ['date', 'logdate entrydate 記録日 測定日'],
   [
     'start',
-    'start startdate started periodstart periodstartdate periodstarted cyclestart firstday from ' +
-      'startofperiod 生理開始日 生理開始 開始日 開始 月経開始日 生理初日',
+    'start startdate started periodstart periodstartdate periodstarted cyclestart cyclestartdate ' +
+      'firstday firstdayofperiod from startofperiod 生理開始日 生理開始 開始日 開始 月経開始日 生理初日',
   ],
   [
     'end',
     'end enddate ended periodend periodenddate periodended lastday to endofperiod ' +
       '生理終了日 生理終了 終了日 終了 月経終了日',
   ],
-  ['length', 'periodlength perioddays periodduration 生理日数 生理期間'],
+  ['length', 'periodlength perioddays periodduration lengthofperiod 生理日数 生理期間 月経日数'],
   ['periodFlag', 'periodflag'],
   ['period', 'period menstruation menses onperiod 生理 月経 生理日'],
   ['flow', 'flow bleeding flowamount flowlevel menstrualflow 経血量 出血量 出血 量 生理の量'],
@@ -43,84 +34,69 @@ const roleOfName = vocabulary([
   ['disturbed', 'disturbed tempdisturbed temperatureexclude'],
   ['mood', 'mood 気分'],
   ['symptoms', 'symptoms symptom 症状 体調'],
+  ['signs', 'signs'],
   ['ovulationTest', 'ovulationtest lhtest opk 排卵検査 排卵検査薬'],
   ['note', 'note notes memo comment comments remarks notevalue メモ 備考 ノート コメント'],
+  ['note', 'temperaturenote painnote moodnote'],
   ['notePrivate', 'noteprivate'],
   ['excludeCycle', 'excludecycle'],
   ['longCycleKept', 'longcyclekept'],
 ]);
 
-const UNIT = /\(.*\)|\[.*\]|[\s_]*°\s*[cf]\s*$|[\s_][cf]$/gi;
 const DRIP_GROUP = /^(pain|mood)\./i;
+const DAILY_ROLES = ['period', 'flow', 'temperature', 'mood', 'symptoms', 'sign', 'note'];
 
-/** A header cell as `{name, role, word}`; `role` is undefined for a column that is not read. */
-export function columnNamed(name) {
-  const bare = name.slice(0, 100).normalize('NFKC').trim().replace(UNIT, '');
-  const word = bare.replace(DRIP_GROUP, '');
-  const ticked = readSymptom(word) || (DRIP_GROUP.test(bare) && readMood(word));
-  return { name: name.trim(), role: roleOfName(bare) ?? (ticked ? 'feeling' : undefined), word };
+/** What a tick in a column of this name stands for. */
+export function signOfName(name) {
+  const bare = withoutUnit(name);
+  return DRIP_GROUP.test(bare) ? nameOfCode(bare.replace(DRIP_GROUP, '')) : bare;
 }
 
-const readPeriodWord = vocabulary([
-  [{ markedStart: true }, 'start started begin first 開始 初日 生理開始'],
-  [{ markedEnd: true }, 'end ended last 終了 最終日 生理終了'],
-  [{ bleeding: true }, 'ongoing period 生理 生理中 継続'],
-]);
-
-function ifTicked(text, facts) {
-  const ticked = readYesOrNo(text);
-  return ticked === undefined ? undefined : ticked ? facts : {};
+/** The role of a column with this name, or undefined. */
+export function roleOfName(name) {
+  const bare = withoutUnit(name);
+  const isSign = DRIP_GROUP.test(bare) ? !/\.other$/i.test(bare) : readSymptom(bare);
+  return roleOfWord(bare) ?? (isSign ? 'sign' : undefined);
 }
 
-const ifKnown = (value, toFacts) => (value === undefined ? undefined : toFacts(value));
-const isTicked = (text = '') => readYesOrNo(text) === true;
-const wordsIn = (text) => text.split(/[,;|/、・\n]/);
+const isTemperature = (text) => /^3[5-8][.,]\d/.test(text);
 
-const readBleeding = (text) =>
-  readPeriodWord(text) ?? ifKnown(readFlow(text), flowFacts) ?? ifTicked(text, { bleeding: true });
-
-function readSymptoms(text) {
-  const words = wordsIn(text).flatMap((word) => (readSymptom(word) ? word : word.split(/\s+/)));
-  const { symptoms } = feelingFacts(words);
-  return symptoms.length > 0 ? { symptoms } : ifTicked(text, undefined);
+/** Whether a column's dates mostly lie closer together than periods can, in some order of reading. */
+function holdsCloseDays(table, index) {
+  const readings = sampleOf(table, index).map(readingsOf);
+  return DAY_ORDERS.some((order) => {
+    const days = [...new Set(readings.map((read) => read[order]).filter(Boolean))].sort();
+    const close = days.slice(1).filter((day, at) => daysBetween(days[at], day) < SHORTEST_CYCLE);
+    return days.length * 2 > readings.length && close.length * 2 > days.length - 1;
+  });
 }
 
-/**
- * For each role, the facts in a cell that is not blank, or undefined if it is not understood.
- * Each is given the cell's text, the row's cells by role, and the column.
- */
-export const CELL_READERS = {
-  start: (text) => ifTicked(text, { markedStart: true }),
-  end: (text) => ifTicked(looksLikeDay(text) ? 'yes' : text, { markedEnd: true }),
-  periodFlag: (text) =>
-    PERIOD_FLAGS.includes(fold(text))
-      ? { periodFlag: fold(text), keepIfBlank: true }
-      : readBleeding(text),
-  // Here 1 means yes, and 2 or 3 count the days of the period.
-  period: (text) =>
-    ifTicked(/^[1-9]\D*$/.test(text) ? 'yes' : text, { bleeding: true }) ?? readBleeding(text),
-  flow: readBleeding,
-  dripFlow: (text, row) =>
-    ifKnown(readFlow(text), (flow) =>
-      flowFacts(flow === 'none' ? 'spotting' : flow, { excluded: isTicked(row.flowExcluded) }),
-    ),
-  temperature: (text, row) => ({
-    reading: { celsius: readCelsius(text), disturbed: isTicked(row.disturbed) },
-  }),
-  disturbed: (text, row) =>
-    ifTicked(text, row.periodFlag && !row.temperature ? { tempDisturbed: true } : {}),
-  mood(text) {
-    const moods = wordsIn(text.replace(/\/\s*5\s*$/, '')).map(readMood);
-    return moods.includes(undefined) ? undefined : { moods };
-  },
-  symptoms: readSymptoms,
-  feeling: (text, row, { word }) => ifTicked(text, feelingFacts([word])),
-  ovulationTest: (text) => ifKnown(readOvulationTest(text), (ovulationTest) => ({ ovulationTest })),
-  // Only our own export has a periodFlag column, and its notes are kept to the letter.
-  note: (text, row) => ({
-    note: checkNote(row.periodFlag ? cellToNote(text) : text.trim().replace(/\r\n?/g, '\n')),
-  }),
-  notePrivate: (text) => ifTicked(text, { notePrivate: true }),
-  excludeCycle: (text) => ifTicked(text, { excludeCycle: true }),
-  longCycleKept: (text) => ifTicked(text, { longCycleKept: true }),
-};
+/** "Start date" over a row for each day is that row's day, and "End date" beside it says nothing. */
+function withStartAsDay(roles, table) {
+  const start = roles.indexOf('start');
+  const isDaily =
+    start >= 0 &&
+    !roles.some((role) => ['date', 'dayOfMonth', 'length'].includes(role)) &&
+    roles.some((role) => DAILY_ROLES.includes(role)) &&
+    (roles.includes('temperature') || holdsCloseDays(table, start));
+  return isDaily ? roles.with(start, 'date').map((role) => (role === 'end' ? null : role)) : roles;
+}
+
+/** A role, or null, for each column. */
+export function guessRoles(table) {
+  let roles = table.names.map((name, at) => {
+    const role = roleOfName(name) ?? null;
+    // "Period" may head the days of her periods.
+    return role === 'period' && holdsMostly(table, at, looksLikeDay) ? null : role;
+  });
+  const startsAreDays = holdsMostly(table, roles.indexOf('start'), looksLikeDay);
+  roles = withDateColumns(roles, table, startsAreDays ? ['start'] : []);
+  const temperature = roles.findIndex((role, at) => !role && holdsMostly(table, at, isTemperature));
+  if (temperature >= 0 && !roles.includes('temperature')) roles[temperature] = 'temperature';
+  // A list of dates and nothing else can only be the days on which she bled.
+  const date = roles.indexOf('date');
+  const isEmpty = (name, at) => at === date || (name === '' && sampleOf(table, at).length === 0);
+  return date >= 0 && table.names.every(isEmpty)
+    ? roles.with(date, 'bleedingDay')
+    : withStartAsDay(roles, table);
+}

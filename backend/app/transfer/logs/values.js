@@ -1,41 +1,21 @@
 /** Reads single values as other apps write them and people type them, in English or Japanese. */
-import { KINDS } from '@couple-wallet/core/records/kinds';
-import { schemasOf } from '@couple-wallet/core/records/schemas';
 import { parseTemperature } from '@couple-wallet/core/cycle/temperature';
 import { checkInput } from '@couple-wallet/core/fields';
-import { foldForSearch } from '@couple-wallet/core/text';
+import { KINDS } from '@couple-wallet/core/records/kinds';
+import { schemasOf } from '@couple-wallet/core/records/schemas';
 import { Skip, quote } from '../refusals.js';
+import { vocabulary } from '../sheets/words.js';
 
-const LONGEST_WORD = 200;
+const LOG_FIELDS = schemasOf(KINDS.logs).whole.shape;
 const LOWEST_FAHRENHEIT = 90;
-
-/** A word without its case, width, spaces or punctuation: 'Very_Heavy' is 'veryheavy'. */
-export const fold = (word) =>
-  foldForSearch(String(word).slice(0, LONGEST_WORD)).replace(/[\s\p{P}\p{Cf}]/gu, '');
-
-/** Makes a look-up from `[meaning, 'its words']` pairs. An unknown word gives undefined. */
-export function vocabulary(pairs) {
-  const meanings = new Map(
-    pairs.flatMap(([meaning, words]) => words.split(' ').map((word) => [fold(word), meaning])),
-  );
-  // Spreadsheets may write a whole number as 2.0.
-  return (word) => meanings.get(/^\s*\d+[.,]\d+\s*$/.test(word) ? wholePart(word) : fold(word));
-}
-
-const wholePart = (number) => /^\s*(\d+)[.,]0+\s*$/.exec(number)?.[1];
-
-export const readYesOrNo = vocabulary([
-  [true, 'true yes y 1 x o ○ 〇 ◯ ● ◎ ✓ ✔ はい あり 有 有り'],
-  [false, 'false no n 0 none × いいえ なし 無 無し'],
-]);
 
 /** 'spotting' or one of a log's flows. The numbers are drip's, but for its 0. */
 export const readFlow = vocabulary([
   ['none', 'none no false 0 なし 無 無し'],
-  ['spotting', 'spotting spot 不正出血 少量出血 微量'],
-  ['light', 'light low l 1 少 少ない 少なめ 少量 軽い'],
-  ['medium', 'medium med moderate normal m 2 中 普通 ふつう 並 中量'],
-  ['heavy', 'heavy veryheavy high h 3 多 多い 多め 多量 とても多い 重い'],
+  ['spotting', 'spotting spot 不正出血 少量出血 微量 ± △ ▲'],
+  ['light', 'light low l 1 + 少 少ない 少なめ 少量 軽い'],
+  ['medium', 'medium med moderate normal m 2 ++ 中 普通 ふつう 並 中量'],
+  ['heavy', 'heavy veryheavy high h 3 +++ ++++ 多 多い 多め 多量 とても多い 重い'],
 ]);
 
 export const readSymptom = vocabulary([
@@ -59,8 +39,8 @@ export const readMood = vocabulary([
 ]);
 
 export const readOvulationTest = vocabulary([
-  ['positive', 'positive pos peak luteinizinghormonesurge + 陽性'],
-  ['negative', 'negative neg estrogensurge 陰性'],
+  ['positive', 'positive pos peak luteinizinghormonesurge ovulationpositive + ++ +++ 陽性'],
+  ['negative', 'negative neg estrogensurge ovulationnegative 陰性'],
 ]);
 
 /** What a flow says about a day. Spotting and excluded bleeding make no period. */
@@ -69,25 +49,40 @@ export function flowFacts(flow, { excluded = false } = {}) {
   return flow === 'none' ? {} : { flow, bleeding: excluded ? undefined : true };
 }
 
-/** What words for pains and feelings say about a day. Those that a log cannot hold are dropped. */
-export const feelingFacts = (words) => ({
-  symptoms: words.map(readSymptom).filter(Boolean),
-  moods: words.map(readMood).filter(Boolean),
-});
+/** An app's code as a name: 'mood_swings' and 'MoodSwings' are 'mood swings'. */
+export const nameOfCode = (code) =>
+  String(code)
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .replace(/[_\s]+/g, ' ')
+    .trim()
+    .toLowerCase();
+
+/** What words for pains and feelings say about a day. Any other word may become a sign of her own. */
+export function feelingFacts(words) {
+  // A number is a mood only in a column of moods.
+  const moodOf = (word) => (/\p{L}/u.test(word) ? readMood(word) : undefined);
+  return {
+    symptoms: words.map(readSymptom).filter(Boolean),
+    moods: words.map(moodOf).filter(Boolean),
+    signNames: words.filter((word) => word !== '' && !readSymptom(word) && !moodOf(word)),
+  };
+}
 
 /** A temperature in °C. No living reading fits both scales, so the number tells which it is in. */
 export function readCelsius(value) {
-  const typed = String(value).normalize('NFKC').trim();
+  const typed = String(value)
+    .normalize('NFKC')
+    .trim()
+    .replace(/^(\d+)\s*度\s*(\d+)\s*(?:分\s*(?:(\d)\s*厘?)?)?$/, '$1.$2$3');
   const number = parseTemperature(typed.replace(/(°?[cf]|度|°)$/i, ''));
   const celsius = number >= LOWEST_FAHRENHEIT ? (number - 32) / 1.8 : (number ?? NaN);
-  const { value: checked } = checkInput(schemasOf(KINDS.logs).whole.shape.basalTemp, celsius);
+  const { value: checked } = checkInput(LOG_FIELDS.basalTemp, celsius);
   if (checked === undefined) throw new Skip('bad_temperature', { value: quote(value) });
   return checked;
 }
 
 /** The note, if a log can hold it. */
 export function checkNote(note) {
-  if (checkInput(schemasOf(KINDS.logs).whole.shape.note, note).problems.length > 0)
-    throw new Skip('bad_note');
+  if (checkInput(LOG_FIELDS.note, note).problems.length > 0) throw new Skip('bad_note');
   return note;
 }

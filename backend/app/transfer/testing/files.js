@@ -3,12 +3,28 @@ import { randomUUID } from 'node:crypto';
 import { closeSync, openSync, unlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { checkWrite } from '@couple-wallet/core/records/check';
+import Encoding from 'encoding-japanese';
 import { shapeOf } from '../content.js';
 import { matchEntries, planEvents } from '../events/plan.js';
 import { readEvents } from '../events/readEvents.js';
 import { readLogs } from '../logs/readLogs.js';
+import { readWallet } from '../wallet/readWallet.js';
 
 export const TODAY = '2027-06-15';
+
+export const lines = (...rows) => rows.join('\n');
+
+/** Text as Japanese Excel saves it. */
+export const inShiftJis = (text) =>
+  Buffer.from(Encoding.convert(text, { from: 'UNICODE', to: 'SJIS', type: 'array' }));
+
+/** What a reading left out, each as its place and its code. */
+export const reasonsIn = ({ skipped }) => skipped.map(({ where, code }) => `${where} ${code}`);
+
+/** Why these fields could not be stored as a new record of a kind; [] if they could. */
+export const problemsIn = (kind, fields) =>
+  checkWrite(kind, fields, { now: Date.parse(TODAY), timezone: 'UTC' }).problems;
 
 async function readWith(read, content, options) {
   const bytes = Buffer.from(content);
@@ -20,7 +36,7 @@ async function readWith(read, content, options) {
     return await read(upload, options);
   } finally {
     // A stream that fails closes its file by itself, at a time of its own.
-    if (!['zip', 'xml'].includes(upload.shape)) closeSync(upload.fd);
+    if (!['zip', 'xlsx', 'xml'].includes(upload.shape)) closeSync(upload.fd);
   }
 }
 
@@ -30,16 +46,26 @@ export const logsIn = (content, options) =>
 
 /** What the calendar reader makes of text or bytes, for a couple in Tokyo. */
 export async function eventsIn(content, options) {
-  const terms = { coupleId: 'couple', homeZone: 'Asia/Tokyo', ...options };
-  const { entries, skipped } = await readWith(readEvents, content, terms);
-  return { entries: [...entries], skipped };
+  const terms = { coupleId: 'couple', homeZone: 'Asia/Tokyo', today: TODAY, ...options };
+  const { entries, summary } = await readWith(readEvents, content, terms);
+  return { entries: [...entries], ...summary() };
 }
+
+/** What the wallet's reader makes of text or bytes, in a preview. */
+export const walletIn = (content, options) =>
+  readWith(readWallet, content, { coupleId: 'couple', today: TODAY, preview: true, ...options });
 
 /** The event records that importing a calendar would make. */
 export async function recordsIn(content) {
   const { writes } = planEvents(matchEntries((await eventsIn(content)).entries, new Map()));
   return writes.map(({ id, fields }) => ({ id, ...fields }));
 }
+
+/** Each day of a health file, with its period flag. */
+export const flagsIn = async (content, options) =>
+  (await logsIn(content, options)).logs.map(
+    ({ day, periodFlag = 'none' }) => `${day} ${periodFlag}`,
+  );
 
 /** A VEVENT with these lines. */
 export const event = (...lines) => ['BEGIN:VEVENT', ...lines, 'END:VEVENT'].join('\r\n');

@@ -1,0 +1,30 @@
+/** Turns a sheet's or a calendar's bytes into text. Only Unicode says what it is. */
+import { isUtf8 } from 'node:buffer';
+import Encoding from 'encoding-japanese';
+import { decodeBuffer } from 'encoding-sniffer';
+
+// By the detector's names, in the order in which it tries them.
+const UTF_16 = { UTF16BE: 'UTF-16BE', UTF16LE: 'UTF-16LE' };
+const JAPANESE = { EUCJP: 'EUC-JP', SJIS: 'Shift_JIS' };
+const USUAL = { unicode: 'UTF-8', japanese: 'Shift_JIS', western: 'windows-1252' };
+
+const detect = (bytes, names) => names[Encoding.detect(bytes, Object.keys(names))];
+// A byte-order mark, which fits in four bytes, overrules the name.
+const decode = (bytes, name) => decodeBuffer(bytes, { defaultEncoding: name, maxBytes: 4 });
+
+/**
+ * `{text, encoding}`. `encoding` is null for sound Unicode, and else the one of ENCODINGS that was used.
+ * @param chosen the user's choice, if any
+ * @param otherwise for text that is neither sound Unicode nor sound Japanese
+ */
+export function decodeText(bytes, chosen, otherwise) {
+  // English in UTF-16 passes for UTF-8, but has a zero in its first character.
+  const unicode = isUtf8(bytes) && bytes[0] && bytes[1] ? 'UTF-8' : detect(bytes, UTF_16);
+  if (unicode) return { text: decode(bytes, unicode), encoding: null };
+  const japanese = detect(bytes, JAPANESE);
+  const encoding = chosen ?? (japanese ? 'japanese' : otherwise);
+  return {
+    text: decode(bytes, (encoding === 'japanese' && japanese) || USUAL[encoding]),
+    encoding,
+  };
+}

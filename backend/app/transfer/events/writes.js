@@ -1,0 +1,29 @@
+/** Previews or stores a calendar's events. */
+import { readByIds } from '../../sync/reads.js';
+import { previewOrStore, refuseStrangers } from '../previewOrStore.js';
+import { describeEntry, matchEntries, planEvents, possibleIds } from './plan.js';
+
+/**
+ * Imports the events that the couple does not have yet.
+ * @param choices `{preview, pick, who, today}`
+ */
+export const importEvents = (context, asker, { batches, ...read }, { preview, pick, who, today }) =>
+  previewOrStore(context, asker, preview, async ({ reader, member, store }) => {
+    refuseStrangers(member, 'who', [who]);
+    const answer = { added: 0, unchanged: 0, ...read, ...(preview && { events: [] }) };
+    let first = 0;
+    for await (const entries of batches()) {
+      const held = await readByIds(reader, member, 'events', possibleIds(entries));
+      const matched = matchEntries(entries, held);
+      const plan = planEvents(matched, { pick, who, first });
+      await store((records) => {
+        for (const { id, fields } of plan.writes) records.save('events', id, fields);
+      });
+      first += entries.length;
+      answer.added += plan.added;
+      answer.unchanged += plan.unchanged;
+      answer.skipped.push(...plan.skipped);
+      answer.events?.push(...matched.map((entry) => describeEntry(entry, today)));
+    }
+    return answer;
+  });

@@ -1,0 +1,31 @@
+/** Lets one piece of work be both an import and its preview, so that their counts agree. */
+import { Problem } from '@couple-wallet/core/problem';
+import { followWrites, runOnRecords } from '../sync/apply.js';
+import { inTransaction } from '../sync/inTransaction.js';
+import { refuseIfCoupleChanged } from '../sync/members.js';
+import { readerOf } from '../sync/reads.js';
+
+/**
+ * Runs `work({reader, member, store})`. `store(write)` saves what `write(records)` writes, a batch at a
+ * time and all or none, under the couple's lock. In a preview it does nothing.
+ * @param asker the member as they were when the upload began
+ */
+export function previewOrStore(context, asker, preview, work) {
+  if (preview) return work({ reader: readerOf(context), member: asker, store: async () => {} });
+  return inTransaction(context, { userId: asker.user.id }, (transaction, member) => {
+    refuseIfCoupleChanged(member, { coupleId: asker.coupleId ?? 'none' });
+    async function store(write) {
+      await runOnRecords(transaction, member, write);
+      await followWrites(transaction, member);
+      await transaction.unload();
+    }
+    return work({ reader: readerOf(context, transaction.tx), member, store });
+  });
+}
+
+/** Refuses a choice that names someone outside the couple. */
+export function refuseStrangers({ couple }, field, ids) {
+  if (ids.some((id) => id && !couple.memberIds.includes(id))) {
+    throw new Problem('unknown_reference', `${field} is not a member of this couple`, { field });
+  }
+}

@@ -1,0 +1,77 @@
+/** Gives the day in each of a sheet's date cells, asking for what the sheet leaves open. */
+import { daysBetween, isDay, yearOf } from '@couple-wallet/core/days';
+import { Skip, quote, refusal } from '../refusals.js';
+import { findDayOrder, namesADay, readingsOf } from './days.js';
+
+const MOST_DATE_CELLS = 60_000;
+const HALF_A_YEAR = 183;
+// Rows may be this far out of order without the year having turned.
+const MOST_DAYS_OUT_OF_ORDER = 31;
+
+const inYear = (year, day) => `${year}${day.slice(4)}`;
+
+/** The day with this month and date that lies within half a year of another. */
+const nearest = (day, to) =>
+  [0, 1, -1]
+    .map((years) => inYear(yearOf(to) + years, day))
+    .find((candidate) => Math.abs(daysBetween(to, candidate)) <= HALF_A_YEAR);
+
+/**
+ * The first day of each row, by row. The year turns where the dates wrap round.
+ * @param firsts each row's first date, as `{row, day, yearless}`
+ * @param year of the first row, if its date has none
+ */
+function daysByRow(firsts, year) {
+  const steps = firsts
+    .slice(1)
+    .map(({ day }, at) => Math.sign(daysBetween(firsts[at].day, nearest(day, firsts[at].day))));
+  const direction = steps.reduce((sum, step) => sum + step, 0) < 0 ? -1 : 1;
+  const days = new Map();
+  let last;
+  for (const { row, day, yearless } of firsts) {
+    const sameYear = inYear(last ? yearOf(last) : year, day);
+    const turns = last && daysBetween(last, sameYear) * direction < -MOST_DAYS_OUT_OF_ORDER;
+    if (!yearless) last = day;
+    else last = turns ? inYear(yearOf(last) + direction, day) : sameYear;
+    days.set(row, last);
+  }
+  return days;
+}
+
+/**
+ * Makes `dayOf(text, row)`, which gives the day in a date cell or throws a Skip. It refuses the sheet
+ * with `day_year` or `day_order` while the year or the order of its dates is unknown.
+ * @param roles those of the columns that hold dates
+ */
+export function makeDayReader(sheet, roles, { order, year, today }) {
+  const cells = new Map();
+  const firstCells = [];
+  sheet.eachRow(({ row, texts }) => {
+    let first;
+    for (const text of roles.map((role) => texts[role]).filter(Boolean)) {
+      if (!cells.has(text)) cells.set(text, { row, text, days: readingsOf(text) });
+      if (namesADay(cells.get(text).days)) first ??= cells.get(text);
+    }
+    if (first) firstCells.push([row, first]);
+    if (cells.size > MOST_DATE_CELLS) throw refusal('file_too_long', { max: MOST_DATE_CELLS });
+  });
+  const [firstRow, firstCell] = firstCells[0] ?? [];
+  if (firstCell?.days.yearless && !year) {
+    throw refusal('day_year', { row: firstRow, value: quote(firstCell.text.trim()) });
+  }
+  const dayOrder = order ?? findDayOrder([...cells.values()], today);
+  const readFirsts = () =>
+    firstCells
+      .map(([row, { days }]) => ({ row, day: days[dayOrder], yearless: days.yearless }))
+      .filter(({ day }) => day);
+  let rowDays;
+
+  return function dayOf(text, row) {
+    if (text === undefined) throw new Skip('no_day');
+    const { [dayOrder]: read, yearless } = cells.get(text)?.days ?? {};
+    if (read && yearless) rowDays ??= daysByRow(readFirsts(), year ?? yearOf(today));
+    const day = read && yearless ? nearest(read, rowDays.get(row) ?? today) : read;
+    if (!isDay(day)) throw new Skip('bad_day', { value: quote(text.trim()) });
+    return day;
+  };
+}
