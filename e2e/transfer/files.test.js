@@ -9,7 +9,8 @@ import {
   calendar,
   event,
 } from '../../backend/app/transfer/testing/files.js';
-import { press } from '../testing/steps.js';
+import { moneyForward } from '../../backend/app/transfer/testing/walletFiles.js';
+import { choose, pick, press } from '../testing/steps.js';
 import { startWorld } from '../testing/world.js';
 
 let world;
@@ -53,8 +54,8 @@ test('a spreadsheet is asked about, previewed, and imported for her eyes only', 
   const { page, openTab, press, chooseFile, sees, checkAccess } = await openAs(t, a);
   await openTab('Health');
   await press('Import from another app');
-  await chooseFile('bank.csv', 'Date,Amount\n2027-01-01,500');
-  await sees('No header was found. Name the columns, like Date and Flow, or Period start.');
+  await chooseFile('old.xls', Buffer.from('d0cf11e0a1b11ae1', 'hex'));
+  await sees('This kind of workbook cannot be read. Save it as .xlsx or CSV, and choose that.');
   await checkAccess();
 
   await chooseFile(
@@ -78,6 +79,85 @@ test('a spreadsheet is asked about, previewed, and imported for her eyes only', 
     .waitFor();
   assert.deepEqual(await daysOf(a), ['2027-01-07', '2027-02-04', '2027-03-04']);
   assert.deepEqual(await daysOf(b), []);
+});
+
+test('a sheet in another language and encoding is explained once, and then remembered', async (t) => {
+  const { a } = await trackerCouple();
+  const phone = await openAs(t, a);
+  const { openTab, press, chooseFile, sees, checkAccess } = phone;
+  const sheet = (day) =>
+    Buffer.from(`Tag;Blutung;Zeichen;Text\n${day};stark;Akne;didn\x92t sleep`, 'latin1');
+  await openTab('Health');
+  await press('Import from another app');
+  await chooseFile('log.csv', sheet('13.1.2027'));
+  await sees('didn稚 sleep');
+  await checkAccess();
+  await choose(phone, 'Western');
+  await sees('didn’t sleep');
+  await pick(phone, 'Text', 'Note');
+  await sees('1 new day');
+  await pick(phone, 'Zeichen', 'Symptoms');
+  await pick(phone, 'Blutung', 'Flow');
+  await pick(phone, '“stark” in Blutung means', 'Heavy flow');
+  await sees('Latest starts: Jan 13, 2027');
+  await checkAccess();
+  await press('Import 1 day');
+  await press('Done');
+
+  await press('Import from another app');
+  await chooseFile('next.csv', sheet('14.2.2027'));
+  await sees('Latest starts: Feb 14, 2027');
+  await press('Import 1 day');
+  await sees('1 day imported');
+  const [{ id, name }] = (await a.get('/signs')).items;
+  const logs = (await a.get('/logs')).items.map(({ flow, signs, note }) => [flow, signs, note]);
+  assert.deepEqual([name, ...logs], ['Akne', ...logs.map(() => ['heavy', [id], 'didn’t sleep'])]);
+});
+
+test('spending is ticked, filed and imported with the balance kept, and undone offline', async (t) => {
+  const { a, b } = await world.linkCouple();
+  const phone = await openAs(t, a, { installed: true });
+  const { page, openTab, press, chooseFile, sees, checkAccess, goOffline, goOnline } = phone;
+  const file = moneyForward(
+    ['2027-03-02', 'Market', -1200, '食費'],
+    ['2027-03-01', 'My haircut', -4000, '美容'],
+    ['2027-02-11', 'Vet', -8000, 'ペット'],
+    ['2027-02-10', 'Salary', 250000, '収入'],
+  );
+  await openTab('Wallet');
+  await press('More');
+  await press('Import from a file');
+  await chooseFile('mf.csv', file);
+  await sees('¥13,200');
+  await sees('Row 5: It is income.');
+  await checkAccess();
+  await choose(phone, 'Ben');
+  await pick(phone, 'ペット (1)', 'Other');
+  await page.getByRole('checkbox', { name: /My haircut/ }).click();
+  await press('Import 2 entries');
+  await sees('2 entries imported');
+  const spent = (await b.get('/expenses')).items.map(({ note, payerId }) => [note, payerId]);
+  assert.deepEqual(spent, [
+    ['Vet', b.id],
+    ['Market', b.id],
+  ]);
+  assert.deepEqual(
+    [(await b.get('/balance')).balance, (await b.get('/categories')).items.length],
+    [0, 6],
+  );
+
+  await goOffline();
+  await press('Undo this import');
+  await sees('Undo this import?');
+  await press('Undo this import');
+  await sees('Import undone');
+  const sent = page.waitForResponse(
+    /\/changes|\/batch/,
+    (reply) => reply.request().method() === 'POST',
+  );
+  await goOnline();
+  await sent;
+  assert.deepEqual([(await b.get('/expenses')).items, (await b.get('/deposits')).items], [[], []]);
 });
 
 test('Apple’s zip is shared if she says so, survives a lost connection, and exports offline', async (t) => {

@@ -2,5 +2,6 @@
 
 export default {
   Dates: [['dateOptions', 'Calendar options', ['dateImport', 'Import an .ics file']]],
+  Wallet: [['walletMore', /^More$/, ['walletImport', 'Import from a file']]],
   Health: [['healthImport', 'Import from another app']],
 };

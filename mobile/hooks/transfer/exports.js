@@ -43,7 +43,10 @@ export const exportLogs = () =>
   save('health-log', 'csv', async () => {
     refuseUntilComplete();
     const { writeLogCsv } = await import('@couple-wallet/core/transfer/logCsv');
-    return writeLogCsv(readRecordsBy('logs', 'userId', readAccount().user.id));
+    return writeLogCsv(
+      readRecordsBy('logs', 'userId', readAccount().user.id),
+      readRecords('signs'),
+    );
   });
 
 /** Saves all that the user may read as JSON. It needs the server. */

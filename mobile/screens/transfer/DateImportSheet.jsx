@@ -3,8 +3,7 @@ import { MOST_TEXT_BYTES } from '@couple-wallet/core/transfer/limits';
 import { useFileImport } from '@/hooks/transfer/fileImport';
 import { useText } from '@/locales';
 import { DatePreview } from './DatePreview';
-import { ChooseStep, DoneStep, NothingNewStep, ReadingStep } from './ImportSteps';
-import { SkippedList } from './SkippedList';
+import { ChooseStep, DoneStep, ReadingStep } from './ImportSteps';
 
 const SOURCES = [
   { name: 'google', icon: 'logo-google', tint: 'blue' },
@@ -24,12 +23,5 @@ export default function DateImportSheet() {
   if (flow.step === 'choose') {
     return <ChooseStep {...step} intro={t('transfer.dates.intro')} sources={SOURCES} />;
   }
-  if (flow.preview.events.some(({ status }) => status !== 'present')) {
-    return <DatePreview {...step} />;
-  }
-  return (
-    <NothingNewStep {...step}>
-      <SkippedList skipped={flow.preview.skipped} />
-    </NothingNewStep>
-  );
+  return <DatePreview {...step} />;
 }

@@ -1,73 +1,63 @@
-/** A calendar file's events, to tick those that come in. */
+/** A calendar file's events, to tick those that come in and say whose they are. */
 import { hasEnded, startOf } from '@couple-wallet/core/calendar/when';
-import { foldForSearch } from '@couple-wallet/core/text';
 import { packTicks } from '@couple-wallet/core/transfer/ticks';
-import { useCallback, useMemo, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useState } from 'react';
 import { Chip, ChipRow } from '@/components/Chip';
-import { EmptyState } from '@/components/EmptyState';
 import { Field } from '@/components/Field';
 import { Sheet } from '@/components/Sheet';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { SPACE } from '@/constants/layout';
 import { useDeviceZone, useNow } from '@/hooks/clock';
+import { offered, useTicks } from '@/hooks/transfer/ticks';
 import { useText } from '@/locales';
+import { WhoField } from '../dates/form/WhoField';
+import { EncodingChoice } from './EncodingChoice';
 import { EventChoice } from './EventChoice';
-import { ConfirmFooter } from './ImportSteps';
-import { SkippedList } from './SkippedList';
+import { ConfirmFooter, NothingNew } from './ImportSteps';
+import { LeftOut } from './LeftOut';
+import { SEARCH_FROM, TickList, matching } from './TickList';
 
-const SEARCH_FROM = 8;
-
-/** The events that are not here yet, latest first, each with its position in the file. */
-const offered = (events) =>
-  events
-    .map((event, position) => ({ ...event, position }))
-    .filter(({ status }) => status !== 'present')
-    .sort((a, b) => Number(startOf(a) < startOf(b)) - Number(startOf(a) > startOf(b)));
+const latestFirst = (a, b) => Number(startOf(a) < startOf(b)) - Number(startOf(a) > startOf(b));
 
 export function DatePreview({ title, flow }) {
   const { t } = useText();
   const zone = useDeviceZone();
   const now = useNow();
-  const { events, unchanged, skipped } = flow.preview;
-  const [ticks, setTicks] = useState(() => events.map(({ status }) => status === 'new'));
+  const { preview } = flow;
+  const { ticks, tick } = useTicks(preview.events);
+  const [who, setWho] = useState(null);
   const [search, setSearch] = useState('');
-  const all = useMemo(() => offered(events), [events]);
-  const shown = useMemo(() => {
-    const wanted = foldForSearch(search.trim());
-    return wanted
-      ? all.filter((e) => foldForSearch(`${e.title} ${e.place}`).includes(wanted))
-      : all;
-  }, [all, search]);
-
-  const toggle = useCallback(
-    (position) => setTicks((before) => before.map((on, at) => on !== (at === position))),
-    [],
-  );
-  const tickShown = (test) => {
-    const next = [...ticks];
-    for (const event of shown) next[event.position] = test(event);
-    setTicks(next);
-  };
+  const all = offered(preview.events).sort(latestFirst);
+  const shown = matching(all, search, (event) => `${event.title} ${event.place}`);
   const isUpcoming = (event) =>
     !event.cancelled && (event.repeats ? !event.repeatEnded : !hasEnded(event, now, zone));
 
   const header = (
-    <Stack gap="sm">
-      <Text variant="small" tone="muted">
-        {t('transfer.dates.tickHint')}
-        {unchanged > 0 && ` ${t('transfer.dates.present', { count: unchanged })}`}
-      </Text>
-      <SkippedList skipped={skipped.filter(({ code }) => code !== 'deleted_before')} />
-      {all.length >= SEARCH_FROM && (
-        <Field label={t('transfer.dates.search')} value={search} onChange={setSearch} />
+    <Stack>
+      {all.length === 0 ? (
+        <NothingNew preview={preview} />
+      ) : (
+        <>
+          <Text variant="small" tone="muted">
+            {t('transfer.dates.tickHint')}
+            {preview.unchanged > 0 &&
+              ` ${t('transfer.dates.present', { count: preview.unchanged })}`}
+          </Text>
+          <WhoField label={t('transfer.dates.whose')} value={who} onChange={setWho} />
+        </>
       )}
-      <ChipRow>
-        <Chip label={t('transfer.dates.tickAll')} onPress={() => tickShown(() => true)} />
-        <Chip label={t('transfer.dates.tickUpcoming')} onPress={() => tickShown(isUpcoming)} />
-        <Chip label={t('transfer.dates.tickNone')} onPress={() => tickShown(() => false)} />
-      </ChipRow>
+      <EncodingChoice flow={flow} />
+      <LeftOut preview={preview} except={['deleted_before']} />
+      {all.length >= SEARCH_FROM && (
+        <Field label={t('transfer.search')} value={search} onChange={setSearch} />
+      )}
+      {all.length > 0 && (
+        <ChipRow>
+          <Chip label={t('transfer.tickAll')} onPress={() => tick(shown, () => true)} />
+          <Chip label={t('transfer.dates.tickUpcoming')} onPress={() => tick(shown, isUpcoming)} />
+          <Chip label={t('transfer.tickNone')} onPress={() => tick(shown, () => false)} />
+        </ChipRow>
+      )}
     </Stack>
   );
   const count = ticks.filter(Boolean).length;
@@ -75,28 +65,28 @@ export function DatePreview({ title, flow }) {
     <ConfirmFooter
       flow={flow}
       label={t('transfer.dates.confirm', { count })}
+      isEmpty={all.length === 0}
       disabled={count === 0}
-      onConfirm={() => flow.confirm({ pick: packTicks(ticks) })}
+      onConfirm={() => flow.confirm({ pick: packTicks(ticks), who })}
     />
   );
   return (
     <Sheet title={title} footer={footer} scroll={false}>
-      <FlatList
+      <TickList
         data={shown}
         extraData={ticks}
+        searched={all.length > 0}
         keyExtractor={({ position }) => String(position)}
         renderItem={({ item }) => (
-          <EventChoice event={item} zone={zone} ticked={ticks[item.position]} onToggle={toggle} />
+          <EventChoice
+            event={item}
+            zone={zone}
+            ticked={ticks[item.position]}
+            onToggle={() => tick([item], () => !ticks[item.position])}
+          />
         )}
         ListHeaderComponent={header}
-        ListEmptyComponent={<EmptyState text={t('transfer.dates.noMatch')} />}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
       />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACE.xl, paddingBottom: SPACE.lg, gap: SPACE.sm },
-});

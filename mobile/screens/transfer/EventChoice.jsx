@@ -1,19 +1,18 @@
 /** One event of a calendar file, with its tick. */
 import { spanOf } from '@couple-wallet/core/calendar/when';
 import { wallClock } from '@couple-wallet/core/zones';
-import { memo } from 'react';
-import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
 import { useText } from '@/locales';
 import { joined } from '@/locales/formats';
+import { TickRow } from './TickList';
 
 function describeWhen(event, zone, { t, formatDay, formatTime }) {
-  const [first, last] = ['first', 'last'].map((end) => formatDay(spanOf(event, zone)[end], 'year'));
+  const style = event.yearless ? 'short' : 'year';
+  const [first, last] = ['first', 'last'].map((end) => formatDay(spanOf(event, zone)[end], style));
   if (event.startsAt) return `${first} ${formatTime(wallClock(event.startsAt, zone).time)}`;
   return first === last ? first : t('transfer.span', { first, last });
 }
 
-export const EventChoice = memo(function EventChoice({ event, zone, ticked, onToggle }) {
+export function EventChoice({ event, zone, ticked, onToggle }) {
   const words = useText();
   const { t } = words;
   const details = [
@@ -21,26 +20,18 @@ export const EventChoice = memo(function EventChoice({ event, zone, ticked, onTo
     event.repeats && t('transfer.dates.repeats'),
     event.place.replace(/\n/g, ' '),
   ];
-  const warnings = [
-    event.status === 'deleted' && t('transfer.dates.deletedBefore'),
+  const remarks = [
+    event.status === 'deleted' && t('transfer.deletedBefore'),
     event.cancelled && t('transfer.dates.cancelled'),
     ...event.shortened.map((field) => t(`transfer.dates.shortened.${field}`)),
-  ].filter(Boolean);
+  ];
   return (
-    <Row
-      role="checkbox"
-      aria-checked={ticked}
-      icon={ticked ? 'checkbox' : 'square-outline'}
-      tint={ticked ? 'blue' : undefined}
+    <TickRow
+      ticked={ticked}
       title={event.title}
       note={joined(...details)}
-      onPress={() => onToggle(event.position)}
-    >
-      {warnings.map((warning) => (
-        <Text key={warning} variant="caption" tone="warning">
-          {warning}
-        </Text>
-      ))}
-    </Row>
+      remarks={remarks}
+      onPress={onToggle}
+    />
   );
-});
+}

@@ -1,7 +1,7 @@
 /** What a health file would add, and the question of who may read it. */
+import { MOST_SIGNS } from '@couple-wallet/core/cycle/defaults';
 import { useState } from 'react';
-import { Card } from '@/components/Card';
-import { Notice } from '@/components/Notice';
+import { ChipGroup } from '@/components/Chip';
 import { Row } from '@/components/Row';
 import { Segmented } from '@/components/Segmented';
 import { Sheet } from '@/components/Sheet';
@@ -11,29 +11,26 @@ import { Toggle } from '@/components/Toggle';
 import { useAccount } from '@/hooks/account';
 import { useTracking } from '@/hooks/records';
 import { useText } from '@/locales';
-import { ConfirmFooter, NothingNewStep } from './ImportSteps';
-import { SkippedList } from './SkippedList';
+import { EncodingChoice } from './EncodingChoice';
+import { ConfirmFooter, FoundCard, NothingNew } from './ImportSteps';
+import { LeftOut, Warnings } from './LeftOut';
+import { SheetReading } from './SheetReading';
 
 const STARTS_SHOWN = 3;
+const SIGNS_OFFERED = 60;
 
 function Found({ preview: { source, added, unchanged, found } }) {
   const { t, formatDay } = useText();
-  const [first, last] = [found.first, found.last].map((day) => formatDay(day, 'year'));
   const latest = found.starts.slice(-STARTS_SHOWN).map((day) => formatDay(day, 'year'));
   const figure = (count) => t('transfer.figure', { number: count });
   return (
     <Stack gap="sm">
-      <Card tint="summary" style={{ gap: 0 }}>
-        <Text variant="label" center>
-          {t(`transfer.sources.${source}`)}
-        </Text>
-        <Text variant="figure" center>
-          {t('transfer.health.days', { count: added })}
-        </Text>
-        <Text variant="small" center>
-          {t('transfer.span', { first, last })}
-        </Text>
-      </Card>
+      <FoundCard
+        source={source}
+        figure={t('transfer.health.days', { count: added })}
+        first={found.first}
+        last={found.last}
+      />
       <Row
         plain
         icon="water-outline"
@@ -64,6 +61,29 @@ function Found({ preview: { source, added, unchanged, found } }) {
   );
 }
 
+/** Offers the file's unknown symptoms as signs of her own. */
+function NewSigns({ flow }) {
+  const { t } = useText();
+  const { signs, roomForSigns } = flow.preview;
+  const offered = signs.filter(({ status }) => status !== 'known').slice(0, SIGNS_OFFERED);
+  if (offered.length === 0) return null;
+  const added = offered.filter(({ status }) => status === 'added').map(({ name }) => name);
+  const chosen = Array.isArray(flow.wanted?.signs) ? flow.wanted.signs : added;
+  const isFull = chosen.length >= roomForSigns && chosen.length < offered.length;
+  return (
+    <ChipGroup
+      multiple
+      label={t('transfer.health.signs')}
+      hint={t(isFull ? 'transfer.health.signsFull' : 'transfer.health.signsHint', {
+        max: MOST_SIGNS,
+      })}
+      options={offered.map(({ name }) => ({ value: name, label: name }))}
+      value={chosen}
+      onChange={(names) => names.length <= roomForSigns && flow.revise({ signs: names })}
+    />
+  );
+}
+
 export function HealthPreview({ title, flow }) {
   const { t } = useText();
   const { user, couple, partner, linked } = useAccount();
@@ -71,43 +91,27 @@ export function HealthPreview({ title, flow }) {
   const asks = linked && user.isTracker;
   const [share, setShare] = useState(asks && historySharedWith === couple.id);
   const [restore, setRestore] = useState(false);
-  const { added, skipped, ignoredColumns, csv } = flow.preview;
-  const isCleared = ({ code }) => code === 'deleted_before';
-  const cleared = skipped.filter(isCleared).length;
-  const count = added + (restore ? cleared : 0);
-
-  const leftOut = (
-    <>
-      {ignoredColumns.length > 0 && (
-        <Notice text={t('transfer.health.ignoredColumns', { names: ignoredColumns.join(', ') })} />
-      )}
-      <SkippedList skipped={skipped.filter((item) => !isCleared(item))} />
-    </>
-  );
-  if (added + cleared === 0) {
-    return (
-      <NothingNewStep title={title} flow={flow}>
-        {leftOut}
-      </NothingNewStep>
-    );
-  }
-
-  // Apple's preview comes with its logs as CSV, so that the large file is uploaded only once.
-  const confirm = () =>
-    flow.confirm({ restore: Number(restore), ...(asks && { share: Number(share) }) }, csv);
+  const { preview } = flow;
+  const cleared = preview.skipped.filter(({ code }) => code === 'deleted_before').length;
+  const count = preview.added + (restore ? cleared : 0);
+  const isEmpty = preview.added + cleared === 0;
   const name = partner?.displayName;
   const footer = (
     <ConfirmFooter
       flow={flow}
       label={t('transfer.health.confirm', { count })}
+      isEmpty={isEmpty}
       disabled={count === 0}
-      onConfirm={confirm}
+      onConfirm={() =>
+        flow.confirm({ restore: Number(restore), share: asks ? Number(share) : null })
+      }
     />
   );
   return (
-    <Sheet title={title} footer={footer}>
-      <Found preview={flow.preview} />
-      {asks && (
+    <Sheet title={title} footer={footer} full={Boolean(flow.sheet)}>
+      <Warnings warnings={preview.warnings} />
+      {isEmpty ? <NothingNew preview={preview} /> : <Found preview={preview} />}
+      {asks && !isEmpty && (
         <Segmented
           hideLabel={false}
           label={t('transfer.health.whoReads')}
@@ -127,7 +131,10 @@ export function HealthPreview({ title, flow }) {
           onChange={setRestore}
         />
       )}
-      {leftOut}
+      <NewSigns flow={flow} />
+      <EncodingChoice flow={flow} />
+      <SheetReading sort="logs" flow={flow} folded={preview.source === 'drip'} />
+      <LeftOut preview={preview} except={['deleted_before']} />
     </Sheet>
   );
 }

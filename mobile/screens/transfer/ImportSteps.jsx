@@ -1,5 +1,6 @@
-/** What both import sheets show before and after their preview. */
+/** What every import's sheet shows before, around and after its preview. */
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { EmptyState, Loading } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -11,7 +12,7 @@ import { useSyncStatus } from '@/hooks/sync';
 import { useText } from '@/locales';
 
 /** Explains where a file comes from, and why the last one was refused. */
-export function ChooseStep({ title, intro, sources, flow }) {
+export function ChooseStep({ title, intro, sources, flow, children }) {
   const { t, problemText } = useText();
   const { offline } = useSyncStatus();
   const footer = (
@@ -33,6 +34,7 @@ export function ChooseStep({ title, intro, sources, flow }) {
           </Row>
         ))}
       </Stack>
+      {children}
     </Sheet>
   );
 }
@@ -57,38 +59,60 @@ export function ReadingStep({ title, flow }) {
   );
 }
 
-/** Under a preview: why confirming failed, and the button that confirms. */
-export function ConfirmFooter({ flow, label, disabled, onConfirm }) {
-  const { problemText } = useText();
+/** Under a preview: why confirming failed, and the button that confirms. `isEmpty` offers another file. */
+export function ConfirmFooter({ flow, label, isEmpty, disabled, onConfirm }) {
+  const { t, problemText } = useText();
+  const busy = Boolean(flow.saving || flow.wanted);
+  const isDoubted = flow.preview.warnings?.length > 0;
+  const button = isEmpty
+    ? { variant: 'secondary', label: t('transfer.chooseAnother'), onPress: flow.choose }
+    : { label: isDoubted ? t('transfer.anyway', { label }) : label, disabled, onPress: onConfirm };
   return (
     <>
       {flow.problem && <Notice tone="error" text={problemText(flow.problem)} />}
-      <Button label={label} busy={flow.saving} disabled={disabled} onPress={onConfirm} />
+      <Button busy={busy} {...button} />
     </>
   );
 }
 
-/** A preview of a file that holds nothing new; `children` say what was skipped. */
-export function NothingNewStep({ title, flow, children }) {
+/** Heads the preview of a file that holds nothing new. */
+export function NothingNew({ preview }) {
   const { t } = useText();
-  const reason = flow.preview.unchanged > 0 ? 'transfer.alreadyHere' : 'transfer.nothingFound';
-  const footer = (
-    <Button variant="secondary" label={t('transfer.chooseAnother')} onPress={flow.choose} />
-  );
+  const reason = preview.unchanged > 0 ? 'transfer.alreadyHere' : 'transfer.nothingFound';
+  return <EmptyState icon="file-tray-outline" title={t('transfer.nothingNew')} text={t(reason)} />;
+}
+
+/** Heads a preview with the file's source, its main figure and the days that it covers. */
+export function FoundCard({ source, figure, first, last, children }) {
+  const { t, formatDay } = useText();
   return (
-    <Sheet title={title} footer={footer}>
-      <EmptyState icon="file-tray-outline" title={t('transfer.nothingNew')} text={t(reason)} />
+    <Card tint="summary" style={{ gap: 0 }}>
+      <Text variant="label" center>
+        {t(`transfer.sources.${source}`)}
+      </Text>
+      <Text variant="figure" center>
+        {figure}
+      </Text>
       {children}
-    </Sheet>
+      <Text variant="small" center>
+        {t('transfer.span', { first: formatDay(first, 'year'), last: formatDay(last, 'year') })}
+      </Text>
+    </Card>
   );
 }
 
-/** Says what came in. */
-export function DoneStep({ title, headline, text }) {
+/** Says what came in. `children` are further buttons. */
+export function DoneStep({ title, headline, text, children }) {
   const { t } = useText();
   const { close } = useSheet();
+  const footer = (
+    <>
+      <Button label={t('common.done')} onPress={close} />
+      {children}
+    </>
+  );
   return (
-    <Sheet title={title} footer={<Button label={t('common.done')} onPress={close} />}>
+    <Sheet title={title} footer={footer}>
       <Stack role="status" aria-live="polite">
         <EmptyState icon="checkmark-circle" tint="green" title={headline} text={text} />
       </Stack>

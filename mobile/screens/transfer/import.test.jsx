@@ -1,4 +1,4 @@
-/** Both import sheets and the exports on a phone, against stand-ins for its file modules. */
+/** The import sheets and the exports on a phone, against stand-ins for its file modules. */
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
@@ -63,6 +63,8 @@ test('a health preview is worded in Japanese, and keeps the history private at f
     unchanged: 0,
     source: 'drip',
     ignoredColumns: [],
+    signs: [],
+    warnings: [],
     skipped: [{ place: { row: 7 }, code: 'future', params: { day: '2999-01-01' } }],
     found: { first: '2027-01-01', last: '2027-01-05', starts: ['2027-01-01'], temperatures: 0 },
   };

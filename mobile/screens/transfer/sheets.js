@@ -2,4 +2,5 @@
 export default {
   dateImport: () => import('./DateImportSheet'),
   healthImport: () => import('./HealthImportSheet'),
+  walletImport: () => import('./WalletImportSheet'),
 };
