@@ -63,7 +63,7 @@ function undoStep(records, step) {
     if (followed) records.followRevive(kind, id);
     if (!records.get(kind, id)) records.save(kind, id, {}, { opened: was });
   } else if (isLive(stored) || definition.filledPiecemeal) {
-    const present = isLive(stored) ? view : definition.defaults;
+    const present = isLive(stored) ? view : { ...became, ...definition.defaults };
     const changedSince = Object.keys(became)
       .filter((field) => !sameValue(present[field] ?? null, became[field] ?? null))
       .map((field) => stampKey(definition, field));
