@@ -1,8 +1,8 @@
 /** The repeats that the form offers, `{kind, interval, until}`, and the rules that they stand for. */
 import { addDays, dateOf, monthOf, weekdayOf } from '../days.js';
-import { familyOf, partsOf } from './occurrences.js';
+import { partsOf } from './occurrences.js';
 import { finalDayOf } from './repeat.js';
-import { WEEKDAY_CODES, endingOn, readRule, writeRule } from './rule.js';
+import { WEEKDAY_CODES, endingOn, kindOf, patternIn, readRule, writeRule } from './rule.js';
 import { ownDayOf } from './when.js';
 
 export const NO_REPEAT = { kind: 'none', interval: 1, until: null };
@@ -52,24 +52,11 @@ export function patternFor(kind, day) {
  * @param pattern parts to keep in place of the choice's own
  */
 export function ruleFor({ kind, interval, until }, times, pattern) {
-  const parts = pattern ?? patternFor(kind, ownDayOf(times));
-  // The time of day is the date's own, so parts that restate it would only go stale.
-  const { BYHOUR, BYMINUTE, BYSECOND, ...days } = parts;
-  return writeRule(endingOn({ ...days, INTERVAL: interval > 1 && interval }, until, times));
-}
-
-const KIND_SHAPES = Object.entries({
-  daily: /^FREQ=DAILY$/,
-  weekly: /^FREQ=WEEKLY(;BYDAY=\w\w)?$/,
-  monthlyByDay: /^FREQ=MONTHLY(;BYMONTHDAY=(\d+|-1|28,29(,30)?;BYSETPOS=-1))?$/,
-  monthlyByWeekday: /^FREQ=MONTHLY;BYDAY=\+?[1-4]\w\w$/,
-  monthlyByLastWeekday: /^FREQ=MONTHLY;BYDAY=-1\w\w$/,
-  yearly: /^FREQ=YEARLY(;BYMONTH=\d+(;BYMONTHDAY=(\d+|-1))?)?$/,
-});
-
-function kindOf({ FREQ, BYMONTH, BYMONTHDAY, BYDAY, BYSETPOS, BYYEARDAY, BYWEEKNO }) {
-  const shape = writeRule({ FREQ, BYMONTH, BYMONTHDAY, BYDAY, BYSETPOS, BYYEARDAY, BYWEEKNO });
-  return KIND_SHAPES.find(([, test]) => test.test(shape))?.[0] ?? 'custom';
+  const parts = patternIn({
+    ...(pattern ?? patternFor(kind, ownDayOf(times))),
+    INTERVAL: interval,
+  });
+  return writeRule(endingOn(parts, until, times));
 }
 
 /** The choice behind a series. An imported rule that the form cannot make is of kind 'custom'. */
@@ -80,7 +67,7 @@ export function choiceOf(series) {
 
 /** The same, but ending where the last part of a split series does. */
 export function familyChoiceOf(events, series) {
-  const [last = series] = partsOf(events, familyOf(series));
+  const [last = series] = partsOf(events, series);
   return { ...choiceOf(series), until: finalDayOf(last) };
 }
 

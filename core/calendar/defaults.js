@@ -14,6 +14,8 @@ export const EVENT_LIMITS = {
 /** These merge as one group, so that two edits never mix into times that neither chose. */
 export const WHEN_FIELDS = ['startsAt', 'endsAt', 'timezone', 'startDay', 'endDay', 'repeat'];
 
+export const EVENT_GROUPS = { when: WHEN_FIELDS };
+
 export const EVENT_DEFAULTS = {
   place: '',
   memo: '',
@@ -30,7 +32,11 @@ export const EVENT_DEFAULTS = {
   cancelled: false,
   rating: null,
   memory: '',
-  // An occurrence with a record of its own names its series and the day that it stands in for.
+  // Null for both partners, or the member whose own plan it is.
+  who: null,
+  tripId: null,
+  surprise: false,
+  // An occurrence with a record of its own names its series and the day on which its slot falls.
   // A series that continues another names that one, and no day.
   seriesId: null,
   occurrenceDay: null,
@@ -38,4 +44,15 @@ export const EVENT_DEFAULTS = {
   skipped: false,
   // The UID that an imported event had in its file.
   sourceUid: null,
+
+  // Only rules set the rest. slots.js explains the first two, and surprises.js the last three.
+  slotId: null,
+  slots: null,
+  // When a series' day, pattern and clock were each last chosen, since they merge one by one.
+  changedAt: null,
+  // The deleted trip that it was part of, and is part of again if that returns.
+  unlinkedFrom: null,
+  hiddenBy: null,
+  hiddenWithTrip: false,
+  revealAt: null,
 };

@@ -10,6 +10,7 @@ export function datesToRemember(events, today, zone) {
     (date) =>
       isOurs(date) &&
       !date.tripId &&
+      !date.withheld &&
       spanOf(date, zone).last === yesterday &&
       !date.rating &&
       !date.memory,

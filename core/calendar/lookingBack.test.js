@@ -1,24 +1,24 @@
 /** The agenda, past dates, search and the year's review. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { totalOf } from './edits.js';
+import { totalOf } from './costs.js';
 import { aYearAgo, datesToRemember } from './lookingBack.js';
 import { datesOfYear, reviewYear } from './review.js';
 import { lastTimeHere, searchDates, suggestPlaces, visitedPlaces } from './search.js';
-import { Ledger, TOKYO, at } from './testing/ledger.js';
+import { TestCalendar, TOKYO, at } from './testing/testCalendar.js';
 import { comingDates, nextDate, pastDates } from './timeline.js';
 
 const TODAY = '2027-05-06';
 const clock = { now: Date.parse(at(TODAY, '15:00').startsAt), zone: TOKYO, limit: 20 };
 const titles = (dates) => dates.map(({ title }) => title);
 
-function ledgerOf(...dates) {
-  const ledger = new Ledger();
-  dates.forEach(ledger.add);
-  return ledger;
+function calendarOf(...dates) {
+  const calendar = new TestCalendar();
+  dates.forEach(calendar.add);
+  return calendar;
 }
 
-const history = ledgerOf(
+const history = calendarOf(
   { title: 'Snow', place: 'ハコネ', startDay: '2026-05-06' },
   { title: 'Golden Week', place: 'Home', startDay: '2027-04-29', endDay: '2027-05-05' },
   { title: 'Onsen', place: 'はこね', memo: 'Try the ＣＡＦＥ', startDay: '2027-03-01', rating: 5 },
@@ -43,7 +43,7 @@ test('the agenda reaches any distance, and the next date is the next to begin', 
 });
 
 test('the next date can be a repeat that began long ago', () => {
-  const { events } = ledgerOf({ startDay: '2008-02-29', repeat: 'FREQ=YEARLY' });
+  const { events } = calendarOf({ startDay: '2008-02-29', repeat: 'FREQ=YEARLY' });
   assert.equal(nextDate(events, clock).startDay, '2028-02-29');
 });
 
@@ -56,7 +56,7 @@ test('search ignores case, width and the kind of kana', () => {
 });
 
 test('search shows a series once: its next occurrence, or its last if it has ended', () => {
-  const { events } = ledgerOf(
+  const { events } = calendarOf(
     { title: 'Run', startDay: '2017-01-07', repeat: 'FREQ=WEEKLY' },
     { title: 'Old run', startDay: '2020-01-04', repeat: 'FREQ=WEEKLY;COUNT=3' },
   );
@@ -75,7 +75,7 @@ test('"last time here" is the latest earlier visit that happened', () => {
   assert.equal(last(history.events, 'ハコネ', '2027-08-01').title, 'Onsen');
   assert.equal(last(history.events, 'ハコネ', '2027-02-01').title, 'Snow');
   assert.equal(last(history.events, 'Kyoto', '2027-08-01'), null);
-  const { events } = ledgerOf({ place: 'Park', startDay: '2017-01-07', repeat: 'FREQ=WEEKLY' });
+  const { events } = calendarOf({ place: 'Park', startDay: '2017-01-07', repeat: 'FREQ=WEEKLY' });
   assert.equal(last(events, 'park', '2027-08-01').startDay, '2027-05-01');
 });
 
@@ -86,11 +86,11 @@ test('Home recalls a date on the day after it ends, until it has a memory, and a
 });
 
 test('a year in review counts its ended dates and what they cost', () => {
-  const ledger = ledgerOf(...history.events);
-  ledger.spend(ledger.on('2027-03-01'), 30_000);
-  ledger.spend(ledger.on('2027-05-02'), 5001);
-  const dates = datesOfYear(ledger.events, 2027, clock);
-  const amounts = dates.map((date) => totalOf(ledger, date));
+  const calendar = calendarOf(...history.events);
+  calendar.spend(calendar.on('2027-03-01'), 30_000);
+  calendar.spend(calendar.on('2027-05-02'), 5001);
+  const dates = datesOfYear(calendar.events, 2027, clock);
+  const amounts = dates.map((date) => totalOf(calendar, date));
   const { count, total, average, months, places, best } = reviewYear(dates, amounts, 2027, TOKYO);
   assert.deepEqual([count, total, average, best.title], [3, 35_001, 17_501, 'Onsen']);
   assert.deepEqual(

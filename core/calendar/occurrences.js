@@ -1,36 +1,42 @@
 /**
  * Turns event records into what the calendar shows.
  *
- * A record with `repeat` is a series. Each of its occurrences has the id `occurrenceId(seriesId,
- * occurrenceDay)`, and is computed until a record with that `seriesId` and `occurrenceDay` stands
- * in for it. Such a record has its own times, so it outlives any change to its series.
+ * A record with `repeat` is a series. Each of its occurrences fills one slot (see slots.js), and is
+ * computed until a record for that slot stands in for it. Such a record has its own times, so it
+ * outlives any change to its series.
  * "This and the following" starts a new series whose `seriesId` names the first one; all the parts
  * share that id, so an occurrence keeps its identity across the split.
  *
  * Work is cached on the identity of the list and of its records, so neither may be mutated.
  */
 import { addDays, daysBetween, firstDayOf, lastDayOf, monthOf, monthsFrom } from '../days.js';
-import { dayInId, occurrenceId } from '../records/ids.js';
+import { dayInId } from '../records/ids.js';
 import { cached } from '../values.js';
-import { repeatDaysIn } from './repeat.js';
+import { endsBefore, repeatDaysIn } from './repeat.js';
+import {
+  dayOfSlot,
+  familyKeyIn,
+  familyKeyOf,
+  familyOf,
+  namesSlotOf,
+  slotIdOf,
+  slotIdOn,
+} from './slots.js';
 import { byStart, isIdea, ownDayOf, spanOf, startOf, timesOn, touches } from './when.js';
 
 // Two zones' calendars are never further apart than this.
 const ZONE_SLACK_DAYS = 2;
 
-/** The id that a series shares with its other parts and its occurrences. */
-export const familyOf = (series) => series.seriesId ?? series.id;
-
 const append = (lists, key, item) => cached(lists, key, () => []).push(item);
 
 function buildIndex(events) {
-  const index = { byMonth: new Map(), series: [], ideas: [], standIns: new Map() };
+  const [byMonth, standIns, parts, tripParts] = [new Map(), new Map(), new Map(), new Map()];
+  const index = { byMonth, series: [], ideas: [], standIns, parts, tripParts };
   for (const event of events) {
     if (event.repeat) index.series.push(event);
-    else if (event.seriesId) {
-      cached(index.standIns, event.seriesId, () => new Map()).set(event.occurrenceDay, event);
-    }
+    else if (slotIdOf(event)) index.standIns.set(slotIdOf(event), event);
     if (event.repeat || event.skipped) continue;
+    if (event.tripId) append(tripParts, event.tripId, event);
     if (isIdea(event)) index.ideas.push(event);
     else {
       // Filed by UTC month, which costs no zone conversion; readers allow for the difference.
@@ -41,34 +47,35 @@ function buildIndex(events) {
       }
     }
   }
-  // Where two parts of one series claim a day, the part that starts later has it.
+  // Where two parts of one series claim a slot, the part that starts later has it.
   index.series.sort(byStart('UTC')).reverse();
+  for (const series of index.series) append(index.parts, familyKeyOf(series), series);
   return index;
 }
 
 const indexes = new WeakMap();
 
-/** The records sorted by what they are: `{byMonth, series, ideas, standIns}`. */
+/** The records sorted by what they are: `{byMonth, series, ideas, standIns, parts, tripParts}`. */
 export const indexOf = (events) => cached(indexes, events, () => buildIndex(events));
 
 /** What a date starts with when it is planned afresh: no memory, and nothing ticked. */
-export const unlived = ({ checklist = [] }) => ({
+export const withoutMemories = ({ checklist = [] }) => ({
   rating: null,
   memory: '',
-  checklist: checklist.map(({ text }) => ({ text, done: false, flips: 0 })),
+  checklist: checklist.map((item) => ({ ...item, done: false, flips: 0 })),
 });
 
 /** A series' occurrence on a day. The first keeps what the date had before it began to repeat. */
-export const occurrenceOn = (series, day) => ({
-  ...series,
-  ...(day !== ownDayOf(series) && unlived(series)),
-  ...timesOn(series, day),
-  id: occurrenceId(familyOf(series), day),
-  repeat: null,
-  seriesId: familyOf(series),
-  occurrenceDay: day,
-  sourceUid: null,
-});
+export function occurrenceOn(series, day) {
+  const id = slotIdOn(series, day);
+  return {
+    ...series,
+    ...(day !== ownDayOf(series) && withoutMemories(series)),
+    ...timesOn(series, day),
+    ...{ id, slotId: id, seriesId: familyOf(series), occurrenceDay: day },
+    ...{ repeat: null, slots: null, changedAt: null, sourceUid: null },
+  };
+}
 
 const expansions = new WeakMap();
 
@@ -100,12 +107,13 @@ export function occurrencesBetween(events, from, to, zone) {
   };
   for (const month of months) byMonth.get(month)?.forEach(offer);
   for (const series of allSeries) {
+    if (endsBefore(series, months[0])) continue;
     const { length } = expansionOf(series);
     const reach = length === 0 ? earliest : addDays(earliest, -length);
-    const taken = standIns.get(familyOf(series));
     for (const month of length === 0 ? months : monthsFrom(monthOf(reach), monthOf(latest))) {
       for (const day of daysIn(series, month)) {
-        if (day >= reach && day <= latest && !taken?.has(day)) offer(computedOn(series, day));
+        const date = day >= reach && day <= latest && computedOn(series, day);
+        if (date && !standIns.has(date.id)) offer(date);
       }
     }
   }
@@ -119,37 +127,47 @@ export const occurrencesIn = (events, month, zone) =>
 /** Whether a series has an occurrence on a day in its own zone. */
 export const repeatsOn = (series, day) => daysIn(series, monthOf(day)).includes(day);
 
-/** The series that an occurrence belongs to; null for a single date, or one left behind. */
-export function seriesOf(events, { seriesId, occurrenceDay }) {
-  if (!seriesId || !occurrenceDay) return null;
-  const owns = (series) => familyOf(series) === seriesId && repeatsOn(series, occurrenceDay);
-  return indexOf(events).series.find(owns) ?? null;
+const partsUnder = (events, familyKey) => indexOf(events).parts.get(familyKey) ?? [];
+
+/** Where a slot falls now, as `{series, day}`; null if no part of its series has it. */
+export function findSlot(events, slotId) {
+  for (const series of partsUnder(events, familyKeyIn(slotId))) {
+    const day = dayOfSlot(series, slotId);
+    if (day && repeatsOn(series, day)) return { series, day };
+  }
+  return null;
 }
 
-/** Every part of a series that "this and the following" has split, the latest first. */
-export const partsOf = (events, seriesId) =>
-  indexOf(events).series.filter((series) => familyOf(series) === seriesId);
+/** The series that an occurrence belongs to; null for a single date, or one left behind. */
+export function seriesOf(events, date) {
+  const slotId = slotIdOf(date);
+  return (slotId && findSlot(events, slotId)?.series) ?? null;
+}
 
-/** Whether a date is stored, as opposed to computed from its series. */
-export const hasRecord = (events, { seriesId, occurrenceDay }) =>
-  !seriesId || Boolean(indexOf(events).standIns.get(seriesId)?.has(occurrenceDay));
+/** Every part of the series that a part or an occurrence belongs to, the latest first. */
+export const partsOf = (events, event) => partsUnder(events, familyKeyOf(event));
 
 /** The occurrence of a series on a day as it now stands: its record, or else the computed one. */
-export const currentOccurrence = (events, series, day) =>
-  indexOf(events).standIns.get(familyOf(series))?.get(day) ?? computedOn(series, day);
+export function currentOccurrence(events, series, day) {
+  const computed = computedOn(series, day);
+  return indexOf(events).standIns.get(computed.id) ?? computed;
+}
 
-/** The occurrence with this id, if a series has it and no record stands in for it; else null. */
-export function computedOccurrence(events, id) {
+/** The slot that an id means: its own, or else that of the occurrence on the day that it ends with. */
+export function slotMeantBy(events, id) {
   const day = dayInId(id);
-  const owns = (series) => occurrenceId(familyOf(series), day) === id && repeatsOn(series, day);
-  const series = day && indexOf(events).series.find(owns);
-  return series && !hasRecord(events, computedOn(series, day)) ? computedOn(series, day) : null;
+  if (!day) return null;
+  const isOnDay = (series) => !namesSlotOf(series, id) && repeatsOn(series, day);
+  const series = partsUnder(events, familyKeyIn(id)).find(isOnDay);
+  return findSlot(events, id) ?? (series ? { series, day } : null);
 }
 
 /** The date or occurrence with this id, or null. A series' own id means its first occurrence. */
 export function findOccurrence(events, id) {
   const record = events.find((event) => event.id === id);
-  if (!record) return computedOccurrence(events, id);
-  const occurrence = record.repeat ? currentOccurrence(events, record, ownDayOf(record)) : record;
-  return occurrence.skipped ? null : occurrence;
+  const slot = record
+    ? record.repeat && { series: record, day: ownDayOf(record) }
+    : slotMeantBy(events, id);
+  const date = slot ? currentOccurrence(events, slot.series, slot.day) : record;
+  return date && !date.skipped ? date : null;
 }

@@ -10,7 +10,7 @@ import { wallClock } from '../zones.js';
 import { choiceOf, repeatKindsFor, ruleFor } from './choices.js';
 import { clockFieldsOf, timesFrom } from './clockFields.js';
 import { findOccurrence } from './occurrences.js';
-import { LOS_ANGELES, Ledger, TOKYO, at } from './testing/ledger.js';
+import { LOS_ANGELES, TestCalendar, TOKYO, at } from './testing/testCalendar.js';
 import { spanOf } from './when.js';
 
 const SEEDED = { seed: 2027, numRuns: 150 };
@@ -18,13 +18,13 @@ const aDay = fc.integer({ min: 0, max: 1500 }).map((days) => addDays('2026-01-01
 const aZone = fc.constantFrom(LOS_ANGELES, 'Europe/London', 'Australia/Lord_Howe', TOKYO);
 
 function repeating(times, repeat) {
-  const ledger = new Ledger();
+  const calendar = new TestCalendar();
   const rule = typeof repeat === 'string' ? repeat : ruleFor({ interval: 1, ...repeat }, times);
-  ledger.add({ ...times, repeat: rule });
-  return ledger;
+  calendar.add({ ...times, repeat: rule });
+  return calendar;
 }
 
-const startDays = (ledger, from, to) => ledger.between(from, to).map((date) => date.startDay);
+const startDays = (calendar, from, to) => calendar.between(from, to).map((date) => date.startDay);
 
 test('a rule may pick by position within a week, and mix plain and numbered weekdays', () => {
   const days = (rule) =>
@@ -36,8 +36,8 @@ test('a rule may pick by position within a week, and mix plain and numbered week
 });
 
 test('yearly from February 29 falls on the 28th, and on the 29th in a leap year', () => {
-  const ledger = repeating({ startDay: '2028-02-29' }, { kind: 'yearly' });
-  assert.deepEqual(startDays(ledger, '2029-01-01', '2032-12-31'), [
+  const calendar = repeating({ startDay: '2028-02-29' }, { kind: 'yearly' });
+  assert.deepEqual(startDays(calendar, '2029-01-01', '2032-12-31'), [
     ...['2029-02-28', '2030-02-28', '2031-02-28'],
     '2032-02-29',
   ]);
@@ -52,8 +52,8 @@ test('monthly from a late day falls back to the end of a shorter month', () => {
 });
 
 test('a stored rule skips a month that lacks its day, as RFC 5545 says', () => {
-  const ledger = repeating({ startDay: '2027-01-31' }, 'FREQ=MONTHLY');
-  assert.deepEqual(ledger.days('2027-01-01', '2027-04-30'), ['01-31', '03-31']);
+  const calendar = repeating({ startDay: '2027-01-31' }, 'FREQ=MONTHLY');
+  assert.deepEqual(calendar.days('2027-01-01', '2027-04-30'), ['01-31', '03-31']);
 });
 
 test('monthly by weekday offers the last one where it is the last', () => {
@@ -74,8 +74,8 @@ test('22:00 to 24:00 marks that day only, and 22:00 to 01:00 marks two', () => {
 });
 
 test('Saturdays at 09:00 in Tokyo are Fridays at 17:00 in Los Angeles in May', () => {
-  const ledger = repeating(at('2017-01-07', '09:00'), { kind: 'weekly' });
-  const seen = ledger
+  const calendar = repeating(at('2017-01-07', '09:00'), { kind: 'weekly' });
+  const seen = calendar
     .between('2027-05-01', '2027-05-31', LOS_ANGELES)
     .map(({ startsAt }) => wallClock(startsAt, LOS_ANGELES));
   assert.deepEqual(
@@ -85,31 +85,31 @@ test('Saturdays at 09:00 in Tokyo are Fridays at 17:00 in Los Angeles in May', (
 });
 
 test('an all-day date is on the same days in every zone', () => {
-  const ledger = new Ledger();
-  ledger.add({ startDay: '2027-05-03', endDay: '2027-05-04' });
+  const calendar = new TestCalendar();
+  calendar.add({ startDay: '2027-05-03', endDay: '2027-05-04' });
   for (const zone of [TOKYO, LOS_ANGELES, 'Pacific/Kiritimati']) {
     const counts = ['02', '03', '04', '05'].map(
-      (date) => ledger.between(`2027-05-${date}`, `2027-05-${date}`, zone).length,
+      (date) => calendar.between(`2027-05-${date}`, `2027-05-${date}`, zone).length,
     );
     assert.deepEqual(counts, [0, 1, 1, 0]);
   }
 });
 
 test('a long date and a long occurrence show in the months that they only pass through', () => {
-  const ledger = repeating({ startDay: '2026-03-20', endDay: '2026-06-10' }, 'FREQ=YEARLY');
-  ledger.add({ startDay: '2027-02-01', endDay: '2027-08-01' });
-  assert.deepEqual(ledger.days('2027-05-05', '2027-05-05'), ['02-01', '03-20']);
+  const calendar = repeating({ startDay: '2026-03-20', endDay: '2026-06-10' }, 'FREQ=YEARLY');
+  calendar.add({ startDay: '2027-02-01', endDay: '2027-08-01' });
+  assert.deepEqual(calendar.days('2027-05-05', '2027-05-05'), ['02-01', '03-20']);
 });
 
 test('the last day of a repeat is included, in its own zone', () => {
   const choice = { kind: 'weekly', interval: 2, until: '2027-05-29' };
-  const ledger = repeating(at('2027-05-01', '23:30', LOS_ANGELES), choice);
-  assert.deepEqual(ledger.days('2027-01-01', '2027-12-31', LOS_ANGELES), [
+  const calendar = repeating(at('2027-05-01', '23:30', LOS_ANGELES), choice);
+  assert.deepEqual(calendar.days('2027-01-01', '2027-12-31', LOS_ANGELES), [
     '05-01',
     '05-15',
     '05-29',
   ]);
-  assert.deepEqual(choiceOf(ledger.events[0]), choice);
+  assert.deepEqual(choiceOf(calendar.events[0]), choice);
 });
 
 test('an occurrence is found by its derived id, and a series by its first occurrence', () => {
@@ -137,8 +137,8 @@ test('a repeat keeps its wall-clock time across clock changes', () => {
 });
 
 test('an hour that the clocks skip moves that one occurrence only', () => {
-  const ledger = repeating(at('2027-03-07', '02:30', LOS_ANGELES), { kind: 'weekly' });
-  const times = ledger
+  const calendar = repeating(at('2027-03-07', '02:30', LOS_ANGELES), { kind: 'weekly' });
+  const times = calendar
     .between('2027-03-07', '2027-03-21', LOS_ANGELES)
     .map(({ startsAt }) => wallClock(startsAt, LOS_ANGELES).time);
   assert.deepEqual(times, ['02:30', '03:30', '02:30']);
@@ -149,7 +149,12 @@ test('any range gives what rrule gives by walking from the first day', () => {
     ...['DAILY', 'DAILY;BYDAY=MO,TU,SA', 'WEEKLY', 'WEEKLY;BYDAY=SU,WE', 'WEEKLY;BYMONTH=1,7'],
     ...['WEEKLY;BYDAY=SU,TU;WKST=SU', 'MONTHLY', 'MONTHLY;BYDAY=-1FR,2MO', 'YEARLY'],
     ...['MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=-2,1', 'YEARLY;BYMONTH=3,11;BYDAY=2SU'],
-    ...['YEARLY;BYYEARDAY=100,-1', 'YEARLY;BYWEEKNO=20;BYDAY=MO', 'MONTHLY;BYMONTHDAY=13;BYDAY=FR'],
+    ...[
+      'MONTHLY;BYDAY=2SA',
+      'YEARLY;BYYEARDAY=100,-1',
+      'YEARLY;BYWEEKNO=20;BYDAY=MO',
+      'MONTHLY;BYMONTHDAY=13;BYDAY=FR',
+    ],
   );
   const anEnd = fc.constantFrom('', ';COUNT=1', ';COUNT=7', ';COUNT=90', ';UNTIL=20450101');
   const numbers = [fc.integer({ min: 1, max: 3 }), fc.nat(900)];

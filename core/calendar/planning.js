@@ -3,7 +3,7 @@ import { estimatedCycles } from '../cycle/prediction.js';
 import { addDays, daysBetween, lastDayOf, monthOf, weekdayOf } from '../days.js';
 import { sumYen } from '../money.js';
 import { dayIn } from '../zones.js';
-import { totalOf } from './edits.js';
+import { tripTotalOf } from './costs.js';
 import { isTrip } from './monthMarks.js';
 import { occurrencesBetween } from './occurrences.js';
 import { hasEnded, isOn, spanOf } from './when.js';
@@ -26,11 +26,16 @@ function sharesTime(a, b) {
   return aStart < bEnd && bStart < aEnd;
 }
 
-/** The other dates at the same time as `date`. One with no end is taken to last two hours. */
+/**
+ * The other dates at the same time as `date`, whoever's they are. One with no end is taken to last
+ * two hours. A trip and its parts do not clash.
+ */
 export function overlapsOf(events, date, zone) {
   const { first, last } = spanOf(date, zone);
+  const belongs = (other) => other.id === date.tripId || (date.id && other.tripId === date.id);
   return occurrencesBetween(events, first, last, zone).filter(
-    (other) => other.id !== date.id && takesTime(other) && sharesTime(date, other),
+    (other) =>
+      other.id !== date.id && !belongs(other) && takesTime(other) && sharesTime(date, other),
   );
 }
 
@@ -79,11 +84,13 @@ export function nearestClearWeekend(events, date, { prediction, today, zone }) {
 /** The dates with a budget that are still to come, or under way, this month. */
 export function budgetedDates(events, { now, zone }) {
   const today = dayIn(now, zone);
-  return occurrencesBetween(events, today, lastDayOf(monthOf(today)), zone).filter(
+  const dates = occurrencesBetween(events, today, lastDayOf(monthOf(today)), zone).filter(
     (date) => date.budget && isOn(date) && !hasEnded(date, now, zone),
   );
+  // A trip's budget covers its parts.
+  return dates.filter(({ tripId }) => !dates.some(({ id }) => id === tripId));
 }
 
 /** What these dates' budgets have yet to take from the wallet; what is paid has left it already. */
 export const stillToSpend = (calendar, dates) =>
-  sumYen(dates.map((date) => ({ amount: Math.max(0, date.budget - totalOf(calendar, date)) })));
+  sumYen(dates.map((date) => ({ amount: Math.max(0, date.budget - tripTotalOf(calendar, date)) })));

@@ -12,7 +12,7 @@ import {
   periodWindows,
   stillToSpend,
 } from './planning.js';
-import { Ledger, TOKYO, at } from './testing/ledger.js';
+import { TestCalendar, TOKYO, at } from './testing/testCalendar.js';
 import { milestoneOn, nextMilestone } from './together.js';
 
 const prediction = predictCycle(
@@ -21,16 +21,16 @@ const prediction = predictCycle(
 const allDay = (startDay, endDay = startDay) => ({ startDay, endDay });
 
 test('dates overlap when they share time, and not when one follows the other', () => {
-  const ledger = new Ledger();
+  const calendar = new TestCalendar();
   const endsAt = at('2027-05-08', '14:00').startsAt;
-  ledger.add({ title: 'Lunch', ...at('2027-05-08', '12:00'), endsAt });
-  ledger.add({ title: 'Off', ...allDay('2027-05-08'), cancelled: true });
-  ledger.add({ title: 'Birthday', ...allDay('2027-05-08'), anniversary: true });
-  const titles = (date) => overlapsOf(ledger.events, date, TOKYO).map(({ title }) => title);
+  calendar.add({ title: 'Lunch', ...at('2027-05-08', '12:00'), endsAt });
+  calendar.add({ title: 'Off', ...allDay('2027-05-08'), cancelled: true });
+  calendar.add({ title: 'Birthday', ...allDay('2027-05-08'), anniversary: true });
+  const titles = (date) => overlapsOf(calendar.events, date, TOKYO).map(({ title }) => title);
   assert.deepEqual(titles(at('2027-05-08', '13:30')), ['Lunch']);
   assert.deepEqual(titles(allDay('2027-05-07', '2027-05-09')), ['Lunch']);
   assert.deepEqual(titles(at('2027-05-08', '14:00')), []);
-  assert.deepEqual(titles(ledger.events[0]), []);
+  assert.deepEqual(titles(calendar.events[0]), []);
 });
 
 test('a window holds the likely range and the period, and nothing that has passed', () => {
@@ -42,35 +42,35 @@ test('a window holds the likely range and the period, and nothing that has passe
 });
 
 test('the clear weekend is the nearest that is ahead and free of the period and of trips', () => {
-  const ledger = new Ledger();
+  const calendar = new TestCalendar();
   const clearFor = (date, today = '2027-05-06') =>
-    nearestClearWeekend(ledger.events, date, { prediction, today, zone: TOKYO })?.day;
+    nearestClearWeekend(calendar.events, date, { prediction, today, zone: TOKYO })?.day;
   assert.equal(clearFor(allDay('2027-05-20')), '2027-05-15');
   assert.equal(clearFor(allDay('2027-05-20'), '2027-05-17'), '2027-05-29');
   assert.equal(clearFor(allDay('2027-05-21', '2027-05-23')), '2027-05-28');
-  ledger.add(allDay('2027-05-30', '2027-05-31'));
+  calendar.add(allDay('2027-05-30', '2027-05-31'));
   assert.equal(clearFor(allDay('2027-05-21', '2027-05-23')), '2027-05-14');
   assert.equal(clearFor(allDay('2027-05-21', '2027-06-21')), undefined);
 });
 
 test('planned dates take from the wallet only what their budgets have not yet spent', () => {
-  const ledger = new Ledger();
-  ledger.spend(ledger.add({ ...allDay('2027-05-20'), budget: 50_000 }), 30_000);
-  ledger.spend(ledger.add({ ...allDay('2027-05-21'), budget: 1000 }), 5000);
-  ledger.add({ ...allDay('2027-05-01'), budget: 2000, repeat: 'FREQ=WEEKLY' });
-  ledger.add({ ...allDay('2027-05-25'), budget: 9000, cancelled: true });
+  const calendar = new TestCalendar();
+  calendar.spend(calendar.add({ ...allDay('2027-05-20'), budget: 50_000 }), 30_000);
+  calendar.spend(calendar.add({ ...allDay('2027-05-21'), budget: 1000 }), 5000);
+  calendar.add({ ...allDay('2027-05-01'), budget: 2000, repeat: 'FREQ=WEEKLY' });
+  calendar.add({ ...allDay('2027-05-25'), budget: 9000, cancelled: true });
   const clock = { now: Date.parse('2027-05-16T00:00:00Z'), zone: TOKYO };
-  assert.equal(stillToSpend(ledger, budgetedDates(ledger.events, clock)), 24_000);
+  assert.equal(stillToSpend(calendar, budgetedDates(calendar.events, clock)), 24_000);
 });
 
 test('a trip is one bar in each week, and a late evening is dots', () => {
-  const ledger = new Ledger();
-  ledger.add(allDay('2027-05-07', '2027-05-10'));
-  ledger.add(allDay('2027-05-08', '2027-05-09'));
-  ledger.add({ ...at('2027-05-12', '22:00'), endsAt: at('2027-05-13', '01:00').startsAt });
+  const calendar = new TestCalendar();
+  calendar.add(allDay('2027-05-07', '2027-05-10'));
+  calendar.add(allDay('2027-05-08', '2027-05-09'));
+  calendar.add({ ...at('2027-05-12', '22:00'), endsAt: at('2027-05-13', '01:00').startsAt });
   const range = gridRange('2027-05', 0);
   assert.deepEqual(range, ['2027-04-25', '2027-06-05']);
-  const marks = markDays(ledger.between(...range), ...range, TOKYO);
+  const marks = markDays(calendar.between(...range), ...range, TOKYO);
   const lengths = (date) => marks.get(`2027-05-${date}`).bars.map(({ days }) => days);
   assert.deepEqual(['07', '08', '09', '10', '12'].map(lengths), [[2], [0, 1], [2, 1], [0], []]);
   assert.equal(marks.get('2027-05-13').dots.length, 1);
@@ -90,8 +90,8 @@ test('milestones are day 100 and every 500th', () => {
 });
 
 test('an anniversary counts the years since its first day', () => {
-  const ledger = new Ledger();
-  ledger.add({ ...allDay('2024-05-12'), repeat: 'FREQ=YEARLY', anniversary: true });
-  const count = (day) => anniversaryCount(ledger.events, ledger.on(day));
+  const calendar = new TestCalendar();
+  calendar.add({ ...allDay('2024-05-12'), repeat: 'FREQ=YEARLY', anniversary: true });
+  const count = (day) => anniversaryCount(calendar.events, calendar.on(day));
   assert.deepEqual(['2024-05-12', '2027-05-12'].map(count), [0, 3]);
 });

@@ -8,8 +8,15 @@
 import * as rrule from 'rrule';
 import { LAST_DAY, addDays, addMonths, daysBetween, monthOf, weekdayOf, yearOf } from '../days.js';
 import { cached } from '../values.js';
-import { WEEKDAY_CODES, checkClockParts, readRule, repeatProblem, untilDayOf } from './rule.js';
-import { ownDayOf } from './when.js';
+import {
+  WEEKDAY_CODES,
+  checkClockParts,
+  readRule,
+  repeatProblem,
+  untilDayOf,
+  writeRule,
+} from './rule.js';
+import { ownDayOf, startOf } from './when.js';
 
 // Node finds the package's CommonJS build, and Metro its ES module.
 const { RRule } = Reflect.get(rrule, 'default') ?? rrule;
@@ -21,7 +28,9 @@ const YEARS_TO_FIRST_MATCH = 40;
 const MOST_ANSWERS = 5000;
 
 const numbers = (list) => list?.split(',').map(Number);
-const monthNumber = (day) => yearOf(day) * 12 + Number(day.slice(5, 7));
+
+/** A month as a count of months, so that two can be subtracted. */
+export const monthNumber = (day) => yearOf(day) * 12 + Number(day.slice(5, 7));
 
 /** The options that pick a period's days, with what RFC 5545 takes from the first day spelt out. */
 function patternOf({ FREQ, BYDAY, BYMONTHDAY, BYYEARDAY, BYWEEKNO, BYMONTH, WKST = 'MO' }, start) {
@@ -134,6 +143,38 @@ function countThrough(month, plan) {
   }
 }
 
+// Rules with a day in every one of their periods, so that COUNT cannot outlast as many periods.
+const DAY_IN_EVERY_PERIOD =
+  /^FREQ=(DAILY|WEEKLY(;BYDAY=[A-Z,]+)?|MONTHLY(;BYDAY=(-1|[1-4])[A-Z]{2})?|YEARLY)$/;
+const MONTHS_IN_PERIOD = { DAILY: 1 / 28, WEEKLY: 1 / 4, MONTHLY: 1, YEARLY: 12 };
+// For the series' zone, and for a start that lies outside its own pattern.
+const MONTHS_OF_SLACK = 2;
+
+function monthsToEnd({ repeat, startDay, startsAt }) {
+  const start = startDay ?? startsAt;
+  const { COUNT, UNTIL, INTERVAL = 1, WKST, ...pattern } = readRule(repeat);
+  if (UNTIL) return monthNumber(`${UNTIL.slice(0, 4)}-${UNTIL.slice(4, 6)}`) - monthNumber(start);
+  const periodMonths = MONTHS_IN_PERIOD[pattern.FREQ];
+  // Some months lack the 29th, which in UTC can be the 28th or the next 1st.
+  const maySkip = periodMonths >= 1 && !pattern.BYDAY && !/^.{8}(0[2-9]|1\d|2[0-7])/.test(start);
+  const isCounted = COUNT && !maySkip && DAY_IN_EVERY_PERIOD.test(writeRule(pattern));
+  return isCounted ? Math.ceil(COUNT * INTERVAL * periodMonths) : Infinity;
+}
+
+const ends = new WeakMap();
+
+/**
+ * Whether a series is certainly over before a month. It reads only the rule's text, so that series
+ * which ended years ago cost nothing.
+ */
+export function endsBefore(series, month) {
+  const lastMonth = cached(ends, series, () => {
+    const firstEnd = series.endDay ?? series.endsAt ?? startOf(series);
+    return monthNumber(firstEnd) + monthsToEnd(series) + MONTHS_OF_SLACK;
+  });
+  return lastMonth < monthNumber(month);
+}
+
 /** The days of a month on which a series starts an occurrence. Its own first day is always one. */
 export function repeatDaysIn(series, month) {
   const plan = planOf(series);
@@ -147,24 +188,28 @@ export function repeatDaysIn(series, month) {
 /** The days of a month that fit a series' pattern, were it to have no beginning and no end. */
 export const fittingDaysIn = (series, month) => patternDaysIn(month, planOf(series));
 
+/** The first day from `earliest` on that fits a series' pattern; null if there is none in time. */
+export function firstFittingDay(series, earliest) {
+  for (let ahead = 0; ahead <= YEARS_TO_FIRST_MATCH * 12; ahead += 1) {
+    const days = fittingDaysIn(series, addMonths(monthOf(earliest), ahead));
+    const found = days.find((day) => day >= earliest);
+    if (found) return found;
+  }
+  return null;
+}
+
 /**
  * Refuses, with a Problem, a date whose `repeat` is malformed, is more frequent than daily or can
  * never occur.
  * @param event a date's times, zone and `repeat`
  */
 export function checkRepeat(event) {
-  const plan = makePlan(event);
+  const plan = planOf(event);
   checkClockParts(plan.parts, event);
   if (plan.last < plan.start) throw repeatProblem('repeat_ended', 'ends before the date starts');
-  for (
-    let ahead = 0;
-    Number(plan.parts.COUNT) !== 0 && ahead <= YEARS_TO_FIRST_MATCH * 12;
-    ahead += 1
-  ) {
-    const days = patternDaysIn(addMonths(monthOf(plan.start), ahead), plan);
-    if (days.some((day) => day >= plan.start)) return;
+  if (Number(plan.parts.COUNT) === 0 || !firstFittingDay(event, plan.start)) {
+    throw repeatProblem('repeat_never', 'can never occur');
   }
-  throw repeatProblem('repeat_never', 'can never occur');
 }
 
 /** The last day on which a series may start an occurrence, by UNTIL or COUNT; null if endless. */
@@ -172,4 +217,18 @@ export function finalDayOf(series) {
   const plan = planOf(series);
   countThrough(monthOf(LAST_DAY), plan);
   return plan.last === LAST_DAY ? null : plan.last;
+}
+
+/** The day of a series' last occurrence; null if it is endless. */
+export function lastRepeatDay(series) {
+  const final = finalDayOf(series);
+  for (
+    let month = final && monthOf(final);
+    month >= monthOf(ownDayOf(series));
+    month = addMonths(month, -1)
+  ) {
+    const last = repeatDaysIn(series, month).at(-1);
+    if (last) return last;
+  }
+  return null;
 }

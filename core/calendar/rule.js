@@ -71,6 +71,15 @@ export function readRule(text) {
   return parts;
 }
 
+/** Whether `readRule` takes a text. */
+export function isRule(text) {
+  try {
+    return Boolean(readRule(text));
+  } catch {
+    return false;
+  }
+}
+
 /** The text of a rule; parts with no value are left out. */
 export const writeRule = ({ FREQ, ...parts }) =>
   Object.entries({ FREQ, ...parts })
@@ -104,4 +113,27 @@ export function untilDayOf(parts, { startsAt, timezone }) {
 export function endingOn(parts, day, { startsAt, timezone }) {
   const until = day && startsAt ? instantAt(day, '23:59:59', timezone) : day;
   return { ...parts, COUNT: null, UNTIL: until?.replace(/[-:]|\.\d+/g, '') };
+}
+
+/**
+ * The parts of a rule that choose its days. The end is left out, and so is the time of day, which is
+ * the date's own and would only go stale.
+ */
+export function patternIn({ COUNT, UNTIL, BYHOUR, BYMINUTE, BYSECOND, INTERVAL, ...days }) {
+  return { ...days, ...(INTERVAL > 1 && { INTERVAL: String(INTERVAL) }) };
+}
+
+const KIND_SHAPES = Object.entries({
+  daily: /^FREQ=DAILY$/,
+  weekly: /^FREQ=WEEKLY(;BYDAY=\w\w)?$/,
+  monthlyByDay: /^FREQ=MONTHLY(;BYMONTHDAY=(\d+|-1|28,29(,30)?;BYSETPOS=-1))?$/,
+  monthlyByWeekday: /^FREQ=MONTHLY;BYDAY=\+?[1-4]\w\w$/,
+  monthlyByLastWeekday: /^FREQ=MONTHLY;BYDAY=-1\w\w$/,
+  yearly: /^FREQ=YEARLY(;BYMONTH=\d+(;BYMONTHDAY=(\d+|-1))?)?$/,
+});
+
+/** The form's name for a rule's pattern, or 'custom' for one that the form cannot make. */
+export function kindOf({ FREQ, BYMONTH, BYMONTHDAY, BYDAY, BYSETPOS, BYYEARDAY, BYWEEKNO }) {
+  const shape = writeRule({ FREQ, BYMONTH, BYMONTHDAY, BYDAY, BYSETPOS, BYYEARDAY, BYWEEKNO });
+  return KIND_SHAPES.find(([, test]) => test.test(shape))?.[0] ?? 'custom';
 }

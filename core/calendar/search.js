@@ -3,10 +3,11 @@ import { addDays, addMonths, monthOf } from '../days.js';
 import { foldForSearch } from '../text.js';
 import { cached } from '../values.js';
 import { dayIn } from '../zones.js';
-import { currentOccurrence, familyOf, indexOf, occurrencesBetween } from './occurrences.js';
+import { currentOccurrence, indexOf, occurrencesBetween, seriesOf } from './occurrences.js';
 import { finalDayOf, repeatDaysIn } from './repeat.js';
+import { slotIdOn } from './slots.js';
 import { MONTHS_OF_REPEATS } from './timeline.js';
-import { isIdea, isOn, ownDayOf, startOf } from './when.js';
+import { isIdea, isOn, isOurs, ownDayOf, startOf } from './when.js';
 
 const texts = new WeakMap();
 const places = new WeakMap();
@@ -14,7 +15,9 @@ const sortedLists = new WeakMap();
 
 const textOf = (event) =>
   cached(texts, event, () =>
-    foldForSearch(`${event.title}\n${event.place}\n${event.memo}\n${event.memory}`),
+    event.withheld
+      ? ''
+      : foldForSearch([event.title, event.place, event.memo, event.memory].join('\n')),
   );
 
 /** A date's place, spelt so that two spellings of one place are equal. */
@@ -47,41 +50,54 @@ function findNearestDay(series, today, isSkipped) {
   return first;
 }
 
-/** A series stands in results as its next occurrence, or as its last if it has ended. */
-function representative(events, series, today) {
-  const records = indexOf(events).standIns.get(familyOf(series));
-  const isSkipped = (day) => records?.get(day)?.skipped;
+/** A part's next occurrence, or its last if it has ended. */
+function nearestOccurrence(events, series, today) {
+  const { standIns } = indexOf(events);
+  const isSkipped = (day) => standIns.get(slotIdOn(series, day))?.skipped;
   const known = nearestDays.get(series);
-  if (known?.today !== today || known.records !== records) {
-    nearestDays.set(series, { today, records, day: findNearestDay(series, today, isSkipped) });
+  if (known?.today !== today || known.standIns !== standIns) {
+    nearestDays.set(series, { today, standIns, day: findNearestDay(series, today, isSkipped) });
   }
   return currentOccurrence(events, series, nearestDays.get(series).day);
+}
+
+/** The one occurrence that stands for some parts of a series: the next, or else the last. */
+function representative(events, parts, today) {
+  const dates = parts
+    .map((series) => nearestOccurrence(events, series, today))
+    .filter((date) => !date.skipped && !isIdea(date))
+    .sort(latestFirst);
+  return dates.findLast((date) => ownDayOf(date) >= today) ?? dates[0];
 }
 
 /** Does a search's one-time work ahead of the first keystroke. */
 export function prepareSearch(events, today) {
   storedDates(events).forEach(textOf);
-  for (const series of indexOf(events).series) representative(events, series, today);
+  for (const series of indexOf(events).series) nearestOccurrence(events, series, today);
 }
 
 /**
  * The ideas, then the dates from latest to earliest, whose title, place, memo or memory holds every
- * word of the query. Case, width and hiragana against katakana make no difference.
+ * word of the query. Case, width and hiragana against katakana make no difference. A series
+ * shows once, and beside it only those occurrences that have words of their own.
  */
 export function searchDates(events, query, { now, zone, limit }) {
   const words = foldForSearch(query).split(/\s+/).filter(Boolean);
   if (words.length === 0) return [];
   const matches = (event) => words.every((word) => textOf(event).includes(word));
-  const { series, ideas } = indexOf(events);
+  const { parts, ideas } = indexOf(events);
   const found = new Set(
-    series
-      .filter(matches)
-      .map((each) => representative(events, each, dayIn(now, zone)))
-      .filter((date) => !date.skipped && !isIdea(date)),
+    [...parts.values()].flatMap(
+      (family) => representative(events, family.filter(matches), dayIn(now, zone)) ?? [],
+    ),
   );
+  const repeatsItsSeries = (date) => {
+    const series = seriesOf(events, date);
+    return series && textOf(series) === textOf(date);
+  };
   let wanted = limit;
   for (const date of storedDates(events)) {
-    if (!matches(date)) continue;
+    if (!matches(date) || repeatsItsSeries(date)) continue;
     found.add(date);
     wanted -= 1;
     if (wanted === 0) break;
@@ -126,7 +142,7 @@ export function lastTimeHere(events, date, { now, zone }) {
   const today = dayIn(now, zone);
   const before = isIdea(date) || ownDayOf(date) > today ? today : ownDayOf(date);
   const isVisit = (other) =>
-    placeKeyOf(other) === key && isOn(other) && other.id !== date.id && ownDayOf(other) < before;
+    placeKeyOf(other) === key && isOurs(other) && other.id !== date.id && ownDayOf(other) < before;
   const stored = storedDates(events).find(isVisit);
   const series = indexOf(events).series.filter((each) => placeKeyOf(each) === key);
   if (series.length === 0) return stored ?? null;

@@ -2,7 +2,7 @@
 import { addMonths, monthOf } from '../days.js';
 import { dayIn } from '../zones.js';
 import { indexOf, occurrencesIn } from './occurrences.js';
-import { hasEnded, isOurs, ownDayOf, spanOf } from './when.js';
+import { hasEnded, isOurs, spanOf, startOf } from './when.js';
 
 /** How far ahead repeats are followed. It reaches the next February 29. */
 export const MONTHS_OF_REPEATS = 96;
@@ -10,7 +10,7 @@ export const MONTHS_OF_REPEATS = 96;
 function* walkForward(events, now, zone) {
   const { byMonth, series } = indexOf(events);
   const first = monthOf(dayIn(now, zone));
-  const starts = [first, ...series.map((each) => monthOf(ownDayOf(each)))].sort();
+  const starts = [first, ...series.map((each) => monthOf(startOf(each)))].sort();
   const reach = series.length > 0 ? addMonths(starts.at(-1), MONTHS_OF_REPEATS) : first;
   const last = addMonths([reach, ...byMonth.keys()].sort().at(-1), 1);
   for (let month = first; month <= last; month = addMonths(month, 1)) {
@@ -24,7 +24,7 @@ function* walkForward(events, now, zone) {
 function* walkBack(events, now, zone) {
   const { byMonth, series } = indexOf(events);
   const latest = monthOf(dayIn(now, zone));
-  const starts = series.map((each) => monthOf(ownDayOf(each)));
+  const starts = series.map((each) => monthOf(startOf(each)));
   const first = addMonths([latest, ...starts, ...byMonth.keys()].sort()[0], -1);
   for (let month = latest; month >= first; month = addMonths(month, -1)) {
     for (const date of occurrencesIn(events, month, zone).reverse()) {
@@ -54,9 +54,9 @@ export const pastDates = (events, { now, zone, limit }) =>
 export function nextDate(events, { now, zone }) {
   const today = dayIn(now, zone);
   const coming = comingDates(events, { now, zone, limit: 1, keep: isOurs });
-  const hasBegun = (date) => date.startsAt && !date.endsAt && Date.parse(date.startsAt) < now;
-  if (!coming[0] || !hasBegun(coming[0])) return coming[0] ?? null;
-  const keep = (date) => isOurs(date) && !hasBegun(date);
+  const isUnderWay = (date) => date.startsAt && !date.endsAt && Date.parse(date.startsAt) < now;
+  if (!coming[0] || !isUnderWay(coming[0])) return coming[0] ?? null;
+  const keep = (date) => isOurs(date) && !isUnderWay(date);
   const [later] = comingDates(events, { now, zone, limit: 1, keep });
   return later && spanOf(later, zone).first <= today ? later : coming[0];
 }

@@ -42,6 +42,10 @@ export function touches(event, from, to, zone) {
 export const hasEnded = (event, now, zone) =>
   event.endsAt ? Date.parse(event.endsAt) <= now : spanOf(event, zone).last < dayIn(now, zone);
 
+/** Whether a date has started at `now` (milliseconds). An all-day date starts with its day. */
+export const hasBegun = (event, now, zone) =>
+  event.startsAt ? Date.parse(event.startsAt) <= now : event.startDay <= dayIn(now, zone);
+
 const compareText = (a, b) => Number(a > b) - Number(a < b);
 
 /** A comparator that puts the earliest first, and all-day dates before a day's timed ones. */
@@ -56,10 +60,16 @@ function shiftInstant(instant, days, zone) {
   return instantAt(addDays(day, days), `${time}:${seconds}`, zone);
 }
 
+/** A date's times and zone. */
+export function timesOf(event) {
+  const { startsAt = null, endsAt = null, timezone = null, startDay = null, endDay = null } = event;
+  return { startsAt, endsAt, timezone, startDay, endDay };
+}
+
 /** A date's times and zone when it starts on another day, at the same wall-clock times. */
 export function timesOn(event, day) {
-  const { startsAt = null, endsAt = null, timezone = null, startDay = null, endDay = null } = event;
-  const times = { startsAt, endsAt, timezone, startDay, endDay };
+  const times = timesOf(event);
+  const { startsAt, endsAt, timezone, startDay, endDay } = times;
   const days = daysBetween(ownDayOf(event), day);
   if (days === 0) return times;
   if (startDay) return { ...times, startDay: day, endDay: addDays(endDay ?? startDay, days) };

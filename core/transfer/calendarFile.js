@@ -1,7 +1,8 @@
 /** Dates as an iCalendar file. Costs, budgets, checklists and memories stay out of it. */
 import ICAL from 'ical.js';
-import { familyOf, seriesOf } from '../calendar/occurrences.js';
+import { seriesOf } from '../calendar/occurrences.js';
 import { endingOn, readRule, untilDayOf, writeRule } from '../calendar/rule.js';
+import { familyOf } from '../calendar/slots.js';
 import { isIdea, ownDayOf, timesOn } from '../calendar/when.js';
 import { addDays, yearOf } from '../days.js';
 import { wallClock } from '../zones.js';

@@ -1,5 +1,5 @@
 /** The rules of entries that need other records: payers, categories, refunds and links to dates. */
-import { standsAsDate, storeOccurrence } from '../calendar/plainWrites.js';
+import { withDateLink } from '../calendar/dateLinks.js';
 import { Problem } from '../problem.js';
 import { isErased, isLive } from '../records/record.js';
 import { refuseImportedEdit } from '../transfer/importedEntries.js';
@@ -54,21 +54,6 @@ function withFiling(records, kind, entry, fields) {
   if (entry.unlinkedFrom) unfiled.unlinkedFrom = null;
   return unfiled;
 }
-
-function linkOf(records, expense, { before, fields }) {
-  const wasSet =
-    'dateEventId' in fields && expense.stamps.dateEventId !== before?.stamps?.dateEventId;
-  const id = expense.dateEventId ?? (wasSet ? null : expense.unlinkedFrom);
-  if (!id) return { dateEventId: null, unlinkedFrom: null };
-  storeOccurrence(records, id);
-  const date = records.find('events', id);
-  if (!date) throw unknown('dateEventId', 'a date');
-  return standsAsDate(date)
-    ? { dateEventId: id, unlinkedFrom: null }
-    : { dateEventId: null, unlinkedFrom: id };
-}
-
-const withDateLink = (records, entry, write) => ({ ...entry, ...linkOf(records, entry, write) });
 
 /** The deposit or expense to store. */
 export function checkEntry(records, kind, entry, write) {

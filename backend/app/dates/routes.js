@@ -1,4 +1,5 @@
 /** Dates: the records themselves, or their occurrences when a range of days is given. */
+import { SCOPES } from '@couple-wallet/core/calendar/dateEdits';
 import { daysBetween } from '@couple-wallet/core/days';
 import { day } from '@couple-wallet/core/fields';
 import { Problem } from '@couple-wallet/core/problem';
@@ -23,6 +24,7 @@ export async function dateRoutes(app, context) {
   const reader = readerOf(context);
   addRecordRoutes(app, context, 'events', {
     listQuery: { from: z.optional(day), to: z.optional(day) },
+    writeQuery: { scope: z.optional(z.enum(SCOPES)) },
     async list({ member, query }) {
       if (!query.from && !query.to) return undefined;
       checkRange(query);

@@ -1,18 +1,16 @@
 /** Reading the calendar: its occurrences in this device's zone, and what they cost. */
-import { costsOf, totalOf } from '@couple-wallet/core/calendar/edits';
+import { costsOf, tripTotalOf } from '@couple-wallet/core/calendar/costs';
 import { findOccurrence, occurrencesBetween } from '@couple-wallet/core/calendar/occurrences';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useDeviceZone, useNow, useToday } from '@/hooks/clock';
-import { readState, useAppState, useRecords } from '@/hooks/records';
+import { useAppState, useRecords } from '@/hooks/records';
 
 const calendarIn = ({ tables }) => ({
   events: tables.events.all(),
   expensesOf: (id) => tables.expenses.by('dateEventId', id),
+  refundsOf: (id) => tables.deposits.by('dateEventId', id),
 });
-
-/** `{events, expensesOf}`, as the calendar's rules take it, for code outside rendering. */
-export const readCalendar = () => calendarIn(readState());
 
 /** A figure, or a flat list, worked out from the calendar. It renders again only when that changes. */
 export const useFromCalendar = (select) =>
@@ -21,9 +19,9 @@ export const useFromCalendar = (select) =>
 /** A date's expenses, in no order. */
 export const useCosts = (date) => useFromCalendar((calendar) => costsOf(calendar, date));
 
-/** What a date has cost; 0 for no date. */
-export const useTotal = (date) =>
-  useFromCalendar((calendar) => (date ? totalOf(calendar, date) : 0));
+/** What a date has cost, with its parts if it is a trip; 0 for no date. */
+export const useDateTotal = (date) =>
+  useFromCalendar((calendar) => (date ? tripTotalOf(calendar, date) : 0));
 
 /** `{events, now, today, zone}`, the same object until one of them changes. */
 export function useCalendarView() {
@@ -40,5 +38,5 @@ export function useOccurrences(from, to) {
 /** The date or occurrence with this id, or null. */
 export function useDate(id) {
   const events = useRecords('events');
-  return useMemo(() => findOccurrence(events, id), [events, id]);
+  return useMemo(() => (id ? findOccurrence(events, id) : null), [events, id]);
 }

@@ -14,12 +14,12 @@ export const linkedDateOf = ({ dateEventId }) => {
   return date?.skipped ? undefined : date;
 };
 
-/** The months to look in: the date's own, then back from its end, or from today if it is ahead. */
+/** The months to look in: from `count` before the date, or before today if it is ahead, to its end. */
 function monthsFor({ first, last }, today, count) {
-  const own = monthsFrom(monthOf(first), monthOf(last));
-  const latest = addMonths(monthOf(first < today ? first : today), 1);
-  const earlier = Array.from({ length: count + 1 }, (_, back) => addMonths(latest, -back));
-  return [...new Set([...own, ...earlier])];
+  const earliest = addMonths(monthOf(first < today ? first : today), -count);
+  const latest = addMonths(monthOf(last), 1);
+  // No expense lies more than a year ahead.
+  return monthsFrom(earliest, [latest, addMonths(monthOf(today), 12)].sort()[0]);
 }
 
 /**

@@ -1,67 +1,123 @@
-/** Changing dates: asks how much of a series is meant, then carries out the calendar's plan. */
-import { editOne, inverseOf, relink, removeOne } from '@couple-wallet/core/calendar/edits';
-import { hasRecord, seriesOf } from '@couple-wallet/core/calendar/occurrences';
-import { editMany, removeMany, scopesFor } from '@couple-wallet/core/calendar/seriesEdits';
-import { readRecord } from '@/hooks/records';
+/** Changing dates: asks how much of a series or a trip is meant, then queues one named change. */
+import { scopesFor } from '@couple-wallet/core/calendar/series/scopes';
+import { seenOf } from '@couple-wallet/core/calendar/series/timing';
+import { partsOfTrip } from '@couple-wallet/core/calendar/trips';
+import { isIdea } from '@couple-wallet/core/calendar/when';
+import { readRecords } from '@/hooks/records';
 import { confirm } from '@/hooks/sheets';
-import { showProblem, showUndo } from '@/hooks/toasts';
-import { deleteRecord, saveOrThrow } from '@/hooks/writes';
-import { t } from '@/locales';
-import { readCalendar } from './calendar';
+import { showUndo, tellIfRefused } from '@/hooks/toasts';
+import { makeChange, previewChange } from '@/hooks/writes';
+import { getText } from '@/locales';
 
-/** Carries out a plan and resolves to the function that undoes it. Both throw a Problem. */
-export async function carryOut({ saves, deletes }) {
-  const inverse = inverseOf(saves, readRecord);
-  await saveOrThrow(saves);
-  const restores = await Promise.all(deletes.map((id) => deleteRecord('events', id)));
-  return async () => {
-    await Promise.all(restores.map((restore) => restore()));
-    await saveOrThrow(inverse);
+const CANCELLED = { cancelled: true };
+
+/** What the user now sees of a date, which goes with an edit so that only the difference is applied. */
+export const readSeen = (date) => seenOf(readRecords('events'), date);
+
+function removalText(scope, { count, through }) {
+  const { t, formatDay } = getText();
+  const words = {
+    count,
+    scope: t(`dates.scopes.${scope}`),
+    day: through && formatDay(through, 'year'),
   };
+  return t(through ? 'dates.removesEndless' : 'dates.removes', words);
 }
 
-/** Carries out a plan outside a form, and says how it went. With `doneText` it offers Undo. */
-export async function carryOutAndTell(plan, doneText) {
-  try {
-    const undo = await carryOut(plan);
-    if (doneText) showUndo(doneText, undo);
-  } catch (problem) {
-    showProblem(problem);
-  }
-}
-
-async function chooseScope(date, change, title, variant) {
-  const scopes = scopesFor(readCalendar().events, date, change);
-  if (scopes.length === 1) return scopes[0];
+/**
+ * Resolves to `{scope}`, `{problems}` or CANCELLED. The question says how many dates each answer
+ * removes, and is asked even with one answer if that removes any.
+ * @param mayRemove whether the change can take occurrences away
+ */
+async function chooseScope({ name, args, scopes, mayRemove, title, variant }) {
+  const tried = mayRemove ? scopes : scopes.slice(0, 1);
+  const previews = await Promise.all(tried.map((scope) => previewChange(name, { ...args, scope })));
+  const refused = previews.find(({ problems }) => problems.length > 0);
+  if (refused) return refused;
+  const removals = previews.flatMap(({ result: { removed } }, at) =>
+    removed?.count > 0 ? removalText(scopes[at], removed) : [],
+  );
+  if (scopes.length === 1 && removals.length === 0) return { scope: scopes[0] };
+  const { t } = getText();
   const choices = scopes.map((value) => ({ value, variant, label: t(`dates.scopes.${value}`) }));
-  const scope = await confirm({ title, choices });
-  // The partner can delete the series while the question is open.
-  return scope && !seriesOf(readCalendar().events, date) ? 'one' : scope;
+  const scope = await confirm({ title: t(title), text: removals.join('\n'), choices });
+  return scope ? { scope } : CANCELLED;
 }
 
-/** The plan for a change to this date alone. It brings back one that was deleted meanwhile. */
-export function planEdit(date, change) {
-  const calendar = readCalendar();
-  const plan = editOne(calendar, date, change);
-  if (!hasRecord(calendar.events, date)) return plan;
-  const saves = plan.saves.map((save) => (save.id === date.id ? { ...save, opened: date } : save));
-  return { ...plan, saves };
+/** Resolves to `{withParts}` for a date that moves to another day, or to CANCELLED. */
+async function askAboutParts(date) {
+  const count = partsOfTrip(readRecords('events'), date.id).filter((part) => !isIdea(part)).length;
+  if (count === 0 || isIdea(date)) return {};
+  const { t } = getText();
+  const answer = await confirm({
+    title: t('dates.trip.moveQuestion', { count }),
+    choices: [
+      { value: 'all', label: t('dates.trip.moveAll', { count }), variant: 'primary' },
+      { value: 'trip', label: t('dates.trip.moveAlone') },
+    ],
+  });
+  return answer ? { withParts: answer === 'all' } : CANCELLED;
 }
 
-/** The plan for a change, asking which occurrences it is for. Null if the user backs out. */
-export async function askAndPlanEdit(date, change) {
-  const scope = await chooseScope(date, change, t('dates.editRepeating'));
-  if (!scope) return null;
-  return scope === 'one' ? planEdit(date, change) : editMany(readCalendar(), date, change, scope);
+/** Edits this date alone. Resolves to what `makeChange` does. */
+export const editOne = (date, fields, options) =>
+  makeChange(
+    'editDate',
+    { id: date.id, fields, seen: readSeen(date), ...options },
+    { opened: date },
+  );
+
+/** Moves this date alone, and a trip's parts if the user wants. Resolves as `editOne`, or to CANCELLED. */
+export async function askAndMove(date, times) {
+  const answer = await askAboutParts(date);
+  return answer.cancelled ? answer : editOne(date, times, answer);
 }
 
-/** The plan for a delete, asking which occurrences it is for. Null if the user backs out. */
-export async function askAndPlanDelete(date) {
-  const scope = await chooseScope(date, {}, t('dates.deleteRepeating'), 'danger');
-  if (!scope) return null;
-  const calendar = readCalendar();
-  return scope === 'one' ? removeOne(calendar, date) : removeMany(calendar, date, scope);
+/**
+ * Saves a form's edit, asking which occurrences it is for. Resolves as `askAndMove`.
+ * @param edit `{fields, seen, movesDay}`, with `seen` from when the form opened
+ */
+export async function askAndEdit(date, { fields, seen, movesDay }) {
+  const args = { id: date.id, fields, seen };
+  const chosen = await chooseScope({
+    ...{ name: 'editDate', args, title: 'dates.editRepeating' },
+    scopes: scopesFor(readRecords('events'), date, { fields, movesDay }),
+    mayRemove: 'repeat' in fields,
+  });
+  if (!chosen.scope) return chosen;
+  const parts = movesDay && chosen.scope === 'one' ? await askAboutParts(date) : {};
+  if (parts.cancelled) return parts;
+  const done = await makeChange('editDate', { ...args, ...chosen, ...parts }, { opened: date });
+  if (done.result?.removed?.count > 0) showUndo(getText().t('dates.seriesChanged'), done.undo);
+  return done;
 }
 
-/** Links some expenses to a date and unlinks others. */
-export const saveLinks = (date, links) => carryOut(relink(readCalendar(), date, links));
+/** Deletes a date, asking which occurrences are meant. Resolves as `askAndMove`. */
+export async function askAndDelete(date, onChosen) {
+  const args = { id: date.id };
+  const chosen = await chooseScope({
+    ...{ name: 'deleteDate', args, title: 'dates.deleteRepeating', variant: 'danger' },
+    scopes: scopesFor(readRecords('events'), date),
+    mayRemove: true,
+  });
+  if (!chosen.scope) return chosen;
+  onChosen();
+  return makeChange('deleteDate', { ...args, ...chosen }, { opened: date });
+}
+
+/** Says how a change outside a form went. With `doneText` it offers Undo. */
+export async function tellOutcome(change, doneText) {
+  const outcome = await change;
+  if (!outcome.cancelled && tellIfRefused(outcome) && doneText) showUndo(doneText, outcome.undo);
+}
+
+/** Ticks or unticks one item of a date's checklist. */
+export const tickItem = (date, itemId, done) =>
+  tellOutcome(makeChange('tickItem', { id: date.id, itemId, done }));
+
+/** Links the expenses with the ids `link` to a date, and unlinks those of `unlink`. */
+export const linkExpenses = (date, ids) => makeChange('linkExpenses', { id: date.id, ...ids });
+
+/** Makes an all-day date with this expense as its cost. The result is the date's id. */
+export const makeDateFrom = (expense, title) =>
+  makeChange('dateFromExpense', { expenseId: expense.id, title });

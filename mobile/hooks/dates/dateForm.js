@@ -1,18 +1,26 @@
-/** The form that adds or edits a date, an occurrence or an idea. */
-import { counted } from '@couple-wallet/core/calendar/checklist';
-import { NO_REPEAT, familyChoiceOf } from '@couple-wallet/core/calendar/choices';
+/** How a date's record and its form's values stand for each other, as `useRecordForm` needs to know. */
+import { NO_REPEAT, choiceOf, ruleFor } from '@couple-wallet/core/calendar/choices';
 import { clockFieldsOf, timesFrom } from '@couple-wallet/core/calendar/clockFields';
-import { EVENT_DEFAULTS } from '@couple-wallet/core/calendar/defaults';
-import { addDate } from '@couple-wallet/core/calendar/edits';
 import { findOccurrence, seriesOf } from '@couple-wallet/core/calendar/occurrences';
+import { patternOf } from '@couple-wallet/core/calendar/series/timing';
+import { isIdea, ownDayOf } from '@couple-wallet/core/calendar/when';
 import { addDays, daysBetween } from '@couple-wallet/core/days';
 import { parseYen } from '@couple-wallet/core/money';
 import { sameValue } from '@couple-wallet/core/values';
-import { useState } from 'react';
-import { useDeviceZone } from '@/hooks/clock';
-import { useForm } from '@/hooks/form';
 import { readRecords } from '@/hooks/records';
-import { askAndPlanEdit, carryOut } from './changes';
+import { newId, saveRecord } from '@/hooks/writes';
+import { askAndEdit, readSeen } from './changes';
+
+const PLAIN_FIELDS = [
+  'title',
+  'place',
+  'memo',
+  'emoji',
+  'anniversary',
+  'who',
+  'tripId',
+  'surprise',
+];
 
 const FIELD_FOR = {
   startsAt: 'day',
@@ -23,86 +31,79 @@ const FIELD_FOR = {
   timezone: 'zone',
 };
 
-function toValues(date, series, zone) {
-  const { title, place, memo, emoji, budget, checklist, anniversary } = date;
+const plainFieldsOf = (from) => Object.fromEntries(PLAIN_FIELDS.map((name) => [name, from[name]]));
+
+const toTyped = (date, zone) => ({
+  ...plainFieldsOf(date),
+  ...clockFieldsOf(date, zone),
+  checklist: date.checklist,
+  budget: String(date.budget ?? ''),
+  repeat: date.repeat && !isIdea(date) ? choiceOf(date) : NO_REPEAT,
+});
+
+/** The rule for a choice. A series that only moves keeps its rule, which the change then moves. */
+function ruleFrom(choice, times, seen) {
+  if (choice.kind === 'none' || isIdea(times)) return null;
+  if (!seen?.repeat) return ruleFor(choice, times);
+  const was = choiceOf(seen);
+  if (sameValue(choice, was)) return seen.repeat;
+  const fitsStill = choice.interval === was.interval || ownDayOf(times) === ownDayOf(seen);
+  const keepsPattern = choice.kind === was.kind && (choice.kind === 'custom' || fitsStill);
+  return ruleFor(choice, times, keepsPattern ? patternOf(seen) : undefined);
+}
+
+function toRecord(values, seen) {
+  const [times, budget] = [timesFrom(values), parseYen(values.budget)];
   return {
-    ...{ title, place, memo, emoji, checklist, anniversary },
-    budget: budget === null ? '' : String(budget),
-    ...clockFieldsOf(date, zone),
-    repeat: series ? familyChoiceOf(readRecords('events'), series) : NO_REPEAT,
+    ...plainFieldsOf(values),
+    ...times,
+    checklist: values.checklist.filter((item) => item.text.trim() !== ''),
+    // NaN would be queued as null, so what is no number goes as it was typed, to be refused.
+    budget: Number.isNaN(budget) ? values.budget : budget,
+    repeat: ruleFrom(values.repeat, times, seen),
   };
 }
 
-function detailsFrom({ title, place, memo, emoji, budget, checklist, anniversary }) {
-  return {
-    ...{ title, place, memo, emoji, anniversary },
-    budget: parseYen(budget),
-    checklist: counted(checklist.filter((item) => item.text.trim() !== '')),
-  };
-}
-
-/** What the user changed since the form opened, so that the partner's edits made meanwhile stay. */
-function changeBetween(before, after) {
-  const was = detailsFrom(before);
-  // NaN, for a budget that is no number, must reach the check although it prints as null.
-  const details = Object.entries(detailsFrom(after)).filter(
-    ([field, value]) => Number.isNaN(value) || !sameValue(value, was[field]),
-  );
-  const times = timesFrom(after);
-  return {
-    details: Object.fromEntries(details),
-    ...(!sameValue(times, timesFrom(before)) && { times }),
-    ...(!sameValue(after.repeat, before.repeat) && { repeat: after.repeat }),
-  };
-}
-
-function open({ id, draft }, zone) {
-  const events = readRecords('events');
-  const date = id ? findOccurrence(events, id) : null;
-  const series = date && seriesOf(events, date);
-  const drafted = { ...EVENT_DEFAULTS, title: '', ...date, ...draft };
-  return {
-    date,
-    series,
-    stored: date && toValues(date, series, zone),
-    typed: toValues(drafted, draft?.repeat ? draft : series, zone),
-  };
-}
+const askForNumber = (problem) =>
+  problem.field === 'budget' && problem.code === 'bad_value'
+    ? { ...problem, code: 'not_a_number' }
+    : problem;
 
 /**
- * Returns what useForm does, with the `date` and `series` being edited and `moveTo(day)`.
- * @param draft record fields to start from
- * @param onSaved gets the saved form's values
+ * `{date, series, options}` for the form of a date, an occurrence or, with no id, a new one.
+ * `options` are for `useRecordForm`.
  */
-export function useDateForm({ id, draft, onSaved }) {
-  const zone = useDeviceZone();
-  const [{ date, series, stored, typed }] = useState(() => open({ id, draft }, zone));
+export function describeDateForm(id, zone) {
+  const events = readRecords('events');
+  const date = id ? findOccurrence(events, id) : null;
+  const seen = date && readSeen(date);
 
-  function planFor(values) {
-    if (!date) {
-      return addDate({ ...values, details: detailsFrom(values), times: timesFrom(values) });
-    }
-    const change = changeBetween(stored, values);
-    if (sameValue(change, { details: {} })) return { saves: [], deletes: [] };
-    return askAndPlanEdit(findOccurrence(readRecords('events'), id) ?? date, change);
+  function send(fields, values) {
+    if (!date) return saveRecord('events', id, fields);
+    if (Object.keys(fields).length === 0) return { problems: [] };
+    const movesDay = !isIdea(date) && values.day !== ownDayOf(date);
+    return askAndEdit(date, { fields, seen, movesDay });
   }
 
-  const form = useForm({
-    initial: typed,
-    fieldFor: FIELD_FOR,
-    async onSubmit(values) {
-      const plan = await planFor(values);
-      if (!plan) return { cancelled: true };
-      await carryOut(plan);
-      return { values };
-    },
-    onDone: ({ values }) => onSaved(values),
-  });
-
-  function moveTo(newDay) {
-    const { day: oldDay, lastDay } = form.values;
-    form.set({ day: newDay, lastDay: lastDay && addDays(lastDay, daysBetween(oldDay, newDay)) });
+  async function save(fields, values) {
+    const outcome = await send(fields, values);
+    return { ...outcome, problems: outcome.problems?.map(askForNumber) };
   }
 
-  return { ...form, date, series, moveTo };
+  const options = {
+    ...{ kind: 'events', id, save, fieldFor: FIELD_FOR },
+    record: date ? { ...date, repeat: seen.repeat } : undefined,
+    toTyped: (fields) => toTyped(fields, zone),
+    toRecord: (values) => toRecord(values, seen),
+  };
+  return { date, series: date && seriesOf(events, date), options };
 }
+
+/** The values that start a date on another day and keep its length. */
+export const movedTo = (newDay, { day, lastDay }) => ({
+  day: newDay,
+  lastDay: lastDay && addDays(lastDay, daysBetween(day, newDay)),
+});
+
+/** A checklist item that is being typed for the first time. */
+export const newItem = (text) => ({ id: newId(), text, done: false });

@@ -1,11 +1,11 @@
 /** What an expense's form needs in order to link it to a date. */
-import { ownRecord } from '@couple-wallet/core/calendar/edits';
 import { findOccurrence } from '@couple-wallet/core/calendar/occurrences';
 import { isIdea, isOn, spanOf, touches } from '@couple-wallet/core/calendar/when';
 import { addDays, daysBetween } from '@couple-wallet/core/days';
 import { useMemo } from 'react';
 import { useDeviceZone } from '@/hooks/clock';
-import { readRecords, useRecords } from '@/hooks/records';
+import { useRecords } from '@/hooks/records';
+import { useText } from '@/locales';
 import { useOccurrences } from './calendar';
 
 // A bill comes soon after a date, but a hotel can be paid months before a trip.
@@ -22,12 +22,14 @@ const isRoutine = (date) => date.seriesId && !date.anniversary;
  */
 export function useLinkableDates(day, linkedId) {
   const [events, zone] = [useRecords('events'), useDeviceZone()];
+  const surprise = useText().t('dates.aSurprise');
   const nearby = useOccurrences(addDays(day, -DAYS_BEFORE), addDays(day, DAYS_AFTER));
   return useMemo(() => {
     const toOption = (date) => {
       const first = isIdea(date) ? null : spanOf(date, zone).first;
       const sameDay = Boolean(first) && touches(date, day, day, zone);
-      return { id: date.id, title: date.title, emoji: date.emoji, day: first, sameDay };
+      const title = date.withheld ? surprise : date.title;
+      return { id: date.id, title, emoji: date.emoji, day: first, sameDay };
     };
     const week = [addDays(day, -REPEAT_DAYS), addDays(day, REPEAT_DAYS)];
     const options = nearby
@@ -39,15 +41,5 @@ export function useLinkableDates(day, linkedId) {
     const distance = (option) =>
       option.sameDay ? -1 : Math.abs(daysBetween(day, option.day ?? day));
     return options.sort((a, b) => distance(a) - distance(b));
-  }, [events, nearby, day, linkedId, zone]);
-}
-
-/**
- * The edits to save together with, and before, an expense that links to a date. They give an
- * occurrence its own record; for any other date, or none, there are none.
- */
-export function editsToLink(dateEventId) {
-  const events = readRecords('events');
-  const date = dateEventId && findOccurrence(events, dateEventId);
-  return date && date.id === dateEventId ? ownRecord(events, date) : [];
+  }, [events, nearby, day, linkedId, zone, surprise]);
 }

@@ -1,26 +1,31 @@
 /** A date in a list. It opens the date's detail. */
 import { isTrip } from '@couple-wallet/core/calendar/monthMarks';
 import { windowOver } from '@couple-wallet/core/calendar/planning';
-import { isIdea, spanOf } from '@couple-wallet/core/calendar/when';
+import { isIdea, isOurs, spanOf } from '@couple-wallet/core/calendar/when';
 import { formatYen } from '@couple-wallet/core/money';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { PersonMark } from '@/components/PersonMark';
 import { Row } from '@/components/Row';
+import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useTheme } from '@/components/theme';
-import { useTotal } from '@/hooks/dates/calendar';
-import { useCycleHints } from '@/hooks/dates/cycle';
+import { useDateTotal } from '@/hooks/dates/calendar';
+import { usePeriodWindows } from '@/hooks/dates/cycle';
+import { useIsMySecret } from '@/hooks/dates/secrets';
+import { useRecord } from '@/hooks/records';
 import { openSheet } from '@/hooks/sheets';
 import { useText } from '@/locales';
 import { joined } from '@/locales/formats';
-import { lookOf } from './looks';
+import { useLook } from './looks';
 import { Stars } from './Stars';
-import { anniversaryText, countdownText, hoursText, whenText } from './wording';
+import { anniversaryText, countdownText, hoursText, titleOf, whenText } from './wording';
 
 function TripEstimate({ date, zone }) {
   const { t } = useText();
   const { colors } = useTheme();
-  const { windows } = useCycleHints();
+  const { windows } = usePeriodWindows();
   if (!windowOver(windows, spanOf(date, zone))) return null;
   return (
     <Text variant="caption" color={colors.cycle.period}>
@@ -32,8 +37,11 @@ function TripEstimate({ date, zone }) {
 /** A row has one line for this, so beside a day it leaves the end time to the date's page. */
 function briefWhen(date, view, text, withinDay) {
   if (isTrip(date, view.zone)) return whenText(date, view, text);
-  if (withinDay) return hoursText(date, view.zone, text) || text.t('dates.allDay');
-  return whenText({ ...date, endsAt: null }, view, text);
+  if (!withinDay) return whenText({ ...date, endsAt: null }, view, text);
+  if (withinDay > spanOf(date, view.zone).first) {
+    return text.t('dates.until', { time: hoursText({ startsAt: date.endsAt }, view.zone, text) });
+  }
+  return hoursText(date, view.zone, text) || text.t('dates.allDay');
 }
 
 function noteOf(date, view, text, withinDay) {
@@ -44,21 +52,50 @@ function noteOf(date, view, text, withinDay) {
   );
 }
 
+/** A small line under the note, after a mark. */
+function Tag({ mark, words }) {
+  return (
+    <Stack row gap="xs">
+      {mark}
+      <Text variant="caption" tone="muted" numberOfLines={1} style={styles.tag}>
+        {words}
+      </Text>
+    </Stack>
+  );
+}
+
+function Tags({ date, person, withinTrip }) {
+  const text = useText();
+  const trip = useRecord('events', withinTrip ? null : date.tripId);
+  const isSecret = useIsMySecret(date) && !(withinTrip && date.hiddenWithTrip);
+  const icon = (name) => <Icon name={name} size={12} tone="muted" />;
+  return (
+    <>
+      {person && <Tag mark={<PersonMark person={person} />} words={person.name} />}
+      {trip && <Tag mark={icon('airplane')} words={titleOf(trip, text)} />}
+      {isSecret && <Tag mark={icon('eye-off')} words={text.t('dates.surprise.tag')} />}
+    </>
+  );
+}
+
 /**
  * @param view from useCalendarView
- * @param withinDay the list is of one day, so the row need not name it
+ * @param withinDay the day that the list is of, which the row then need not name
+ * @param withinTrip the list is of its trip's parts
  * @param countdown says how soon it is, as an anniversary always does
  */
-export const DateRow = memo(function DateRow({ date, view, withinDay, countdown, trailing }) {
+export const DateRow = memo(function DateRow(props) {
+  const { date, view, withinDay, withinTrip, countdown, trailing } = props;
   const text = useText();
-  const total = useTotal(date);
+  const total = useDateTotal(date);
+  const { person, ...look } = useLook(date, view.zone);
   const nth = anniversaryText(date, view, text);
-  const isPlannedTrip = !isIdea(date) && !date.cancelled && isTrip(date, view.zone);
+  const isPlannedTrip = !isIdea(date) && isOurs(date) && isTrip(date, view.zone);
   return (
     <Row
-      {...lookOf(date, view.zone)}
+      {...look}
       emoji={date.emoji}
-      title={date.title}
+      title={titleOf(date, text)}
       titleTone={date.cancelled ? 'muted' : undefined}
       titleStyle={date.cancelled && styles.struck}
       note={noteOf(date, view, text, withinDay)}
@@ -72,6 +109,7 @@ export const DateRow = memo(function DateRow({ date, view, withinDay, countdown,
           {date.place}
         </Text>
       )}
+      <Tags {...{ date, person, withinTrip }} />
       {Boolean(nth) && <Text variant="label">{nth}</Text>}
       {Boolean(date.rating) && <Stars rating={date.rating} size={14} />}
       {isPlannedTrip && <TripEstimate date={date} zone={view.zone} />}
@@ -79,4 +117,7 @@ export const DateRow = memo(function DateRow({ date, view, withinDay, countdown,
   );
 });
 
-const styles = StyleSheet.create({ struck: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({
+  struck: { textDecorationLine: 'line-through' },
+  tag: { flexShrink: 1 },
+});

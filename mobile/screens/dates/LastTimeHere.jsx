@@ -4,7 +4,7 @@ import { spanOf } from '@couple-wallet/core/calendar/when';
 import { formatYen } from '@couple-wallet/core/money';
 import { useMemo } from 'react';
 import { Row } from '@/components/Row';
-import { useTotal } from '@/hooks/dates/calendar';
+import { useDateTotal } from '@/hooks/dates/calendar';
 import { openSheet } from '@/hooks/sheets';
 import { useText } from '@/locales';
 import { joined } from '@/locales/formats';
@@ -12,7 +12,7 @@ import { joined } from '@/locales/formats';
 export function LastTimeHere({ date, view }) {
   const { t, formatDay } = useText();
   const visit = useMemo(() => lastTimeHere(view.events, date, view), [view, date]);
-  const total = useTotal(visit);
+  const total = useDateTotal(visit);
   if (!visit) return null;
   return (
     <Row

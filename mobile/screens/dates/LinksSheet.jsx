@@ -8,19 +8,21 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/constants/layout';
 import { linkedDateOf, useLinkCandidates } from '@/hooks/dates/candidates';
-import { saveLinks } from '@/hooks/dates/changes';
+import { linkExpenses } from '@/hooks/dates/changes';
 import { useForm } from '@/hooks/form';
 import { readRecord } from '@/hooks/records';
 import { useText } from '@/locales';
 import { EntryRow } from '../wallet/EntryRow';
+import { SurpriseLinkNotice } from './SurpriseNotice';
 import { withDate } from './withDate';
+import { titleOf } from './wording';
 
 const GROUPS = ['ownDays', 'elsewhere', 'others'];
 
 const stillThere = (ids) => ids.map((id) => readRecord('expenses', id)).filter(Boolean);
 
 function ExpenseChoice({ expense, chosen, isOurs, onToggle }) {
-  const { t } = useText();
+  const text = useText();
   const other = !isOurs && linkedDateOf(expense);
   return (
     <EntryRow
@@ -34,7 +36,7 @@ function ExpenseChoice({ expense, chosen, isOurs, onToggle }) {
     >
       {other && (
         <Text variant="caption" tone="warning">
-          {t('dates.linkedTo', { title: other.title })}
+          {text.t('dates.linkedTo', { title: titleOf(other, text) })}
         </Text>
       )}
     </EntryRow>
@@ -47,11 +49,11 @@ export default withDate(function LinksSheet({ date, view, close }) {
   const before = candidates.linked.map(({ id }) => id).sort();
   const form = useForm({
     initial: { ids: before },
-    async onSubmit({ ids }) {
-      const link = stillThere(ids.filter((id) => !before.includes(id)));
-      const unlink = stillThere(before.filter((id) => !ids.includes(id)));
-      await saveLinks(date, { link, unlink });
-    },
+    onSubmit: ({ ids }) =>
+      linkExpenses(date, {
+        link: ids.filter((id) => !before.includes(id)),
+        unlink: before.filter((id) => !ids.includes(id)),
+      }),
     onDone: () => close(),
   });
   const { ids } = form.values;
@@ -79,6 +81,7 @@ export default withDate(function LinksSheet({ date, view, close }) {
             onToggle={() => toggle(item.id)}
           />
         )}
+        ListHeaderComponent={<SurpriseLinkNotice dateEventId={date.id} />}
         ListEmptyComponent={<EmptyState icon="receipt" text={t('dates.nothingToLink')} />}
         ListFooterComponent={
           <Button label={t('dates.lookFurther')} variant="text" onPress={candidates.lookFurther} />

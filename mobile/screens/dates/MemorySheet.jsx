@@ -2,24 +2,22 @@
 import { useState } from 'react';
 import { Field } from '@/components/Field';
 import { Sheet } from '@/components/Sheet';
-import { carryOut, planEdit } from '@/hooks/dates/changes';
-import { useForm } from '@/hooks/form';
+import { editOne } from '@/hooks/dates/changes';
+import { useRecordForm } from '@/hooks/recordForm';
 import { useText } from '@/locales';
 import { StarChoice } from './Stars';
 import { withDate } from './withDate';
 
+const remembered = ({ rating, memory }) => ({ rating, memory });
+
 export default withDate(function MemorySheet({ date, close }) {
   const { t } = useText();
-  const [initial] = useState({ rating: date.rating, memory: date.memory });
-  const form = useForm({
-    initial,
-    async onSubmit(values) {
-      const changed = Object.entries(values).filter(([field, value]) => value !== initial[field]);
-      if (changed.length > 0) {
-        await carryOut(planEdit(date, { details: Object.fromEntries(changed) }));
-      }
-    },
-    onDone: () => close(),
+  const [opened] = useState(date);
+  const form = useRecordForm({
+    ...{ kind: 'events', id: date.id, record: opened },
+    toTyped: remembered,
+    save: (fields) => (Object.keys(fields).length > 0 ? editOne(opened, fields) : { problems: [] }),
+    onSaved: () => close(),
   });
   return (
     <Sheet title={t('dates.howWas', { title: date.title })} form={form}>

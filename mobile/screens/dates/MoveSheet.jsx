@@ -3,10 +3,11 @@ import { isIdea, ownDayOf, spanOf, timesOn } from '@couple-wallet/core/calendar/
 import { addDays, daysBetween } from '@couple-wallet/core/days';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { carryOutAndTell, planEdit } from '@/hooks/dates/changes';
-import { t, getText, useText } from '@/locales';
+import { askAndMove, tellOutcome } from '@/hooks/dates/changes';
+import { getText, useText } from '@/locales';
 import { DayChooser } from './DayChooser';
 import { withDate } from './withDate';
+import { titleOf } from './wording';
 
 /** The times for starting on a day as this reader sees it, which may not be the date's own day. */
 function timesFor(date, day, zone) {
@@ -14,11 +15,12 @@ function timesFor(date, day, zone) {
   return timesOn(date, addDays(ownDayOf(date), daysBetween(spanOf(date, zone).first, day)));
 }
 
-/** Moves this date alone so that it starts on a day, and offers Undo. */
+/** Moves a date so that it starts on a day, and offers Undo. Of a series, only this one moves. */
 export function moveDate(date, day, { today, zone }) {
-  const plan = planEdit(date, { times: timesFor(date, day, zone) });
-  const words = { title: date.title, day: getText().nameDay(day, today, 'weekday') };
-  return carryOutAndTell(plan, t(isIdea(date) ? 'dates.planned' : 'dates.moved', words));
+  const text = getText();
+  const words = { title: titleOf(date, text), day: text.nameDay(day, today, 'weekday') };
+  const done = text.t(isIdea(date) ? 'dates.planned' : 'dates.moved', words);
+  return tellOutcome(askAndMove(date, timesFor(date, day, zone)), done);
 }
 
 export default withDate(function MoveSheet({ date, view, close }) {
@@ -31,7 +33,7 @@ export default withDate(function MoveSheet({ date, view, close }) {
   return (
     <Sheet title={text.t('dates.pickDay')}>
       <Text tone="muted" center>
-        {date.title}
+        {titleOf(date, text)}
       </Text>
       <DayChooser day={range?.first} range={range} onChoose={choose} />
     </Sheet>

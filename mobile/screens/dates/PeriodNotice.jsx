@@ -5,14 +5,17 @@ import { addDays, daysBetween } from '@couple-wallet/core/days';
 import { StyleSheet } from 'react-native';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { useCycleHints } from '@/hooks/dates/cycle';
+import { useAccount } from '@/hooks/account';
+import { usePeriodWindows } from '@/hooks/dates/cycle';
 import { useText } from '@/locales';
 
 /** `onMove` gets how many days to move by. */
 export function PeriodNotice({ date, view, onMove }) {
   const { t, formatDayRange } = useText();
-  const { prediction, windows } = useCycleHints();
-  if (isIdea(date) || date.cancelled || date.anniversary) return null;
+  const { prediction, windows } = usePeriodWindows();
+  const { tracker } = useAccount();
+  const concernsHer = !date.who || date.who === tracker?.id;
+  if (isIdea(date) || date.cancelled || date.anniversary || !concernsHer) return null;
   const span = spanOf(date, view.zone);
   const window = windowOver(windows, span);
   if (!window) return null;

@@ -1,5 +1,5 @@
 /** A year of dates: how many, what they cost month by month, and the favourite places. */
-import { totalOf } from '@couple-wallet/core/calendar/edits';
+import { totalOf } from '@couple-wallet/core/calendar/costs';
 import { datesOfYear, reviewYear } from '@couple-wallet/core/calendar/review';
 import { FIRST_DAY, yearOf } from '@couple-wallet/core/days';
 import { formatYen } from '@couple-wallet/core/money';

@@ -25,6 +25,7 @@ test('the tab shows today, and draws only the first rows of a long history', asy
   const past = Array.from({ length: 300 }, (_, back) => allDay('Walk', -1 - back));
   const events = [allDay('Picnic', 0), { title: 'Pottery' }, ...past];
   await renderScreen(<DatesScreen />, { records: { events } });
+  await press(/1 plan/);
   expect(screen.getByText('Picnic')).toBeOnTheScreen();
   await press('Past dates', 'radio');
   expect(screen.getAllByText('Walk').length).toBeLessThan(20);

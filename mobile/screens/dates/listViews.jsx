@@ -16,6 +16,7 @@ import { openSheet } from '@/hooks/sheets';
 import { useText } from '@/locales';
 import { DateList } from './DateList';
 import { LeftAfterDates } from './LeftAfterDates';
+import { titleOf } from './wording';
 
 function Empty({ name, values, ...look }) {
   const { t } = useText();
@@ -44,12 +45,13 @@ const readIdeas = (events, { limit }) =>
     .slice(0, limit);
 
 export function IdeasView({ onAdd }) {
-  const { t } = useText();
+  const text = useText();
+  const { t } = text;
   const action = { label: t('dates.firstIdea'), onPress: onAdd };
   const pickDay = (idea) => (
     <Button
       label={t('dates.pickDay')}
-      spokenLabel={t('dates.pickDayFor', { title: idea.title })}
+      spokenLabel={t('dates.pickDayFor', { title: titleOf(idea, text) })}
       variant="text"
       small
       style={styles.pick}

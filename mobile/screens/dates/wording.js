@@ -1,7 +1,6 @@
 /** Dates in words. `text` is what useText returns, and `view` what useCalendarView does. */
 import { anniversaryCount } from '@couple-wallet/core/calendar/anniversaries';
 import { describePattern } from '@couple-wallet/core/calendar/choices';
-import { isTrip } from '@couple-wallet/core/calendar/monthMarks';
 import { isIdea, spanOf } from '@couple-wallet/core/calendar/when';
 import { daysBetween } from '@couple-wallet/core/days';
 import { wallClock } from '@couple-wallet/core/zones';
@@ -38,7 +37,7 @@ export function whenText(date, { today, zone }, text) {
   if (isIdea(date)) return text.t('dates.someDay');
   const { first, last } = spanOf(date, zone);
   const name = (day) => text.nameDay(day, today, 'weekday');
-  if (!isTrip(date, zone)) return joined(name(first), hoursText(date, zone, text));
+  if (first === last) return joined(name(first), hoursText(date, zone, text));
   const edge = (day, at) =>
     [name(day), at && hoursText({ startsAt: at }, zone, text)].filter(Boolean).join(' ');
   const endsOnLast = date.endsAt && wallClock(date.endsAt, zone).day === last;

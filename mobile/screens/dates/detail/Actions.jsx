@@ -1,18 +1,37 @@
 /** What can be done with a date besides editing it. */
-import { detailsOf } from '@couple-wallet/core/calendar/edits';
+import { withoutMemories } from '@couple-wallet/core/calendar/occurrences';
 import { isIdea, ownDayOf, timesOn } from '@couple-wallet/core/calendar/when';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { SPACE } from '@/constants/layout';
-import { askAndPlanDelete, carryOutAndTell, planEdit } from '@/hooks/dates/changes';
+import { askAndDelete, editOne, tellOutcome } from '@/hooks/dates/changes';
 import { openSheet } from '@/hooks/sheets';
 import { showProblem } from '@/hooks/toasts';
 import { exportDates } from '@/hooks/transfer/exports';
 import { useText } from '@/locales';
+import { titleOf } from '../wording';
+
+/** What a duplicate starts with. A copy of something hidden starts hidden too. */
+function detailsOf(date) {
+  const { title, place, memo, emoji, budget, who, tripId } = date;
+  const surprise = Boolean(date.hiddenBy) && !(date.hiddenWithTrip && tripId);
+  return {
+    title,
+    place,
+    memo,
+    emoji,
+    budget,
+    who,
+    tripId,
+    surprise,
+    checklist: withoutMemories(date).checklist,
+  };
+}
 
 export function Actions({ date, view, close }) {
-  const { t } = useText();
+  const text = useText();
+  const { t } = text;
   const { id } = date;
   const isDated = !isIdea(date);
 
@@ -23,24 +42,23 @@ export function Actions({ date, view, close }) {
     if (await openSheet('date', { draft })) close();
   }
 
-  async function remove() {
-    const plan = await askAndPlanDelete(date);
-    if (!plan) return;
-    close();
-    await carryOutAndTell(plan, t('dates.deleted', { title: date.title }));
-  }
-
-  const setCancelled = (cancelled) => carryOutAndTell(planEdit(date, { details: { cancelled } }));
+  const remove = () =>
+    tellOutcome(askAndDelete(date, close), t('dates.deleted', { title: titleOf(date, text) }));
+  const setCancelled = (cancelled) => tellOutcome(editOne(date, { cancelled }));
   const action = (name, icon, onPress, titleTone) => (
     <Row plain title={t(`dates.actions.${name}`)} {...{ icon, onPress, titleTone }} />
   );
   return (
     <Card style={styles.card}>
       {isDated && action('move', 'calendar-outline', () => openSheet('dateMove', { id }))}
-      {action('duplicate', 'copy-outline', duplicate)}
-      {isDated && action('export', 'share-outline', () => exportDates(id).catch(showProblem))}
-      {isDated && !date.cancelled && action('cancel', 'ban-outline', () => setCancelled(true))}
-      {date.cancelled && action('restore', 'refresh', () => setCancelled(false))}
+      {!date.withheld && (
+        <>
+          {action('duplicate', 'copy-outline', duplicate)}
+          {isDated && action('export', 'share-outline', () => exportDates(id).catch(showProblem))}
+          {isDated && !date.cancelled && action('cancel', 'ban-outline', () => setCancelled(true))}
+          {date.cancelled && action('restore', 'refresh', () => setCancelled(false))}
+        </>
+      )}
       {action('delete', 'trash-outline', remove, 'danger')}
     </Card>
   );

@@ -1,8 +1,9 @@
-/** What a date cost: the total against its budget, by category and by payer, and each expense. */
+/** What a date cost, with a trip's parts: the total against its budget, by category and by payer, and each expense. */
+import { costsOf, refundsOf, withParts } from '@couple-wallet/core/calendar/costs';
 import { isIdea, spanOf } from '@couple-wallet/core/calendar/when';
-import { formatYen, sumYen } from '@couple-wallet/core/money';
+import { formatYen } from '@couple-wallet/core/money';
 import { defaultCategoryId } from '@couple-wallet/core/wallet/categories';
-import { totalsBy } from '@couple-wallet/core/wallet/totals';
+import { costWithRefunds, totalsBy } from '@couple-wallet/core/wallet/totals';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -11,7 +12,7 @@ import { SectionHeading } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useAccount } from '@/hooks/account';
-import { useCosts } from '@/hooks/dates/calendar';
+import { useFromCalendar } from '@/hooks/dates/calendar';
 import { newestFirst } from '@/hooks/dates/candidates';
 import { openSheet } from '@/hooks/sheets';
 import { useCategories } from '@/hooks/wallet/categories';
@@ -36,6 +37,17 @@ function Budget({ total, budget }) {
   );
 }
 
+function Line({ label, amount }) {
+  return (
+    <Stack row gap="sm">
+      <Text variant="small" style={styles.grow}>
+        {label}
+      </Text>
+      <Text variant="label">{formatYen(amount)}</Text>
+    </Stack>
+  );
+}
+
 function Breakdown({ title, expenses, field, nameOf }) {
   return (
     <Stack gap="xs" style={styles.breakdown}>
@@ -43,12 +55,7 @@ function Breakdown({ title, expenses, field, nameOf }) {
         {title}
       </Text>
       {totalsBy(expenses, field).map(({ [field]: key, amount }) => (
-        <Stack key={key} row gap="sm">
-          <Text variant="small" style={styles.grow}>
-            {nameOf(key)}
-          </Text>
-          <Text variant="label">{formatYen(amount)}</Text>
-        </Stack>
+        <Line key={key} label={nameOf(key)} amount={amount} />
       ))}
     </Stack>
   );
@@ -64,8 +71,12 @@ export function Costs({ date, view }) {
   const { couple } = useAccount();
   const categories = useCategories();
   const payerName = useMemberName();
-  const expenses = [...useCosts(date)].sort(newestFirst);
-  const total = sumYen(expenses);
+  const dates = withParts(view.events, date);
+  const linkedBy = (read) => (calendar) =>
+    dates.flatMap((each) => read(calendar, each)).sort(newestFirst);
+  const expenses = useFromCalendar(linkedBy(costsOf));
+  const refunds = useFromCalendar(linkedBy(refundsOf));
+  const { total, refunded, net } = costWithRefunds({ expenses, deposits: refunds });
 
   function addExpense() {
     const usual = categories.active.find(({ id }) => id === defaultCategoryId(couple.id, 'dates'));
@@ -83,10 +94,18 @@ export function Costs({ date, view }) {
       <SectionHeading title={t('dates.expenses')} />
       <Card>
         <Stack row wrap testID="date-total">
-          <Text style={styles.grow}>{t('dates.total')}</Text>
+          <Text style={styles.grow}>
+            {t(dates.length > 1 ? 'dates.trip.total' : 'dates.total')}
+          </Text>
           <Text variant="title">{formatYen(total)}</Text>
         </Stack>
-        {Boolean(date.budget) && <Budget total={total} budget={date.budget} />}
+        {refunded > 0 && (
+          <>
+            <Line label={t('dates.refunded')} amount={-refunded} />
+            <Line label={t('dates.net')} amount={net} />
+          </>
+        )}
+        {Boolean(date.budget) && <Budget total={net} budget={date.budget} />}
         {expenses.length > 0 && (
           <Stack row wrap gap="xl" style={styles.breakdowns}>
             <Breakdown
@@ -115,6 +134,9 @@ export function Costs({ date, view }) {
       </Stack>
       {expenses.map((expense) => (
         <EntryRow key={expense.id} kind="expenses" entry={expense} />
+      ))}
+      {refunds.map((refund) => (
+        <EntryRow key={refund.id} kind="deposits" entry={refund} />
       ))}
     </Stack>
   );

@@ -1,8 +1,7 @@
 /** Everything about one date: its plan, its costs, and what the couple remembers of it. */
 import { anniversaryCount } from '@couple-wallet/core/calendar/anniversaries';
-import { flipped } from '@couple-wallet/core/calendar/checklist';
 import { findOccurrence, partsOf, seriesOf } from '@couple-wallet/core/calendar/occurrences';
-import { isIdea, ownDayOf, spanOf } from '@couple-wallet/core/calendar/when';
+import { isIdea, isOurs, ownDayOf, spanOf } from '@couple-wallet/core/calendar/when';
 import { addDays } from '@couple-wallet/core/days';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
@@ -11,32 +10,31 @@ import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { carryOutAndTell, planEdit } from '@/hooks/dates/changes';
+import { tickItem } from '@/hooks/dates/changes';
 import { readRecords } from '@/hooks/records';
 import { openSheet } from '@/hooks/sheets';
 import { useMemberName } from '@/hooks/wallet/members';
 import { useText } from '@/locales';
 import { LastTimeHere } from '../LastTimeHere';
+import { LinkedText } from '../LinkedText';
 import { moveDate } from '../MoveSheet';
 import { PeriodNotice } from '../PeriodNotice';
 import { Stars } from '../Stars';
+import { SurpriseNotice } from '../SurpriseNotice';
 import { withDate } from '../withDate';
 import { fullTitle } from '../wording';
 import { Actions } from './Actions';
 import { Costs } from './Costs';
 import { Summary } from './Summary';
+import { TripPlan } from './TripPlan';
 
 function Checklist({ date }) {
   const { t } = useText();
-  const toggle = (index) => {
-    const checklist = flipped(date.checklist, index);
-    carryOutAndTell(planEdit(date, { details: { checklist } }));
-  };
   return (
     <View role="group" aria-label={t('dates.fields.checklist')}>
-      {date.checklist.map(({ text, done }, index) => (
+      {date.checklist.map(({ id, text, done }) => (
         <Row
-          key={index}
+          key={id}
           plain
           role="checkbox"
           aria-checked={done}
@@ -44,7 +42,7 @@ function Checklist({ date }) {
           title={text}
           titleTone={done ? 'muted' : undefined}
           titleStyle={done && styles.done}
-          onPress={() => toggle(index)}
+          onPress={() => tickItem(date, id, !done)}
         />
       ))}
     </View>
@@ -62,7 +60,8 @@ function Memory({ date, view }) {
       </Card>
     );
   }
-  const hasBegun = !isIdea(date) && !date.cancelled && spanOf(date, view.zone).first <= view.today;
+  const hasBegun =
+    !isIdea(date) && isOurs(date) && !date.withheld && spanOf(date, view.zone).first <= view.today;
   return (
     hasBegun && (
       <Row
@@ -81,13 +80,13 @@ export default withDate(function DetailSheet({ date, view, isGone, close }) {
   const { id } = date;
   const series = seriesOf(view.events, date);
   // An occurrence's own record is written by whoever touches it first, who need not have added it.
-  const original = partsOf(view.events, date.seriesId).at(-1) ?? date;
+  const original = (series && partsOf(view.events, date).at(-1)) ?? date;
   const author = useMemberName()(original.createdBy);
   const title = fullTitle(date, { t });
 
   async function edit() {
     const saved = await openSheet('date', { id });
-    // Moving a whole series leaves no occurrence on this day.
+    // A new frequency can leave this occurrence out.
     if (saved && !findOccurrence(readRecords('events'), id)) close();
   }
 
@@ -106,12 +105,14 @@ export default withDate(function DetailSheet({ date, view, isGone, close }) {
   return (
     <Sheet title={title} action={editButton}>
       <Summary {...{ date, series, view }} />
+      <SurpriseNotice date={date} view={view} />
       {isIdea(date) && (
         <Button label={t('dates.pickDay')} onPress={() => openSheet('dateMove', { id })} />
       )}
       <PeriodNotice date={date} view={view} onMove={moveBy} />
-      {Boolean(date.memo) && <Text selectable>{date.memo}</Text>}
+      {Boolean(date.memo) && <LinkedText text={date.memo} />}
       {date.checklist.length > 0 && <Checklist date={date} />}
+      <TripPlan date={date} view={view} />
       <Memory date={date} view={view} />
       <Costs date={date} view={view} />
       {anniversaryCount(view.events, date) > 0 && (

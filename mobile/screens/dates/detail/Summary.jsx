@@ -13,7 +13,8 @@ import { useTheme } from '@/components/theme';
 import { useText } from '@/locales';
 import { joined } from '@/locales/formats';
 import { zoneCity } from '../../settings/ZoneField';
-import { lookOf } from '../looks';
+import { LinkedText } from '../LinkedText';
+import { useLook } from '../looks';
 import { anniversaryText, countdownText, patternText, whenText } from '../wording';
 
 function repeatText(series, { events }, text) {
@@ -34,12 +35,13 @@ function ownZoneText(date, view, text) {
 export function Summary({ date, series, view }) {
   const text = useText();
   const { colors } = useTheme();
-  const { tint } = lookOf(date, view.zone);
+  const { tint, person } = useLook(date, view.zone);
   const ink = colors.inks[tint] ?? colors.muted;
   const status = date.cancelled
     ? text.t('dates.cancelled')
     : joined(anniversaryText(date, view, text), countdownText(date, view, text));
   const lines = [
+    ['person-outline', person && text.t('dates.planOf', { name: person.name })],
     ['globe-outline', ownZoneText(date, view, text)],
     ['location-outline', date.place],
     ['repeat', series && repeatText(series, view, text)],
@@ -57,9 +59,7 @@ export function Summary({ date, series, view }) {
         .map(([icon, words]) => (
           <Stack key={icon} row gap="sm">
             <Icon name={icon} size={18} color={ink} />
-            <Text variant="small" selectable style={styles.words}>
-              {words}
-            </Text>
+            <LinkedText text={words} variant="small" style={styles.words} />
           </Stack>
         ))}
     </Card>

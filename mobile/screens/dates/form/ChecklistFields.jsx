@@ -5,9 +5,10 @@ import { IconButton } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { Labelled } from '@/components/Labelled';
 import { Stack } from '@/components/Stack';
+import { newItem } from '@/hooks/dates/dateForm';
 import { useText } from '@/locales';
 
-const BLANK = { text: '', done: false };
+const BLANK = { text: '' };
 
 export function ChecklistFields({ value: items, error, onChange }) {
   const { t } = useText();
@@ -23,7 +24,7 @@ export function ChecklistFields({ value: items, error, onChange }) {
             hideLabel
             placeholder={t('dates.checklistHint')}
             value={item.text}
-            onChange={(text) => replace(index, { ...item, text })}
+            onChange={(text) => replace(index, item === BLANK ? newItem(text) : { ...item, text })}
             style={styles.field}
           />
           {item !== BLANK && (

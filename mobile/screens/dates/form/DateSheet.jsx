@@ -1,7 +1,7 @@
 /** Adds or edits a date or an idea. A title and a day are enough; the rest waits behind chips. */
 import { anniversaryCount } from '@couple-wallet/core/calendar/anniversaries';
 import { timesFrom } from '@couple-wallet/core/calendar/clockFields';
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/Chip';
 import { Field } from '@/components/Field';
@@ -9,7 +9,8 @@ import { Sheet } from '@/components/Sheet';
 import { Toggle } from '@/components/Toggle';
 import { SPACE } from '@/constants/layout';
 import { useCalendarView } from '@/hooks/dates/calendar';
-import { useDateForm } from '@/hooks/dates/dateForm';
+import { describeDateForm } from '@/hooks/dates/dateForm';
+import { useRecordForm } from '@/hooks/recordForm';
 import { useText } from '@/locales';
 import { ZoneField } from '../../settings/ZoneField';
 import { LastTimeHere } from '../LastTimeHere';
@@ -18,20 +19,17 @@ import { EmojiField } from './EmojiField';
 import { asAnniversary, useExtras } from './extras';
 import { PlaceField } from './PlaceField';
 import { RepeatFields } from './RepeatFields';
+import { SurpriseField } from './SurpriseField';
+import { TripField } from './TripField';
 import { WhenFields } from './WhenFields';
+import { WhoField } from './WhoField';
 
 const TITLES = { date: ['dates.add', 'dates.edit'], idea: ['dates.addIdea', 'dates.editIdea'] };
 
-/** The date as the form now has it, as far as overlaps and "last time here" need it. */
-function usePlanned({ date, values }) {
-  const { day, lastDay, startTime, endTime, zone, place, anniversary } = values;
-  return useMemo(
-    () => ({
-      ...{ id: date?.id, place, anniversary },
-      ...timesFrom({ day, lastDay, startTime, endTime, zone }),
-    }),
-    [date, day, lastDay, startTime, endTime, zone, place, anniversary],
-  );
+/** The date as the form now has it, as far as overlaps, trips and "last time here" need it. */
+function plannedDate(id, values) {
+  const { place, anniversary, who, tripId } = values;
+  return { id, place, anniversary, who, tripId, ...timesFrom(values) };
 }
 
 function ExtraChips({ offered }) {
@@ -52,12 +50,20 @@ function ExtraChips({ offered }) {
 export default function DateSheet({ id, draft, close }) {
   const { t } = useText();
   const view = useCalendarView();
-  const form = useDateForm({ id, draft, onSaved: close });
-  const extras = useExtras(form, view.zone);
-  const planned = usePlanned(form);
-  const { values, field, date } = form;
+  const [{ date, series, options }] = useState(() => describeDateForm(id, view.zone));
+  const form = useRecordForm({ ...options, draft, onSaved: () => close(form.values) });
+  const extras = useExtras(form, date, view.zone);
+  const { values, field } = form;
+  const planned = plannedDate(date?.id, values);
   const isLaterYear = Boolean(date) && anniversaryCount(view.events, date) > 0;
   const labelled = (name) => ({ label: t(`dates.fields.${name}`), ...field(name) });
+  if (date?.withheld) {
+    return (
+      <Sheet title={t('dates.aSurprise')} form={form}>
+        <WhenFields {...{ form, extras, planned, view }} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={t(TITLES[values.day ? 'date' : 'idea'][date ? 1 : 0])} form={form}>
       <Field
@@ -76,9 +82,13 @@ export default function DateSheet({ id, draft, close }) {
             onChange={(on) => form.set(asAnniversary(on))}
           />
         )}
-        {extras.shows('repeat') && <RepeatFields form={form} />}
+        {extras.shows('repeat') && <RepeatFields {...{ form, date, series }} />}
         <ExtraChips offered={extras.offered.filter(({ needs }) => needs)} />
+        {values.repeat.kind === 'none' && (
+          <TripField {...{ date, planned, view }} {...field('tripId')} />
+        )}
       </WhenFields>
+      <WhoField {...field('who')} />
       <PlaceField view={view} {...field('place')} />
       <LastTimeHere date={planned} view={view} />
       <Field {...labelled('memo')} multiline />
@@ -92,6 +102,7 @@ export default function DateSheet({ id, draft, close }) {
       )}
       {extras.shows('checklist') && <ChecklistFields {...field('checklist')} />}
       {extras.shows('emoji') && <EmojiField {...field('emoji')} />}
+      <SurpriseField {...{ form, date }} offered={extras.shows('surprise')} />
       <ExtraChips offered={extras.offered.filter(({ needs }) => !needs)} />
     </Sheet>
   );

@@ -32,7 +32,7 @@ function patternOptions({ values, series, date }, text) {
   ];
 }
 
-export function RepeatFields({ form }) {
+export function RepeatFields({ form, date, series }) {
   const text = useText();
   const { t } = text;
   const { day, repeat } = form.values;
@@ -46,7 +46,7 @@ export function RepeatFields({ form }) {
     <>
       <Select
         label={t('dates.fields.repeat')}
-        options={patternOptions(form, text)}
+        options={patternOptions({ values: form.values, series, date }, text)}
         value={kindFitting(repeat.kind, day)}
         onChange={(kind) => set(kind === 'none' ? NO_REPEAT : { kind, interval: 1 })}
       />

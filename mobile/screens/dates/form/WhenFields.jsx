@@ -7,16 +7,21 @@ import { StyleSheet } from 'react-native';
 import { TimeField } from '@/components/DayField';
 import { Notice } from '@/components/Notice';
 import { Stack } from '@/components/Stack';
+import { movedTo } from '@/hooks/dates/dateForm';
+import { usePeople } from '@/hooks/people';
 import { useText } from '@/locales';
+import { joined } from '@/locales/formats';
 import { PeriodNotice } from '../PeriodNotice';
-import { whenText } from '../wording';
+import { titleOf, whenText } from '../wording';
 import { DayPicker } from './DayPicker';
 
 function OverlapNotice({ date, view }) {
   const text = useText();
+  const { whose } = usePeople();
   const [first, ...more] = date.anniversary ? [] : overlapsOf(view.events, date, view.zone);
   if (!first) return null;
-  const words = { title: first.title, when: whenText(first, view, text), count: more.length };
+  const when = joined(first.who && whose(first.who).name, whenText(first, view, text));
+  const words = { title: titleOf(first, text), when, count: more.length };
   const key = more.length > 0 ? 'dates.overlapsMany' : 'dates.overlaps';
   return <Notice icon="layers-outline" text={text.t(key, words)} />;
 }
@@ -33,6 +38,7 @@ export function WhenFields({ form, extras, planned, view, children }) {
   const { day, lastDay, startTime } = form.values;
   const range = day && { first: day, last: lastDay ?? day };
   const severalDays = extras.shows('lastDay');
+  const moveTo = (newDay) => form.set(movedTo(newDay, form.values));
   // A last day picked before the first means the same days, chosen the other way round.
   const endOn = (last) =>
     form.set(last && last < day ? { day: last, lastDay: day } : { lastDay: last });
@@ -42,7 +48,7 @@ export function WhenFields({ form, extras, planned, view, children }) {
         label={t(severalDays ? 'dates.fields.firstDay' : 'dates.fields.day')}
         placeholder={t('dates.someDay')}
         {...form.field('day')}
-        onChange={form.moveTo}
+        onChange={moveTo}
         range={range}
       />
       {severalDays && (
@@ -79,11 +85,7 @@ export function WhenFields({ form, extras, planned, view, children }) {
       {isWorthChecking(planned, view) && (
         <>
           <OverlapNotice date={planned} view={view} />
-          <PeriodNotice
-            date={planned}
-            view={view}
-            onMove={(days) => form.moveTo(addDays(day, days))}
-          />
+          <PeriodNotice date={planned} view={view} onMove={(days) => moveTo(addDays(day, days))} />
         </>
       )}
     </>

@@ -10,21 +10,34 @@ export const asAnniversary = (anniversary) => ({
   ...(anniversary && { repeat: YEARLY }),
 });
 
-// `needs` names the value without which the extra makes no sense; `begin` is set when it is asked for.
+const repeats = (values) => values.repeat.kind !== 'none';
+const mayRepeat = ({ surprise, tripId }, date) => !surprise && !tripId && !date?.hiddenBy;
+
+// `needs` names the value without which the extra makes no sense, and `allowed` says whether it goes
+// with the rest. `begin` is set when it is asked for.
 const EXTRAS = {
   lastDay: { icon: 'airplane-outline', needs: 'day', isSet: (values) => values.lastDay },
   repeat: {
     icon: 'repeat',
     needs: 'day',
-    isSet: (values) => values.repeat.kind !== 'none',
+    allowed: mayRepeat,
+    isSet: repeats,
     begin: { repeat: { ...NO_REPEAT, kind: 'weekly' } },
   },
   budget: { icon: 'wallet-outline', isSet: (values) => values.budget },
   checklist: { icon: 'checkbox-outline', isSet: (values) => values.checklist.length > 0 },
   emoji: { icon: 'happy-outline', isSet: (values) => values.emoji },
+  surprise: {
+    icon: 'eye-off-outline',
+    // The partner has seen a saved date already, and a hidden one is revealed from its page.
+    allowed: (values, date) => !date && !repeats(values),
+    isSet: (values) => values.surprise,
+    begin: { surprise: true },
+  },
   anniversary: {
     icon: 'gift-outline',
     needs: 'day',
+    allowed: mayRepeat,
     isSet: (values) => values.anniversary,
     begin: asAnniversary(true),
   },
@@ -36,14 +49,17 @@ const EXTRAS = {
 };
 
 /** `{shows(name), wasAsked(name), offered}`; `offered` are the chips, `{name, icon, needs, ask()}`. */
-export function useExtras(form, zone) {
+export function useExtras(form, date, zone) {
   const { values } = form;
   const names = Object.keys(EXTRAS);
   const isSet = (name) => Boolean(EXTRAS[name].isSet(values, zone));
   // Those set from the start stay when they are emptied, or a field would vanish under the cursor.
   const [initial] = useState(() => names.filter(isSet));
   const [asked, setAsked] = useState([]);
-  const applies = (name) => !EXTRAS[name].needs || Boolean(values[EXTRAS[name].needs]);
+  function applies(name) {
+    const { needs, allowed } = EXTRAS[name];
+    return (!needs || Boolean(values[needs])) && (!allowed || allowed(values, date));
+  }
   const shows = (name) => applies(name) && (isSet(name) || [...initial, ...asked].includes(name));
   const offered = names
     .filter((name) => applies(name) && !shows(name))
