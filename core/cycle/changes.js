@@ -1,5 +1,12 @@
 /** The named changes of health: a day's log, periods, imports and her own signs. */
-import { HISTORY_SWITCH, VALUE_NAMES, audienceOf, audienceSchema, isBlank, stricter } from './audience.js';
+import {
+  HISTORY_SWITCH,
+  VALUE_NAMES,
+  audienceOf,
+  audienceSchema,
+  isBlank,
+  stricter,
+} from './audience.js';
 import { LOG_DEFAULTS, SIGN_NAME_LIMIT } from './defaults.js';
 import {
   applyPeriodEdits,
@@ -37,13 +44,14 @@ export default {
     kind: 'logs',
     args: (f) => ({
       day: f.day,
-      fields: f.fieldsOf('logs'),
+      // Checked below, so that a refusal names the log's own field.
+      fields: f.z.looseObject({}),
       audiences: f.z.partialRecord(f.z.enum(VALUE_NAMES), audienceSchema(f)),
       nearby: nearbyArg(f),
     }),
     run(records, { day, fields: sent, audiences, nearby }) {
       const before = logOnDay(records, day);
-      const fields = { ...sent, day };
+      const fields = records.check('logs', { ...sent, day }, before);
       const audienceFor = (name) => audienceFromScreen(records, audiences[name] ?? NOBODY);
       if (!before && isBlank({ ...LOG_DEFAULTS, ...fields })) return;
 

@@ -188,3 +188,8 @@ test('there are thirty signs at a time', () => {
   add('One more');
   assert.throws(() => add('Sign 0'), { code: 'too_many_signs' });
 });
+
+test('a refused log names the field at fault', () => {
+  const save = () => trackerRecords().screen().save(december(16), { basalTemp: 365 });
+  assert.throws(save, { code: 'temperature_range', field: 'basalTemp' });
+});

@@ -70,6 +70,7 @@ test('a past fertile window leaves the card, and the method gives it with its ye
   await renderScreen(<HealthScreen />, old);
   expect(screen.getByText('Mar 29, 2022')).toBeTruthy();
   expect(screen.queryByText(/Mar 10–16/)).toBeNull();
+  await screen.unmount();
   await renderSheet('cycleMethod', {}, old);
   expect(screen.getByText(/Mar 10–16, 2022/)).toBeTruthy();
 });
@@ -115,6 +116,7 @@ describe.each([
     await renderScreen(<View />, { ...held, records, me: AS_BEN });
     expect(screen.getByText('Tea')).toBeTruthy();
     const prediction = predictCycle(cyclesOf([], addDays(today, -24)));
+    await screen.unmount();
     await renderScreen(<View />, { prediction, records, me: AS_BEN });
     expect(screen.queryByText('Tea')).toBeNull();
   });

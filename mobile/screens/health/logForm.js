@@ -9,6 +9,7 @@ import {
 import { LOG_DEFAULTS } from '@couple-wallet/core/cycle/defaults';
 import { flagForFlow, flowForFlag } from '@couple-wallet/core/cycle/logging';
 import { parseTemperature } from '@couple-wallet/core/cycle/temperature';
+import { Problem } from '@couple-wallet/core/problem';
 import { useState } from 'react';
 import { saveLog } from '@/hooks/health/logging';
 import { useRecordForm } from '@/hooks/recordForm';
@@ -35,14 +36,12 @@ function useAudiences(log, sharing) {
 
 /** The changed fields, with those that must be written along with them. */
 function fieldsToSave(changed, values, newlyShared) {
-  const { note, notePrivate, basalTemp } = values;
+  const { note, notePrivate } = values;
   const writesNote = 'note' in changed || changed.notePrivate === false;
   return {
     ...byValue(newlyShared, (name) => values[name]),
     ...changed,
     ...((writesNote || newlyShared.includes('note')) && { note, notePrivate }),
-    // NaN compares as equal to "no reading", so it would be dropped as unchanged instead of refused.
-    ...(Number.isNaN(basalTemp) && { basalTemp }),
   };
 }
 
@@ -55,8 +54,13 @@ export function useLogForm({ view: { periodLogs, sharing }, day, log, draft, onS
   const audience = useAudiences(log, sharing);
 
   async function save(changed, typed, opened) {
+    const values = toRecord(typed);
+    // As JSON, NaN is "no reading", so it must be refused before it becomes a change.
+    if (Number.isNaN(values.basalTemp)) {
+      throw new Problem('not_a_number', 'basalTemp must be a number', { field: 'basalTemp' });
+    }
     const newlyShared = audience.sharesDay ? audience.shareable : [];
-    const { day: same, ...fields } = fieldsToSave(changed, toRecord(typed), newlyShared);
+    const { day: same, ...fields } = fieldsToSave(changed, values, newlyShared);
     if (Object.keys(fields).length === 0) return { record: false };
     const written = VALUE_NAMES.filter((name) => fieldsOfValue(name).some((one) => one in fields));
     const audiences = byValue(written, (name) => audience.audiences[name]);
