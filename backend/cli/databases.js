@@ -1,5 +1,5 @@
 /** Opens the database that the settings name, with clear words when it cannot be. */
-import { existsSync } from 'node:fs';
+import { accessSync, constants, existsSync } from 'node:fs';
 import { Problem } from '@couple-wallet/core/problem';
 import { openDatabase } from '../app/db/openDatabase.js';
 import { saveDatedCopy } from '../backups/automatic.js';
@@ -16,13 +16,16 @@ export const onPostgres = (work) =>
 export const connect = (url) => onPostgres(() => openDatabase({ url }));
 
 /** Opens the server's database. A SQLite one is copied before a migration changes it. */
-export const openConfigured = ({ databaseUrl, dataDir }) =>
-  databaseUrl
-    ? connect(databaseUrl)
-    : openDatabase({
-        file: databaseFile(dataDir),
-        beforeMigrate: () => saveDatedCopy(dataDir, Date.now(), 'before-upgrade'),
-      });
+export async function openConfigured({ databaseUrl, dataDir }) {
+  if (databaseUrl) return connect(databaseUrl);
+  const file = databaseFile(dataDir);
+  // Opening a read-only file would leave two more beside it, for the operator to mend as well.
+  if (existsSync(file)) accessSync(file, constants.W_OK);
+  return openDatabase({
+    file,
+    beforeMigrate: () => saveDatedCopy(dataDir, Date.now(), 'before-upgrade'),
+  });
+}
 
 /** Refuses to go on where only a mistaken DATA_DIR could have led. */
 export function requireData({ databaseUrl, dataDir }) {

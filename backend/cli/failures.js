@@ -21,7 +21,7 @@ function explain(error) {
   if (DAMAGED.test(error.code)) {
     return `The database is damaged (${error.message}). Bring back a backup with: couple-wallet restore <file>`;
   }
-  if (READ_ONLY.test(error.code)) {
+  if (READ_ONLY.test(error.code) || error.syscall === 'access') {
     return 'The database is read-only. This user must be able to write wallet.db, the files beside it and their folder: check their owner and mode, and how the disk is mounted.';
   }
   if (error.code?.startsWith?.('SQLITE_'))

@@ -82,14 +82,16 @@ test('an ended session is still explained after a restart, with the address fill
   await until(async () => (await a.get('/balance')).balance === 3000);
 });
 
-test('a device whose account was deleted elsewhere says so, and keeps nothing', async (t) => {
+test('a device whose account was deleted elsewhere says so, and wipes its records', async (t) => {
   const { a } = await world.linkCouple();
+  const note = 'A private note';
+  await a.post('/logs', { day: '2027-03-10', note, notePrivate: true });
   const phone = await world.openPhone(t, { user: a });
-  await phone.sees('Shared balance');
+  await until(async () => (await storedText(phone)).includes(note));
   await a.delete('/me', { password: a.password });
   await phone.sees(/^This account was deleted/);
   assert.equal(await field(phone, 'E-mail').inputValue(), '');
-  await until(async () => !(await storedText(phone)).includes(a.id));
+  await until(async () => !(await storedText(phone)).includes(note));
 });
 
 test('a session that was signed out of offline is revoked on reconnecting', async (t) => {

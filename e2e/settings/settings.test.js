@@ -66,7 +66,7 @@ test('categories are added, renamed, archived, restored and deleted, in each lan
 
   await press(phone, 'Categories');
   await press(phone, 'Food');
-  await phone.sees(/^1 expense uses this category/);
+  await phone.sees(/^1 entry uses this category/);
   await type(phone, 'Name', 'transport');
   await press(phone, 'Save');
   await phone.sees('There is already a category with this name.');

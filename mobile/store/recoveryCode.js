@@ -20,10 +20,14 @@ export function holdRecoveryCode(code) {
   (code ? AsyncStorage.setItem(KEY, code) : AsyncStorage.removeItem(KEY)).catch(ignore);
 }
 
-appStore.state.subscribe(async ({ status }, before) => {
+async function followSession({ status }, before) {
   if (status === before.status) return;
   if (status === 'signedOut') holdRecoveryCode(null);
   else if (before.status === 'starting') {
     useCodeStore.setState({ code: await AsyncStorage.getItem(KEY).catch(ignore) });
   }
-});
+}
+
+// The session may have opened before this module is first used.
+followSession(appStore.state.getState(), { status: 'starting' });
+appStore.state.subscribe(followSession);
