@@ -15,6 +15,7 @@ import { addHeaders, stampReply } from './http/headers.js';
 import { BODY_LIMIT, readInput } from './http/input.js';
 import { requireSessions } from './http/session.js';
 import { limitRequests } from './http/throttle.js';
+import { photoRoutes } from './photos/routes.js';
 import { settingsRoutes } from './settings/routes.js';
 import { syncRoutes } from './sync/routes.js';
 import { transferRoutes } from './transfer/routes.js';
@@ -30,6 +31,7 @@ const FEATURES = [
   coupleRoutes,
   walletRoutes,
   dateRoutes,
+  photoRoutes,
   healthRoutes,
   settingsRoutes,
   feedRoutes,

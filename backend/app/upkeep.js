@@ -2,6 +2,7 @@
 import { pruneSealedReplies } from './auth/sealedReplies.js';
 import { purgeCouples } from './couples/leaving.js';
 import { loggable } from './http/errors.js';
+import { erasePhotoFiles } from './photos/writes.js';
 import { eraseTombstones } from './sync/erasure.js';
 import { inTransaction } from './sync/inTransaction.js';
 import { pruneHistory } from './sync/pruning.js';
@@ -29,6 +30,7 @@ export async function runUpkeep(context) {
   await pruneSealedReplies(context);
   const now = new Date(context.now()).toISOString();
   await catchUpCouples(context, now);
+  await erasePhotoFiles(context);
   await context.database.transact((tx) =>
     tx.deleteFrom('attempts').where('endsAt', '<=', now).execute(),
   );

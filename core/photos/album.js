@@ -19,12 +19,13 @@ function best(entries, count) {
 }
 
 /**
- * `{cover, months, photoCount}`. Each month is `{month, entries: [{date, photos}]}`, with its best
+ * `{cover, months}`. Each month is `{month, entries: [{date, photos}]}`, with its best
  * dates among those that have photos or a memory. `cover` has one photo of each of the best months.
  * @param dates a year's, earliest first
- * @param photosOf gives a date's photos by its id
+ * @param allPhotos those of these dates
  */
-export function albumOf(dates, photosOf, zone) {
+export function albumOf(dates, allPhotos, zone) {
+  const photosOf = (id) => allPhotos.filter(({ dateEventId }) => dateEventId === id);
   const entries = dates
     .map((date) => ({ date, photos: inOrder(photosOf(date.id)) }))
     .filter(({ date, photos }) => photos.length > 0 || date.memory);
@@ -42,6 +43,5 @@ export function albumOf(dates, photosOf, zone) {
   return {
     cover: best(pictured, COVER_PHOTOS).map(({ photos }) => photos[0]),
     months,
-    photoCount: entries.reduce((sum, { photos }) => sum + photos.length, 0),
   };
 }

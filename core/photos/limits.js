@@ -5,7 +5,9 @@ export const PHOTO_LIMITS = {
   perDate: 10,
   uploadBytes: 15 * MB,
   uploadPixels: 64_000_000,
+  uploadsAtOnce: 12,
   coupleBytes: 2048 * MB,
+  coupleBytesWithDeleted: 3072 * MB,
 };
 
 /** The longer side, in pixels, and the JPEG quality of each size in which a photo is kept. */

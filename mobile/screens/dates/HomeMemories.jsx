@@ -2,14 +2,23 @@
 import { aYearAgo } from '@couple-wallet/core/calendar/lookingBack';
 import { nextMilestone } from '@couple-wallet/core/calendar/together';
 import { daysBetween } from '@couple-wallet/core/days';
-import { useMemo } from 'react';
+import { lazyView } from '@/components/lazyView';
 import { Row } from '@/components/Row';
 import { SectionHeading } from '@/components/Screen';
 import { useCalendarView } from '@/hooks/dates/calendar';
+import { usePhotosOf } from '@/hooks/photos/records';
 import { useCoupleSettings } from '@/hooks/records';
 import { useText } from '@/locales';
 import { DateRow } from './DateRow';
 import { grouped } from './wording';
+
+const YearAgoCard = lazyView(() => import('../photos/YearAgoCard'), null);
+
+function YearAgo({ date, view }) {
+  const photos = usePhotosOf(date.id);
+  if (photos.length === 0) return <DateRow date={date} view={view} />;
+  return <YearAgoCard {...{ date, photos, view }} />;
+}
 
 function DaysTogether({ today }) {
   const text = useText();
@@ -35,12 +44,12 @@ export default function HomeMemories() {
   const { t } = useText();
   const view = useCalendarView();
   const { events, today, zone } = view;
-  const yearAgo = useMemo(() => aYearAgo(events, today, zone), [events, today, zone]);
+  const yearAgo = aYearAgo(events, today, zone);
   return (
     <>
       <DaysTogether today={today} />
       {yearAgo && <SectionHeading title={t('dates.yearAgo')} />}
-      {yearAgo && <DateRow date={yearAgo} view={view} />}
+      {yearAgo && <YearAgo date={yearAgo} view={view} />}
     </>
   );
 }

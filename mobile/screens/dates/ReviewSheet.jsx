@@ -1,10 +1,12 @@
-/** A year of dates: how many, what they cost month by month, and the favourite places. */
+/** A year of dates to look back on and to keep: its album, what it cost, and the favourite places. */
 import { totalOf } from '@couple-wallet/core/calendar/costs';
 import { datesOfYear, reviewYear } from '@couple-wallet/core/calendar/review';
 import { FIRST_DAY, yearOf } from '@couple-wallet/core/days';
 import { formatYen } from '@couple-wallet/core/money';
-import { useMemo, useState } from 'react';
+import { albumOf } from '@couple-wallet/core/photos/album';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -15,7 +17,12 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { YearSwitcher } from '@/components/YearSwitcher';
 import { useCalendarView, useFromCalendar } from '@/hooks/dates/calendar';
+import { usePeople } from '@/hooks/people';
+import { usePrinting } from '@/hooks/photos/keeping';
+import { useRecordsByKeys } from '@/hooks/records';
 import { useText } from '@/locales';
+import { AlbumMonths, Mosaic } from '../photos/Album';
+import { albumPage, printedPhotos } from '../photos/albumPage';
 import { DateRow } from './DateRow';
 
 function Figure({ label, value }) {
@@ -51,12 +58,13 @@ function MonthBars({ months }) {
   );
 }
 
-function Review({ review, view }) {
+function Review({ review, album, view }) {
   const { t } = useText();
   const { count, total, average, months, places, best } = review;
   return (
     <>
       <Card tint="summary">
+        {album.cover.length > 0 && <Mosaic photos={album.cover} />}
         <Text variant="figure" center>
           {t('dates.dateCount', { count })}
         </Text>
@@ -65,6 +73,12 @@ function Review({ review, view }) {
           <Figure label={t('dates.average')} value={formatYen(average)} />
         </Stack>
       </Card>
+      <AlbumMonths months={album.months} zone={view.zone} />
+      {album.months.length === 0 && (
+        <Text variant="small" tone="muted" center>
+          {t('photos.review.hint')}
+        </Text>
+      )}
       {total > 0 && <SectionHeading title={t('dates.spendingByMonth')} />}
       {total > 0 && <MonthBars months={months.filter(({ month }) => month < view.today)} />}
       {places.length > 0 && (
@@ -87,6 +101,16 @@ function Review({ review, view }) {
   );
 }
 
+function KeepButton({ year, review, album, zone }) {
+  const words = useText();
+  const names = usePeople().people.map(({ name }) => name);
+  const { busy, run } = usePrinting(printedPhotos(album), (addresses) =>
+    albumPage(words, { year, names, review, album, zone }, addresses),
+  );
+  const label = words.t('photos.review.keep');
+  return <Button variant="secondary" icon="print-outline" {...{ label, busy }} onPress={run} />;
+}
+
 export default function ReviewSheet() {
   const { t } = useText();
   const view = useCalendarView();
@@ -97,14 +121,21 @@ export default function ReviewSheet() {
     const hasLast = isJanuary && datesOfYear(view.events, thisYear - 1, view).length > 0;
     return hasLast ? thisYear - 1 : thisYear;
   });
-  const dates = useMemo(() => datesOfYear(view.events, year, view), [view, year]);
+  const dates = datesOfYear(view.events, year, view);
   const amounts = useFromCalendar((calendar) => dates.map((date) => totalOf(calendar, date)));
   const review = reviewYear(dates, amounts, year, view.zone);
+  const photos = useRecordsByKeys(
+    'photos',
+    'dateEventId',
+    dates.map(({ id }) => id),
+  );
+  const album = albumOf(dates, photos, view.zone);
+  const keep = dates.length > 0 && <KeepButton {...{ year, review, album }} zone={view.zone} />;
   return (
-    <Sheet title={t('dates.review')} full>
+    <Sheet title={t('dates.review')} footer={keep} full>
       <YearSwitcher year={year} onChange={setYear} min={yearOf(FIRST_DAY)} max={thisYear} />
       {dates.length > 0 ? (
-        <Review review={review} view={view} />
+        <Review {...{ review, album, view }} />
       ) : (
         <EmptyState icon="stats-chart" title={t('dates.emptyYear', { year })} />
       )}

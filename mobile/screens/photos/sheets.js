@@ -1,2 +1,4 @@
 /** This folder's sheets, by the name that `openSheet` takes. */
-export default {};
+export default {
+  photo: () => import('./PhotoSheet'),
+};

@@ -3,6 +3,7 @@ import { useEffect, useLayoutEffect } from 'react';
 import { lazyView } from '@/components/lazyView';
 import { useAccount, useSessionStatus } from '@/hooks/account';
 import { useAccountEffects } from '@/hooks/accountEffects';
+import { usePhotoUpkeep } from '@/hooks/photos/upkeep';
 import { usePreferences } from '@/hooks/records';
 import { useRecoveryCode } from '@/hooks/recoveryCode';
 import { useRefusalToasts } from '@/hooks/refusals';
@@ -24,6 +25,7 @@ export function Gate() {
 
   useRefusalToasts();
   useAccountEffects();
+  usePhotoUpkeep();
   useLayoutEffect(() => setLanguage(language), [language]);
   // A sheet or a toast must not show one user's or couple's records to the next.
   useEffect(() => closeAllSheets, [user?.id, linked]);
