@@ -120,7 +120,7 @@ export default {
   },
   bank: {
     title: 'Match my bank',
-    about: 'Correct the balance to what is there',
+    about: 'Correct any difference',
     owed: 'Owed to the two of you',
     ahead: 'Without entries dated ahead',
     expected: 'The bank should hold',
@@ -157,7 +157,7 @@ export default {
     none: 'Nothing repeats yet',
     noneHint: 'Add rent, a subscription or a pay-in, and it is entered on its day.',
     example: 'Rent, for example',
-    soon: 'In the next {{count}} days',
+    soon: 'Next {{days}} days: {{out}} out, {{in}} in.',
     coming: 'Coming',
     paused: 'Paused',
     ended: 'Ended',

@@ -157,7 +157,7 @@ export default {
     none: '定期の記録はまだありません',
     noneHint: '家賃やサブスク、毎月の入金を登録すると、その日に自動で記録されます。',
     example: '家賃など',
-    soon: 'これから{{count}}日間',
+    soon: '今後{{days}}日間：支出 {{out}}、入金 {{in}}',
     coming: '今後の予定',
     paused: '一時停止中',
     ended: '終了',

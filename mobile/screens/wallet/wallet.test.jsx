@@ -4,6 +4,7 @@ import { dayIn } from '@couple-wallet/core/zones';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readRecord, readRecords } from '@/hooks/records';
 import { AKI, BEN, renderScreen, renderSheet } from '@/testing/renderScreen';
+import HomeMoney from './home/HomeMoney';
 import { CATEGORIES, FOOD, TRANSPORT } from './testing/categories';
 import WalletScreen from './WalletScreen';
 
@@ -80,4 +81,37 @@ test("the report's table and charts speak their figures", async () => {
   ]) {
     expect(screen.getByLabelText(spoken)).toBeOnTheScreen();
   }
+});
+
+test('a recent shop sets the note and its category, and the amount may be a sum', async () => {
+  const expenses = [spend(TRANSPORT, 500, { note: 'Taxi' })];
+  await renderSheet(
+    'entry',
+    { kind: 'expenses' },
+    { records: { categories: CATEGORIES, expenses } },
+  );
+  await fireEvent.changeText(screen.getByLabelText('Amount'), '1280+450');
+  await press('Taxi', 'checkbox');
+  await press('Save');
+  await waitFor(() =>
+    expect(readRecords('expenses')).toContainEqual(
+      expect.objectContaining(spend(TRANSPORT, 1730, { note: 'Taxi' })),
+    ),
+  );
+});
+
+test('a past first day asks, and starting later posts nothing', async () => {
+  const draft = { amount: 900, categoryId: FOOD, firstOn: `${addMonths(month, -2)}-01` };
+  await renderSheet('recurring', { draft }, { records: { categories: CATEGORIES } });
+  await press('Save');
+  await fireEvent.press(await screen.findByRole('button', { name: /^Start on / }));
+  await waitFor(() => expect(readRecords('recurring')).toHaveLength(1));
+  expect(readRecords('expenses').filter(({ on }) => on < today)).toEqual([]);
+});
+
+test('Home posts a recurring entry that is due, with no server', async () => {
+  const { on, ...fields } = spend(FOOD, 900, { ownPocket: true, purpose: 'spending' });
+  const recurring = [{ ...fields, kind: 'expenses', firstOn: on, repeat: 'FREQ=MONTHLY' }];
+  await renderScreen(<HomeMoney />, { records: { categories: CATEGORIES, recurring } });
+  expect(await screen.findByText('The wallet owes Aki ¥900')).toBeOnTheScreen();
 });

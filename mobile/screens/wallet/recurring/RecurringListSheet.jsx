@@ -1,5 +1,6 @@
 /** Recurring entries: what is coming and when, then those that are paused or have ended. */
 import { readRule } from '@couple-wallet/core/calendar/rule';
+import { formatYen } from '@couple-wallet/core/money';
 import { Button, IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Row';
@@ -15,7 +16,6 @@ import { useText } from '@/locales';
 import { joined } from '@/locales/formats';
 import { patternText } from '../../dates/wording';
 import { useEntryRowParts } from '../EntryRow';
-import { Sums } from '../Sums';
 
 const GROUPS = ['coming', 'paused', 'ended'];
 
@@ -64,12 +64,13 @@ export default function RecurringListSheet() {
         />
       )}
       {list.coming.length > 0 && (
-        <Stack gap="xs">
-          <Text variant="small" tone="muted" center>
-            {t('wallet.recurring.soon', { count: DAYS_SUMMED })}
-          </Text>
-          <Sums sums={list.sums} />
-        </Stack>
+        <Text variant="small" tone="muted">
+          {t('wallet.recurring.soon', {
+            days: DAYS_SUMMED,
+            out: formatYen(list.sums.spent),
+            in: formatYen(list.sums.paidIn),
+          })}
+        </Text>
       )}
       {groups.map((group) => (
         <Stack key={group} gap="sm">

@@ -2,13 +2,15 @@
 import { sumYen } from '@couple-wallet/core/money';
 import { StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-chart-kit/v2';
-import Svg, { Line } from 'react-native-svg';
+import Svg, { Polyline } from 'react-native-svg';
 import { Text } from '@/components/Text';
 import { useChartFrame } from './chartFrame';
 
 const NAME_WIDTH = 84;
-const NAME_HEIGHT = 34;
-const NAME_GAP = 10;
+const NAME_HEIGHT = 18;
+const NAME_GAP = 12;
+// A name's line leaves the pie by this much before it turns.
+const ELBOW = 6;
 const LARGEST = 200;
 // The library leaves this much around the pie.
 const MARGIN = 7;
@@ -32,7 +34,7 @@ function spread(slices, radius, height) {
   return [...slices]
     .sort((a, b) => a.y - b.y)
     .map((slice, index) => {
-      const level = height / 2 + slice.y * radius - NAME_HEIGHT / 2;
+      const level = height / 2 + slice.y * (radius + ELBOW) - NAME_HEIGHT / 2;
       const top = Math.min(Math.max(level, free), height - (slices.length - index) * NAME_HEIGHT);
       free = top + NAME_HEIGHT;
       return { ...slice, top };
@@ -47,7 +49,10 @@ export function CategoryPie({ rows }) {
   const radius = size / 2 - MARGIN;
   const middles = middlesOf(rows);
   const sides = [middles.filter(({ x }) => x < 0), middles.filter(({ x }) => x >= 0)];
-  const height = Math.max(size + NAME_HEIGHT, ...sides.map((side) => side.length * NAME_HEIGHT));
+  const height = Math.max(
+    size + NAME_HEIGHT + ELBOW,
+    ...sides.map((side) => side.length * NAME_HEIGHT),
+  );
   const names = sides.flatMap((side) => spread(side, radius, height));
   const room = width / 2 - radius - NAME_GAP;
   return (
@@ -66,24 +71,25 @@ export function CategoryPie({ rows }) {
       <View aria-hidden style={styles.names}>
         <Svg width={width} height={height}>
           {names.map(({ categoryId, color, x, y, top }) => (
-            <Line
+            <Polyline
               key={categoryId}
-              x1={width / 2 + x * radius}
-              y1={height / 2 + y * radius}
-              x2={x < 0 ? room + 3 : width - room - 3}
-              y2={top + NAME_HEIGHT / 2}
+              points={[
+                ...[radius, radius + ELBOW].flatMap((out) => [
+                  width / 2 + x * out,
+                  height / 2 + y * out,
+                ]),
+                ...[x < 0 ? room + 3 : width - room - 3, top + NAME_HEIGHT / 2],
+              ].join(' ')}
+              fill="none"
               stroke={color}
               strokeWidth={1.5}
             />
           ))}
         </Svg>
-        {names.map(({ categoryId, label, percent, x, top }) => (
+        {names.map(({ categoryId, label, x, top }) => (
           <View key={categoryId} style={[x < 0 ? styles.left : styles.right, { top, width: room }]}>
             <Text variant="caption" numberOfLines={1} allowFontScaling={false} style={styles.name}>
               {label}
-            </Text>
-            <Text variant="caption" tone="muted" allowFontScaling={false}>
-              {`${percent}%`}
             </Text>
           </View>
         ))}

@@ -13,6 +13,8 @@ import { useChartFrame } from './chartFrame';
 
 const SMALLEST_SCALE = 1000;
 const HEADROOM = 1.15;
+// The room that a character of the line's amounts takes.
+const CHARACTER = 6.4;
 
 // From zero, with room for a label above the highest value and with whole yen on every line.
 const scaleFor = (rows) => ({
@@ -51,13 +53,17 @@ export function SpendingLine({ trend }) {
     trend.map(({ month, amount }) => `${formatMonth(month)} ${formatYen(amount)}`),
   );
   const { background, text, typography } = frame.theme;
+  const widest = Math.max(...trend.map(({ amount }) => formatYen(amount).length)) * CHARACTER;
+  // Where neighbours would touch, the amounts go above the plot, on two lines in turn.
+  const crowded = widest * (trend.length + 0.5) > frame.width;
   function renderDot({ x, y, color, value, dataIndex }) {
+    const half = (formatYen(value).length * CHARACTER) / 2;
     const label = {
-      x,
-      y: y - 9,
+      x: Math.min(Math.max(x, half), frame.width - half),
+      y: crowded ? 12 + (dataIndex % 2) * 14 : y - 9,
       fontSize: 11,
       fontFamily: typography.fontFamily,
-      textAnchor: dataIndex === trend.length - 1 ? 'end' : 'middle',
+      textAnchor: 'middle',
     };
     return (
       <G>
@@ -82,6 +88,7 @@ export function SpendingLine({ trend }) {
       showDots
       renderDot={renderDot}
       labelStrategy="show"
+      yAxisLabelWidth={16}
       formatYLabel={() => ''}
     />
   );

@@ -11,7 +11,7 @@ import { useContentWidth } from './chartFrame';
 // The room that a figure's character takes, at the usual text size.
 const CHARACTER = 9;
 const NARROWEST_FIGURE = 5 * CHARACTER;
-const NARROWEST_NAME = 116;
+const NARROWEST_NAME = 120;
 
 /**
  * One layout for every row, from the longest figure of each column, so that columns line up.
@@ -21,8 +21,10 @@ function useLayout(figures) {
   const { fontScale } = useWindowDimensions();
   const widths = [0, 1, 2].map(
     (column) =>
-      Math.max(NARROWEST_FIGURE, ...figures.map((row) => row[column].length * CHARACTER)) *
-      fontScale,
+      Math.max(
+        NARROWEST_FIGURE,
+        ...figures.map((row) => row[column].length * CHARACTER + SPACE.xs),
+      ) * fontScale,
   );
   const left = useContentWidth() - widths.reduce((sum, width) => sum + width);
   return { widths, stacked: left < NARROWEST_NAME * fontScale };
