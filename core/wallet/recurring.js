@@ -4,8 +4,8 @@
  */
 import { addDays } from '../days.js';
 import { Problem } from '../problem.js';
-import { isLive } from '../records/record.js';
-import { createdAtOf } from '../records/merge.js';
+import { createdAtOf, stampOf } from '../records/merge.js';
+import { isErased, isLive } from '../records/record.js';
 import { dayIn, instantAt } from '../zones.js';
 import { checkSchedule, nextDayOf, postingId, scheduledDays, unpostedDays } from './schedule.js';
 
@@ -25,8 +25,7 @@ const ENTRY_FIELDS = [
 ];
 const SCHEDULE_FIELDS = ['firstOn', 'repeat', 'lastOn', 'paused'];
 
-const entryFieldsOf = (rule) =>
-  Object.fromEntries(ENTRY_FIELDS.map((field) => [field, rule[field]]));
+const fieldsOf = (rule, names) => Object.fromEntries(names.map((field) => [field, rule[field]]));
 
 const startOf = (records, day) => instantAt(day, '00:00', records.timezone);
 
@@ -46,7 +45,7 @@ export function postDueEntries(records, rule, through = records.today) {
     const id = postingId(rule, day);
     if (records.find(rule.kind, id)) continue;
     const options = { at: startOf(records, day), derived: { recurringId: rule.id } };
-    records.save(rule.kind, id, { ...entryFieldsOf(rule), on: day }, options);
+    records.save(rule.kind, id, { ...fieldsOf(rule, ENTRY_FIELDS), on: day }, options);
   }
   if (days.length > 0) records.follow('recurring', rule.id, { postedThrough: days.at(-1) });
 }
@@ -92,24 +91,39 @@ export function checkRule(records, rule, before) {
   return rule.postedThrough > yesterday ? rule : { ...rule, postedThrough: yesterday };
 }
 
-/** Whether an entry is as its rule posted it. */
-export const isUntouchedPosting = (entry) =>
-  Boolean(entry.recurringId) && entry.updatedAt === createdAtOf(entry);
+const isUntouched = (entry) => entry.updatedAt === createdAtOf(entry);
+
+/** The day on which each thing that differs from `before` was changed, by its field. */
+function daysOfChanges({ kinds, timezone }, rule, before) {
+  const stamps = [...ENTRY_FIELDS, ...SCHEDULE_FIELDS]
+    .filter((field) => rule[field] !== before[field])
+    .map((field) => [field, stampOf(kinds.recurring, rule, field)]);
+  if (rule.deletedAt) stamps.push(['deletedAt', rule.deletedAt]);
+  return new Map(stamps.map(([field, stamp]) => [field, dayIn(stamp, timezone)]));
+}
 
 /**
- * A change made offline can arrive after the server has posted later days by the old rule.
- * Those entries then follow the change, unless someone has edited them.
+ * A change made offline, or lost in a restore, can arrive after the server has posted later days by
+ * the old rule. Those entries then follow the change, unless someone has edited them.
  */
 export function correctLatePostings(records, rule, before) {
-  const from = addDays(dayOfChange(records), 1);
-  if (!before || rule.updatedAt === before.updatedAt || from > records.today) return;
-  const stopped = !isLive(rule) || rule.paused;
-  const days = stopped ? [] : scheduledDays(rule, from, records.today);
+  if (!isLive(before) || isErased(rule)) return;
+  const changedOn = daysOfChanges(records, rule, before);
+  const [firstChange = records.today] = [...changedOn.values()].sort();
+  if (firstChange >= records.today) return;
+  const from = addDays(firstChange, 1);
+  const days = scheduledDays(rule, from, records.today);
   const dayById = new Map(days.map((day) => [postingId(rule, day), day]));
   for (const entry of records.between(rule.kind, from, records.today)) {
-    if (entry.recurringId !== rule.id || !isUntouchedPosting(entry)) continue;
-    const on = dayById.get(entry.id);
-    if (on) records.follow(rule.kind, entry.id, { ...entryFieldsOf(rule), on });
-    else if (stopped || entry.on > rule.lastOn) records.followRemove(rule.kind, entry.id);
+    if (entry.recurringId !== rule.id || !isUntouched(entry)) continue;
+    const missed = (field) => changedOn.get(field) < entry.on;
+    const isStopped =
+      missed('deletedAt') ||
+      (missed('paused') && rule.paused) ||
+      (missed('lastOn') && entry.on > rule.lastOn);
+    const fields = fieldsOf(rule, ENTRY_FIELDS.filter(missed));
+    if (missed('firstOn') || missed('repeat')) fields.on = dayById.get(entry.id) ?? entry.on;
+    if (isStopped) records.followRemove(rule.kind, entry.id);
+    else records.follow(rule.kind, entry.id, fields);
   }
 }

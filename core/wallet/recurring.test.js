@@ -115,6 +115,15 @@ test('a change made offline reaches what was posted after it, unless that was ed
   }
 });
 
+test('a restored server takes back what it posted for a rule that had been deleted', () => {
+  const wallet = renting();
+  const deletedAt = noonOn('2027-02-01');
+  const record = { ...wallet.get('recurring', RULE), updatedAt: deletedAt, deletedAt };
+  wallet.reach('2027-03-26');
+  wallet.change('restore', { kind: 'recurring', record });
+  assert.deepEqual(wallet.posted(), ['2027-01-25 90000']);
+});
+
 test('several days in one week or month each have an entry', () => {
   const weekly = renting({ firstOn: '2027-01-27', repeat: 'FREQ=WEEKLY;BYDAY=MO,TH,SU' });
   weekly.reach('2027-02-07');

@@ -19,7 +19,7 @@ const MORE_ROWS = 20;
 function RecentRow({ kind, entry, mark }) {
   const { t } = useText();
   const { partner } = useAccount();
-  const was = mark === 'changed' && entry.amountChangedBy === partner.id && entry.earlierAmount;
+  const was = mark === 'changed' && entry.amountChangedBy === partner?.id && entry.earlierAmount;
   const deleted = {
     onPress: undefined,
     tint: undefined,
@@ -31,7 +31,7 @@ function RecentRow({ kind, entry, mark }) {
       {mark && (
         <Text variant="label" tone={mark === 'added' ? 'link' : 'warning'}>
           {joined(
-            t(`home.recent.${mark}`, { name: partner.displayName }),
+            t(`home.recent.${mark}`, { name: partner?.displayName }),
             was && t('home.recent.was', { amount: formatYen(was) }),
           )}
         </Text>
