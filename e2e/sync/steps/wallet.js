@@ -97,7 +97,9 @@ export const steps = {
   async changeRecurring({ phone, choice }) {
     const rule = pick(phone.list('recurring'), choice);
     if (!rule) return;
-    await phone.change('postRecurring', { id: rule.id, through: todayOn(phone) });
+    // No day passes in a run, so this is sent as a phone whose clock is ahead would send it.
+    const through = addDays(todayOn(phone), 1);
+    await phone.change('postRecurring', { id: rule.id, through }, { always: true });
     const fields = pick([{ paused: !rule.paused }, { amount: choice + 1 }], choice);
     await phone.save('recurring', rule.id, fields);
   },

@@ -13,6 +13,7 @@ import { takesCategory, useEntryForm } from '@/hooks/wallet/entryForm';
 import { useWalletToday } from '@/hooks/wallet/months';
 import { announceSaved, readPassedLimits } from '@/hooks/wallet/savedNotice';
 import { useText } from '@/locales';
+import { SurpriseLinkNotice } from '../dates/SurpriseNotice';
 import { Pair } from './Pair';
 import { AmountField } from './form/AmountField';
 import { DateLinkField, DateOffers } from './form/DateLink';
@@ -78,6 +79,7 @@ export default function EntrySheet({ kind: firstKind = 'expenses', id, draft, cl
       {takesCategory(form.values) && <CategoryField form={form} />}
       <BelowFold>
         {isExpense && <DateOffers form={form} />}
+        {isExpense && <SurpriseLinkNotice dateEventId={form.values.dateEventId} />}
         {stored && <EntryExtras kind={firstKind} entry={stored} form={form} close={close} />}
         <NoteField form={form} placeholder={isExpense ? t('wallet.notePlaceholder') : undefined} />
         <DayField label={t('wallet.day')} max={addMonthsToDay(today, 12)} {...form.field('on')} />

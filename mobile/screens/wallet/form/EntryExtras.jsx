@@ -8,6 +8,7 @@ import { useRecord, useRecordsBy } from '@/hooks/records';
 import { openSheet } from '@/hooks/sheets';
 import { useWalletToday } from '@/hooks/wallet/months';
 import { useText } from '@/locales';
+import { DateFromExpense } from '../../dates/DateFromExpense';
 import { EntryRow } from '../EntryRow';
 
 /** The entry's day of the month, the next time that it comes round after the entry and today. */
@@ -39,6 +40,7 @@ export function EntryExtras({ kind, entry, form, close }) {
     openSheet('recurring', {
       draft: { ...shared, kind, amount, firstOn: nextMonthlyDay(entry.on, today) },
     });
+  const onMade = (made) => (form.dirty ? form.set({ dateEventId: made }) : close());
 
   return (
     <Stack gap="sm">
@@ -54,6 +56,7 @@ export function EntryExtras({ kind, entry, form, close }) {
           label={t(rule ? 'wallet.recurring.edit' : 'wallet.recurring.fromEntry')}
           onPress={rule ? () => openSheet('recurring', { id: rule.id }) : repeat}
         />
+        {kind === 'expenses' && <DateFromExpense expense={entry} onMade={onMade} />}
       </ChipRow>
     </Stack>
   );
