@@ -1,4 +1,4 @@
-/** The named changes of health: a day's log, periods, imports and her own signs. */
+/** The named changes of health: a day's log, periods and her own signs. */
 import {
   HISTORY_SWITCH,
   VALUE_NAMES,
@@ -16,16 +16,8 @@ import {
   resolveNearby,
 } from './periodChanges.js';
 import { NO_CYCLE_ANSWERS, handOverStart, markPeriod } from './periods.js';
-import {
-  audienceFromScreen,
-  logOnDay,
-  removeIfBlank,
-  saveImportedLog,
-  saveValues,
-} from './writeLog.js';
+import { audienceFromScreen, logOnDay, removeIfBlank, saveValues } from './writeLog.js';
 
-// What she types always beats an import, even if it waits on an offline phone and arrives later.
-const BEFORE_ANY_TYPING = new Date(0).toISOString();
 const NOBODY = { coupleId: null, hiddenBy: [HISTORY_SWITCH] };
 
 /** If a start has just been taken away, its period's next day becomes the start. */
@@ -91,20 +83,6 @@ export default {
         records.remove('logs', before.id);
       }
       keepPeriodStarted(records, before);
-    },
-  },
-
-  /** Stores logs from a file. Unless `backdated`, they also bring back days that she cleared. */
-  importLogs: {
-    kind: 'logs',
-    args: ({ z, day, fieldsOf }) => ({
-      logs: z.array(z.extend(fieldsOf('logs'), { day })),
-      backdated: z.boolean(),
-    }),
-    run(records, { logs, backdated }) {
-      for (const log of logs) {
-        saveImportedLog(records, log, backdated ? { at: BEFORE_ANY_TYPING } : {});
-      }
     },
   },
 

@@ -9,8 +9,6 @@ const BETWEEN_SIGNS = '|';
 // How `cellToText` expects the separator to be spelt inside a name.
 const SEPARATOR_SPELT_OUT = '_x007C_';
 
-export { cellToText as cellToNote };
-
 function signsToCell(names) {
   const escaped = names.map((name) =>
     textToCell(name).replaceAll(BETWEEN_SIGNS, SEPARATOR_SPELT_OUT),
@@ -47,8 +45,6 @@ export function logCsvWriter(signs = []) {
     },
   };
 }
-
-export const { header: LOG_CSV_HEADER, line: logCsvLine } = logCsvWriter();
 
 /** The file for these logs, oldest first. */
 export function writeLogCsv(logs, signs) {

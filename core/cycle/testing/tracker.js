@@ -5,6 +5,7 @@ import { A, COUPLE, memoryRecords } from '../../records/testing/memoryRecords.js
 import { audienceOfPeriod, audiencesOn } from '../audience.js';
 import { byDay } from '../cycles.js';
 import { logsBetween } from '../periods.js';
+import { saveImportedLog } from '../writeLog.js';
 
 /** `memoryRecords`, with the moves that health tests make. */
 export function trackerRecords() {
@@ -47,7 +48,11 @@ export function trackerRecords() {
     /** A stamp for a change that is made now and arrives later. */
     stamp: () => new Date((memory.now += 1000)).toISOString(),
     choose: (fields, options) => memory.save('tracking', A.id, fields, options),
-    importLogs: (imported) => memory.change('importLogs', { logs: imported, backdated: true }),
+    importLogs(imported) {
+      const records = memory.read();
+      for (const log of imported) saveImportedLog(records, log, { at: new Date(0).toISOString() });
+      for (const { kind, record } of records.draft.entries()) memory.put(kind, record);
+    },
     seenOn: (day) => copyOf(logOn(day)) ?? null,
     daysSeen: () => logs().flatMap((log) => copyOf(log)?.day ?? []),
     /** Each log as 'date flag flow'. */

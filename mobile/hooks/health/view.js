@@ -63,7 +63,7 @@ function monthKeys(ownerId, stretches) {
 }
 
 /** The logs of each month that any `[from, to]` stretch of days touches, in no order. */
-export function useLogsAround({ owner, visible = asTheyAre }, stretches) {
+export function useLogsAround({ owner, visible }, stretches) {
   return visible(useRecordsByKeys('logs', 'userMonth', monthKeys(owner?.id, stretches)));
 }
 
