@@ -4,6 +4,7 @@ import { after, before, test } from 'node:test';
 import {
   checkBothSchemes,
   choose,
+  control,
   field,
   pick,
   press,
@@ -81,7 +82,7 @@ test('a shared link leads through sign-up to Home, where the set-up is offered',
   assert.equal(await field(aki, 'Together since').inputValue(), '2024-02-14');
   await press(aki, 'Close');
   await sheetsGone(aki);
-  await press(aki, 'Dismiss');
+  await control(aki, 'button', 'Dismiss').first().click();
   await aki.seesNo('You are linked!');
   assert.equal((await host.get('/me')).couple.closingDay, 10);
 });

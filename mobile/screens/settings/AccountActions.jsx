@@ -4,11 +4,12 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { useTheme } from '@/components/theme';
 import { useAccount } from '@/hooks/account';
-import { askAndSignOut } from '@/hooks/settings/signOut';
+import { useSignOut } from '@/hooks/settings/signOut';
 import { openSheet } from '@/hooks/sheets';
 import { useTask } from '@/hooks/task';
 import { exportAccount } from '@/hooks/transfer/exports';
 import { useText } from '@/locales';
+import { ExportPhotosRow } from '../photos/ExportPhotosRow';
 
 /** A row of a settings card. `busy` adds a spinner. */
 export function ActionRow({ busy, ...row }) {
@@ -21,7 +22,7 @@ export function AccountActions() {
   const { t } = useText();
   const { linked } = useAccount();
   const exporting = useTask(exportAccount);
-  const leaving = useTask(askAndSignOut);
+  const leaving = useTask(useSignOut());
   return (
     <Card>
       <ActionRow
@@ -30,6 +31,7 @@ export function AccountActions() {
         busy={exporting.busy}
         onPress={exporting.run}
       />
+      <ExportPhotosRow plain />
       <ActionRow icon="log-out-outline" title={t('settings.signOut.title')} onPress={leaving.run} />
       {linked && (
         <ActionRow

@@ -1,5 +1,5 @@
 /** Making, subscribing to and revoking the private calendar feed. */
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Loading } from '@/components/EmptyState';
@@ -8,6 +8,7 @@ import { SectionHeading } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { phoneBrowser } from '@/hooks/homeScreen';
 import { useCalendarFeed } from '@/hooks/settings/calendarFeed';
 import { copyText } from '@/hooks/sharing';
 import { confirm } from '@/hooks/sheets';
@@ -22,7 +23,9 @@ const CAVEATS = {
   secret: 'key-outline',
 };
 
-// Android has no calendar that takes such a link, so the address is copied for pasting instead.
+// Android's own calendar takes no such link.
+const CAN_SUBSCRIBE = Platform.OS !== 'android' && phoneBrowser !== 'android';
+
 const subscribe = (url) =>
   Linking.openURL(url.replace(/^https?:/, 'webcal:')).catch(() => copyText(url));
 
@@ -34,11 +37,13 @@ function NewAddress({ url }) {
       <Text testID="feed-address" variant="small" selectable>
         {url}
       </Text>
-      <Button label={t('settings.feed.subscribe')} onPress={() => subscribe(url)} />
+      {CAN_SUBSCRIBE && (
+        <Button label={t('settings.feed.subscribe')} onPress={() => subscribe(url)} />
+      )}
       <Button
         label={t('settings.feed.copy')}
         icon="copy-outline"
-        variant="secondary"
+        variant={CAN_SUBSCRIBE ? 'text' : 'primary'}
         onPress={() => copyText(url)}
       />
     </Card>

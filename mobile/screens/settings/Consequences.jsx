@@ -5,6 +5,7 @@ import { useSyncStatus } from '@/hooks/sync';
 import { useTask } from '@/hooks/task';
 import { exportAccount } from '@/hooks/transfer/exports';
 import { useText } from '@/locales';
+import { ExportPhotosRow } from '../photos/ExportPhotosRow';
 import { Point } from './Point';
 
 /** `lost` and `kept` are sentences. */
@@ -28,6 +29,7 @@ export function Consequences({ lost, kept = [] }) {
         busy={exporting.busy}
         onPress={exporting.run}
       />
+      <ExportPhotosRow />
     </Stack>
   );
 }
