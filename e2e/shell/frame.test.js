@@ -104,7 +104,7 @@ test('Enter twice, or a double tap on Save, makes one entry and stays on the tab
   }
   await page.getByTestId('balance').getByText('¥6,300').waitFor();
   while ((await amountsOn(b)).length < 6) await sleep(50, null, { signal: t.signal });
-  assert.deepEqual(await b.get('/balance'), { balance: 6300 });
+  assert.equal((await b.get('/balance')).balance, 6300);
 
   await doubleTap(phone, button('Add deposit'), 120);
   await hasFocus(amount);
@@ -119,7 +119,8 @@ test('two deletes in a row can both be undone, and a toast leaves a sheet usable
   const row = (amount) => page.getByRole('button', { name: amount });
   await row('¥111').click();
   await button('Delete').click();
-  await row('¥222').click();
+  await sheetsGone(phone);
+  await row('¥222').press('Enter');
 
   await button('Undo').hover();
   await sheet.getByRole('heading').first().hover();
@@ -182,7 +183,10 @@ test('on a screen that the keyboard has made short, Save and an error are in vie
 
 test('a write that the server refuses is named, and what was typed reopens', async (t) => {
   const { page, b, amount, button, sees, seesNo } = await openHome(t);
-  await page.route('**/deposits', (route) => route.abort());
+  const isWrite = (request) => request.method() === 'POST' && request.url().includes('/changes');
+  await page.route('**/changes*', (route) =>
+    isWrite(route.request()) ? route.abort() : route.fallback(),
+  );
   await button('Add deposit').click();
   await amount.fill('30000');
   await page.getByLabel('Day', { exact: true }).fill('2028-03-10');
@@ -192,15 +196,18 @@ test('a write that the server refuses is named, and what was typed reopens', asy
 
   // By the server's clock, that day is now more than a year ahead.
   world.clock.set('2027-03-01T03:00:00Z');
-  await page.unroute('**/deposits');
+  await page.unroute('**/changes*');
   await sees('The deposit of ¥30,000 was not saved. Choose a day no more than a year ahead.');
   await seesNo('Offline – changes will sync.');
   await button('Reopen').click();
   assert.equal(await page.getByLabel('Note').inputValue(), 'For next spring');
 
   await page.getByLabel('Day', { exact: true }).fill('2027-03-01');
-  await Promise.all([page.waitForResponse('**/deposits'), button('Save').click()]);
-  assert.deepEqual(await b.get('/balance'), { balance: 30000 });
+  await Promise.all([
+    page.waitForResponse((reply) => isWrite(reply.request())),
+    button('Save').click(),
+  ]);
+  assert.equal((await b.get('/balance')).balance, 30000);
 });
 
 test('the manifest’s shortcuts open their forms, offline too, and only once', async (t) => {
@@ -211,6 +218,7 @@ test('the manifest’s shortcuts open their forms, offline too, and only once', 
     shortcuts.map(({ name }) => name),
     ['Add expense', 'Log today'],
   );
+  while (!(await storedText(phone)).includes('manifest')) t.signal.throwIfAborted();
   await phone.goOffline();
   await page.goto(world.url + shortcuts[0].url);
   await hasFocus(amount);

@@ -2,10 +2,11 @@
 import { chromium } from 'playwright-core';
 import { ensureChromium } from '../../scripts/test/chromium.js';
 
-/** A headless Chromium; `HEADED=1` shows its window. */
-export const launchBrowser = async () =>
-  chromium.launch({
-    executablePath: await ensureChromium(),
-    headless: !process.env.HEADED,
-    args: ['--disable-gpu', '--disable-quic'],
-  });
+/** Playwright's options for a headless Chromium; `HEADED=1` shows its window. */
+export const browserOptions = async () => ({
+  executablePath: await ensureChromium(),
+  headless: !process.env.HEADED,
+  args: ['--disable-gpu', '--disable-quic'],
+});
+
+export const launchBrowser = async () => chromium.launch(await browserOptions());

@@ -3,9 +3,18 @@ import assert from 'node:assert/strict';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import axe from 'axe-core';
+import { createClient } from '../../backend/testing/client.js';
 
 const WAIT_MS = 15_000;
 const SCREENSHOT_DIR = process.env.SCREENSHOT_DIR ?? path.join(tmpdir(), 'wallet-screenshots');
+
+/** Playwright's context options for the usual phone. */
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-US',
+  timezoneId: 'Asia/Tokyo',
+  hasTouch: true,
+};
 
 /** Collects what must never happen: uncaught errors, blocked content, and calls to other hosts. */
 function watchForFaults(context, origin) {
@@ -21,7 +30,7 @@ function watchForFaults(context, origin) {
   return faults;
 }
 
-async function seriousAccessFaults(page) {
+async function seriousAccessFaults(page, rules) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   // Contrast measured halfway through a fade is wrong. Spinners never finish.
   await page.evaluate(() =>
@@ -32,7 +41,10 @@ async function seriousAccessFaults(page) {
         .map(({ finished }) => finished),
     ),
   );
-  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
+  const { violations } = await page.evaluate((options) => window.axe.run(options), {
+    resultTypes: ['violations'],
+    ...(rules && { runOnly: rules }),
+  });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
@@ -47,18 +59,30 @@ async function signIn(page, { email, password }) {
   await passwordField.waitFor({ state: 'detached' });
 }
 
+/** Opens the app with a new session already stored, which is quicker than typing into its form. */
+async function openSignedIn(page, url, { email, password }) {
+  const server = new URL(url).origin;
+  const { token } = await createClient(server).post('/auth/login', { email, password });
+  const me = await createClient(server, token).get('/me');
+  const seeding = await page.addInitScript(
+    (session) => localStorage.setItem('session', session),
+    JSON.stringify({ server, token, me, clockOffset: 0 }),
+  );
+  await page.goto(url);
+  await seeding.dispose();
+  await page.getByRole('heading').first().waitFor();
+}
+
 /**
  * Opens the app at `url`, on a clock that starts at `time` and keeps running.
  * @param options `{user, installed, time}` and any of Playwright's context options, with `timezone`
  *   for `timezoneId`. An `installed` app has its service worker, so it loads and reloads offline.
  */
 export async function openPhone(browser, url, options = {}) {
-  const { user, installed = false, time, timezone = 'Asia/Tokyo', ...contextOptions } = options;
+  const { user, installed = false, time, timezone = PHONE.timezoneId, ...contextOptions } = options;
   const context = await browser.newContext({
-    viewport: { width: 390, height: 844 },
-    locale: 'en-US',
+    ...PHONE,
     timezoneId: timezone,
-    hasTouch: true,
     reducedMotion: 'reduce',
     serviceWorkers: installed ? 'allow' : 'block',
     ...contextOptions,
@@ -67,8 +91,7 @@ export async function openPhone(browser, url, options = {}) {
   const faults = watchForFaults(context, new URL(url).origin);
   if (time) await context.clock.install({ time: time() });
   const page = await context.newPage();
-  await page.goto(url);
-  if (user) await signIn(page, user);
+  await (user ? openSignedIn(page, url, user) : page.goto(url));
   if (installed) await page.waitForFunction(() => navigator.serviceWorker.controller);
 
   return {
@@ -89,8 +112,8 @@ export async function openPhone(browser, url, options = {}) {
         .waitFor({ state: 'detached' }),
     goOffline: () => context.setOffline(true),
     goOnline: () => context.setOffline(false),
-    /** Fails on any serious or critical fault that axe-core finds in what is showing. */
-    checkAccess: async () => assert.deepEqual(await seriousAccessFaults(page), []),
+    /** Fails on any serious or critical fault that axe-core finds, by all its rules or by these. */
+    checkAccess: async (rules) => assert.deepEqual(await seriousAccessFaults(page, rules), []),
     /** Saves a picture in SCREENSHOT_DIR, and returns its path. */
     async screenshot(name) {
       const file = path.join(SCREENSHOT_DIR, `${name}.png`);

@@ -1,9 +1,8 @@
 /** "Add expense" and "Log today" from the home screen's icon. */
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { useText } from '@/locales';
 import { setShortcuts, watchShortcuts } from '@/services/shortcuts';
 import { useAccount } from './account';
-import { useLockStatus } from './lock/state';
 import { goToTab } from './navigation';
 import { openSheet } from './sheets';
 
@@ -18,8 +17,6 @@ function follow(id, tracks) {
 export function useShortcuts() {
   const { t } = useText();
   const tracks = Boolean(useAccount().user?.isTracker);
-  const unlocked = useLockStatus() === 'open';
-  const [asked, setAsked] = useState(null);
 
   useEffect(() => {
     const items = [{ id: 'expense', title: t('home.addExpense') }];
@@ -28,13 +25,5 @@ export function useShortcuts() {
     return () => setShortcuts([]);
   }, [t, tracks]);
 
-  useLayoutEffect(() => watchShortcuts((id) => setAsked({ id })), []);
-
-  const followed = useRef(null);
-  useLayoutEffect(() => {
-    // Under the lock a form would raise the keyboard over the PIN pad.
-    if (asked === followed.current || !unlocked) return;
-    followed.current = asked;
-    follow(asked.id, tracks);
-  }, [asked, unlocked, tracks]);
+  useLayoutEffect(() => watchShortcuts((id) => follow(id, tracks)), [tracks]);
 }

@@ -43,15 +43,4 @@ export default {
   storageFull: 'This device is out of storage. Free some space so that changes can be kept on it.',
   partial: 'Some of your records are not on this device. They will come once it can connect.',
   downloading: 'Fetching your earlier records…',
-  refused: '{{record}} was not saved. {{reason}}',
-  refusedDelete: '{{record}} was not deleted. {{reason}}',
-  reopen: 'Reopen',
-  recordNames: {
-    categories: 'The category “{{name}}”',
-    deposits: 'The deposit of {{name}}',
-    events: 'The date “{{name}}”',
-    expenses: 'The expense of {{name}}',
-    logs: 'The log for {{name}}',
-    other: 'A change',
-  },
 };

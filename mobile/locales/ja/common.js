@@ -43,15 +43,4 @@ export default {
   storageFull: '端末の空き容量が足りません。変更を保存できるよう、空きを増やしてください。',
   partial: '一部の記録がこの端末にありません。接続すると自動で取得します。',
   downloading: '過去の記録を取得しています…',
-  refused: '{{record}}を保存できませんでした。{{reason}}',
-  refusedDelete: '{{record}}を削除できませんでした。{{reason}}',
-  reopen: '開き直す',
-  recordNames: {
-    categories: 'カテゴリ「{{name}}」',
-    deposits: '{{name}}の入金',
-    events: 'デート「{{name}}」',
-    expenses: '{{name}}の支出',
-    logs: '{{name}}の記録',
-    other: '変更',
-  },
 };

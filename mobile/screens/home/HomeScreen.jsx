@@ -10,34 +10,25 @@ import HomeMemories from '../dates/HomeMemories';
 import HomeCycle from '../health/HomeCycle';
 import DueReminders from '../settings/DueReminders';
 import SetUpCard from '../settings/SetUpCard';
+import LostCopy from '../sync/LostCopy';
+import NeedsALook from '../sync/NeedsALook';
 import HomeMoney from '../wallet/home/HomeMoney';
 import HomeRecent from '../wallet/home/HomeRecent';
 import { BalanceCard } from './BalanceCard';
 import { CoupleBadge } from './CoupleBadge';
 import { QuickActions } from './QuickActions';
 
-const Memories = () => (
-  <BelowFold>
-    <HomeMemories />
-  </BelowFold>
-);
+// Each shows only when it has something to say.
+const CARDS = [NeedsALook, LostCopy, SetUpCard, DueReminders, HomeDates, HomeCycle];
+const LOWER_CARDS = [HomeMoney, HomeRecent, HomeMemories, HomeScreenHint];
 
-const Recent = () => (
-  <BelowFold>
-    <HomeRecent />
-  </BelowFold>
-);
-
-const CARDS = [
-  SetUpCard,
-  DueReminders,
-  HomeDates,
-  HomeCycle,
-  HomeMoney,
-  Recent,
-  Memories,
-  HomeScreenHint,
-];
+function Cards({ cards }) {
+  return cards.map((HomeCard, place) => (
+    <ErrorBoundary key={place}>
+      <HomeCard />
+    </ErrorBoundary>
+  ));
+}
 
 export default function HomeScreen() {
   const { t } = useText();
@@ -50,11 +41,10 @@ export default function HomeScreen() {
     >
       <BalanceCard />
       <QuickActions tracks={user?.isTracker} />
-      {CARDS.map((HomeCard, place) => (
-        <ErrorBoundary key={place}>
-          <HomeCard />
-        </ErrorBoundary>
-      ))}
+      <Cards cards={CARDS} />
+      <BelowFold>
+        <Cards cards={LOWER_CARDS} />
+      </BelowFold>
     </Screen>
   );
 }

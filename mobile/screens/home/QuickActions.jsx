@@ -1,5 +1,5 @@
 /** The things done most often, each one tap from Home. */
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -58,7 +58,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   action: {
     flexGrow: 1,
-    minWidth: '30%',
+    // Three fit across the smallest phone, and fewer as the text grows.
+    flexBasis: 88 * PixelRatio.getFontScale(),
     maxWidth: '100%',
     paddingHorizontal: SPACE.xs,
     paddingVertical: SPACE.md,

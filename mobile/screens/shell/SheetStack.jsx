@@ -10,6 +10,7 @@ import { useBackAction } from '@/components/backAction';
 import { useLeaveGuard } from '@/components/leaveGuard';
 import { closeSheet, confirm, removeSheet, topOf, useSheetStore } from '@/hooks/sheets';
 import { t } from '@/locales';
+import { AfterUnlock } from '../lock/AfterUnlock';
 import { SHEET_VIEWS } from './views';
 
 const confirmDiscard = () =>
@@ -66,7 +67,9 @@ export function SheetStack({ toastRoom }) {
   return (
     <View style={styles.stack}>
       {sheets.map((sheet) => (
-        <OpenSheet key={sheet.key} sheet={sheet} onTop={sheet === top} toastRoom={toastRoom} />
+        <AfterUnlock key={sheet.key}>
+          <OpenSheet sheet={sheet} onTop={sheet === top} toastRoom={toastRoom} />
+        </AfterUnlock>
       ))}
     </View>
   );

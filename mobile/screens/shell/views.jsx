@@ -25,5 +25,3 @@ export const TAB_VIEWS = {
 };
 
 export const Toasts = lazyView(() => import('./Toasts'), null);
-
-export function preloadViews() {}
