@@ -1,4 +1,5 @@
 /** What every write to a date passes through, whatever made it, and what follows from it. */
+import { photosFollowDate } from '../photos/dates.js';
 import { Problem } from '../problem.js';
 import { isErased } from '../records/record.js';
 import { entriesFollowDate, withLink } from './dateLinks.js';
@@ -22,4 +23,5 @@ export function checkDate(records, date, { before, fields }) {
 export function followDate(records, date, before) {
   entriesFollowDate(records, date, before);
   partsFollowTrip(records, date, before);
+  photosFollowDate(records, date);
 }

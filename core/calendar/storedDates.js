@@ -1,4 +1,5 @@
 /** Finding dates among a couple's `records`, and giving an occurrence a record of its own. */
+import { hasPhotos } from '../photos/dates.js';
 import { dayInId } from '../records/ids.js';
 import { stampOf } from '../records/merge.js';
 import { contentOf, isLive } from '../records/record.js';
@@ -87,7 +88,7 @@ export function hasHistory(records, date, parts) {
   const isLinked = (id) =>
     ENTRY_KINDS.some((kind) => records.by(kind, 'dateEventId', id).length > 0);
   const hasPlan = () => records.by('events', 'trip', date.id).length > 0;
-  return linkIdsOf(parts, date).some(isLinked) || hasPlan();
+  return linkIdsOf(parts, date).some(isLinked) || hasPlan() || hasPhotos(records, date.id);
 }
 
 /** Saves fields that were worked out from the record as it is now, so no older stamp may hold them back. */

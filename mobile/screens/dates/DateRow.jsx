@@ -18,6 +18,7 @@ import { useRecord } from '@/hooks/records';
 import { openSheet } from '@/hooks/sheets';
 import { useText } from '@/locales';
 import { joined } from '@/locales/formats';
+import { PhotoStrip } from '../photos/PhotoStrip';
 import { useLook } from './looks';
 import { Stars } from './Stars';
 import { anniversaryText, countdownText, hoursText, titleOf, whenText } from './wording';
@@ -113,6 +114,7 @@ export const DateRow = memo(function DateRow(props) {
       {Boolean(nth) && <Text variant="label">{nth}</Text>}
       {Boolean(date.rating) && <Stars rating={date.rating} size={14} />}
       {isPlannedTrip && <TripEstimate date={date} zone={view.zone} />}
+      <PhotoStrip date={date} />
     </Row>
   );
 });

@@ -15,6 +15,7 @@ import { readRecords } from '@/hooks/records';
 import { openSheet } from '@/hooks/sheets';
 import { useMemberName } from '@/hooks/wallet/members';
 import { useText } from '@/locales';
+import { DatePhotos } from '../../photos/DatePhotos';
 import { LastTimeHere } from '../LastTimeHere';
 import { LinkedText } from '../LinkedText';
 import { moveDate } from '../MoveSheet';
@@ -113,6 +114,7 @@ export default withDate(function DetailSheet({ date, view, isGone, close }) {
       {Boolean(date.memo) && <LinkedText text={date.memo} />}
       {date.checklist.length > 0 && <Checklist date={date} />}
       <TripPlan date={date} view={view} />
+      <DatePhotos date={date} />
       <Memory date={date} view={view} />
       <Costs date={date} view={view} />
       {anniversaryCount(view.events, date) > 0 && (
