@@ -1,5 +1,6 @@
 /** PostgreSQL, which several server processes can share, and the wake-ups between them. */
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { statementNames } from './prepared.js';
@@ -8,6 +9,9 @@ const CHANNEL = 'wallet_wakeups';
 const RECONNECT_MS = 500;
 const DEADLOCK = '40P01';
 const MOST_TRIES = 3;
+// A notice holds up to 8,000 bytes.
+const USERS_PER_NOTICE = 200;
+const BETWEEN_NOTICES_MS = 10;
 const CONNECTIONS = 20;
 // A process that freezes inside a transaction loses it, and with it the couple's lock.
 const LONGEST_PAUSE_MS = 10_000;
@@ -108,15 +112,31 @@ export function openPostgres(url, wakeups) {
     return result;
   }
 
+  // Sent after the commit, because inside it NOTIFY makes all commits queue on one lock. Those
+  // that come while one is on its way go together in the next.
+  const unannounced = new Set();
+  let isAnnouncing = false;
+  async function announce(userIds) {
+    for (const userId of userIds) unannounced.add(userId);
+    if (isAnnouncing) return;
+    isAnnouncing = true;
+    while (unannounced.size > 0) {
+      const some = [...unannounced].slice(0, USERS_PER_NOTICE);
+      for (const userId of some) unannounced.delete(userId);
+      await pool
+        .query('select pg_notify($1, $2)', [CHANNEL, [self, ...some].join(' ')])
+        .catch(ignore);
+      await sleep(BETWEEN_NOTICES_MS);
+    }
+    isAnnouncing = false;
+  }
+
   return {
     writer: db,
     reader: db,
     transact,
     listen: listener.start,
-    // Sent after the commit, because inside it NOTIFY makes all commits queue on one lock.
-    announce(userIds) {
-      pool.query('select pg_notify($1, $2)', [CHANNEL, [self, ...userIds].join(' ')]).catch(ignore);
-    },
+    announce,
     async close() {
       await listener.stop();
       await db.destroy();

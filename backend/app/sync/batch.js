@@ -7,7 +7,7 @@ import { stepsToUndo } from '@couple-wallet/core/records/undo';
 import { keepFor, preload, runChange } from './apply.js';
 import { changeEntry } from './changes.js';
 import { inTransaction } from './inTransaction.js';
-import { readReceipts, saveReceipts } from './receipts.js';
+import { openReceipts } from './receipts.js';
 import { feedOf } from './source.js';
 
 // In a receipt, these stand where a REST write has its kind.
@@ -81,8 +81,7 @@ export const runBatch = (context, writer, changes) =>
       format > FORMAT || !Object.hasOwn(context.rules.changes, name);
     const firstHeld = changes.findIndex(isTooNew);
     const runnable = firstHeld < 0 ? changes : changes.slice(0, firstHeld);
-    const allKeys = runnable.map(({ key }) => key);
-    const receipts = await readReceipts(transaction, writer.userId, allKeys);
+    const receipts = await openReceipts(transaction, writer, runnable);
     const undone = new Set(runnable.map(({ args }) => args.of));
     const undoSteps = new Map();
     const options = { undoOf: (key) => undoSteps.get(key), onFault: writer.onFault };
@@ -99,7 +98,6 @@ export const runBatch = (context, writer, changes) =>
       const recordId = problem ? JSON.stringify({ code, field, params }) : '';
       receipts.set(key, { key, kind: problem ? REFUSED : APPLIED, recordId });
     }
-    await saveReceipts(transaction, writer, [...receipts.values()]);
     return {
       results: changes.map(({ key }, index) =>
         index < runnable.length ? resultOf(receipts.get(key)) : { key, status: 'held' },

@@ -6,20 +6,24 @@ import { inRange } from '@couple-wallet/core/records/draft';
 import { isLive } from '@couple-wallet/core/records/record';
 import { Table } from '@couple-wallet/core/records/table';
 import { cached } from '@couple-wallet/core/values';
-import { prepared } from '../db/prepared.js';
+import { preparedForList } from '../db/prepared.js';
 import { keyColumnOf, recordIn } from './rows.js';
 
 const VALUES_PER_QUERY = 500;
 const COLUMNS = ['kind', 'id', 'revision', 'copied', 'bytes', 'body'];
 
-/** The rows, one at most, with this `{feed, kind, id}`. */
-export const rowsByKey = prepared((db, value) =>
-  db
-    .selectFrom('records')
-    .select(COLUMNS)
-    .where('feed', '=', value('feed'))
-    .where('kind', '=', value('kind'))
-    .where('id', '=', value('id')),
+/** The rows of a `feed` with any of a list of `{kind, id}`. */
+export const rowsByKeys = preparedForList((db, keys, value) =>
+  keys
+    .map((key) =>
+      db
+        .selectFrom('records')
+        .select(COLUMNS)
+        .where('feed', '=', value('feed'))
+        .where('kind', '=', key('kind'))
+        .where('id', '=', key('id')),
+    )
+    .reduce((all, one) => all.unionAll(one)),
 );
 
 export class LoadedFeed {
@@ -28,7 +32,8 @@ export class LoadedFeed {
   #entries = new Map();
   #tables = new Map();
   #asked = new Set();
-  /** By kind and column, the values to look for. */
+  #wantedKeys = new Map();
+  /** By kind and column, the index keys to look for. */
   #wantedValues = new Map();
   #wantedRanges = [];
 
@@ -39,13 +44,13 @@ export class LoadedFeed {
 
   /** Whether something was read that is not loaded. */
   get isWaiting() {
-    return this.#wantedValues.size > 0 || this.#wantedRanges.length > 0;
+    return this.#wantedKeys.size + this.#wantedValues.size + this.#wantedRanges.length > 0;
   }
 
   /** `{row, record}` for an id; both are undefined if there is none, or it is not loaded. */
   entry(kind, id) {
     const entry = this.#entries.get(`${kind}/${id}`);
-    if (!entry) this.#want(kind, 'id', id);
+    if (!entry) this.#wantedKeys.set(`${kind}/${id}`, { kind, id });
     return entry ?? {};
   }
 
@@ -59,7 +64,8 @@ export class LoadedFeed {
     const column = keyColumnOf(this.#kinds[kind], index);
     if (!key) return [];
     if (this.#asked.has(`${kind}/${column}/${key}`)) return this.#table(kind).by(index, key);
-    this.#want(kind, column, key);
+    const wanted = () => ({ kind, column, values: new Set() });
+    cached(this.#wantedValues, `${kind}/${column}`, wanted).values.add(key);
     return [];
   }
 
@@ -84,26 +90,25 @@ export class LoadedFeed {
         .select(COLUMNS)
         .where('feed', '=', this.#feed)
         .where('kind', '=', kind);
+    this.take(await rowsByKeys(tx, [...this.#wantedKeys.values()], { feed: this.#feed }));
+    for (const [key, { kind, id }] of this.#wantedKeys) {
+      if (!this.#entries.has(key)) this.set(kind, id);
+    }
     for (const { kind, column, values } of this.#wantedValues.values()) {
       const left = [...values];
       while (left.length > 0) {
-        const some = left.splice(0, VALUES_PER_QUERY);
         this.take(
-          await (column === 'id' && some.length === 1
-            ? rowsByKey(tx, { feed: this.#feed, kind, id: some[0] })
-            : rowsOf(kind).where(column, 'in', some).execute()),
+          await rowsOf(kind).where(column, 'in', left.splice(0, VALUES_PER_QUERY)).execute(),
         );
       }
-      for (const value of values) {
-        if (column !== 'id') this.#asked.add(`${kind}/${column}/${value}`);
-        else if (!this.#entries.has(`${kind}/${value}`)) this.set(kind, value);
-      }
+      for (const value of values) this.#asked.add(`${kind}/${column}/${value}`);
     }
     for (const { name, kind, first, last } of this.#wantedRanges) {
       const live = rowsOf(kind).where('sortKey', '>=', first ?? '');
       this.take(await (last === undefined ? live : live.where('sortKey', '<=', last)).execute());
       this.#asked.add(name);
     }
+    this.#wantedKeys.clear();
     this.#wantedValues.clear();
     this.#wantedRanges = [];
   }
@@ -118,10 +123,5 @@ export class LoadedFeed {
 
   #table(kind) {
     return cached(this.#tables, kind, () => new Table(this.#kinds[kind]));
-  }
-
-  #want(kind, column, value) {
-    const wanted = () => ({ kind, column, values: new Set() });
-    cached(this.#wantedValues, `${kind}/${column}`, wanted).values.add(value);
   }
 }

@@ -6,7 +6,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Problem, notFound } from '@couple-wallet/core/problem';
 import { isLive } from '@couple-wallet/core/records/record';
 import { prepared } from '../db/prepared.js';
-import { rowsByKey } from './loadedFeed.js';
+import { rowsByKeys } from './loadedFeed.js';
 import { keyColumnOf, recordFor } from './rows.js';
 import { feedOf } from './source.js';
 
@@ -69,7 +69,7 @@ export async function readByIds({ db, kinds }, member, kind, ids) {
 
 /** One live record that the member may read, or undefined. */
 export async function findOne({ db, kinds }, member, kind, id) {
-  const rows = await rowsByKey(db, { feed: feedOf(member, kinds[kind]), kind, id });
+  const rows = await rowsByKeys(db, [{ kind, id }], { feed: feedOf(member, kinds[kind]) });
   return visible(member, kinds[kind], rows).find(isLive);
 }
 

@@ -1,63 +1,65 @@
 /** Idempotency keys. A receipt is stored with its write, so a retry finds both or neither. */
 import { Problem } from '@couple-wallet/core/problem';
-import { prepared } from '../db/prepared.js';
+import { preparedForList } from '../db/prepared.js';
 
-const KEYS_PER_QUERY = 500;
-const COLUMNS = ['userId', 'key', 'kind', 'recordId', 'at', 'device'];
-
-const readReceipt = prepared((db, value) =>
+const selectReceipts = preparedForList((db, receipts, value) =>
   db
     .selectFrom('receipts')
-    .selectAll()
+    .select(['key', 'kind', 'recordId'])
     .where('userId', '=', value('userId'))
-    .where('key', '=', value('key')),
+    .where(
+      'key',
+      'in',
+      receipts.map((receipt) => receipt('key')),
+    ),
 );
 
-const saveReceipt = prepared((db, value) =>
-  db.insertInto('receipts').values(Object.fromEntries(COLUMNS.map((name) => [name, value(name)]))),
-);
+const upsertReceipts = preparedForList((db, receipts, value) => {
+  const dated = { at: value('at'), device: value('device') };
+  const rowOf = (receipt) => ({
+    userId: value('userId'),
+    key: receipt('key'),
+    kind: receipt('kind'),
+    recordId: receipt('recordId'),
+    ...dated,
+  });
+  return db
+    .insertInto('receipts')
+    .values(receipts.map(rowOf))
+    .onConflict((conflict) => conflict.columns(['userId', 'key']).doUpdateSet(dated));
+});
 
 /**
- * Runs `write()` unless the writer's key has been used, and returns the id that it gave, if any.
+ * A user's receipts for some changes, each `{key?}`, as a Map by key. Receipts that are added to it,
+ * each `{key, kind, recordId}`, are stored with the transaction, and the others are dated afresh.
+ */
+export async function openReceipts(transaction, { userId, device = null }, changes) {
+  const { tx, instant: at } = transaction;
+  const found = await selectReceipts(
+    tx,
+    changes.filter(({ key }) => key),
+    { userId },
+  );
+  const receipts = new Map(found.map((receipt) => [receipt.key, receipt]));
+  transaction.atClose(receipts, () =>
+    upsertReceipts(tx, [...receipts.values()], { userId, device, at }),
+  );
+  return receipts;
+}
+
+/**
+ * Runs `write()` unless its key is among the receipts, and returns the id that it gave, if any.
  * @param target `{kind, id?}`: what is being written, which a retry must name again
  */
-export async function once({ tx, instant }, { userId, key }, { kind, id }, write) {
+export async function onceAmong(receipts, key, { kind, id }, write) {
   if (!key) return write();
-  const [receipt] = await readReceipt(tx, { userId, key });
-  if (!receipt) {
-    const recordId = (await write()) ?? '';
-    await saveReceipt(tx, { userId, key, kind, recordId, at: instant, device: null });
-    return recordId;
+  if (!receipts.has(key)) receipts.set(key, { key, kind, recordId: (await write()) ?? '' });
+  else if (receipts.get(key).kind !== kind || (id && receipts.get(key).recordId !== id)) {
+    throw new Problem('key_reused', 'This Idempotency-Key was used for another write');
   }
-  if (receipt.kind === kind && (!id || receipt.recordId === id)) return receipt.recordId;
-  throw new Problem('key_reused', 'This Idempotency-Key was used for another write');
+  return receipts.get(key).recordId;
 }
 
-function* inSlices(list) {
-  for (let at = 0; at < list.length; at += KEYS_PER_QUERY)
-    yield list.slice(at, at + KEYS_PER_QUERY);
-}
-
-/** A user's receipts for any of these keys, by key. */
-export async function readReceipts({ tx }, userId, keys) {
-  const found = new Map();
-  for (const some of inSlices(keys)) {
-    const own = tx.selectFrom('receipts').selectAll().where('userId', '=', userId);
-    for (const receipt of await own.where('key', 'in', some).execute()) {
-      found.set(receipt.key, receipt);
-    }
-  }
-  return found;
-}
-
-/** Stores a device's receipts, each `{key, kind, recordId}`. One that is there is dated afresh. */
-export async function saveReceipts({ tx, instant }, { userId, device }, receipts) {
-  const dated = { at: instant, device };
-  for (const some of inSlices(receipts)) {
-    await tx
-      .insertInto('receipts')
-      .values(some.map(({ key, kind, recordId }) => ({ userId, key, kind, recordId, ...dated })))
-      .onConflict((conflict) => conflict.columns(['userId', 'key']).doUpdateSet(dated))
-      .execute();
-  }
-}
+/** The same for a transaction with one write, whose writer is `{userId, key?}`. */
+export const once = async (transaction, writer, target, write) =>
+  onceAmong(await openReceipts(transaction, writer, [writer]), writer.key, target, write);

@@ -4,7 +4,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Problem } from '@couple-wallet/core/problem';
 import { addToTotals } from '@couple-wallet/core/records/record';
 import { cached } from '@couple-wallet/core/values';
-import { prepared } from '../db/prepared.js';
+import { prepared, preparedForList } from '../db/prepared.js';
 import { LoadedFeed } from './loadedFeed.js';
 import { headIn } from './members.js';
 import { BLANK_COLUMNS, columnsOf } from './rows.js';
@@ -12,30 +12,22 @@ import { BLANK_COLUMNS, columnsOf } from './rows.js';
 const KEY = ['feed', 'kind', 'id'];
 const VALUES = ['revision', 'body', 'bytes', ...Object.keys(BLANK_COLUMNS)];
 const COLUMNS = [...KEY, ...VALUES];
-const ROWS_PER_INSERT = 50;
 const STEPS_PER_TURN = 200;
 // Ten years of a busy couple are about 15 MB.
 const STORAGE_LIMIT = 500 * 1024 * 1024;
 
 const fromColumns = (columns, valueOf) => Object.fromEntries(columns.map((c) => [c, valueOf(c)]));
 
-/** A query that stores `count` rows, whose values are given as one flat list. */
-const upsert = (count) =>
-  prepared((db, value) =>
-    db
-      .insertInto('records')
-      .values(
-        Array.from({ length: count }, (_, row) =>
-          fromColumns(COLUMNS, (column) => value(row * COLUMNS.length + COLUMNS.indexOf(column))),
-        ),
-      )
-      .onConflict((conflict) =>
-        conflict
-          .columns(KEY)
-          .doUpdateSet(({ ref }) => fromColumns(VALUES, (column) => ref(`excluded.${column}`))),
-      ),
-  );
-const upserts = new Map();
+const upsertRows = preparedForList((db, rows) =>
+  db
+    .insertInto('records')
+    .values(rows.map((value) => fromColumns(COLUMNS, value)))
+    .onConflict((conflict) =>
+      conflict
+        .columns(KEY)
+        .doUpdateSet(({ ref }) => fromColumns(VALUES, (column) => ref(`excluded.${column}`))),
+    ),
+);
 
 const readHead = prepared((db, value) =>
   db.selectFrom('feeds').selectAll().where('id', '=', value('id')),
@@ -173,11 +165,7 @@ export class Transaction {
   async flush() {
     const rows = [...this.#unsaved.values()];
     this.#unsaved.clear();
-    while (rows.length > 0) {
-      const some = rows.splice(0, ROWS_PER_INSERT);
-      const values = some.flatMap((row) => COLUMNS.map((column) => row[column]));
-      await cached(upserts, some.length, () => upsert(some.length))(this.tx, values);
-    }
+    await upsertRows(this.tx, rows);
   }
 
   /** Ends the transaction's work: saves the counters, and tags this commit in each feed. */

@@ -8,7 +8,7 @@ import { cached } from '@couple-wallet/core/values';
 import { followWrites, preload, runChange } from './apply.js';
 import { inTransaction } from './inTransaction.js';
 import { refuseIfCoupleChanged } from './members.js';
-import { once } from './receipts.js';
+import { onceAmong, openReceipts } from './receipts.js';
 import { feedOf } from './source.js';
 
 const LARGEST_GROUP = 64;
@@ -49,11 +49,11 @@ async function readBack(transaction, member, kind, id) {
   return record && viewOf(definition, record, member.user.id);
 }
 
-async function writeOne(transaction, member, writer, write) {
+async function writeOne(transaction, member, receipts, { writer, write }) {
   const { kind } = write;
   const change = changeFor(transaction, member, writer, write);
   const target = { kind, id: namedId(transaction, member, write) };
-  const id = await once(transaction, writer, target, async () => {
+  const id = await onceAmong(receipts, writer.key, target, async () => {
     const { result } = await runChange(transaction, member, change, { author: writer.author });
     return result;
   });
@@ -65,9 +65,18 @@ async function writeOne(transaction, member, writer, write) {
 /** Each write's refusal is its own, since a refused change stores nothing. */
 async function writeGroup(transaction, member, group) {
   const outcomes = [];
-  for (const { writer, write } of group) {
+  const writers = group.map(({ writer }) => writer);
+  const receipts = await openReceipts(transaction, { userId: member.user.id }, writers);
+  // One write's record is read together with those that it points to.
+  if (group.length > 1)
+    await preload(
+      transaction,
+      member,
+      group.map(({ write }) => ({ name: 'save', args: write })),
+    );
+  for (const each of group) {
     try {
-      outcomes.push({ record: await writeOne(transaction, member, writer, write) });
+      outcomes.push({ record: await writeOne(transaction, member, receipts, each) });
     } catch (problem) {
       if (!(problem instanceof Problem)) throw problem;
       outcomes.push({ problem });

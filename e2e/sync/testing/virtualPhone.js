@@ -1,5 +1,6 @@
 /** The app's real store and API client in Node, on a disk, clock and network that a test can break. */
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Problem } from '@couple-wallet/core/problem';
 import { request } from '../../../mobile/services/api.js';
 import { openKeyValueCache } from '../../../mobile/services/keyValueCache.js';
@@ -34,6 +35,7 @@ export class VirtualPhone {
   /** Where calls really go, if not to the server that the phone signed in to. */
   reroute = null;
   clockError = 0;
+  roundTripMs = 0;
   /** Runs between a reply's arrival and its reading, where a phone may fall asleep. */
   onArrival = () => {};
   refusals = [];
@@ -58,6 +60,7 @@ export class VirtualPhone {
     const cut = new Problem('unreachable', 'The network is down');
     if (network === 'offline') throw cut;
     this.calls.push(options);
+    if (this.roundTripMs) await sleep(this.roundTripMs);
     const server = this.reroute ?? connection.server;
     const onReply = (stamp) => {
       this.onArrival();
