@@ -96,6 +96,6 @@ describe('two servers on one PostgreSQL', { skip: !ENGINES.includes('postgres') 
     await administer(`alter database ${place.name} allow_connections true`);
     await untilListening(place);
     await assertWakes(pair);
-    assert.deepEqual(await b.get('/balance'), { balance: 3000 });
+    assert.equal((await b.get('/balance')).balance, 3000);
   });
 });

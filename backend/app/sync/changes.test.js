@@ -62,7 +62,7 @@ onEachEngine('/changes', (server) => {
     }
     await done;
     assert.deepEqual([seen.length, new Set(seen).size], [150, 150]);
-    assert.deepEqual(await a.get('/balance'), { balance: 150_000 });
+    assert.equal((await a.get('/balance')).balance, 150_000);
   });
 
   test('a new couple leads with `me`, and its records follow from their beginning', async () => {

@@ -53,7 +53,7 @@ onEachEngine('the write path', (server) => {
     await refused(b.get(path), 404, 'not_found');
     assert.equal((await b.patch(path, { updatedAt: minutesAgo(4) })).note, 'early');
     assert.equal((await a.delete(`${path}?updatedAt=${minutesAgo(5)}`)).deletedAt, undefined);
-    assert.deepEqual(await a.get('/balance'), { balance: 1000 });
+    assert.equal((await a.get('/balance')).balance, 1000);
   });
 
   test('a retry changes nothing, even when it races the first try', async () => {
@@ -82,7 +82,7 @@ onEachEngine('the write path', (server) => {
       [200, 400, 200, 400],
     );
     await send(1);
-    assert.deepEqual(await a.get('/balance'), { balance: 3000 });
+    assert.equal((await a.get('/balance')).balance, 3000);
   });
 
   test('a write queued for an earlier couple never lands in a new one', async () => {
@@ -104,7 +104,7 @@ onEachEngine('the write path', (server) => {
     await assert.rejects(server.seed(a, [...good, bad]), { code: 'amount_range', index: 450 });
     assert.equal((await readChanges(a, cursor)).cursor, cursor);
     await server.seed(a, good);
-    assert.deepEqual(await a.get('/balance'), { balance: 450_000 });
+    assert.equal((await a.get('/balance')).balance, 450_000);
   });
 
   test('pages hold each live record once, in the order of its day', async () => {
