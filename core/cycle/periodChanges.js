@@ -34,8 +34,8 @@ export function logsNear(records, ...days) {
 
 /**
  * Stores edits from the rules of periods.js. What is already so is left unstamped.
- * @param audience for the flags, and at most that for a flow that moves. Without one, each day
- *   keeps its own.
+ * @param audience for what is written; a flow that moves, or a day that was a period day already,
+ *   gets no wider one than it had. Without one, each day keeps its own.
  */
 export function applyPeriodEdits(records, edits, logs, audience) {
   const logOn = new Map(logs.map((log) => [log.day, log]));
@@ -43,10 +43,9 @@ export function applyPeriodEdits(records, edits, logs, audience) {
     const before = logOn.get(day) ?? LOG_DEFAULTS;
     const changed = Object.entries(wanted).filter(([key, value]) => !sameValue(value, before[key]));
     if (changed.length === 0) continue;
+    const sources = { flow: logOn.get(flowFrom), periodFlag: isPeriodDay(before) && before };
     const audienceFor = (name) =>
-      name === 'flow' && flowFrom
-        ? stricter(audience, audienceOf(logOn.get(flowFrom), name))
-        : audience;
+      audience && sources[name] ? stricter(audience, audienceOf(sources[name], name)) : audience;
     saveValues(records, { day, ...Object.fromEntries(changed) }, audienceFor);
     removeIfBlank(records, day);
   }

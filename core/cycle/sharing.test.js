@@ -155,7 +155,10 @@ test('an import fills a shared day with hidden values', () => {
   const { screen, seenOn, logOn, importLogs, choose } = trackerRecords();
   screen().save(DAY, { mood: 3 });
   importLogs([{ day: DAY, mood: 1, basalTemp: 36.4 }]);
-  assert.deepEqual([logOn(DAY).basalTemp, seenOn(DAY).basalTemp, seenOn(DAY).mood], [36.4, null, 3]);
+  assert.deepEqual(
+    [logOn(DAY).basalTemp, seenOn(DAY).basalTemp, seenOn(DAY).mood],
+    [36.4, null, 3],
+  );
   choose(HISTORY_ON);
   assert.equal(seenOn(DAY).basalTemp, 36.4);
 });
@@ -165,9 +168,20 @@ test('a hidden period stays hidden when moved, also from a device that took it f
   const stale = screen();
   importLogs([{ day: DAY, periodFlag: 'start', flow: 'heavy' }]);
   screen().move({ first: DAY, last: DAY }, { first: '2026-12-18', last: '2026-12-19' });
-  stale.move({ first: '2026-12-18', last: '2026-12-19' }, { first: '2026-12-20', last: '2026-12-21' });
+  stale.move(
+    { first: '2026-12-18', last: '2026-12-19' },
+    { first: '2026-12-20', last: '2026-12-21' },
+  );
   assert.deepEqual(periodDays(), ['20 start heavy', '21 ongoing none']);
   assert.deepEqual(daysSeen(), []);
+});
+
+test('a hidden start that joins a shared period stays hidden', () => {
+  const { screen, daysSeen, importLogs, periodDays } = trackerRecords();
+  importLogs([{ day: DAY, periodFlag: 'start' }]);
+  screen().mark({ first: '2026-12-15', nearby: 'same' });
+  assert.deepEqual(periodDays(), ['15 start none', '16 ongoing none']);
+  assert.deepEqual(daysSeen(), ['2026-12-15']);
 });
 
 test('a cleared day that was hidden or private is shared when logged afresh, but not by Undo', () => {

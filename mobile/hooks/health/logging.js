@@ -53,7 +53,8 @@ export async function savePeriod({ replacing, ...period }) {
 export async function saveLog(args, { opened: shown, suggested }) {
   // A form that opened empty has seen no note, whatever has arrived since.
   const opened = shown ?? { id: logId(readAccount().user.id, args.day) };
-  if (args.fields.periodFlag !== 'start') return makeChange('saveLog', args, { opened });
+  const isNewStart = args.fields.periodFlag === 'start' && opened.periodFlag !== 'start';
+  if (!isNewStart) return makeChange('saveLog', args, { opened });
   const { problems } = await previewChange('saveLog', args);
   if (problems.length > 0) return { problems };
   const answer = await askAboutStart({ first: args.day }, { suggested });
