@@ -29,13 +29,13 @@ export function refuseStrangers({ couple }, fields) {
 
 /** The category to file under. If it has been deleted, that is "other", and the writer is told. */
 function categoryFor(records, kind, entry) {
-  const { id, amount, categoryId } = entry;
+  const { id, categoryId } = entry;
   if (!categoryId) throw new Problem('required', 'categoryId is required', { field: 'categoryId' });
   if (!records.find('categories', categoryId)) throw unknown('categoryId', 'a category');
   const survivor = survivingCategoryId(records, categoryId);
   if (records.get('categories', survivor) || !isLive(entry)) return survivor;
   const problem = new Problem('category_replaced', 'The category had been deleted');
-  records.keep({ kind, id, fields: { amount, categoryId: null }, problem });
+  records.keep({ kind, id, fields: { categoryId: null }, problem });
   return defaultCategoryId(records.couple.id, 'other');
 }
 
