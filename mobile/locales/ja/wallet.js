@@ -80,14 +80,14 @@ export default {
   },
   owed: {
     payBack: {
-      status: '{{name}}さんの立て替えが{{amount}}あります',
+      status: '{{name}}さんの立て替え {{amount}}',
       action: '精算する',
       hint: '全額でも一部でもかまいません。残高は変わりません。',
       about: '財布から{{name}}さんへ。残高は変わりません。',
       done: '{{name}}さんに{{amount}}を精算しました',
     },
     toWallet: {
-      status: '{{name}}さんが財布に戻す分が{{amount}}あります',
+      status: '{{name}}さんが財布に戻す分 {{amount}}',
       action: '財布に戻す',
       hint: '{{name}}さんが戻した金額です。残高は変わりません。',
       about: '{{name}}さんから財布へ。残高は変わりません。',
@@ -218,7 +218,7 @@ export default {
     noEntries: 'この期間の記録はありません。',
     month: {
       name: '月',
-      soFar: '今日までで、{{days}}と比べて {{change}}',
+      soFar: '{{days}}と比べて {{change}}',
       change: '前月比',
       bars: '週ごとの支出',
       noDeposits: 'この月の入金はありません。',
@@ -226,7 +226,7 @@ export default {
     },
     year: {
       name: '年',
-      soFar: '今日までで、{{period}}の同じ期間と比べて {{change}}',
+      soFar: '{{period}}の同じ期間と比べて {{change}}',
       change: '前年比',
       bars: '月ごとの支出',
       noDeposits: 'この年の入金はありません。',
