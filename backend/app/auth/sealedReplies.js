@@ -56,7 +56,7 @@ export const pruneSealedReplies = ({ database, now }) =>
 export async function repeatable({ database, now }, request, work) {
   const { headers, routeOptions, userId, body } = request;
   const key = headers['idempotency-key'];
-  if (!key) return work(async () => {});
+  if (!key) return work();
   const keyHash = digest(JSON.stringify([routeOptions.url, userId ?? body.email, key]));
   const secret = JSON.stringify([key, body]);
   const salt = randomBytes(16);

@@ -55,7 +55,7 @@ async function closeSessions({ tx, wake }, userId, comparison, tokenHash) {
 /** Opens a session for a user who has just been given a recovery code, and keeps that reply. */
 async function openWithCode(transaction, userId, recoveryCode, keep) {
   const reply = { ...(await openSession(transaction, userId)), recoveryCode };
-  await keep(transaction.tx, digest(reply.token), reply);
+  await keep?.(transaction.tx, digest(reply.token), reply);
   return reply;
 }
 
@@ -67,7 +67,11 @@ async function revokeOldAccess(transaction, userId, sparedHash = '') {
 }
 
 /** Makes an account: `{token, user, recoveryCode}`. If `byInvite`, its code must admit it. */
-export async function signUp(context, { email, password, timezone, code }, { byInvite, keep }) {
+export async function signUp(
+  context,
+  { email, password, timezone, code },
+  { byInvite, keep } = {},
+) {
   const { database } = context;
   const passwordHash = await hashPassword(password);
   const { recoveryCode, recoveryHash } = newRecoveryCode();
@@ -139,7 +143,7 @@ export async function changePassword(
     // Another device may have ended this session while the password was being checked.
     if (!(await memberBySession(transaction.tx, sessionHash))) throw signedOut();
     await revokeOldAccess(transaction, userId, sessionHash);
-    await keep(transaction.tx, sessionHash, {});
+    await keep?.(transaction.tx, sessionHash, {});
   });
 }
 
