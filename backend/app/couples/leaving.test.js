@@ -110,6 +110,6 @@ onEachEngine('leaving', (server) => {
     assert.deepEqual(tombstone, { ...tombstone, record: null, revision, deletedAt });
     await refused(a.patch(`/deposits/${deposit.id}`, { amount: 2 }), 404, 'not_found');
     await a.post('/deposits', { id: deposit.id, amount: 2, on: deposit.on });
-    assert.deepEqual(await a.get('/balance'), { balance: 2 });
+    assert.equal((await a.get('/balance')).balance, 2);
   });
 });

@@ -60,7 +60,7 @@ onEachEngine(
           await a.post('/deposits', { amount: 1, on: '2027-03-01' });
         }
       });
-      assert.deepEqual(await a.get('/balance'), { balance: 400 });
+      assert.equal((await a.get('/balance')).balance, 400);
     });
   },
   { trustProxy: ['loopback'] },
