@@ -85,6 +85,7 @@ export default {
         deletedAt: someInstant,
         followedAt: someInstant,
         stamps: z._default(z.record(z.string(), instant), {}),
+        replacedStamps: z.optional(z.array(instant)),
         authors: z.optional(z.record(z.string(), id)),
         updatedBy: someId,
       });

@@ -18,8 +18,24 @@ function remainsOf(definition, after, userId) {
   return view && !view.withheld ? contentOf(view) : null;
 }
 
+const keep = (definition, userId, holder, lost, after) => ({
+  userId,
+  // A record that is found by its day needs that day to be written again.
+  fields: { ...withGroups(definition, holder, lost), ...(holder.day && { day: holder.day }) },
+  record: remainsOf(definition, after, userId),
+});
+
+/** Each `{userId, fields, record}` that keeps some of a record's texts for whoever typed them. */
+export function keptTexts(definition, record, fields, after) {
+  const authors = new Set(fields.map((field) => authorOf(record, field)));
+  return [...authors].map((author) => {
+    const own = fields.filter((field) => authorOf(record, field) === author);
+    return keep(definition, author, record, own, after);
+  });
+}
+
 /**
- * Each `{userId, fields, record}` to keep for its writer.
+ * The same for what a write loses, or replaces unseen.
  * @param write `{before, after, fields, userId, seen}`
  */
 export function lostTexts(definition, { before, after, fields, userId, seen }) {
@@ -30,23 +46,9 @@ export function lostTexts(definition, { before, after, fields, userId, seen }) {
         !(isLive(after) && after[field] === holder[field]) &&
         !seen.includes(fingerprint(holder[field])),
     );
-  const keep = (writer, holder, lost) => ({
-    userId: writer,
-    // A record that is found by its day needs that day to be written again.
-    fields: { ...withGroups(definition, holder, lost), ...(holder.day && { day: holder.day }) },
-    record: remainsOf(definition, after, writer),
-  });
   const own = lostFrom(fields);
-  const replaced = isLive(before) ? lostFrom(before) : [];
-  const writers = new Set(replaced.map((field) => authorOf(before, field)));
   return [
-    ...(own.length > 0 ? [keep(userId, fields, own)] : []),
-    ...[...writers].map((writer) =>
-      keep(
-        writer,
-        before,
-        replaced.filter((field) => authorOf(before, field) === writer),
-      ),
-    ),
+    ...(own.length > 0 ? [keep(definition, userId, fields, own, after)] : []),
+    ...(isLive(before) ? keptTexts(definition, before, lostFrom(before), after) : []),
   ];
 }

@@ -22,6 +22,27 @@ export const createdAtOf = (record) => record.stamps?.['*'] ?? record.updatedAt;
 export const authorOf = (record, field) =>
   record.authors?.[field] ?? record.createdBy ?? record.userId;
 
+const MOST_REPLACED_STAMPS = 20;
+
+/** The latest stamps of texts that a record once held, or was sent, and no longer holds. */
+export const replacedStampsOf = (record, more) =>
+  [...new Set([...(record.replacedStamps ?? []), ...more])].sort().slice(-MOST_REPLACED_STAMPS);
+
+const textStampsOf = (definition, record, fields = definition.texts ?? []) =>
+  fields.filter((field) => record[field]).map((field) => stampOf(definition, record, field));
+
+/** The text fields of one copy of a record that the other copy has neither got nor replaced. */
+export function textsUnknownTo(definition, other, copy) {
+  const known = other?.replacedStamps;
+  if (!known || !isLive(copy)) return [];
+  return (definition.texts ?? []).filter((field) => {
+    const stamp = stampOf(definition, copy, field);
+    const isTooOldToTell = known.length === MOST_REPLACED_STAMPS && stamp < known[0];
+    const isSame = other[field] === copy[field] || stampOf(definition, other, field) === stamp;
+    return copy[field] && !isSame && !known.includes(stamp) && !isTooOldToTell;
+  });
+}
+
 function blank({ owner, defaults }, { id }, { userId, coupleId }) {
   const author = owner === 'user' ? { userId } : { createdBy: userId };
   return { id, coupleId, ...author, ...defaults, updatedAt: '', stamps: {} };
@@ -35,13 +56,18 @@ function mergeFields(definition, record, write) {
   const merged = { ...record, stamps: { ...record.stamps } };
   for (const [field, value] of Object.entries(fields)) {
     const combine = definition.combine?.[field] ?? ((winner) => winner);
-    if (updatedAt < stampOf(definition, record, field)) {
+    const loses = updatedAt < stampOf(definition, record, field);
+    const retyped = definition.texts?.includes(field) && value !== record[field];
+    if (retyped && updatedAt !== record.stamps['*']) {
+      const replaced = loses ? [updatedAt] : textStampsOf(definition, record, [field]);
+      merged.replacedStamps = replacedStampsOf(merged, replaced);
+    }
+    if (loses) {
       merged[field] = combine(record[field], value);
       continue;
     }
     merged[field] = combine(value, record[field]);
     if (updatedAt !== record.stamps['*']) merged.stamps[stampKey(definition, field)] = updatedAt;
-    const retyped = definition.texts?.includes(field) && value !== record[field];
     if (retyped && by && by !== authorOf(record, field)) {
       merged.authors = { ...merged.authors, [field]: by };
     }
@@ -59,6 +85,8 @@ function create(definition, write, origin) {
 function remove(definition, record, write) {
   if (write.updatedAt < record.updatedAt) return record;
   const { deletedByRule, ...whole } = record;
+  if (definition.texts)
+    whole.replacedStamps = replacedStampsOf(record, textStampsOf(definition, record));
   const kept = definition.erasedOnDelete ? erased(definition, whole) : whole;
   return { ...kept, ...lastWriter(definition, write), deletedAt: write.updatedAt };
 }
@@ -70,7 +98,13 @@ function editDeleted(definition, record, write, origin) {
   if (isErased(record)) {
     if (tooEarly) return record;
     const stamps = { '*': deletedByRule ? write.updatedAt : deletedAt };
-    return mergeFields(definition, { ...blank(definition, write, origin), stamps }, write);
+    const { replacedStamps } = record;
+    const fresh = {
+      ...blank(definition, write, origin),
+      stamps,
+      ...(replacedStamps && { replacedStamps }),
+    };
+    return mergeFields(definition, fresh, write);
   }
   // An edit from before the delete is kept under the tombstone, so that Undo does not lose it.
   const merged = mergeFields(definition, content, write);
@@ -147,4 +181,5 @@ export const needsRestoring = (definition, held, stored) =>
   (!held.withheld || Boolean(held.deletedAt)) &&
   ((held.deletedByRule && isLive(stored)) ||
     writesToRestore(definition, held, stored).length > 0 ||
+    textsUnknownTo(definition, stored, held).length > 0 ||
     followedLater(held, stored));

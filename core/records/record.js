@@ -12,6 +12,7 @@ const SYSTEM_FIELDS = new Set([
   'deletedAt',
   'stamps',
   'authors',
+  'replacedStamps',
   'followedAt',
   'deletedByRule',
   'withheld',
@@ -39,7 +40,7 @@ const OUTLIVES_CONTENT = ['id', 'coupleId', 'userId', 'updatedAt', 'deletedAt', 
 
 /** A record with its content taken out, but for what its kind keeps on delete. */
 export function erased({ keptOnDelete = [] }, record) {
-  const kept = [...OUTLIVES_CONTENT, 'revision', ...keptOnDelete].filter(
+  const kept = [...OUTLIVES_CONTENT, 'replacedStamps', 'revision', ...keptOnDelete].filter(
     (field) => field in record,
   );
   return Object.fromEntries(kept.map((field) => [field, record[field]]));

@@ -1,5 +1,13 @@
 /** Takes back a record that a phone holds and a restored server has lost. */
-import { applyWrite, followedLater, stampOf, writesToRestore } from './merge.js';
+import { keptTexts } from './lostText.js';
+import {
+  applyWrite,
+  followedLater,
+  replacedStampsOf,
+  stampOf,
+  textsUnknownTo,
+  writesToRestore,
+} from './merge.js';
 import { contentOf, isBlank, isLive, viewOf } from './record.js';
 import { checkFields, parse, schemasOf } from './schemas.js';
 
@@ -21,7 +29,7 @@ function restoreTombstone(records, kind, held, before) {
 /** The edits that led to it are merged as any are, and it stands only if none has come since. */
 function restoreRuleDeletion(records, kind, { deletedAt, deletedByRule, ...held }) {
   const hasContent = Object.keys(held.stamps).length > 0;
-  if (hasContent) restoreRecord(records, kind, held);
+  if (hasContent) restoreContent(records, kind, held);
   const { updatedAt } = records.find(kind, held.id);
   const { filledPiecemeal, defaults } = records.kinds[kind];
   const mayGo = filledPiecemeal
@@ -37,8 +45,7 @@ function checkedContent(records, definition, held) {
   return content;
 }
 
-/** Merges a held record or tombstone into the stored one, with its own stamps. */
-export function restoreRecord(records, kind, held) {
+function restoreContent(records, kind, held) {
   const definition = records.kinds[kind];
   const { id, stamps, authors, updatedAt, updatedBy, followedAt } = held;
   const before = records.toWrite(kind, id);
@@ -74,4 +81,34 @@ export function restoreRecord(records, kind, held) {
     record.followedAt = records.stampFor(followedAt);
   }
   records.store(kind, before, record, Object.assign({}, ...writes.map(({ fields }) => fields)));
+}
+
+/**
+ * Merges a held record or tombstone into the stored one, with its own stamps. A text that loses to
+ * a copy which never knew of it is kept for its writer.
+ */
+export function restoreRecord(records, kind, held) {
+  const definition = records.kinds[kind];
+  const before = records.toWrite(kind, held.id);
+  restoreContent(records, kind, held);
+  const after = records.find(kind, held.id);
+  if (!after || (before && viewOf(definition, before, records.user.id) !== before)) return;
+  const replaced = [...(held.replacedStamps ?? [])];
+  for (const [copy, other] of [
+    [before, held],
+    [held, before],
+  ]) {
+    const lost = textsUnknownTo(definition, other, copy).filter(
+      (field) => !isLive(after) || after[field] !== copy[field],
+    );
+    replaced.push(...lost.map((field) => stampOf(definition, copy, field)));
+    for (const kept of keptTexts(definition, copy, lost, after)) {
+      const isMember = [records.user.id, records.partner?.id].includes(kept.userId);
+      if (isMember) records.kept.push({ ...kept, reason: 'overwritten', kind, recordId: held.id });
+    }
+  }
+  const replacedStamps = replacedStampsOf(after, replaced);
+  if (held.replacedStamps || replaced.length > 0) {
+    records.draft.put(kind, held.id, { ...after, replacedStamps });
+  }
 }
