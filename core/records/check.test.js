@@ -15,10 +15,10 @@ test('a new entry is paid by its writer, and unknown fields are dropped', () => 
 test('every wrong field is named with its cause', () => {
   assert.deepEqual(problemsOf('expenses', { amount: 10_000_000, on: '2027-02-30', note: 'a\0' }), [
     'amount amount_range',
-    'on bad_day',
     'note bad_text',
-    'categoryId required',
+    'on bad_day',
   ]);
+  assert.deepEqual(problemsOf('expenses', deposit), ['categoryId required']);
 });
 
 test("an entry may be up to a year ahead of the couple's today", () => {
