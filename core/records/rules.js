@@ -2,12 +2,11 @@
 import calendar from '../calendar/changes.js';
 import cycle from '../cycle/changes.js';
 import photos from '../photos/changes.js';
-import transfer from '../transfer/changes.js';
 import wallet from '../wallet/changes.js';
 import common from './changes.js';
 import { KINDS } from './kinds.js';
 
 export const RULES = {
   kinds: KINDS,
-  changes: { ...common, ...calendar, ...cycle, ...photos, ...transfer, ...wallet },
+  changes: { ...common, ...calendar, ...cycle, ...photos, ...wallet },
 };

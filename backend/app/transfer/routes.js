@@ -9,7 +9,8 @@ import { exportEvents, exportLogs, exportWallet } from './exports.js';
 import { withHeartbeat } from './heartbeat.js';
 import { createIntake } from './intake.js';
 import { importLogs } from './logs/writes.js';
-import { importWallet, undoImport } from './wallet/writes.js';
+import { undoImport } from './wallet/undo.js';
+import { importWallet } from './wallet/writes.js';
 
 const outcome = z.looseObject({
   added: z.int(),

@@ -5,6 +5,7 @@ import { Row } from '@/components/Row';
 import { useSheet } from '@/components/Sheet';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useTask } from '@/hooks/task';
 import { useFileImport } from '@/hooks/transfer/fileImport';
 import { undoWalletImport, useWalletImports } from '@/hooks/transfer/walletImports';
 import { useText } from '@/locales';
@@ -17,6 +18,11 @@ const SOURCES = [
   { name: 'statement', icon: 'card', tint: 'blue' },
   { name: 'own', icon: 'download', tint: 'green' },
 ];
+
+function UndoButton({ made, onUndone, ...button }) {
+  const { busy, run } = useTask(async () => (await undoWalletImport(made)) && onUndone?.());
+  return <Button variant="text" busy={busy} onPress={run} {...button} />;
+}
 
 function EarlierImports() {
   const { t, formatDay } = useText();
@@ -31,12 +37,11 @@ function EarlierImports() {
         const name = made.name || t(`transfer.sources.${made.source}`);
         const [first, last] = [made.firstDay, made.lastDay].map((day) => formatDay(day, 'year'));
         const undo = (
-          <Button
-            variant="text"
+          <UndoButton
+            made={made}
             small
             label={t('common.undo')}
             spokenLabel={t('transfer.wallet.undoNamed', { name })}
-            onPress={() => undoWalletImport(made)}
           />
         );
         return (
@@ -60,14 +65,13 @@ function WalletDoneStep({ title, flow }) {
   const { t } = useText();
   const { close } = useSheet();
   const { added: count, importId: id, keepsBalance } = flow.result;
-  const undo = async () => (await undoWalletImport({ id, count })) && close();
   return (
     <DoneStep
       title={title}
       headline={t('transfer.wallet.done', { count })}
       text={t(keepsBalance ? 'transfer.wallet.doneKept' : 'transfer.wallet.doneChanged')}
     >
-      {id && <Button variant="text" label={t('transfer.wallet.undo')} onPress={undo} />}
+      {id && <UndoButton made={{ id, count }} label={t('transfer.wallet.undo')} onUndone={close} />}
     </DoneStep>
   );
 }

@@ -16,9 +16,10 @@ export const importEvents = (context, asker, { batches, ...read }, { preview, pi
       const held = await readByIds(reader, member, 'events', possibleIds(entries));
       const matched = matchEntries(entries, held);
       const plan = planEvents(matched, { pick, who, first });
-      await store((records) => {
-        for (const { id, fields } of plan.writes) records.save('events', id, fields);
-      });
+      await store(
+        (records) => plan.writes.forEach(({ id, fields }) => records.save('events', id, fields)),
+        (records) => plan.writes.forEach(({ id }) => records.find('events', id)),
+      );
       first += entries.length;
       answer.added += plan.added;
       answer.unchanged += plan.unchanged;

@@ -1,5 +1,5 @@
 /** Previews or stores a health file's logs. */
-import { saveImportedLog } from '@couple-wallet/core/cycle/writeLog';
+import { logOnDay, saveImportedLog, sharingIn } from '@couple-wallet/core/cycle/writeLog';
 import { logId } from '@couple-wallet/core/records/ids';
 import { readPeriodLogs } from '../../health/reads.js';
 import { readByIds, readWhere } from '../../sync/reads.js';
@@ -56,9 +56,14 @@ export const importLogs = (context, asker, { batches, ownSigns, ...read }, choic
         restore,
         recordOn: (day) => held.get(ids.get(day)),
       });
-      await store((records) => {
-        for (const { fields, at } of plan.writes) saveImportedLog(records, fields, { at });
-      });
+      await store(
+        (records) =>
+          plan.writes.forEach(({ fields, at }) => saveImportedLog(records, fields, { at })),
+        (records) => [
+          sharingIn(records),
+          plan.writes.map(({ fields }) => logOnDay(records, fields.day)),
+        ],
+      );
       answer.added += plan.writes.length;
       answer.unchanged += plan.unchanged;
       answer.skipped.push(...plan.skipped);

@@ -69,8 +69,9 @@ export function makeDayReader(sheet, roles, { order, year, today }) {
   return function dayOf(text, row) {
     if (text === undefined) throw new Skip('no_day');
     const { [dayOrder]: read, yearless } = cells.get(text)?.days ?? {};
-    if (read && yearless) rowDays ??= daysByRow(readFirsts(), year ?? yearOf(today));
-    const day = read && yearless ? nearest(read, rowDays.get(row) ?? today) : read;
+    if (read && !yearless) return read;
+    if (read) rowDays ??= daysByRow(readFirsts(), year ?? yearOf(today));
+    const day = read && nearest(read, rowDays.get(row) ?? today);
     if (!isDay(day)) throw new Skip('bad_day', { value: quote(text.trim()) });
     return day;
   };

@@ -65,7 +65,7 @@ export async function makeMatcher(reader, member, read) {
     return entries.map((entry) => {
       const found = idsOf(entry).flatMap((id) => held[entry.kind].get(id) ?? []);
       const record = found.find(isLive) ?? found[0];
-      return { ...entry, heldId: record?.id, status: statusOf(entry, record) };
+      return Object.assign(entry, { heldId: record?.id, status: statusOf(entry, record) });
     });
   };
 }

@@ -28,15 +28,16 @@ export async function findOpeningBalance(reader, member) {
 }
 
 /**
- * The `{id, fields, derived}` that tie a row to the others: a refund to its expense, a repayment to its
- * pay-in, and the opening balance to its place.
+ * A row's write, tied to the others: a refund to its expense, a repayment to its pay-in, and the
+ * opening balance to its place.
  * @param liveIds those of the file's earlier rows that are in the wallet
  */
-export function tiesOf({ kind, relatedIds = [], isOpening }, liveIds, coupleId) {
-  if (isOpening) return { id: openingBalanceId(coupleId), derived: { corrects: 'opening' } };
+export function withTies(write, { relatedIds = [], isOpening }, liveIds, coupleId) {
+  const deriving = (id, more) => ({ ...write, id, derived: { ...write.derived, ...more } });
+  if (isOpening) return deriving(openingBalanceId(coupleId), { corrects: 'opening' });
   const related = relatedIds.find((id) => liveIds.has(id));
-  if (!related) return {};
-  return kind === 'repayments'
-    ? { id: pairedRepaymentId(related), derived: { payInId: related } }
-    : { fields: { refundOf: related } };
+  if (!related) return write;
+  return write.kind === 'repayments'
+    ? deriving(pairedRepaymentId(related), { payInId: related })
+    : { ...write, fields: { ...write.fields, refundOf: related } };
 }

@@ -1,6 +1,6 @@
 /** Reads a sheet of spending into wallet entries. */
+import { hash } from 'node:crypto';
 import { monthOf } from '@couple-wallet/core/days';
-import { derivedId } from '@couple-wallet/core/records/ids';
 import { shorten } from '@couple-wallet/core/text';
 import { MOST_WALLET_ROWS } from '@couple-wallet/core/transfer/limits';
 import { SHEET_ROLES } from '@couple-wallet/core/transfer/sheetRoles';
@@ -20,12 +20,22 @@ const LARGE_AMOUNT = 300_000;
 // A refund follows its expense, and a repayment its pay-in.
 const KIND_ORDER = ['expenses', 'deposits', 'repayments'];
 
+/**
+ * The same id for the same row in any file. Stored ids depend on how it is made. Only the server needs
+ * it, and `derivedId` would take a fifth of the time of reading a long file.
+ */
+const rowId = (...parts) =>
+  hash('sha256', parts.join('/')).replace(
+    /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/,
+    '$1-$2-8$3-8$4-$5',
+  );
+
 /** Numbers the distinct values of one column, and refuses a column that has too many to be that. */
 function makeNumbering(column, max) {
   const found = new Map();
   return {
     list: () => [...found.values()].map(({ value }) => value),
-    positionOf(key, value) {
+    positionOf(key, value = key) {
       const { position } = cached(found, key, () => ({ position: found.size, value }));
       if (position >= max) throw refusal('file_too_many_names', { column, max });
       return position;
@@ -67,7 +77,13 @@ function readRows(sheet, skipped, choices) {
   const terms = { source, today, thousands, dayOf: makeDayReader(sheet, ['date'], choices) };
   const categories = makeNumbering('category', MOST_CATEGORIES);
   const payers = makeNumbering('payer', MOST_PAYERS);
-  const idOf = (key, occurrence) => derivedId('wallet import', coupleId, key, occurrence);
+  const idOf = (key, occurrence) => rowId(coupleId, key, occurrence);
+  const describeOwn = ({ payer, ownId, relatedId, isOpening }) => ({
+    payer: payers.positionOf(payer.name || payer.id, payer),
+    ownId,
+    relatedIds: relatedId && [relatedId, idOf(relatedId, 1)],
+    isOpening,
+  });
   const seen = new Map();
   const entries = [];
 
@@ -78,20 +94,15 @@ function readRows(sheet, skipped, choices) {
       throw refusal('amount_point', { row, value: quote(amount.trim()) });
     }
     const toEntry = source === 'own' ? ownEntry : historyEntry;
-    const { key, category, payer, relatedId, fields, ...entry } = toEntry(read, terms);
-    const note = shorten(fields.note.slice(0, NOTE_LIMIT * 16), NOTE_LIMIT).toWellFormed();
-    if (note !== fields.note) skipped.note('note_shortened');
+    const { kind, fields, key, category, own } = toEntry(read, terms);
+    const whole = fields.note;
+    fields.note = shorten(whole.slice(0, NOTE_LIMIT * 16), NOTE_LIMIT).toWellFormed();
+    if (fields.note !== whole) skipped.note('note_shortened');
     // Identical rows are real, so the second of them has an id of its own.
-    const occurrence = seen.set(key, (seen.get(key) ?? 0) + 1).get(key);
-    entries.push({
-      ...entry,
-      id: idOf(key, occurrence),
-      relatedIds: relatedId && [relatedId, idOf(relatedId, 1)],
-      row,
-      fields: { ...fields, note },
-      category: category === undefined ? null : categories.positionOf(category, quote(category)),
-      payer: payer && payers.positionOf(payer.name || payer.id, payer),
-    });
+    const id = idOf(key, seen.set(key, (seen.get(key) ?? 0) + 1).get(key));
+    const position = category === undefined ? null : categories.positionOf(category);
+    const entry = { id, row, kind, fields, category: position };
+    entries.push(own ? { ...entry, ...describeOwn(own) } : entry);
   });
 
   if (source === 'own') {
@@ -103,7 +114,7 @@ function readRows(sheet, skipped, choices) {
     entries,
     found: { first: days[0] ?? null, last: days.at(-1) ?? null },
     months: [...new Set(days.map(monthOf))],
-    categories: categories.list(),
+    categories: categories.list().map(quote),
     payers: payers.list(),
   };
 }

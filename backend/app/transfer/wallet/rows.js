@@ -17,7 +17,11 @@ const isSettlement = vocabulary([[true, 'payment 支払い 精算 zahlung paieme
 
 const badValue = (column, text = '') =>
   new Skip('bad_value', { column, value: quote(text.trim()) });
-const tidy = (text) => text.replaceAll('\0', '').toWellFormed().replace(/\s+/g, ' ').trim();
+const tidy = (text) =>
+  text
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .toWellFormed()
+    .trim();
 
 /** The row's amounts by role, each 0 if its cell is blank. */
 function amountsIn({ filled }, thousands) {
@@ -94,7 +98,7 @@ const PURPOSES = {
   repayments: ['payBack', 'toWallet'],
 };
 
-/** An entry of our own export: that of `historyEntry`, with `payer`, `ownId`, `relatedId` and `isOpening`. */
+/** An entry of our own export: that of `historyEntry`, with `own`, what only it says. */
 export function ownEntry(read, { thousands, dayOf, today }) {
   const { row, texts } = read;
   const on = dayOf(texts.date, row);
@@ -118,10 +122,12 @@ export function ownEntry(read, { thousands, dayOf, today }) {
     kind,
     fields: { ...role, amount, on, note: typed('note') },
     category: hasCategory ? typed('category').trim() : undefined,
-    payer: { name: quote(typed('payer').trim()), id: idIn('payerId') },
-    ownId: idIn('id'),
-    relatedId: purpose === 'refund' || purpose === 'payBack' ? idIn('relatedId') : undefined,
-    isOpening: purpose === 'correction' && fold(texts.relatedId) === 'opening',
+    own: {
+      payer: { name: quote(typed('payer').trim()), id: idIn('payerId') },
+      ownId: idIn('id'),
+      relatedId: purpose === 'refund' || purpose === 'payBack' ? idIn('relatedId') : undefined,
+      isOpening: purpose === 'correction' && fold(texts.relatedId) === 'opening',
+    },
     key: idIn('id') ?? [on, kind, purpose, amount, fold(typed('note'))].join('/'),
   };
 }

@@ -1,18 +1,16 @@
-/** Previews or stores a wallet file's entries, and undoes an import. */
+/** Previews or stores a wallet file's entries. */
 import { randomUUID } from 'node:crypto';
 import { monthOf } from '@couple-wallet/core/days';
 import { offsetsFor } from '@couple-wallet/core/transfer/importedEntries';
 import { isTicked } from '@couple-wallet/core/transfer/ticks';
 import { cached } from '@couple-wallet/core/values';
 import { spendingOf } from '@couple-wallet/core/wallet/totals';
-import { runChange } from '../../sync/apply.js';
-import { inTransaction } from '../../sync/inTransaction.js';
 import { readWhere } from '../../sync/reads.js';
 import { previewOrStore, refuseStrangers } from '../previewOrStore.js';
 import { skippedAt } from '../refusals.js';
 import { planCategories } from './categories.js';
 import { makeMatcher } from './matching.js';
-import { findOpeningBalance, matchPayers, tiesOf } from './ownExport.js';
+import { findOpeningBalance, matchPayers, withTies } from './ownExport.js';
 
 const WHY_NOT_TICKED = { deleted: 'deleted_before', similar: 'matches_entry' };
 
@@ -36,32 +34,26 @@ class Tally {
   }
 }
 
-function writeOf(entry, { importId, isOwnExport, coupleId, categories, payers, payer, liveIds }) {
-  const ties = isOwnExport ? tiesOf(entry, liveIds, coupleId) : {};
-  const { kind } = entry;
-  const payerId = payers[entry.payer]?.id ?? payer;
-  const category = categories[entry.category];
-  const isRepayment = kind === 'repayments';
-  // A row that was imported before, and undone, starts afresh.
-  const whose = isRepayment
-    ? { payeeId: payerId }
-    : {
-        payerId,
-        ownPocket: false,
-        dateEventId: null,
-        ...(category && { categoryId: category.id }),
-      };
-  const importedAs = isRepayment ? {} : { importedAs: isOwnExport ? 'own' : 'history' };
-  return {
-    kind,
-    id: ties.id ?? entry.heldId ?? entry.id,
-    fields: { ...whose, ...entry.fields, ...ties.fields },
-    derived: { importId, ...importedAs, ...ties.derived },
-  };
+function writeOf(entry, terms) {
+  const { importId, isOwnExport, coupleId, categories, payers, payer, liveIds } = terms;
+  const { kind, fields, heldId } = entry;
+  const write = { kind, id: heldId ?? entry.id, fields, derived: { importId } };
+  fields[kind === 'repayments' ? 'payeeId' : 'payerId'] = payers[entry.payer]?.id ?? payer;
+  if (kind !== 'repayments') write.derived.importedAs = isOwnExport ? 'own' : 'history';
+  if (entry.category !== null) fields.categoryId = categories[entry.category].id;
+  // A row that was imported before and then removed starts afresh.
+  if (heldId) Object.assign(fields, { dateEventId: null, ownPocket: Boolean(fields.ownPocket) });
+  return isOwnExport ? withTies(write, entry, liveIds, coupleId) : write;
 }
 
-function saveAll(records, writes) {
-  for (const { kind, id, fields, derived } of writes) records.save(kind, id, fields, { derived });
+function storeAll(store, writes) {
+  function preload(records) {
+    records.all('categories');
+    for (const { kind, id } of writes) records.find(kind, id);
+  }
+  return store((records) => {
+    for (const { kind, id, fields, derived } of writes) records.save(kind, id, fields, { derived });
+  }, preload);
 }
 
 const describeRow = ({ kind, fields: { purpose, on, amount, note }, category, status }) => ({
@@ -109,7 +101,7 @@ async function takeRows({ reader, member, store }, read, terms, answer) {
     const categories = [...tally.newCategories]
       .slice(madeBefore)
       .map(([id, fields]) => ({ kind: 'categories', id, fields }));
-    await store((records) => saveAll(records, [...categories, ...writes]));
+    await storeAll(store, [...categories, ...writes]);
   }
   return tally;
 }
@@ -156,12 +148,6 @@ export const importWallet = (context, asker, read, choices) =>
     const derived = { source, keepsBalance, count: answer.added, categoryIds, ...tally.span };
     // The import's own record comes last, so that its rows do not each work the corrections out.
     const record = { kind: 'imports', id: importId, fields: { name }, derived };
-    await store((records) => saveAll(records, [...(keepsBalance ? offsets : []), record]));
+    await storeAll(store, [...(keepsBalance ? offsets : []), record]);
     return { ...answer, keepsBalance, importId };
   });
-
-/** Removes all that an import added. */
-export const undoImport = (context, { user }, id) =>
-  inTransaction(context, { userId: user.id }, (transaction, member) =>
-    runChange(transaction, member, { name: 'undoImport', args: { id } }),
-  );
