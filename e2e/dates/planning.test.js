@@ -82,7 +82,7 @@ test('a repeat is edited for this one, for the following and for all', async (t)
   await phone.openDate('2027-06-05', 'Jog');
   await phone.sees('Weekly on Saturday');
   const lastWrite = phone.page.waitForResponse((reply) =>
-    /"skipped":true/.test(reply.request().postData()),
+    /"deleteDate"/.test(reply.request().postData()),
   );
   await phone.press('Delete');
   await phone.press('Only this one');

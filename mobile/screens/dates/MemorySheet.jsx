@@ -5,6 +5,7 @@ import { Sheet } from '@/components/Sheet';
 import { editOne } from '@/hooks/dates/changes';
 import { useRecordForm } from '@/hooks/recordForm';
 import { useText } from '@/locales';
+import { DatePhotos } from '../photos/DatePhotos';
 import { StarChoice } from './Stars';
 import { withDate } from './withDate';
 
@@ -28,6 +29,7 @@ export default withDate(function MemorySheet({ date, close }) {
         multiline
         {...form.field('memory')}
       />
+      <DatePhotos date={date} />
     </Sheet>
   );
 });

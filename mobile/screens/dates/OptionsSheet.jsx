@@ -1,26 +1,23 @@
 /** The calendar's own settings, and the ways in from and out to other calendars. */
 import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/Chip';
-import { DayField } from '@/components/DayField';
 import { SectionHeading } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 import { Toggle } from '@/components/Toggle';
 import { useAccount } from '@/hooks/account';
-import { useToday } from '@/hooks/clock';
-import { useCoupleSettings, usePreferences } from '@/hooks/records';
+import { usePreferences } from '@/hooks/records';
 import { openSheet } from '@/hooks/sheets';
 import { showProblem, tellIfRefused } from '@/hooks/toasts';
 import { exportDates } from '@/hooks/transfer/exports';
-import { saveCoupleSettings, savePreferences } from '@/hooks/writes';
+import { savePreferences } from '@/hooks/writes';
 import { useText } from '@/locales';
+import { TogetherSinceField } from '../settings/CoupleFields';
 
 const FIRST_WEEKDAYS = [0, 1, 6];
 
 export default function OptionsSheet() {
   const { t, formatWeekday } = useText();
-  const today = useToday();
   const { tracker } = useAccount();
-  const { togetherSince } = useCoupleSettings();
   const preferences = usePreferences();
   const preference = (name) => ({
     label: t(`dates.fields.${name}`),
@@ -29,14 +26,7 @@ export default function OptionsSheet() {
   });
   return (
     <Sheet title={t('dates.options')}>
-      <DayField
-        label={t('dates.fields.togetherSince')}
-        hint={t('dates.togetherHint')}
-        optional
-        max={today}
-        value={togetherSince}
-        onChange={(day) => saveCoupleSettings({ togetherSince: day }).then(tellIfRefused)}
-      />
+      <TogetherSinceField />
       <ChipGroup
         {...preference('firstWeekday')}
         options={FIRST_WEEKDAYS.map((value) => ({ value, label: formatWeekday(value, 'long') }))}
