@@ -112,15 +112,16 @@ test('an ended session keeps a full queue until the same user signs in again', a
 
 test('signing out offline wipes the data at once, and ends the session on reconnecting', async (t) => {
   const { phoneA, expense } = await twoPhones(t, server);
+  const keysLeft = () => [...phoneA.disk.texts.keys()].filter((key) => key !== 'device');
   const session = server.client(phoneA.store.connection().token);
   phoneA.network = 'offline';
   await phoneA.save('expenses', null, expense());
   await phoneA.store.signOut();
-  assert.deepEqual([...phoneA.disk.texts.keys()].sort(), ['device', 'formerSessions']);
+  assert.deepEqual(keysLeft(), ['formerSessions']);
   await phoneA.restart();
   await settle(phoneA);
   assert.equal((await session.call('GET', '/me')).status, 401);
-  assert.deepEqual([...phoneA.disk.texts.keys()], ['device']);
+  assert.deepEqual(keysLeft(), []);
 });
 
 test('writes queued for an earlier couple never reach the new one, but logs survive', async (t) => {

@@ -4,16 +4,14 @@ import { FORMAT } from '@couple-wallet/core/records/format';
 import { createStore } from 'zustand/vanilla';
 import { createFormerSessions } from './formerSessions.js';
 import { openLostCopies } from './lostCopies.js';
+import { OpenSession } from './openSession.js';
 import { createQueue } from './queue.js';
 import { Replica } from './replica.js';
 import { createServerClock } from './serverClock.js';
-import { createSync } from './sync.js';
 import { Workspace, scopeOf } from './workspace.js';
-import { createWrites } from './writes.js';
 
 const SESSION_KEY = 'session';
 const SERVER_KEY = 'server';
-const DEVICE_KEY = 'device';
 
 const { tables, deleted } = new Replica();
 const SIGNED_OUT = {
@@ -48,7 +46,7 @@ function createListeners() {
  *   defaultServer}`: everything that touches the network or the device
  */
 export function createAppStore(services) {
-  const { storage, device, newId } = services;
+  const { storage, device } = services;
   const state = createStore(() => ({
     ...SIGNED_OUT,
     status: 'starting',
@@ -59,7 +57,7 @@ export function createAppStore(services) {
   const [refusals, wipes, drafts] = [createListeners(), createListeners(), createListeners()];
   let open = null;
   let started = null;
-  let deviceId = null;
+  let expiring = null;
   let clock = createServerClock(services);
 
   function show(changes) {
@@ -86,7 +84,8 @@ export function createAppStore(services) {
     try {
       return await services.request({ server, token: session?.token, onReply }, options);
     } catch (problem) {
-      if (problem.status === 401 && session && open?.session === session) await expire();
+      const hasEnded = problem.status === 401 && session && open?.session === session;
+      if (hasEnded) await (expiring ??= expire(open));
       throw problem;
     }
   }
@@ -108,94 +107,31 @@ export function createAppStore(services) {
     onChange: (endedSession) => show({ endedSession }),
   });
 
-  /** What is typed in open forms goes to "Needs a look", since their sheets are about to close. */
-  function keepDrafts({ writes }) {
-    const at = new Date(clock.now()).toISOString();
-    const edits = drafts.call().flatMap((draft) => {
-      const values = draft && JSON.parse(JSON.stringify({ ...draft, reason: 'draft', at }));
-      return values ? { kind: 'keptChanges', values } : [];
-    });
-    return edits.length > 0 && writes?.save(edits);
+  async function expire(ending) {
+    await ending.keepDrafts(drafts.call());
+    if (open !== ending) return;
+    const unsent = ending.workspace.queue.changes().length;
+    await Promise.all([formerSessions.add(ending.session, { reason: 'expired', unsent }), leave()]);
+    await formerSessions.check();
   }
 
-  function expire() {
-    const ending = open;
-    return (ending.expiry ??= (async () => {
-      await keepDrafts(ending);
-      if (open !== ending) return;
-      const unsent = ending.workspace.queue.changes().length;
-      await Promise.all([
-        formerSessions.add(ending.session, { reason: 'expired', unsent }),
-        leave(),
-      ]);
-      await formerSessions.check();
-    })());
-  }
-
-  async function readDeviceId() {
-    deviceId ??= (await storage.getItem(DEVICE_KEY)) ?? newId();
-    return deviceId;
-  }
-
-  async function showLostCopies({ lostCopies }) {
-    const list = await lostCopies.list().catch(() => []);
-    if (
-      open?.lostCopies === lostCopies &&
-      (list.length > 0 || state.getState().lostCopies.length > 0)
-    ) {
-      show({ lostCopies: list });
-    }
-  }
-
-  function startSync(opening) {
-    const { session, workspace } = opening;
-    const call = (options) => callAs(session, options);
-    const serverFormat = () => state.getState().serverFormat;
-    return createSync({
-      workspace,
-      services,
-      link: { call, clock, serverFormat, device: readDeviceId },
-      onTrouble(trouble) {
-        show({ trouble });
-        if (workspace.me !== session.me) keepSessionFresh(session, { me: workspace.me });
-      },
-      onRefusal: (change, problem) => refusals.call({ change, problem }),
-      async onCoupleLost() {
-        if ((await call({ url: `/departures/${workspace.coupleId}` })).departed) return;
-        await opening.lostCopies.keep(workspace).catch(() => {
-          throw new Problem('storage_full', 'This device has no room to keep its copy');
-        });
-        await showLostCopies(opening);
-      },
-    });
-  }
-
-  async function enter(session, { compareAll }) {
+  function enter(session, options) {
     clock = createServerClock(services, session);
-    const workspace = new Workspace({ session, services, show, now: clock.now });
-    const opening = { session, workspace, lostCopies: openLostCopies(services, workspace.scope) };
-    open = opening;
-    await workspace.open({ compareAll });
-    if (open !== opening) return;
-    open.sync = startSync(opening);
-    function onQueued() {
-      show({ changesMade: state.getState().changesMade + 1 });
-      opening.sync.send();
-    }
-    open.writes = createWrites({ workspace, newId, clock, onQueued });
-    show({ status: 'signedIn', scope: workspace.scope });
-    workspace.loaded
-      .then(async () => {
-        showLostCopies(opening);
-        const id = await readDeviceId();
-        if (!(await storage.getItem(DEVICE_KEY))) await storage.setItem(DEVICE_KEY, id);
-      })
-      .catch(() => {});
+    expiring = null;
+    open = new OpenSession(session, {
+      services,
+      clock,
+      state,
+      show,
+      call: (request) => callAs(session, request),
+      onAccountChange: (me) => keepSessionFresh(session, { me }),
+      onRefusal: (change, problem) => refusals.call({ change, problem }),
+    });
+    return open.open(options);
   }
 
   function closeWorkspace() {
-    const closing = open?.workspace.close();
-    open?.sync?.stop();
+    const closing = open?.close();
     open = null;
     show({ ...SIGNED_OUT, status: 'signedOut' });
     return closing;
@@ -255,9 +191,10 @@ export function createAppStore(services) {
     await wipe(session);
   }
 
+  // The open sheets are about to close.
   state.subscribe(({ me }, before) => {
     const isLinked = (account) => account.couple?.status === 'active';
-    if (open && me && before.me && isLinked(me) !== isLinked(before.me)) keepDrafts(open);
+    if (me && before.me && isLinked(me) !== isLinked(before.me)) open?.keepDrafts(drafts.call());
   });
 
   return {
@@ -318,11 +255,7 @@ export function createAppStore(services) {
     loadAll: async () => open?.workspace.loadNow(),
 
     readLostCopy: (id) => open.lostCopies.read(id),
-    async discardLostCopy(id) {
-      const opening = open;
-      await opening.lostCopies.discard(id);
-      await showLostCopies(opening);
-    },
+    discardLostCopy: (id) => open.discardLostCopy(id),
 
     /** Each takes a listener, and returns the function that removes it. */
     onRefusal: refusals.add,

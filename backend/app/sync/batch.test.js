@@ -81,6 +81,9 @@ onEachEngine('batches', (server) => {
       logs += page.changes.filter(({ kind }) => kind === 'logs').length;
     } while (page.more);
     assert.equal(logs, 100);
+    const first = await user.get('/logs?limit=1000');
+    const rest = await user.get(`/logs?limit=1000&after=${first.next}`);
+    assert.deepEqual([first.items.length + rest.items.length, rest.next], [100, null]);
   });
 });
 

@@ -11,6 +11,9 @@ import { keyColumnOf, recordFor } from './rows.js';
 import { feedOf } from './source.js';
 
 const PAGE_AMONG_MANY = 250;
+// A page of long notes ends early, and is read in parts so that it can.
+const PAGE_BYTES = 4 * 1024 * 1024;
+const ROWS_PER_READ = 101;
 
 /** What these reads take first. Inside a transaction, pass its `tx`. */
 export const readerOf = ({ database, rules }, db = database.db) => ({ db, kinds: rules.kinds });
@@ -83,7 +86,7 @@ export async function readOne(reader, member, kind, id) {
 const rowsAfter = prepared((db, value) =>
   db
     .selectFrom('records')
-    .select(['id', 'sortKey', 'body'])
+    .select(['id', 'sortKey', 'bytes', 'body'])
     .where('feed', '=', value('feed'))
     .where('kind', '=', value('kind'))
     .where('sortKey', 'is not', null)
@@ -100,18 +103,21 @@ export async function readPage({ db, kinds }, member, kind, { limit, after = '' 
   const feed = feedToRead(member, kinds[kind]);
   const items = [];
   let [sortKey, id = ''] = after.split('_');
+  const count = Math.min(limit + 1, ROWS_PER_READ);
+  let bytes = 0;
   // It reads on past hidden records, so that `next` never names one.
   for (;;) {
-    const rows = await rowsAfter(db, { feed, kind, sortKey, id, limit: limit + 1 });
+    const rows = await rowsAfter(db, { feed, kind, sortKey, id, limit: count });
     for (const row of rows) {
       const record = recordFor(member.user.id, kinds[kind], row);
-      if (record && items.length === limit) return { items, next: after };
+      if (record && (items.length === limit || bytes > PAGE_BYTES)) return { items, next: after };
       ({ sortKey, id } = row);
       if (!record) continue;
       items.push(record);
+      bytes += row.bytes;
       after = `${sortKey}_${id}`;
     }
-    if (rows.length <= limit) return { items, next: null };
+    if (rows.length < count) return { items, next: null };
   }
 }
 
