@@ -86,6 +86,12 @@ function sheetFor(kept) {
   const { kind } = kept;
   const change = changeOf(kept);
   if (DECIDED_AGAIN[change?.name]) return DECIDED_AGAIN[change.name](change.args);
+  if (kind === 'events') {
+    // An occurrence may have no record. The form finds it, or else starts a new date.
+    const { title, seen } = change?.args ?? {};
+    const fallback = { title, ...seen, repeat: null, ...kept.record };
+    return ['date', { id: kept.recordId, draft: kept.fields, fallback }];
+  }
   const present = presentRecord(kept);
   const draft = present ? kept.fields : wholeOf(kept);
   const target = kind === 'logs' ? { day: draft.day } : { id: present?.id };
