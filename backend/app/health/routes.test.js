@@ -235,6 +235,17 @@ onEachEngine('health', (server) => {
     await assertKeptFrom(b, ['second-name', sign.id]);
   });
 
+  test('her own signs go through an export and an import, whatever their names', async () => {
+    const [{ a }, { a: other }] = [await server.linkCouple(), await server.linkCouple()];
+    const names = ['=1+1', 'a | b', 'ピル'];
+    const signs = await Promise.all(names.map((name) => a.post('/signs', { name })));
+    await start(a, '2026-12-01', { signs: signs.map(({ id }) => id) });
+    await other.post('/logs/import', Buffer.from(await a.get('/logs/export')));
+    const [[log], made] = [(await other.get('/logs')).items, (await other.get('/signs')).items];
+    assert.deepEqual(made.map(({ name }) => name).sort(), names);
+    assert.deepEqual(log.signs, made.map(({ id }) => id).sort());
+  });
+
   test('after a new link, neither the former nor the new partner reads what is not theirs', async () => {
     const { a, b: former, coupleId } = await server.linkCouple();
     const pauses = [{ from: '2025-04-04', to: '2025-12-12', reason: 'old-reason' }];
