@@ -5,6 +5,7 @@ import biometrics from 'expo-local-authentication/build/ExpoLocalAuthentication'
 import capture from 'expo-screen-capture/build/ExpoScreenCapture';
 import { AppState, Platform, TextInput } from 'react-native';
 import { changeLock, removeLock, setPin } from '@/hooks/lock/unlocking';
+import { openSheet } from '@/hooks/sheets';
 import { loadLocks, useLockStore } from '@/store/lock';
 import { renderScreen, renderSheet } from '@/testing/renderScreen';
 
@@ -80,6 +81,17 @@ test('it locks after the chosen time away, and what was on screen is still there
   await enter('2580');
   await waitFor(() => expect(note()).toBe(field));
   expect(await AsyncStorage.getItem('locks')).not.toMatch(/"2580"/);
+});
+
+test('a form that a shortcut opens meanwhile waits, so that no keyboard covers the keypad', async () => {
+  const amount = () => screen.queryByLabelText('Amount', { includeHiddenElements: true });
+  await openWithLock();
+  await leaveFor(MINUTE_MS);
+  await act(async () => void openSheet('entry', { kind: 'expenses' }));
+  await screen.findByText('Enter your PIN');
+  expect(amount()).toBeNull();
+  await enter('2580');
+  await waitFor(() => expect(amount()).toBeOnTheScreen());
 });
 
 test('the switcher shows only a cover, for as long as there is a lock', async () => {
