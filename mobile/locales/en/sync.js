@@ -1,8 +1,8 @@
 /** Needs a look, and the state of sync. */
 export default {
   needsALook: 'Needs a look',
-  waiting_one: 'One thing did not go as you entered it',
-  waiting_other: '{{count}} things did not go as you entered them',
+  waiting_one: 'One thing that you entered',
+  waiting_other: '{{count}} things that you entered',
   onlyYou: 'Only you can see this list. Each entry stays until you deal with it.',
   emptyTitle: 'Nothing needs a look',
   emptyText: 'Anything you enter that cannot be saved will wait here.',
