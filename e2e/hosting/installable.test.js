@@ -131,7 +131,9 @@ test('a new release waits for the next opening, breaks no open page, and loses n
 
   const first = await release();
   const firstScripts = (await cachedPaths(page)).filter((each) => /^\/_expo.*\.js$/.test(each));
-  await context.route('**/deposits', (route) => route.abort());
+  await context.route('**/changes*', (route) =>
+    route.request().method() === 'POST' ? route.abort() : route.fallback(),
+  );
   await addDeposit(phone, '4500');
   await phone.sees('¥4,500');
 
