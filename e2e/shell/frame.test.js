@@ -136,6 +136,16 @@ test('two deletes in a row can both be undone, and a toast leaves a sheet usable
   await row('¥111').waitFor();
 });
 
+test('a field that is drawn late keeps its caret while it is typed in', async (t) => {
+  const { page, button } = await openHome(t);
+  await button('Add expense').click();
+  const note = page.getByLabel('Note');
+  await note.pressSequentially('Cafe');
+  await note.press('Home');
+  await note.pressSequentially('The ');
+  assert.equal(await note.inputValue(), 'The Cafe');
+});
+
 test('where the keyboard covers the page, as in Safari, a sheet stands above it', async (t) => {
   const { page, sheet, button } = await openHome(t);
   await button('Add expense').click();
