@@ -2,6 +2,8 @@
 import { spanOf } from '../calendar/when.js';
 import { monthOf } from '../days.js';
 
+/** How many of a date's photos the album shows. */
+export const PHOTOS_AN_ENTRY = 3;
 const DATES_A_MONTH = 3;
 const COVER_PHOTOS = 5;
 

@@ -4,20 +4,35 @@ import { useStore } from 'zustand';
 import { useAppState } from '@/hooks/records';
 import { photoStore } from '@/store/photos';
 
+const RETRY_MS = 20_000;
+
 /**
  * `{address, isMissing}`; neither is set while it loads. A missing picture is asked for again when
- * it has been uploaded, or the network is back.
- * @param size 'picture' or 'thumbnail'
+ * it has been uploaded, when the network is back, and after a while.
+ * @param isLarge the thumbnail is followed by the full size, and stays if that is out of reach
  */
-export function usePicture({ id, bytes }, size) {
+export function usePicture({ id, bytes }, isLarge) {
   const isOffline = useAppState(({ trouble }) => trouble !== null);
   const [found, setFound] = useState({});
   useEffect(() => {
     let isWanted = true;
-    const show = (address) => isWanted && setFound({ id, address, isMissing: !address });
-    photoStore.address({ id, bytes }, size).then(show, () => show(undefined));
-    return () => (isWanted = false);
-  }, [id, bytes, size, isOffline]);
+    let retry;
+    async function load() {
+      const addressOf = (size) => photoStore.address({ id, bytes }, size).catch(() => undefined);
+      const show = (address) => isWanted && setFound({ id, address, isMissing: !address });
+      const thumbnail = await addressOf('thumbnail');
+      show(thumbnail);
+      const picture = isLarge && isWanted && (await addressOf('picture'));
+      if (picture) show(picture);
+      const isDone = isLarge ? picture : thumbnail;
+      if (!isDone && isWanted && bytes && !isOffline) retry = setTimeout(load, RETRY_MS);
+    }
+    load();
+    return () => {
+      isWanted = false;
+      clearTimeout(retry);
+    };
+  }, [id, bytes, isLarge, isOffline]);
   return found.id === id ? found : {};
 }
 

@@ -38,6 +38,8 @@ export default {
   usage_other: '{{count}} photos, {{size}} of {{max}} MB',
 
   review: {
+    album: 'Album',
+    figures: 'Spending and places',
     couple: '{{first}} & {{second}}',
     fact: '{{name}}: {{value}}',
     keep: 'Print or save as PDF',
@@ -52,6 +54,7 @@ export const errors = {
   photos_full: 'Your photos have filled their {{megabytes}} MB.\nExport them, then delete some.',
   deleted_photos_full:
     'Too many photos were deleted in the last 30 days.\nThey make room again as they are erased.',
+  photo_not_uploaded: 'This photo has not been uploaded yet.',
   photo_date_gone: 'The date of this photo is no longer in the calendar.',
   camera_refused: 'The app may not use the camera.\nAllow it in the phone’s settings.',
 };

@@ -38,6 +38,8 @@ export default {
   usage_other: '{{count}}枚、{{size}} / {{max}} MB',
 
   review: {
+    album: 'アルバム',
+    figures: 'お金と場所',
     couple: '{{first}}と{{second}}',
     fact: '{{name}}：{{value}}',
     keep: '印刷・PDFで保存',
@@ -53,6 +55,7 @@ export const errors = {
     '写真の容量（{{megabytes}} MB）がいっぱいです。\n書き出してから、いくつか削除してください。',
   deleted_photos_full:
     'この30日間に削除した写真が多すぎます。\n完全に消去されると、また追加できます。',
+  photo_not_uploaded: 'この写真はまだアップロードされていません。',
   photo_date_gone: 'この写真のデートはカレンダーにありません。',
   camera_refused: 'カメラを使えません。\n端末の設定で許可してください。',
 };

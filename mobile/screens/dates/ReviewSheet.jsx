@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Row } from '@/components/Row';
 import { SectionHeading } from '@/components/Screen';
+import { Segmented } from '@/components/Segmented';
 import { Sheet } from '@/components/Sheet';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -58,27 +59,11 @@ function MonthBars({ months }) {
   );
 }
 
-function Review({ review, album, view }) {
+function Figures({ review, view }) {
   const { t } = useText();
-  const { count, total, average, months, places, best } = review;
+  const { total, months, places, best } = review;
   return (
     <>
-      <Card tint="summary">
-        {album.cover.length > 0 && <Mosaic photos={album.cover} />}
-        <Text variant="figure" center>
-          {t('dates.dateCount', { count })}
-        </Text>
-        <Stack row wrap style={styles.figures}>
-          <Figure label={t('dates.spentInAll')} value={formatYen(total)} />
-          <Figure label={t('dates.average')} value={formatYen(average)} />
-        </Stack>
-      </Card>
-      <AlbumMonths months={album.months} zone={view.zone} />
-      {album.months.length === 0 && (
-        <Text variant="small" tone="muted" center>
-          {t('photos.review.hint')}
-        </Text>
-      )}
       {total > 0 && <SectionHeading title={t('dates.spendingByMonth')} />}
       {total > 0 && <MonthBars months={months.filter(({ month }) => month < view.today)} />}
       {places.length > 0 && (
@@ -97,6 +82,43 @@ function Review({ review, album, view }) {
       )}
       {best && <SectionHeading title={t('dates.bestRated')} />}
       {best && <DateRow date={best} view={view} />}
+    </>
+  );
+}
+
+function Review({ review, album, view }) {
+  const { t } = useText();
+  const [part, setPart] = useState('album');
+  const parts = ['album', 'figures'].map((value) => ({
+    value,
+    label: t(`photos.review.${value}`),
+  }));
+  const { count, total, average } = review;
+  const hasAlbum = album.months.length > 0;
+  return (
+    <>
+      <Card tint="summary">
+        {album.cover.length > 0 && <Mosaic photos={album.cover} />}
+        <Text variant="figure" center>
+          {t('dates.dateCount', { count })}
+        </Text>
+        <Stack row wrap style={styles.figures}>
+          <Figure label={t('dates.spentInAll')} value={formatYen(total)} />
+          <Figure label={t('dates.average')} value={formatYen(average)} />
+        </Stack>
+      </Card>
+      {hasAlbum ? (
+        <Segmented label={t('dates.view')} options={parts} value={part} onChange={setPart} />
+      ) : (
+        <Text variant="small" tone="muted" center>
+          {t('photos.review.hint')}
+        </Text>
+      )}
+      {hasAlbum && part === 'album' ? (
+        <AlbumMonths months={album.months} zone={view.zone} />
+      ) : (
+        <Figures review={review} view={view} />
+      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
 /** The year's album in its review: a cover of its best photos, and each month's best dates. */
 import { spanOf } from '@couple-wallet/core/calendar/when';
+import { PHOTOS_AN_ENTRY } from '@couple-wallet/core/photos/album';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { SectionHeading } from '@/components/Screen';
@@ -13,15 +14,13 @@ import { Stars } from '../dates/Stars';
 import { fullTitle } from '../dates/wording';
 import Thumbnail from './Thumbnail';
 
-const PHOTOS_AN_ENTRY = 3;
-
 /** The first photo large, and the others in columns of two beside it. */
-export function Mosaic({ photos }) {
+export function Mosaic({ photos, isLarge }) {
   const [first, ...rest] = photos;
   const columns = [rest.slice(0, 2), rest.slice(2, 4)].filter((column) => column.length > 0);
   return (
     <View style={[styles.mosaic, columns.length > 1 && styles.wide]}>
-      <Thumbnail photo={first} style={styles.first} />
+      <Thumbnail photo={first} isLarge={isLarge} style={styles.first} />
       {columns.map((column) => (
         <View key={column[0].id} style={styles.column}>
           {column.map((photo) => (
@@ -34,11 +33,11 @@ export function Mosaic({ photos }) {
 }
 
 /** A date as a page of the album. It opens the date. */
-export function AlbumEntry({ date, photos, caption }) {
+export function AlbumEntry({ date, photos, caption, isLarge }) {
   const text = useText();
   return (
     <Card onPress={() => openSheet('dateDetail', { id: date.id })} style={styles.entry}>
-      {photos.length > 0 && <Mosaic photos={photos.slice(0, PHOTOS_AN_ENTRY)} />}
+      {photos.length > 0 && <Mosaic photos={photos.slice(0, PHOTOS_AN_ENTRY)} isLarge={isLarge} />}
       <View style={styles.words}>
         <Text variant="strong">{fullTitle(date, text)}</Text>
         <Stack row wrap gap="sm">

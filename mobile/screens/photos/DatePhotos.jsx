@@ -14,14 +14,14 @@ import { useTask } from '@/hooks/task';
 import { useText } from '@/locales';
 import { PhotoTile } from './PhotoTile';
 
-// Photos share the width evenly up to this many; more fill rows of this many.
-const COLUMNS = 3;
+// More than this take two rows.
+const MOST_IN_ONE_ROW = 3;
 
 function Grid({ photos }) {
   const { t } = useText();
   const count = photos.length;
-  const columns = Math.min(count, COLUMNS);
-  const shape = { width: `${100 / columns}%`, aspectRatio: count === 1 ? 3 / 2 : 1 };
+  const columns = count > MOST_IN_ONE_ROW ? Math.ceil(count / 2) : count;
+  const shape = { width: `${100 / columns}%`, aspectRatio: columns < 3 ? 4 / 3 : 1 };
   return (
     <View style={styles.grid}>
       {photos.map((photo, at) => (
@@ -29,6 +29,7 @@ function Grid({ photos }) {
           <PhotoTile
             photo={photo}
             label={t('photos.nth', { number: at + 1, count })}
+            isLarge={count === 1}
             style={styles.tile}
           />
         </View>

@@ -20,24 +20,22 @@ import { useText } from '@/locales';
 
 const SHARE_OF_HEIGHT = 0.56;
 
-/** The thumbnail shows at once, and stays if the picture is out of reach. */
 function Picture({ photo, label }) {
   const { t } = useText();
-  const [picture, thumbnail] = [usePicture(photo, 'picture'), usePicture(photo, 'thumbnail')];
-  const address = picture.address ?? thumbnail.address;
+  const { address, isMissing } = usePicture(photo, true);
   if (address) {
     return (
       <Image
         source={address}
         accessible
-        alt={label}
+        accessibilityLabel={label}
         contentFit="contain"
         cachePolicy="memory"
         style={StyleSheet.absoluteFill}
       />
     );
   }
-  if (!picture.isMissing) return <Loading />;
+  if (!isMissing) return <Loading />;
   return photo.bytes ? (
     <EmptyState icon="cloud-offline" title={t('photos.away')} text={t('photos.awayHint')} />
   ) : (

@@ -9,7 +9,7 @@ import { useText } from '@/locales';
 import { joined } from '@/locales/formats';
 import Thumbnail from './Thumbnail';
 
-export function PhotoTile({ photo, label, style }) {
+export function PhotoTile({ photo, label, isLarge, style }) {
   const styles = useStyles();
   const { t } = useText();
   const isWaiting = !photo.bytes;
@@ -19,7 +19,7 @@ export function PhotoTile({ photo, label, style }) {
       onPress={() => openSheet('photo', { id: photo.id, dateId: photo.dateEventId })}
       style={style}
     >
-      <Thumbnail photo={photo} style={StyleSheet.absoluteFill} />
+      <Thumbnail photo={photo} isLarge={isLarge} style={StyleSheet.absoluteFill} />
       {isWaiting && (
         <View style={styles.badge}>
           <Icon name="cloud-upload-outline" size={14} tone="onInverse" />

@@ -6,10 +6,10 @@ import { makeStyles } from '@/components/theme';
 import { RADIUS } from '@/constants/layout';
 import { usePicture } from '@/hooks/photos/pictures';
 
-/** It is decoration: the control around it says what it is. */
-export default function Thumbnail({ photo, style }) {
+/** It is decoration: the control around it says what it is. `isLarge` asks for the full size. */
+export default function Thumbnail({ photo, isLarge, style }) {
   const styles = useStyles();
-  const { address, isMissing } = usePicture(photo, 'thumbnail');
+  const { address, isMissing } = usePicture(photo, isLarge);
   return (
     <View aria-hidden style={[styles.box, style]}>
       {isMissing && (
@@ -18,7 +18,7 @@ export default function Thumbnail({ photo, style }) {
       {Boolean(address) && (
         <Image
           source={address}
-          alt=""
+          accessibilityLabel=""
           // It is a file already, and a copy in the library's cache would outlive a sign-out.
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}

@@ -6,5 +6,5 @@ import { AlbumEntry } from './Album';
 
 export default function YearAgoCard({ date, photos, view }) {
   const caption = whenText({ ...date, endsAt: null }, view, useText());
-  return <AlbumEntry date={date} photos={inOrder(photos)} caption={caption} />;
+  return <AlbumEntry date={date} photos={inOrder(photos)} caption={caption} isLarge />;
 }

@@ -1,12 +1,11 @@
 /** The year's review as pages to print or save as a PDF. Every value is escaped. */
 import { spanOf } from '@couple-wallet/core/calendar/when';
 import { formatYen } from '@couple-wallet/core/money';
+import { PHOTOS_AN_ENTRY } from '@couple-wallet/core/photos/album';
 import { escape } from 'html-escaper';
 import { PALETTES } from '@/constants/palette';
 import { joined } from '@/locales/formats';
 import { fullTitle } from '../dates/wording';
-
-const PHOTOS_AN_ENTRY = 3;
 
 const { text: ink, muted, divider, inks } = PALETTES.light;
 const CSS = `

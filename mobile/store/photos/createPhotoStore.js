@@ -1,16 +1,21 @@
 /** The photos on this device, for whoever is signed in: adding, fetching and sending them. */
+import { Problem } from '@couple-wallet/core/problem';
 import { cached } from '@couple-wallet/core/values';
 import { createStore } from 'zustand/vanilla';
 import { createOutbox } from './outbox.js';
 import { sweepFiles } from './sweep.js';
 
 const DOWNLOAD_TIMEOUT_MS = 60_000;
+// A browser opens six connections to a server, and saving an expense must always find one free.
+const DOWNLOADS_AT_ONCE = 3;
 
 /** @param openFiles `(scope) => files`, as in services/photoFiles.js */
 export function createPhotoStore({ appStore, openFiles }) {
   /** `refusals` has, by photo id, the Problem with which the server turned its picture down. */
   const state = createStore(() => ({ refusals: {} }));
   const downloads = new Map();
+  const waitingDownloads = [];
+  let freeConnections = DOWNLOADS_AT_ONCE;
   let session = null;
 
   /** Resolves when this device has sent all that it can for now. */
@@ -38,8 +43,17 @@ export function createPhotoStore({ appStore, openFiles }) {
     return { coupleId, files, outbox, added: new Set() };
   }
 
+  async function callInTurn(options) {
+    if (freeConnections > 0) freeConnections -= 1;
+    else await new Promise((resolve) => waitingDownloads.push(resolve));
+    return appStore.call(options).finally(() => {
+      if (waitingDownloads.length > 0) waitingDownloads.shift()();
+      else freeConnections += 1;
+    });
+  }
+
   async function download(from, id, size) {
-    const bytes = await appStore.call({
+    const bytes = await callInTurn({
       url: `/photos/${id}`,
       params: { size },
       responseType: 'arraybuffer',
@@ -50,10 +64,12 @@ export function createPhotoStore({ appStore, openFiles }) {
   }
 
   /** The folder that holds a photo in this size, fetching it if need be. */
-  async function folderOf({ id }, size) {
+  async function folderOf({ id, bytes }, size) {
     const { files } = session;
     if (await files.address(size, id)) return size;
     if (await files.address('unsent', id)) return 'unsent';
+    if (!bytes)
+      throw new Problem('photo_not_uploaded', 'The server does not have this picture yet');
     const name = `${size}/${id}`;
     await cached(downloads, name, () =>
       download(session, id, size).finally(() => downloads.delete(name)),
