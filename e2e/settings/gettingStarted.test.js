@@ -142,7 +142,7 @@ test('phones are shown how to add the app, an iPhone before it signs in', async 
 test('the calendar feed is made, shown once, and revoked', async (t) => {
   const phone = await world.openPhone(t, { user: (await world.linkCouple()).a });
   await phone.openTab('Settings');
-  await press(phone, 'Reminders in your calendar');
+  await press(phone, /^Reminders in your calendar/);
   await press(phone, 'Make my feed');
   const url = await phone.page.getByTestId('feed-address').textContent();
   assert.equal((await fetch(url)).status, 200);
@@ -150,7 +150,7 @@ test('the calendar feed is made, shown once, and revoked', async (t) => {
   await sheetsGone(phone);
 
   await phone.goOffline();
-  await press(phone, 'Reminders in your calendar');
+  await press(phone, /^Reminders in your calendar/);
   await phone.sees("Can't connect");
   await phone.goOnline();
   await press(phone, 'Try again');

@@ -10,7 +10,6 @@ export function CalendarFeedRow() {
       icon="calendar-outline"
       title={t('settings.feed.title')}
       note={t('settings.feed.note')}
-      label={t('settings.feed.title')}
       chevron
       onPress={() => openSheet('calendarFeed')}
     />
