@@ -6,7 +6,16 @@
  * at a time; whether that period takes part (INTERVAL, COUNT, UNTIL) is arithmetic.
  */
 import * as rrule from 'rrule';
-import { LAST_DAY, addDays, addMonths, daysBetween, monthOf, weekdayOf, yearOf } from '../days.js';
+import {
+  LAST_DAY,
+  addDays,
+  addMonths,
+  dateOf,
+  daysBetween,
+  monthOf,
+  weekdayOf,
+  yearOf,
+} from '../days.js';
 import { cached } from '../values.js';
 import {
   WEEKDAY_CODES,
@@ -150,13 +159,13 @@ const MONTHS_IN_PERIOD = { DAILY: 1 / 28, WEEKLY: 1 / 4, MONTHLY: 1, YEARLY: 12 
 // For the series' zone, and for a start that lies outside its own pattern.
 const MONTHS_OF_SLACK = 2;
 
-function monthsToEnd({ repeat, startDay, startsAt }) {
-  const start = startDay ?? startsAt;
-  const { COUNT, UNTIL, INTERVAL = 1, WKST, ...pattern } = readRule(repeat);
-  if (UNTIL) return monthNumber(`${UNTIL.slice(0, 4)}-${UNTIL.slice(4, 6)}`) - monthNumber(start);
+function monthsToEnd(series) {
+  const { COUNT, UNTIL, INTERVAL = 1, WKST, ...pattern } = readRule(series.repeat);
+  if (UNTIL)
+    return monthNumber(`${UNTIL.slice(0, 4)}-${UNTIL.slice(4, 6)}`) - monthNumber(startOf(series));
   const periodMonths = MONTHS_IN_PERIOD[pattern.FREQ];
-  // Some months lack the 29th, which in UTC can be the 28th or the next 1st.
-  const maySkip = periodMonths >= 1 && !pattern.BYDAY && !/^.{8}(0[2-9]|1\d|2[0-7])/.test(start);
+  // Some months lack the days after the 28th.
+  const maySkip = COUNT && periodMonths >= 1 && !pattern.BYDAY && dateOf(ownDayOf(series)) > 28;
   const isCounted = COUNT && !maySkip && DAY_IN_EVERY_PERIOD.test(writeRule(pattern));
   return isCounted ? Math.ceil(COUNT * INTERVAL * periodMonths) : Infinity;
 }

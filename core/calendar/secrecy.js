@@ -36,12 +36,23 @@ export function refuseIfUnseen(records, date) {
   if (date?.hiddenWithTrip && isHiddenFrom(date, records.user.id)) throw notFound();
 }
 
-/** The partner's write without what it only sends back of the masked copy. */
+/** Refuses all but new times from the partner. */
+function refuseDetails(records, date, fields) {
+  const refused = Object.keys(fields).find((field) => !WHEN_FIELDS.includes(field));
+  if (refused && date && isHiddenFrom(date, records.user.id)) throw plannersOnly(refused);
+}
+
+/**
+ * The partner's write without what it only sends back of the masked copy. Other details are refused
+ * here already, since another refusal could tell what the date holds.
+ */
 export function withoutMask(records, date, fields) {
   if (!date || !isHiddenFrom(date, records.user.id)) return fields;
   const mask = withoutSecrets(date);
   const isOwn = ([name, value]) => WHEN_FIELDS.includes(name) || !sameValue(value, mask[name]);
-  return Object.fromEntries(Object.entries(fields).filter(isOwn));
+  const own = Object.fromEntries(Object.entries(fields).filter(isOwn));
+  refuseDetails(records, date, own);
+  return own;
 }
 
 /** Only the planner's times count, or the partner could see the details by moving it to yesterday. */
@@ -67,8 +78,7 @@ function hiddenWith(records, date, trip, joins) {
 /** A date as it is to be stored, with who hides it and until when. It throws a Problem. */
 export function withSecrecy(records, date, write) {
   const { before, fields } = write;
-  const refused = Object.keys(fields).find((field) => !WHEN_FIELDS.includes(field));
-  if (refused && before && isHiddenFrom(before, records.user.id)) throw plannersOnly(refused);
+  refuseDetails(records, before, fields);
 
   const trip = records.find('events', tripIdOf(date));
   const joins = tripIdOf(date) !== (before && tripIdOf(before));

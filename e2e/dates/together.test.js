@@ -107,7 +107,7 @@ test('a form that was open meanwhile keeps the partner’s items, and ending a r
     .getByRole('combobox', { name: 'Repeat' })
     .selectOption({ label: 'Does not repeat' });
   await phone.press('Save');
-  await phone.sees(/“This and the following” removes 2 dates\.\s“All of them” removes 3 dates\./);
+  await phone.sees(/“This and the following” removes 2 dates\.\s+“All of them” removes 3 dates\./);
   await phone.press('All of them');
   await phone.sheet('Edit date').waitFor({ state: 'detached' });
   await phone.leave('Run', 'Close');

@@ -23,7 +23,12 @@ onEachEngine('surprises', (server) => {
 
   /** Everything about dates that a user can read. */
   async function everything(user) {
-    const paths = ['/events', `/events?from=${dayIn(-30)}&to=${dayIn(30)}`, '/events/export'];
+    const paths = [
+      '/events',
+      `/events?from=${dayIn(-30)}&to=${dayIn(30)}`,
+      '/events/export',
+      '/me/export',
+    ];
     return JSON.stringify([
       await readChanges(user),
       ...(await Promise.all(paths.map((path) => user.get(path)))),

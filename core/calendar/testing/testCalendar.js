@@ -109,3 +109,10 @@ export function inBothOrders(makeCalendar, changesOn) {
     return calendar;
   });
 }
+
+/** A calendar with a run at nine on Saturdays from May 1, 2027. */
+export function saturdays(fields, options) {
+  const calendar = new TestCalendar(options);
+  calendar.add({ title: 'Run', ...at('2027-05-01', '09:00'), repeat: 'FREQ=WEEKLY', ...fields });
+  return calendar;
+}

@@ -14,12 +14,15 @@ const CANCELLED = { cancelled: true };
 /** What the user now sees of a date, which goes with an edit so that only the difference is applied. */
 export const readSeen = (date) => seenOf(readRecords('events'), date);
 
+// The title is for "Needs a look", should the date be gone by the time the change arrives.
+const named = ({ id, title }) => ({ id, title });
+
 function removalText(scope, { count, through }) {
-  const { t, formatDay } = getText();
+  const { t } = getText();
   const words = {
     count,
     scope: t(`dates.scopes.${scope}`),
-    day: through && formatDay(through, 'year'),
+    year: through,
   };
   return t(through ? 'dates.removesEndless' : 'dates.removes', words);
 }
@@ -40,7 +43,7 @@ async function chooseScope({ name, args, scopes, mayRemove, title, variant }) {
   if (scopes.length === 1 && removals.length === 0) return { scope: scopes[0] };
   const { t } = getText();
   const choices = scopes.map((value) => ({ value, variant, label: t(`dates.scopes.${value}`) }));
-  const scope = await confirm({ title: t(title), text: removals.join('\n'), choices });
+  const scope = await confirm({ title: t(title), text: removals.join('\n\n'), choices });
   return scope ? { scope } : CANCELLED;
 }
 
@@ -63,7 +66,7 @@ async function askAboutParts(date) {
 export const editOne = (date, fields, options) =>
   makeChange(
     'editDate',
-    { id: date.id, fields, seen: readSeen(date), ...options },
+    { ...named(date), fields, seen: readSeen(date), ...options },
     { opened: date },
   );
 
@@ -78,7 +81,7 @@ export async function askAndMove(date, times) {
  * @param edit `{fields, seen, movesDay}`, with `seen` from when the form opened
  */
 export async function askAndEdit(date, { fields, seen, movesDay }) {
-  const args = { id: date.id, fields, seen };
+  const args = { ...named(date), fields, seen };
   const chosen = await chooseScope({
     ...{ name: 'editDate', args, title: 'dates.editRepeating' },
     scopes: scopesFor(readRecords('events'), date, { fields, movesDay }),

@@ -20,6 +20,9 @@ const PLAIN_FIELDS = [
   'who',
   'tripId',
   'surprise',
+  // Only for a memory that is put back from "Needs a look".
+  'rating',
+  'memory',
 ];
 
 const FIELD_FOR = {
@@ -35,6 +38,7 @@ const plainFieldsOf = (from) => Object.fromEntries(PLAIN_FIELDS.map((name) => [n
 
 const toTyped = (date, zone) => ({
   ...plainFieldsOf(date),
+  title: date.title ?? '',
   ...clockFieldsOf(date, zone),
   checklist: date.checklist,
   budget: String(date.budget ?? ''),
@@ -79,7 +83,7 @@ export function describeDateForm(id, zone) {
   const seen = date && readSeen(date);
 
   function send(fields, values) {
-    if (!date) return saveRecord('events', id, fields);
+    if (!date) return saveRecord('events', null, fields);
     if (Object.keys(fields).length === 0) return { problems: [] };
     const movesDay = !isIdea(date) && values.day !== ownDayOf(date);
     return askAndEdit(date, { fields, seen, movesDay });
@@ -91,7 +95,7 @@ export function describeDateForm(id, zone) {
   }
 
   const options = {
-    ...{ kind: 'events', id, save, fieldFor: FIELD_FOR },
+    ...{ kind: 'events', id: date?.id, save, fieldFor: FIELD_FOR },
     record: date ? { ...date, repeat: seen.repeat } : undefined,
     toTyped: (fields) => toTyped(fields, zone),
     toRecord: (values) => toRecord(values, seen),

@@ -121,8 +121,9 @@ export default {
 
   removes_one: '“{{scope}}” removes {{count}} date.',
   removes_other: '“{{scope}}” removes {{count}} dates.',
-  removesEndless_one: '“{{scope}}” removes {{count}} date up to {{day}}, and more after that.',
-  removesEndless_other: '“{{scope}}” removes {{count}} dates up to {{day}}, and more after that.',
+  removesEndless_one: '“{{scope}}” removes {{count}} date by the end of {{year}}, and more later.',
+  removesEndless_other:
+    '“{{scope}}” removes {{count}} dates by the end of {{year}}, and more later.',
   seriesChanged: 'The repeat was changed',
   until: 'Until {{time}}',
   cannotOpenLink: 'No app on this phone can open that.',
@@ -156,8 +157,8 @@ export default {
     revealText: '{{name}} will see everything in it. It cannot be hidden again.',
     revealed: 'Revealed to {{name}}',
     theirs: '{{name}} has planned something',
-    theirsHint: 'You will see what when it is revealed. You can still move or delete it.',
-    expenseShows: '{{name}} will see this expense and its note, though the date stays a surprise.',
+    theirsHint: 'It stays secret until it is revealed. You can still move or delete it.',
+    expenseShows: '{{name}} will see this expense and its note. The date itself stays hidden.',
   },
 
   estimatedPeriod: 'estimated period',

@@ -119,8 +119,10 @@ export default {
 
   removes_one: '「{{scope}}」では{{count}}件の予定がなくなります。',
   removes_other: '「{{scope}}」では{{count}}件の予定がなくなります。',
-  removesEndless_one: '「{{scope}}」では{{day}}までに{{count}}件、その先の予定もなくなります。',
-  removesEndless_other: '「{{scope}}」では{{day}}までに{{count}}件、その先の予定もなくなります。',
+  removesEndless_one:
+    '「{{scope}}」では{{year}}年末までに{{count}}件、その先の予定もなくなります。',
+  removesEndless_other:
+    '「{{scope}}」では{{year}}年末までに{{count}}件、その先の予定もなくなります。',
   seriesChanged: '繰り返しを変更しました',
   until: '{{time}}まで',
   cannotOpenLink: 'これを開けるアプリがありません。',

@@ -15,7 +15,9 @@ export function PeriodNotice({ date, view, onMove }) {
   const { prediction, windows } = usePeriodWindows();
   const { tracker } = useAccount();
   const concernsHer = !date.who || date.who === tracker?.id;
-  if (isIdea(date) || date.cancelled || date.anniversary || !concernsHer) return null;
+  // A part's day is its trip's to choose, and a surprise's is its planner's.
+  const isFixed = date.anniversary || date.tripId || date.withheld;
+  if (isIdea(date) || date.cancelled || isFixed || !concernsHer) return null;
   const span = spanOf(date, view.zone);
   const window = windowOver(windows, span);
   if (!window) return null;

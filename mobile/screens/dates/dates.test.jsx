@@ -2,6 +2,7 @@
 import { addDays, dateToDay } from '@couple-wallet/core/days';
 import { occurrenceId } from '@couple-wallet/core/records/ids';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { readRecord, readRecords } from '@/hooks/records';
 import { deleteRecord, saveRecord } from '@/hooks/writes';
 import { getText } from '@/locales';
@@ -83,6 +84,45 @@ test('the detail totals the expenses against the budget, and cancels one occurre
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
   expect(readRecord('events', occurrenceId(ID, today)).cancelled).toBe(true);
   expect(readRecord('events', ID).cancelled).toBe(false);
+});
+
+test('"Link expenses" lists those dated between now and a date half a year ahead', async () => {
+  const expenses = [
+    {
+      amount: 900,
+      on: addDays(today, 100),
+      note: 'Deposit for the inn',
+      categoryId: FOOD,
+      payerId: AKI.id,
+    },
+  ];
+  const records = { categories: CATEGORIES, events: [allDay('Kyoto', 200, { id: ID })], expenses };
+  await renderSheet('dateLinks', { id: ID }, { records });
+  expect(screen.getByText(/Deposit for the inn/)).toBeOnTheScreen();
+});
+
+test('the month marks the remaining days of a period under way', async () => {
+  const logs = [{ userId: AKI.id, day: today, periodFlag: 'start' }];
+  await renderScreen(<DatesScreen />, { records: { logs } });
+  const markOn = (days) => screen.queryByTestId(`day-${addDays(today, days)}`);
+  if (!markOn(1)) await press('Next month');
+  expect(markOn(1)).toHaveAccessibleName(/estimated period/);
+});
+
+test('a web address in a memo opens when it is tapped', async () => {
+  const events = [allDay('Zoo', 3, { id: ID, memo: 'See https://example.com/map' })];
+  await renderSheet('dateDetail', { id: ID }, { records: { events } });
+  jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await press('https://example.com/map', 'link');
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/map');
+});
+
+test('a memory that was refused for a date that is gone can be saved as a new date', async () => {
+  await renderSheet('date', { id: ID, draft: { memory: 'Pandas' }, fallback: allDay('Zoo', -1) });
+  await press('Save');
+  await waitFor(() =>
+    expect(readRecords('events')).toMatchObject([allDay('Zoo', -1, { memory: 'Pandas' })]),
+  );
 });
 
 test.each([

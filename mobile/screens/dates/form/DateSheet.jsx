@@ -46,12 +46,17 @@ function ExtraChips({ offered }) {
   );
 }
 
-/** Closes with the saved form's values. */
-export default function DateSheet({ id, draft, close }) {
+/** Closes with the saved form's values. `fallback` is what to start from if the date is gone. */
+export default function DateSheet({ id, draft, fallback, close }) {
   const { t } = useText();
   const view = useCalendarView();
   const [{ date, series, options }] = useState(() => describeDateForm(id, view.zone));
-  const form = useRecordForm({ ...options, draft, onSaved: () => close(form.values) });
+  const form = useRecordForm({
+    ...options,
+    draft,
+    defaults: fallback,
+    onSaved: () => close(form.values),
+  });
   const extras = useExtras(form, date, view.zone);
   const { values, field } = form;
   const planned = plannedDate(date?.id, values);
@@ -92,6 +97,7 @@ export default function DateSheet({ id, draft, close }) {
       <PlaceField view={view} {...field('place')} />
       <LastTimeHere date={planned} view={view} />
       <Field {...labelled('memo')} multiline />
+      {Boolean(draft?.memory) && <Field {...labelled('memory')} multiline />}
       {extras.shows('budget') && (
         <Field
           {...labelled('budget')}
