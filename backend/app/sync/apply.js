@@ -1,4 +1,5 @@
 /** The one path by which any record is written: run the change, number what it wrote, follow up. */
+import { Problem } from '@couple-wallet/core/problem';
 import { derivedId } from '@couple-wallet/core/records/ids';
 import { applyWrite } from '@couple-wallet/core/records/merge';
 import { isLive } from '@couple-wallet/core/records/record';
@@ -42,9 +43,20 @@ function withDueTimes({ result, records }) {
   return { result, records, writes };
 }
 
+/** A fault in a rule would fail every retry, and hold up whatever waits behind it. So it is a refusal. */
+function refusingFaults(run) {
+  try {
+    return withDueTimes(run());
+  } catch (error) {
+    if (error instanceof Problem) throw error;
+    const problem = new Problem('server_error', 'Something went wrong on the server');
+    throw Object.assign(problem, { stack: error.stack, cause: error });
+  }
+}
+
 async function storeRun(transaction, member, run) {
   const { kinds } = transaction.context.rules;
-  const { result, records, writes } = await transaction.whenLoaded(() => withDueTimes(run()));
+  const { result, records, writes } = await transaction.whenLoaded(() => refusingFaults(run));
   // A full account can still delete, which is how it makes room.
   for (const { kind, record } of writes) {
     if (isLive(record)) await transaction.refuseIfFull(feedOf(member, kinds[kind]));

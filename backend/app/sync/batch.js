@@ -32,16 +32,12 @@ function keptRefusal(rules, change, { code, params }) {
   };
 }
 
-// A fault in a rule would fail every retry, and hold up the whole queue behind it.
-const isFaultInRule = (error) => error instanceof TypeError || error instanceof RangeError;
-
 async function attempt(transaction, member, change, { undoOf, onFault }) {
   try {
     return await runChange(transaction, member, change, { undoOf });
-  } catch (error) {
-    if (!(error instanceof Problem) && !isFaultInRule(error)) throw error;
-    if (!(error instanceof Problem)) onFault(error);
-    const problem = error instanceof Problem ? error : { code: 'server_error' };
+  } catch (problem) {
+    if (!(problem instanceof Problem)) throw problem;
+    if (problem.cause) onFault(problem.cause);
     const kept = keptRefusal(transaction.context.rules, change, problem);
     const userId = member.user.id;
     // Past the limit, the phone's own message has to do, or refusals could fill the disk.

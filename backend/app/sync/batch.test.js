@@ -97,3 +97,24 @@ test('past the storage limit nothing is added, but deleting makes room', async (
   await user.delete(`/logs/${id}`);
   assert.equal((await user.post('/logs', { day: '2026-01-03', mood: 1 })).mood, 1);
 });
+
+test('a fault in a rule refuses that change alone, and one in due work stops no request', async (t) => {
+  const server = await startServer({ now: '2027-03-01T03:00:00Z' });
+  t.after(server.close);
+  const { a } = await server.linkCouple();
+  const { changes, kinds } = server.context.rules;
+  const fail = () => JSON.parse('');
+  t.mock.method(changes.matchBank, 'run', fail);
+  const match = { key: randomUUID(), name: 'matchBank', args: { bank: 5, on: '2027-03-01' } };
+  assert.deepEqual(statuses(await send(a, [match, deposit(20)])), ['server_error', 'applied']);
+
+  const rule = { kind: 'deposits', amount: 300, firstOn: '2027-03-02', repeat: 'FREQ=MONTHLY' };
+  await a.post('/recurring', rule);
+  const onDue = t.mock.method(kinds.recurring, 'onDue', fail);
+  const logged = t.mock.method(console, 'error', () => {});
+  server.clock.advance(86_400_000);
+  assert.deepEqual([(await a.get('/balance')).balance, logged.mock.callCount()], [20, 1]);
+  onDue.mock.restore();
+  server.clock.advance(3_600_000);
+  assert.equal((await a.get('/balance')).balance, 320);
+});

@@ -1,4 +1,6 @@
 /** What a couple's records do by themselves when their time comes. */
+import { Problem } from '@couple-wallet/core/problem';
+import { loggable } from '../http/errors.js';
 import { runOnRecords } from './apply.js';
 import { readRecords } from './source.js';
 
@@ -12,7 +14,9 @@ async function runOne(transaction, member, { kind, id }) {
     definition.onDue(records, records.get(kind, id)),
   ).catch((error) => {
     // Such as a full account. It must not stop the couple's other writes.
-    if (error.name !== 'Problem') throw error;
+    if (!(error instanceof Problem)) throw error;
+    if (error.cause)
+      console.error('Due work failed, and is tried again in an hour', loggable(error.cause));
   });
   return readRecords(transaction, member, (records) => {
     const record = records.get(kind, id);
