@@ -45,6 +45,15 @@ test('an unsent edit of an old record counts from the first moment', async (t) =
   assert.equal(phoneA.state.balance, -10_000);
 });
 
+test('an unsent match with the bank counts the months that are not read yet', async (t) => {
+  const { phoneA } = await withHistory(t);
+  phoneA.network = 'offline';
+  await phoneA.change('matchBank', { bank: 500, on: TODAY });
+  await phoneA.kill();
+  await phoneA.start();
+  assert.deepEqual([phoneA.state.balance, phoneA.state.complete], [500, false]);
+});
+
 test('one saved record rewrites one chunk', async (t) => {
   const { phoneA, expense } = await withHistory(t);
   phoneA.disk.written = [];

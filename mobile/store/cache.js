@@ -33,20 +33,28 @@ function parseChunk(json) {
   }
 }
 
+/** Format 1 kept a tombstone without its stamp or its owner, and a restore needs both. */
+const wholeTombstone = (kind, tombstone, { user }) => ({
+  ...(KINDS[kind]?.owner === 'user' && { userId: user.id }),
+  updatedAt: tombstone.deletedAt,
+  ...tombstone,
+});
+
 /**
- * Adds stored chunks to a replica: `{whole, erased}`, whether none was damaged, and whether any
+ * Adds the `texts` of chunks to a replica: `{whole, erased}`, whether none was damaged, and whether any
  * tombstone has lost its content here, as it has on the server.
  */
-export async function loadChunks(disk, manifest, names, replica, now) {
-  const stored = await disk.read(names);
+export function takeChunks(replica, manifest, names, texts, now) {
   const expired = new Date(now - RETENTION_MS).toISOString();
   const outcome = { whole: true, erased: false };
   for (const name of names) {
     const kind = kindOfChunk(name);
-    const records = parseChunk(stored.get(name));
+    const records = parseChunk(texts.get(name));
+    replica.unread.delete(name);
     const revisions = records.reduce((sum, { revision = 0 }) => sum + revision, 0);
     outcome.whole &&= sameSummary([records.length, revisions], manifest.chunks[name]);
-    for (const record of records) {
+    for (const each of records) {
+      const record = each.deletedAt ? wholeTombstone(kind, each, manifest.position.me) : each;
       const isDue = record.deletedAt < expired && !isErased(record);
       outcome.erased ||= isDue;
       replica.confirm(kind, record.id, isDue ? erased(KINDS[kind] ?? {}, record) : record);

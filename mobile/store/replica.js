@@ -16,6 +16,8 @@ export class Replica {
   /** The tombstones that still have their content. */
   deleted = perKind(() => new Table({}));
   chunks = new Map();
+  /** The summaries of the chunks that are still only on disk, by name. */
+  unread = new Map();
   /** Rises whenever a table changes. */
   version = 0;
   /** Rises whenever the server's records do, and the unsent changes must be run again. */
@@ -33,10 +35,11 @@ export class Replica {
     total: (name) => this.totals()[name] ?? 0,
   };
 
-  /** Every kind's running sums, added up by name with any others given. */
-  totals(others = []) {
+  /** Every kind's running sums by name. They are exact even before the old months are read. */
+  totals() {
     const sums = {};
-    for (const totals of [...Object.values(this.tables).map((table) => table.totals), ...others]) {
+    const unread = [...this.unread.values()].map(([, , totals]) => totals);
+    for (const totals of [...Object.values(this.tables).map((table) => table.totals), ...unread]) {
       for (const [name, amount] of Object.entries(totals)) sums[name] = (sums[name] ?? 0) + amount;
     }
     return sums;

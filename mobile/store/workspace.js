@@ -2,7 +2,7 @@
 import { addMonths, dateToDay, monthOf } from '@couple-wallet/core/days';
 import { FORMAT } from '@couple-wallet/core/records/format';
 import { sameValue } from '@couple-wallet/core/values';
-import { loadChunks, readManifest, saveCache } from './cache.js';
+import { readManifest, saveCache, takeChunks } from './cache.js';
 import { reachesMonth } from './chunks.js';
 import { createQueue } from './queue.js';
 import { Replica } from './replica.js';
@@ -36,8 +36,6 @@ export class Workspace {
   #rules = null;
   #replayed = { changes: [] };
   #totals = {};
-  /** The summaries of the chunks that are still only on disk, by name. */
-  #unread = new Map();
   #afresh = false;
   #saveTimer = null;
   #saving = Promise.resolve();
@@ -85,11 +83,11 @@ export class Workspace {
     // otherwise. Its copy serves until a new one is whole.
     const isCurrent = manifest?.format === FORMAT;
     if (compareAll || !isCurrent) this.position = { ...this.position, cursor: null };
-    this.#unread = new Map(Object.entries(manifest?.chunks ?? {}));
+    this.replica.unread = new Map(Object.entries(manifest?.chunks ?? {}));
 
     const lastMonth = addMonths(monthOf(dateToDay(new Date())), -1);
     const [since] = [lastMonth, ...this.queue.changes().map((change) => change.since)].sort();
-    const recent = [...this.#unread.keys()].filter((name) => reachesMonth(name, since));
+    const recent = [...this.replica.unread.keys()].filter((name) => reachesMonth(name, since));
     await this.#read(manifest, recent);
     const early = isCurrent && !compareAll && this.position.whole;
     if (early) this.publish();
@@ -106,29 +104,26 @@ export class Workspace {
 
   async #read(manifest, names) {
     if (names.length === 0) return;
-    const { whole, erased } = await loadChunks(
-      this.#disk,
-      manifest,
-      names,
-      this.replica,
-      this.#now(),
-    ).catch(() => ({}));
-    for (const name of names) this.#unread.delete(name);
+    // A chunk that cannot be read counts as damaged.
+    const texts = await this.#disk.read(names).catch(() => new Map());
+    const { whole, erased } = takeChunks(this.replica, manifest, names, texts, this.#now());
     this.#afresh ||= erased || !whole;
     // Damage clears the cursor, so all is fetched again.
     if (!whole) this.position = { ...this.position, cursor: null, whole: false };
   }
 
   async #loadRest(manifest, compareAll) {
-    while (this.#unread.size > 0 && !this.closed) {
+    const { unread } = this.replica;
+    while (unread.size > 0 && !this.closed) {
       if (!this.#hurried) await this.#whenIdle();
-      let records = 0;
-      const most = this.#hurried ? Infinity : RECORDS_PER_SLICE;
-      const slice = [...this.#unread].filter(([, [count]]) => records < most && (records += count));
-      await this.#read(
-        manifest,
-        slice.length > 0 ? slice.map(([name]) => name) : [...this.#unread.keys()],
-      );
+      let room = this.#hurried ? Infinity : RECORDS_PER_SLICE;
+      const slice = [];
+      for (const [name, [count]] of unread) {
+        slice.push(name);
+        room -= count;
+        if (room <= 0) break;
+      }
+      await this.#read(manifest, slice);
     }
     this.isLoaded = true;
     this.publish();
@@ -180,9 +175,7 @@ export class Workspace {
   publish() {
     this.replay();
     const { replica, position, download } = this;
-    // The manifest's sums stand in for the old months, so the balance is exact from the start.
-    const exact = replica.totals([...this.#unread.values()].map(([, , totals]) => totals));
-    const totals = position.whole ? exact : (download?.totals ?? null);
+    const totals = position.whole ? replica.totals() : (download?.totals ?? null);
     if (!sameValue(totals, this.#totals)) this.#totals = totals;
     this.#show({
       me: position.me,

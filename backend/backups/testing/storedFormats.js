@@ -12,6 +12,7 @@ export const STORED_FORMATS = readdirSync(FORMATS_FOLDER).map((format) => ({
 
 /** `actual` without the fields that `expected` lacks, since a later release may add some. */
 export function within(actual, expected) {
+  if (Array.isArray(actual)) return actual.map((item, at) => within(item, expected?.[at]));
   if (!actual || expected?.constructor !== Object) return actual;
   return Object.fromEntries(
     Object.keys(expected).map((key) => [key, within(actual[key], expected[key])]),
