@@ -86,6 +86,7 @@ export default {
         followedAt: someInstant,
         stamps: z._default(z.record(z.string(), instant), {}),
         replacedStamps: z.optional(z.array(instant)),
+        revivals: z.optional(z.int32().check(z.minimum(1))),
         authors: z.optional(z.record(z.string(), id)),
         updatedBy: someId,
       });

@@ -22,6 +22,18 @@ export const createdAtOf = (record) => record.stamps?.['*'] ?? record.updatedAt;
 export const authorOf = (record, field) =>
   record.authors?.[field] ?? record.createdBy ?? record.userId;
 
+/**
+ * How often a record has come back from being deleted. It orders a copy and a tombstone where stamps
+ * cannot: on a tie, and where a rule deleted or revived the record.
+ */
+export const revivalsOf = (record) => record?.revivals ?? 0;
+
+/** A tombstone as the live record that it was. */
+export const revived = ({ deletedAt, deletedByRule, ...record }) => ({
+  ...record,
+  revivals: revivalsOf(record) + 1,
+});
+
 const MOST_REPLACED_STAMPS = 20;
 
 /** The latest stamps of texts that a record once held, or was sent, and no longer holds. */
@@ -57,8 +69,9 @@ function mergeFields(definition, record, write) {
   for (const [field, value] of Object.entries(fields)) {
     const combine = definition.combine?.[field] ?? ((winner) => winner);
     const loses = updatedAt < stampOf(definition, record, field);
-    const retyped = definition.texts?.includes(field) && value !== record[field];
-    if (retyped && updatedAt !== record.stamps['*']) {
+    const isText = definition.texts?.includes(field);
+    // Also where the words stay the same, since their old stamp is how a stale copy is recognised.
+    if (isText && updatedAt !== record.stamps['*']) {
       const replaced = loses ? [updatedAt] : textStampsOf(definition, record, [field]);
       merged.replacedStamps = replacedStampsOf(merged, replaced);
     }
@@ -68,7 +81,7 @@ function mergeFields(definition, record, write) {
     }
     merged[field] = combine(value, record[field]);
     if (updatedAt !== record.stamps['*']) merged.stamps[stampKey(definition, field)] = updatedAt;
-    if (retyped && by && by !== authorOf(record, field)) {
+    if (isText && value !== record[field] && by && by !== authorOf(record, field)) {
       merged.authors = { ...merged.authors, [field]: by };
     }
   }
@@ -93,22 +106,20 @@ function remove(definition, record, write) {
 
 function editDeleted(definition, record, write, origin) {
   // What a rule deleted was nobody's decision, so any edit brings it back.
-  const { deletedAt, deletedByRule, ...content } = record;
-  const tooEarly = !deletedByRule && write.updatedAt < deletedAt;
-  if (isErased(record)) {
-    if (tooEarly) return record;
-    const stamps = { '*': deletedByRule ? write.updatedAt : deletedAt };
-    const { replacedStamps } = record;
-    const fresh = {
-      ...blank(definition, write, origin),
-      stamps,
-      ...(replacedStamps && { replacedStamps }),
-    };
-    return mergeFields(definition, fresh, write);
+  const { deletedAt, deletedByRule } = record;
+  if (!deletedByRule && write.updatedAt < deletedAt) {
+    // An edit from before the delete is kept under the tombstone, so that Undo does not lose it.
+    return isErased(record) ? record : mergeFields(definition, record, write);
   }
-  // An edit from before the delete is kept under the tombstone, so that Undo does not lose it.
-  const merged = mergeFields(definition, content, write);
-  return tooEarly ? { ...merged, deletedAt } : merged;
+  if (!isErased(record)) return mergeFields(definition, revived(record), write);
+  const { replacedStamps, revivals } = revived(record);
+  const fresh = {
+    ...blank(definition, write, origin),
+    stamps: { '*': deletedByRule ? write.updatedAt : deletedAt },
+    ...(replacedStamps && { replacedStamps }),
+    revivals,
+  };
+  return mergeFields(definition, fresh, write);
 }
 
 /**
@@ -139,6 +150,18 @@ export function changedFields(definition, record, values) {
   return withGroups(definition, { ...record, ...values }, differing);
 }
 
+/** Whether a live copy of a record came after a tombstone of it. */
+function outlives(live, { deletedAt, deletedByRule, ...tombstone }) {
+  const cameBack = revivalsOf(live) > revivalsOf(tombstone);
+  return (
+    live.updatedAt > deletedAt || (cameBack && (deletedByRule || live.updatedAt === deletedAt))
+  );
+}
+
+/** Whether a rule deleted the held record, and the stored one has not yet been through that. */
+export const lacksRuleDeletion = (held, stored) =>
+  Boolean(held.deletedByRule) && isLive(stored) && revivalsOf(stored) <= revivalsOf(held);
+
 /**
  * The writes, oldest first, that give a server what it lacks of a record, with the original stamps.
  * @param stored the server's record or tombstone, if it has one
@@ -148,11 +171,10 @@ export function writesToRestore(definition, held, stored) {
   if (held.deletedAt) {
     // A server that never heard of the record needs its tombstone, or a stale phone would revive it.
     const lost =
-      !stored ||
-      (isLive(stored) ? stored.updatedAt <= held.deletedAt : stored.deletedAt < held.deletedAt);
+      !stored || (isLive(stored) ? !outlives(stored, held) : stored.deletedAt < held.deletedAt);
     return lost ? [{ id, action: 'delete', updatedAt: held.deletedAt }] : [];
   }
-  if (stored?.deletedAt > held.updatedAt) return [];
+  if (stored?.deletedAt && !outlives(held, stored)) return [];
   const content = contentOf(held);
   const byStamp = new Map();
   if (!isLive(stored) && held.stamps['*']) byStamp.set(held.stamps['*'], content);
@@ -179,7 +201,8 @@ export const followedLater = (held, stored) =>
 export const needsRestoring = (definition, held, stored) =>
   definition.restorable !== false &&
   (!held.withheld || Boolean(held.deletedAt)) &&
-  ((held.deletedByRule && isLive(stored)) ||
+  (lacksRuleDeletion(held, stored) ||
+    revivalsOf(held) > revivalsOf(stored) ||
     writesToRestore(definition, held, stored).length > 0 ||
     textsUnknownTo(definition, stored, held).length > 0 ||
     followedLater(held, stored));

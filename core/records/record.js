@@ -15,6 +15,7 @@ const SYSTEM_FIELDS = new Set([
   'replacedStamps',
   'followedAt',
   'deletedByRule',
+  'revivals',
   'withheld',
   'revision',
 ]);
@@ -36,13 +37,14 @@ export const isBlank = ({ defaults }, record) =>
 /** How long a deleted record's content, and an unlinked couple's data, are kept. */
 export const RETENTION_MS = 30 * 86_400_000;
 
-const OUTLIVES_CONTENT = ['id', 'coupleId', 'userId', 'updatedAt', 'deletedAt', 'deletedByRule'];
+const OUTLIVES_CONTENT = [
+  ...['id', 'coupleId', 'userId', 'updatedAt', 'deletedAt', 'deletedByRule'],
+  ...['replacedStamps', 'revivals', 'revision'],
+];
 
 /** A record with its content taken out, but for what its kind keeps on delete. */
 export function erased({ keptOnDelete = [] }, record) {
-  const kept = [...OUTLIVES_CONTENT, 'replacedStamps', 'revision', ...keptOnDelete].filter(
-    (field) => field in record,
-  );
+  const kept = [...OUTLIVES_CONTENT, ...keptOnDelete].filter((field) => field in record);
   return Object.fromEntries(kept.map((field) => [field, record[field]]));
 }
 

@@ -4,7 +4,7 @@ import { sameValue } from '../values.js';
 import { dayIn } from '../zones.js';
 import { Draft } from './draft.js';
 import { lostTexts } from './lostText.js';
-import { applyWrite } from './merge.js';
+import { applyWrite, revived, stampKey } from './merge.js';
 import { contentOf, isErased, isLive } from './record.js';
 import { checkFields } from './schemas.js';
 
@@ -119,18 +119,21 @@ export class Records {
   followRemove(kind, id) {
     const before = this.get(kind, id);
     if (!before) return;
-    const { erasedOnDelete, defaults } = this.kinds[kind];
+    const { erasedOnDelete, defaults, texts = [] } = this.kinds[kind];
     const deletedAt = before.updatedAt > this.at ? before.updatedAt : this.at;
     const content = erasedOnDelete ? { ...before, ...defaults } : before;
-    this.store(kind, before, { ...content, deletedAt, deletedByRule: true }, {});
+    const record = { ...content, deletedAt, deletedByRule: true };
+    // What it was made with is the rule's own, but somebody typed what was written into it since.
+    const typed = texts.filter((field) => before.stamps[stampKey(this.kinds[kind], field)]);
+    this.#keepLostTexts(kind, before, record, {}, typed);
+    this.store(kind, before, record, {});
   }
 
   /** Brings back a record that a rule deleted, and leaves one that somebody did. */
   followRevive(kind, id) {
     const before = this.find(kind, id);
     if (!before?.deletedByRule || isErased(before)) return;
-    const { deletedAt, deletedByRule, ...record } = before;
-    this.store(kind, before, record, {});
+    this.store(kind, before, revived(before), {});
   }
 
   /** Puts something in the writer's "Needs a look", and lets the rest of the change stand. */
@@ -207,12 +210,12 @@ export class Records {
     return { id, action, fields, updatedAt, by: this.user.id };
   }
 
-  #keepLostTexts(kind, before, after, fields) {
+  #keepLostTexts(kind, before, after, fields, texts = this.kinds[kind].texts) {
     const { seen } = this.#terms;
     // Text that this same change wrote a moment ago was not typed by anyone else.
     const earlier = this.wasStamped(kind, after.id) ? undefined : before;
     const write = { before: earlier, after, fields, userId: this.user.id, seen };
-    for (const lost of seen ? lostTexts(this.kinds[kind], write) : []) {
+    for (const lost of seen ? lostTexts({ ...this.kinds[kind], texts }, write) : []) {
       this.kept.push({ ...lost, reason: 'overwritten', kind, recordId: after.id });
     }
   }

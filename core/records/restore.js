@@ -1,9 +1,12 @@
 /** Takes back a record that a phone holds and a restored server has lost. */
+import { sameValue } from '../values.js';
 import { keptTexts } from './lostText.js';
 import {
   applyWrite,
   followedLater,
+  lacksRuleDeletion,
   replacedStampsOf,
+  revivalsOf,
   stampOf,
   textsUnknownTo,
   writesToRestore,
@@ -23,7 +26,8 @@ function restoreTombstone(records, kind, held, before) {
   const { userId, coupleId } = records.originOf(kind);
   const owner = definition.owner === 'user' && { userId };
   const { id } = held;
-  records.draft.put(kind, id, { id, coupleId, ...owner, updatedAt, deletedAt: updatedAt });
+  const deletion = { deletedAt: updatedAt, ...(held.deletedByRule && { deletedByRule: true }) };
+  records.draft.put(kind, id, { id, coupleId, ...owner, updatedAt, ...deletion });
 }
 
 /** The edits that led to it are merged as any are, and it stands only if none has come since. */
@@ -47,9 +51,9 @@ function checkedContent(records, definition, held) {
 
 function restoreContent(records, kind, held) {
   const definition = records.kinds[kind];
-  const { id, stamps, authors, updatedAt, updatedBy, followedAt } = held;
+  const { id, stamps, authors, updatedAt, updatedBy, followedAt, revivals } = held;
   const before = records.toWrite(kind, id);
-  if (held.deletedByRule && isLive(before)) return restoreRuleDeletion(records, kind, held);
+  if (lacksRuleDeletion(held, before)) return restoreRuleDeletion(records, kind, held);
   if (held.deletedAt) return restoreTombstone(records, kind, held, before);
   const view = before && viewOf(definition, before, records.user.id);
   const isHidden = view === null || view?.withheld;
@@ -59,7 +63,8 @@ function restoreContent(records, kind, held) {
   if (definition.filledPiecemeal && definition.idOf(content, records.user.id) !== id) return;
   const origin = records.originOf(kind, held.createdBy);
   if (definition.owner === 'user' && held.coupleId !== origin.coupleId) origin.coupleId = null;
-  const writes = writesToRestore(definition, { id, ...content, stamps, updatedAt }, before);
+  const copy = { id, ...content, stamps, updatedAt, revivals };
+  const writes = writesToRestore(definition, copy, before);
   let record = writes.reduce(
     (merged, write) =>
       applyWrite(
@@ -107,8 +112,11 @@ export function restoreRecord(records, kind, held) {
       if (isMember) records.kept.push({ ...kept, reason: 'overwritten', kind, recordId: held.id });
     }
   }
-  const replacedStamps = replacedStampsOf(after, replaced);
-  if (held.replacedStamps || replaced.length > 0) {
-    records.draft.put(kind, held.id, { ...after, replacedStamps });
-  }
+  const knowsTexts = held.replacedStamps || replaced.length > 0;
+  const history = {
+    ...(knowsTexts && { replacedStamps: replacedStampsOf(after, replaced) }),
+    ...(revivalsOf(held) > revivalsOf(after) && { revivals: held.revivals }),
+  };
+  const whole = { ...after, ...history };
+  if (!sameValue(whole, after)) records.draft.put(kind, held.id, whole);
 }

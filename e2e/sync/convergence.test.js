@@ -1,6 +1,6 @@
 /**
  * The tracker's phone and tablet and her partner's phone go through random changes, outages, lost
- * replies, crashes, wrong clocks and restores.
+ * replies, crashes, wrong clocks, ended sessions and restores.
  *
  * Each file of `steps/` exports `steps`, by name, and perhaps `check({phones, couple, memory,
  * touchedByOthers})` for when all have converged. A step may throw a Problem, and gets:
@@ -30,6 +30,8 @@ const files = readdirSync(new URL('steps', import.meta.url));
 const features = await Promise.all(files.map((file) => import(`./steps/${file}`)));
 
 const recordsOn = (phone) => Object.keys(KINDS).map((kind) => phone.list(kind));
+const sentBy = ({ calls }) => calls.flatMap(({ data }) => data?.changes ?? []);
+const isRestore = ({ name }) => name === 'restore';
 
 /** What only the server held is lost with it, as on any restore. */
 function forgetUnheldTexts({ phones, texts }) {
@@ -55,9 +57,16 @@ const MISHAPS = {
     for (const phone of run.phones) await phone.sync();
     forgetUnheldTexts(run);
     await run.restore();
-    run.restore = null;
+    Object.assign(run, { restore: null, wasRestored: true });
     run.undos.clear();
     return undefined;
+  },
+  // Signing in compares the whole cache, and a stale copy must not pass for something lost.
+  async endSession({ phone, user, run }) {
+    await run.server.client(phone.store.connection().token).call('POST', '/auth/logout');
+    run.undos.delete(phone);
+    await signInAgain(phone, user);
+    if (!run.wasRestored) assert.deepEqual(sentBy(phone).filter(isRestore), []);
   },
 };
 
@@ -163,7 +172,7 @@ async function play(t, engine, script) {
         run.touched.some((each) => each.id === id && each.feature !== feature);
       await feature.check?.({ phones, couple, memory: memories.get(feature), touchedByOthers });
     }
-    return phones.flatMap(({ calls }) => calls.flatMap(({ data }) => data?.changes ?? []));
+    return phones.flatMap(sentBy);
   } finally {
     for (const phone of phones) await phone.kill();
     await server.close();

@@ -109,6 +109,28 @@ test('a note that loses to a delete is kept, with the entry to make again', asyn
   );
 });
 
+test('a memo on an occurrence is kept when its stretch is deleted unseen, and only then', async (t) => {
+  const { phoneA, phoneB, a } = await twoPhones(t, server);
+  await a.post('/events', { title: 'Gym', startDay: TODAY, repeat: 'FREQ=WEEKLY' });
+  const { items } = await a.get(`/events?from=${addDays(TODAY, 7)}&to=${addDays(TODAY, 21)}`);
+  const [first, seen, unseen] = items.map(({ id }) => id);
+  await phoneA.sync();
+  await phoneA.change('editDate', { id: seen, fields: { memo: 'Bring shoes' } });
+  await settle(phoneA, phoneB);
+  await phoneA.change('editDate', { id: unseen, fields: { memo: 'Ask about the pool' } });
+  await phoneA.sync();
+  await phoneB.change('deleteDate', { id: first, scope: 'following' });
+  await settle(phoneB, phoneA);
+  assert.deepEqual(
+    [keptOn(phoneA), keptOn(phoneB)],
+    [[['overwritten', { memo: 'Ask about the pool' }]], []],
+  );
+  const [{ recordId: id, fields, record: opened }] = phoneA.list('keptChanges');
+  await phoneA.change('save', { kind: 'events', id, fields, opened });
+  await settle(phoneA, phoneB);
+  assert.equal(phoneB.get('events', unseen).memo, 'Ask about the pool');
+});
+
 test('deleting an occurrence does not bring back its deleted expense', async (t) => {
   const { phoneA, phoneB, a, expense } = await twoPhones(t, server);
   await a.post('/events', { title: 'Gym', startDay: TODAY, repeat: 'FREQ=WEEKLY' });

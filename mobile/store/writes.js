@@ -38,7 +38,9 @@ export function createWrites({ workspace, newId, clock, onQueued }) {
       const record = replica.confirmed(kind, id);
       return record ? { record, month: monthOfRecord(kind, record) } : [];
     });
-    const edited = entries.filter(({ kind, id }) => records.wasStamped(kind, id));
+    const edited = entries.filter(
+      ({ kind, id, record }) => records.wasStamped(kind, id) || record.deletedAt,
+    );
     const change = {
       ...intent,
       key: newId(),
