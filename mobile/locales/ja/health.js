@@ -42,12 +42,12 @@ export default {
   periodToday: '生理{{day}}日目',
   refined: {
     test: {
-      ahead: '排卵検査からの予測：\n{{day}}ごろ（目安 {{range}}）',
-      past: '排卵検査からの予測：\n{{day}}ごろでした（目安 {{range}}）',
+      ahead: '排卵検査からの予測：{{day}}ごろ\n（目安 {{range}}）',
+      past: '排卵検査からの予測：{{day}}ごろでした\n（目安 {{range}}）',
     },
     temperature: {
-      ahead: '体温からの予測：\n{{day}}ごろ（目安 {{range}}）。精度は未検証です。',
-      past: '体温からの予測：\n{{day}}ごろでした（目安 {{range}}）。精度は未検証です。',
+      ahead: '体温からの予測：{{day}}ごろ\n（目安 {{range}}）精度は未検証です。',
+      past: '体温からの予測：{{day}}ごろでした\n（目安 {{range}}）精度は未検証です。',
     },
   },
   unreliable: 'まだ確かな予測はありません',
