@@ -15,6 +15,7 @@ import {
 } from '@/hooks/records';
 import { showToast } from '@/hooks/toasts';
 import { t } from '@/locales';
+import { whenIdle } from '@/services/idle';
 import { createScheduler } from '@/services/reminders/scheduler';
 import { askForExactAlarms, onNoticeTap } from '@/services/reminders/systemPush';
 import { NO_REMINDERS, showReminders } from '@/store/reminders';
@@ -74,6 +75,9 @@ const scheduler = createScheduler({
 
 export const { refresh: refreshReminders, dismiss, inAppPush } = scheduler;
 
+// Planning takes long enough to delay a tap.
+const refreshWhenIdle = () => whenIdle().then(() => refreshReminders());
+
 /** Opens what a notice is about, which also dismisses it. */
 export function openAndDismiss(notice) {
   openNotice(notice);
@@ -96,12 +100,12 @@ export function watchReminders() {
       facts = readFacts();
       if (shallow(facts, before)) return;
       clearTimeout(timer);
-      timer = setTimeout(refreshReminders, DEBOUNCE_MS);
+      timer = setTimeout(refreshWhenIdle, DEBOUNCE_MS);
     }),
     watchClock(refreshReminders),
     onNoticeTap(openAndDismiss),
     () => clearTimeout(timer),
   ];
-  refreshReminders();
+  refreshWhenIdle();
   return () => stops.forEach((stop) => stop());
 }
