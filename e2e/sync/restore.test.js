@@ -141,6 +141,16 @@ test('after a backup from before the account, signing up again finds the copy', 
   await restore();
   await phoneA.sync();
   await server.stranger.post('/auth/signup', { email: a.email, password: a.password });
+  // With no room for the copy, the old data stays for the next sign-in.
+  const { multiSet } = phoneA.disk;
+  const filling = t.mock.method(phoneA.disk, 'multiSet', async (pairs) => {
+    if (pairs.some(([key]) => key.includes('-lost'))) throw new Error('The disk is full');
+    return multiSet(pairs);
+  });
+  t.mock.method(console, 'error', () => {});
+  await phoneA.signIn(a);
+  filling.mock.restore();
+  await phoneA.store.signOut();
   await phoneA.signIn(a);
   await phoneA.until(({ lostCopies }) => lostCopies.length > 0);
   const { deposits, logs } = await phoneA.store.readLostCopy(phoneA.state.lostCopies[0].id);

@@ -217,9 +217,7 @@ export function createAppStore(services) {
         throw new Problem('storage_full', 'This device has no room for the session');
       });
       await formerSessions.check();
-      for (const former of await formerSessions.supersede(session)) {
-        await adoptLostAccount(former, session).catch(console.error);
-      }
+      await formerSessions.supersede(session, (former) => adoptLostAccount(former, session));
       // The last session may have been ended by a restore, so a kept cache is compared in full.
       await enter(session, { compareAll: true });
     },
@@ -236,7 +234,7 @@ export function createAppStore(services) {
     async deleteAccount(password) {
       const { session } = open;
       await callAs(session, { method: 'DELETE', url: '/me', data: { password } });
-      await forget(session, { reason: 'deleted', unsent: 0 });
+      await forget(session, { reason: 'deleted' });
     },
 
     async setServer(server) {

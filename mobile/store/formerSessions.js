@@ -3,12 +3,14 @@
  * - `expired`: the server ended it. Its cache and queue wait for the same user to sign in again.
  * - `deleted`: its account is gone and its data wiped, which the sign-in screen says.
  * - `signedOut`: its token has yet to be revoked.
- * Each is `{reason, server, me, unsent?, token?}`.
+ * Each is `{reason, server, me, unsent?, token?}`, but of a deleted account only the reason is left.
  */
 
 const KEY = 'formerSessions';
 
-const sameUser = (a, b) => a.server === b.server && a.me.user.id === b.me.user.id;
+const DELETED = { reason: 'deleted' };
+
+const sameUser = (a, b) => a.server === b.server && a.me?.user.id === b.me?.user.id;
 
 /**
  * @param wipe removes a session's data from the device
@@ -20,8 +22,8 @@ export function createFormerSessions({ storage, call, wipe, onChange }) {
 
   async function set(next) {
     sessions = next;
-    const { reason, me, unsent } = sessions.findLast(({ token }) => !token) ?? {};
-    onChange(reason ? { reason, email: me.user.email, unsent } : null);
+    const { reason, me, unsent = 0 } = sessions.findLast(({ token }) => !token) ?? {};
+    onChange(reason ? { reason, email: me?.user.email, unsent } : null);
     const saving =
       next.length > 0 ? storage.setItem(KEY, JSON.stringify(next)) : storage.removeItem(KEY);
     await saving.catch(() => {});
@@ -41,11 +43,7 @@ export function createFormerSessions({ storage, call, wipe, onChange }) {
       const { departed } = await call({ server }, { url: `/departures/${me.user.id}` });
       if (!departed || !sessions.includes(session)) return;
       await wipe(session);
-      await set(
-        sessions.map((each) =>
-          each === session ? { ...each, reason: 'deleted', unsent: 0 } : each,
-        ),
-      );
+      await set(sessions.map((each) => (each === session ? DELETED : each)));
     }
   }
 
@@ -61,7 +59,8 @@ export function createFormerSessions({ storage, call, wipe, onChange }) {
     /** Notes a session's end. */
     add({ server, me: { user } }, details) {
       const session = { server, me: { user: { id: user.id, email: user.email } }, ...details };
-      return set([...sessions.filter((each) => each.token || !sameUser(each, session)), session]);
+      const others = sessions.filter((each) => each.token || !sameUser(each, session));
+      return set([...others, details.reason === 'deleted' ? DELETED : session]);
     },
 
     /** Asks the server what is still open. Whatever it cannot answer now is asked again later. */
@@ -71,17 +70,18 @@ export function createFormerSessions({ storage, call, wipe, onChange }) {
     },
 
     /**
-     * Drops what a new session makes needless, and returns the expired ones of another account with
-     * its address: a restore lost that account, and its owner has signed up again.
+     * Drops what a new session makes needless. An expired one of another account with its address was
+     * lost in a restore, and its owner has signed up again: it goes once `adopt` has taken its data.
      */
-    async supersede(session) {
-      const isReplaced = ({ reason, server, me }) =>
-        reason === 'expired' &&
-        server === session.server &&
-        me.user.email === session.me.user.email;
-      const lost = sessions.filter((each) => isReplaced(each) && !sameUser(each, session));
-      await set(sessions.filter((each) => each.reason !== 'deleted' && !isReplaced(each)));
-      return lost;
+    async supersede(session, adopt) {
+      const isExpired = ({ reason, server }) => reason === 'expired' && server === session.server;
+      const isOver = (each) =>
+        each.reason === 'deleted' || (isExpired(each) && sameUser(each, session));
+      await set(sessions.filter((each) => !isOver(each)));
+      for (const former of sessions.filter(isExpired)) {
+        if (former.me.user.email !== session.me.user.email) continue;
+        await adopt(former).then(() => remove(former), console.error);
+      }
     },
   };
 }
