@@ -93,6 +93,27 @@ test('text that was seen is replaced quietly, but not text that came while the f
   assert.deepEqual([keptOn(phoneA), keptOn(phoneB)], [[['overwritten', { memo: 'Three' }]], []]);
 });
 
+test('of a memo reworded offline only the last wording is kept, and none if it was cleared', async (t) => {
+  const { phoneA, phoneB } = await twoPhones(t, server);
+  const ids = [];
+  for (const title of ['Tea', 'Zoo', 'Gym']) {
+    ids.push((await phoneA.save('events', null, { title, startDay: TODAY })).id);
+  }
+  await settle(phoneA, phoneB);
+  goOffline(phoneA);
+  for (const memo of ['Frist', 'First']) await phoneA.save('events', ids[0], { memo });
+  for (const memo of ['Never mind', '']) await phoneA.save('events', ids[1], { memo });
+  await phoneA.save('events', ids[2], { memo: 'Undeleted' });
+  await (
+    await phoneA.store.remove('events', ids[2])
+  )();
+  server.clock.advance(MINUTE_MS);
+  for (const id of ids) await phoneB.save('events', id, { memo: 'His' });
+  await settle(phoneB, phoneA);
+  const memos = keptOn(phoneA).map(([, { memo }]) => memo);
+  assert.deepEqual(memos.sort(), ['First', 'Undeleted']);
+});
+
 test('a note that loses to a delete is kept, with the entry to make again', async (t) => {
   const { phoneA, phoneB, expense } = await twoPhones(t, server);
   const { id } = await phoneA.save('expenses', null, expense());
@@ -325,5 +346,6 @@ test('every device wipes a deleted account, also if the reply is lost, but never
   for (const phone of [phoneA, tablet, expired]) {
     await phone.restart();
     assert.deepEqual([phone.state.endedSession.reason, holds(phone)], ['deleted', false]);
+    assert.doesNotMatch([...phone.disk.texts].join(), new RegExp(`${a.id}|${a.email}`));
   }
 });

@@ -47,6 +47,10 @@ test('a memo that lost is put back, and a draft outlives its session', async (t)
   await his.restart();
   await his.until(({ balance }) => balance === 4200);
   assert.equal(his.get('events', id).memo, 'Book the ryokan with the open-air bath');
+  assert.deepEqual(
+    his.list('keptChanges').map(({ fields }) => fields),
+    [{ memo: 'Rent a car' }],
+  );
 });
 
 test('after a restore from before the link, the wallet can be exported', async (t) => {

@@ -114,8 +114,11 @@ export async function putBack(kept) {
   const { kind, recordId: id, fields, record } = kept;
   const way = wayBack(kept);
   if (way === 'form' && !(await reopen(kept))) return false;
-  if (way === 'atOnce')
-    await changeOrThrow('save', { kind, id, fields, opened: record ?? undefined });
+  if (way === 'atOnce') {
+    // The list shows only the kept text, so the one that it replaces is kept for its writer in turn.
+    const shown = { opened: { id, ...fields } };
+    await changeOrThrow('save', { kind, id, fields, opened: record ?? undefined }, shown);
+  }
   if (way === 'retry') await changeOrThrow(changeOf(kept).name, changeOf(kept).args);
   await dismiss(kept);
   return true;

@@ -31,12 +31,34 @@ export function fitsQueue(changes) {
   return changes.every(fits) && firstWithin(own, OWN_LIMITS).length === own.length;
 }
 
+/** The items that are not among the others. */
+export function without(items, others) {
+  const known = new Set(others);
+  return items.filter((item) => !known.has(item));
+}
+
+const fingerprintIn = (text) => text.split('/')[0];
+
+/** Lists as `seen` what a change typed and a later one took back, so that it is not kept as lost. */
+function withSecondThoughts(changes) {
+  const [erased, typedAgain] = [new Set(), new Set()];
+  const isTakenBack = (text) => erased.has(text) && !typedAgain.has(fingerprintIn(text));
+  const marked = [...changes].reverse().map((change) => {
+    const takenBack = (change.typed ?? []).filter(isTakenBack);
+    for (const text of without(change.typed ?? [], takenBack)) typedAgain.add(fingerprintIn(text));
+    for (const text of change.erased ?? []) erased.add(text);
+    if (takenBack.length === 0) return change;
+    return { ...change, seen: [...change.seen, ...takenBack.map(fingerprintIn)] };
+  });
+  return marked.reverse();
+}
+
 /**
  * The next batch. Changes to a user's own records all go together, so that the partner's copies are
  * never made from a state that she has since taken back.
  */
 export function nextBatch(changes) {
   const first = firstWithin(changes);
-  if (!first.some(({ own }) => own)) return first;
-  return [...first, ...changes.slice(first.length).filter(({ own }) => own)];
+  const rest = first.some(({ own }) => own) ? changes.slice(first.length) : [];
+  return withSecondThoughts([...first, ...rest.filter(({ own }) => own)]);
 }

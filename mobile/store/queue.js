@@ -5,6 +5,7 @@
  * A change is `{key, name, args, format, at, coupleId, seen}` as the server takes it, and:
  * - `own`: it is about the user's own records, not the couple's
  * - `since`: the earliest month of the cache that it touches
+ * - `typed`, `erased`: the texts that it put into and took out of records, each `fingerprint/id`
  * - `clock`, `notBefore`: what its stamp is worked out from when it is sent; see serverClock.js
  */
 import { FORMAT } from '@couple-wallet/core/records/format';

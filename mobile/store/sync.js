@@ -21,7 +21,7 @@ function troubleOf(error) {
 /** The changes as the server takes them. Each is stamped no earlier than the one before it. */
 function stamped(changes, clock) {
   let previous = '';
-  return changes.map(({ own, since, clock: reading, notBefore = '', ...change }) => {
+  return changes.map(({ own, since, typed, erased, clock: reading, notBefore = '', ...change }) => {
     if (!reading) return change;
     const made = new Date(clock.timeOf(reading)).toISOString();
     previous = [made, notBefore, previous].sort().at(-1);

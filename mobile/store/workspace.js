@@ -164,10 +164,11 @@ export class Workspace {
   /** Runs the unsent changes again, if they or the records under them have changed. */
   replay() {
     const changes = this.queue.changes();
-    if (this.#isReplayed(changes)) return;
+    // Until the rules have loaded, the changes are left to a later call.
+    if (this.#isReplayed(changes) || (changes.length > 0 && !this.#rules)) return;
     const { replica, me } = this;
-    const entries = changes.length > 0 && this.#rules?.replay(this, changes, this.#now());
-    replica.showUnsent(entries || [], { replace: true });
+    const entries = changes.length > 0 ? this.#rules.replay(this, changes, this.#now()) : [];
+    replica.showUnsent(entries, { replace: true });
     this.#replayed = { changes, replica, confirmedVersion: replica.confirmedVersion, me };
   }
 

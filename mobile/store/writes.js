@@ -4,7 +4,7 @@ import { FORMAT } from '@couple-wallet/core/records/format';
 import { KINDS } from '@couple-wallet/core/records/kinds';
 import { changedFields } from '@couple-wallet/core/records/merge';
 import { contentOf, isLive } from '@couple-wallet/core/records/record';
-import { fitsQueue } from './batches.js';
+import { fitsQueue, without } from './batches.js';
 import { monthOfRecord } from './chunks.js';
 
 const latestOf = (texts) => texts.reduce((a, b) => (b > a ? b : a), '');
@@ -38,6 +38,11 @@ export function createWrites({ workspace, newId, clock, onQueued }) {
       const record = replica.confirmed(kind, id);
       return record ? { record, month: monthOfRecord(kind, record) } : [];
     });
+    const textsOf = (side) =>
+      entries.flatMap((entry) =>
+        rules.textsIn(KINDS[entry.kind], entry[side]).map((text) => `${text}/${entry.id}`),
+      );
+    const [textsBefore, textsAfter] = [textsOf('before'), textsOf('record')];
     const edited = entries.filter(
       ({ kind, id, record }) => records.wasStamped(kind, id) || record.deletedAt,
     );
@@ -49,6 +54,8 @@ export function createWrites({ workspace, newId, clock, onQueued }) {
       seen: [
         ...new Set(edited.flatMap((entry) => rules.textsIn(KINDS[entry.kind], asSeen(entry)))),
       ],
+      typed: without(textsAfter, textsBefore),
+      erased: without(textsBefore, textsAfter),
       own: KINDS[rules.kindOfChange(rules.RULES, intent)]?.owner === 'user',
       since: stored.flatMap(({ month }) => month ?? []).sort()[0] ?? '9999',
       ...(!backdatedTo && {
