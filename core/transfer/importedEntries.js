@@ -9,6 +9,7 @@ import { firstDayOf, lastDayOf, monthOf } from '../days.js';
 import { MAX_AMOUNT, sumYen } from '../money.js';
 import { Problem } from '../problem.js';
 import { derivedId } from '../records/ids.js';
+import { isLive } from '../records/record.js';
 
 const ENTRY_KINDS = ['expenses', 'deposits'];
 
@@ -53,7 +54,7 @@ export function offsetsFor(importId, net, on) {
 
 function storeOffset(records, { kind, id, fields, derived }) {
   const held = records.find(kind, id);
-  if (held && !held.deletedAt) {
+  if (isLive(held)) {
     if (held.amount !== fields.amount || held.on !== fields.on) records.follow(kind, id, fields);
     return;
   }
@@ -80,15 +81,15 @@ function offsetMonth(records, importId, month) {
   for (const offset of wanted) storeOffset(records, offset);
 }
 
-/** Keeps the corrections in step once an imported row has been edited, deleted or brought back. */
+/**
+ * Keeps the corrections in step once an imported row has changed. A correction that was itself written,
+ * by an Undo or from a phone after a restore, is put right too.
+ */
 export function offsetImportedMonths(records, record, before) {
-  // An import makes its own corrections after its last row, and its undo removes them by rule.
-  if (!before || record.deletedByRule) return;
-  // Undoing an edit deletes a correction that it had added, which a later edit may still need.
-  const lostOffset = isImportOffset(before) && record.deletedAt;
-  if (!lostOffset && ![record, before].some(isImportedHistory)) return;
-  const importId = record.importId ?? before.importId;
-  if (!records.get('imports', importId)?.keepsBalance) return;
-  const months = [record, before].filter(({ on }) => on).map(({ on }) => monthOf(on));
-  for (const month of new Set(months)) offsetMonth(records, importId, month);
+  const touched = [record, before].filter(
+    (entry) => isLive(entry) && (isImportedHistory(entry) || isImportOffset(entry)),
+  );
+  for (const { importId, on } of touched) {
+    if (records.get('imports', importId)?.keepsBalance) offsetMonth(records, importId, monthOf(on));
+  }
 }

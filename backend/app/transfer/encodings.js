@@ -2,7 +2,9 @@
 import { isUtf8 } from 'node:buffer';
 import Encoding from 'encoding-japanese';
 import { decodeBuffer } from 'encoding-sniffer';
+import { quote } from './refusals.js';
 
+const EXAMPLE_REACH = 20;
 // By the detector's names, in the order in which it tries them.
 const UTF_16 = { UTF16BE: 'UTF-16BE', UTF16LE: 'UTF-16LE' };
 const JAPANESE = { EUCJP: 'EUC-JP', SJIS: 'Shift_JIS' };
@@ -12,8 +14,16 @@ const detect = (bytes, names) => names[Encoding.detect(bytes, Object.keys(names)
 // A byte-order mark, which fits in four bytes, overrules the name.
 const decode = (bytes, name) => decodeBuffer(bytes, { defaultEncoding: name, maxBytes: 4 });
 
+/** The words around the first character that is not ASCII, by which a reader can judge an encoding. */
+function firstTellingWords(text) {
+  const at = text.search(/[^\0-\x7f]/);
+  const around = text.slice(Math.max(0, at - EXAMPLE_REACH), at + EXAMPLE_REACH);
+  return quote(around.split(/[\r\n\t,;:"]/).find((part) => /[^\0-\x7f]/.test(part)) ?? '');
+}
+
 /**
- * `{text, encoding}`. `encoding` is null for sound Unicode, and else the one of ENCODINGS that was used.
+ * `{text, encoding, encodingExample}`. `encoding` is null for sound Unicode, and else the one
+ * of ENCODINGS that was used.
  * @param chosen the user's choice, if any
  * @param otherwise for text that is neither sound Unicode nor sound Japanese
  */
@@ -23,8 +33,6 @@ export function decodeText(bytes, chosen, otherwise) {
   if (unicode) return { text: decode(bytes, unicode), encoding: null };
   const japanese = detect(bytes, JAPANESE);
   const encoding = chosen ?? (japanese ? 'japanese' : otherwise);
-  return {
-    text: decode(bytes, (encoding === 'japanese' && japanese) || USUAL[encoding]),
-    encoding,
-  };
+  const text = decode(bytes, (encoding === 'japanese' && japanese) || USUAL[encoding]);
+  return { text, encoding, encodingExample: firstTellingWords(text) };
 }

@@ -4,7 +4,7 @@ import { useText } from '@/locales';
 
 export function EncodingChoice({ flow }) {
   const { t } = useText();
-  const used = (flow.sheet ?? flow.preview).encoding;
+  const { encoding: used, encodingExample: example } = flow.sheet ?? flow.preview;
   if (!used) return null;
   // A calendar should be in Unicode, so one that is not may only be damaged.
   const offered = [...(flow.sheet ? [] : ['unicode']), 'japanese', 'western'];
@@ -12,7 +12,7 @@ export function EncodingChoice({ flow }) {
     <Segmented
       hideLabel={false}
       label={t('transfer.encoding.label')}
-      hint={t('transfer.encoding.hint', { used: t(`transfer.encoding.${used}`) })}
+      hint={t('transfer.encoding.hint', { used: t(`transfer.encoding.${used}`), example })}
       options={offered.map((value) => ({ value, label: t(`transfer.encoding.${value}`) }))}
       value={flow.wanted?.encoding ?? used}
       onChange={(encoding) => flow.revise({ encoding, words: null })}

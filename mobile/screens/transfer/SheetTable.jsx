@@ -1,13 +1,15 @@
 /** A sheet's first rows as they were read, with each column's meaning above it. */
 import { SHEET_ROLES } from '@couple-wallet/core/transfer/sheetRoles';
-import { PixelRatio, ScrollView, View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { Select } from '@/components/Select';
 import { Text } from '@/components/Text';
 import { makeStyles } from '@/components/theme';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useText } from '@/locales';
 
-const COLUMN_WIDTH = 164 * PixelRatio.getFontScale();
+const COLUMN_WIDTH = 160 * PixelRatio.getFontScale();
+// Keeps an empty cell's line.
+const BLANK = '\xa0';
 
 /** A column's name, or its number if it has none. */
 export const columnName = (sheet, index, t) =>
@@ -29,53 +31,43 @@ export function SheetTable({ sort, sheet, roles, onChange }) {
     onChange(roles.map((other, at) => (at === index ? role : isTaken(other) ? null : other)));
   }
 
+  // The columns wrap, so that on a phone none of them lies out of sight.
   return (
-    <ScrollView
-      horizontal
-      tabIndex={0}
-      role="group"
-      aria-label={t('transfer.sheet.firstRows')}
-      style={styles.frame}
-      contentContainerStyle={styles.table}
-    >
-      <View>
-        <View style={[styles.row, styles.header]}>
-          {roles.map((role, index) => (
-            <Select
-              key={index}
-              label={columnName(sheet, index, t)}
-              options={optionsFor(role)}
-              value={role}
-              onChange={(chosen) => giveRole(index, chosen)}
-              style={styles.column}
-            />
-          ))}
-        </View>
-        {sheet.rows.map((cells, row) => (
-          <View key={row} style={[styles.row, styles.cells]}>
-            {cells.map((cell, index) => (
-              <Text
-                key={index}
-                variant="small"
-                tone={roles[index] ? 'text' : 'muted'}
-                numberOfLines={1}
-                style={styles.column}
-              >
-                {cell}
+    <View role="group" aria-label={t('transfer.sheet.firstRows')} style={styles.table}>
+      {roles.map((role, index) => (
+        <View key={index} style={styles.column}>
+          <Select
+            label={columnName(sheet, index, t)}
+            options={optionsFor(role)}
+            value={role}
+            onChange={(chosen) => giveRole(index, chosen)}
+          />
+          <View style={styles.cells}>
+            {sheet.rows.map((cells, row) => (
+              <Text key={row} variant="small" tone={role ? 'text' : 'muted'} numberOfLines={1}>
+                {cells[index].trim() || BLANK}
               </Text>
             ))}
           </View>
-        ))}
-      </View>
-    </ScrollView>
+        </View>
+      ))}
+    </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  frame: { flexGrow: 0, borderRadius: RADIUS.card, backgroundColor: colors.card },
-  table: { padding: SPACE.md, paddingBottom: SPACE.xs },
-  row: { flexDirection: 'row', gap: SPACE.sm },
-  header: { alignItems: 'flex-end', paddingBottom: SPACE.sm },
-  cells: { paddingVertical: SPACE.xs + 2, borderTopWidth: 1, borderTopColor: colors.divider },
-  column: { width: COLUMN_WIDTH },
+  table: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: SPACE.sm,
+    rowGap: SPACE.md,
+  },
+  column: { flexGrow: 1, flexBasis: COLUMN_WIDTH, minWidth: 0, gap: SPACE.xs },
+  cells: {
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.row,
+    backgroundColor: colors.card,
+  },
 }));

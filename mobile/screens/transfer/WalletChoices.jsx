@@ -77,7 +77,7 @@ export function CategoryChoices({ state: { categories, rows, mapCategory } }) {
       .filter(({ id, archived }) => !archived || id === choice)
       .map(({ id, label }) => ({ value: id, label })),
     ...(name && !findCategoryNamed(all, name)
-      ? [{ value: NEW_CATEGORY, label: t('transfer.wallet.newCategory', { name }) }]
+      ? [{ value: NEW_CATEGORY, label: t('transfer.wallet.newCategory') }]
       : []),
     { value: LEAVE_OUT, label: t('transfer.wallet.leaveOut') },
   ];

@@ -101,7 +101,7 @@ export async function readEvents(upload, { coupleId, homeZone, today, encoding }
       yield { uid, importedId: importedId(coupleId, uid), ...entry };
     }
   }
-  const used = calendars.find((calendar) => calendar.encoding)?.encoding ?? null;
-  const summary = () => ({ skipped: skipped.list, ignoredParts, encoding: used });
+  const { encoding: used = null, encodingExample } = calendars.find((one) => one.encoding) ?? {};
+  const summary = () => ({ skipped: skipped.list, ignoredParts, encoding: used, encodingExample });
   return { entries: entries(), summary };
 }

@@ -211,6 +211,7 @@ describe('encodings', () => {
   test('text that is not Unicode says how it was read, and takes the other choice', async () => {
     const western = Buffer.from(file('didn\x92t sleep'), 'latin1');
     assert.deepEqual(await noteIn(western), ['didn稚 sleep', 'japanese']);
+    assert.equal((await preview(western)).sheet.encodingExample, 'didn稚 sleep');
     assert.deepEqual(await noteIn(western, 'western'), ['didn’t sleep', 'western']);
     assert.deepEqual(await noteIn(Buffer.from(file('caf\xe9 \x96 ok'), 'latin1')), [
       'café – ok',

@@ -17,7 +17,7 @@ const HEAD_ROWS = 250;
 const EXCEL_DIGITS = 15;
 
 function textGrids(upload, chosenEncoding) {
-  const { text, encoding } = textOf(upload, (bytes) =>
+  const { text, ...decoding } = textOf(upload, (bytes) =>
     decodeText(bytes, chosenEncoding, 'western'),
   );
   // Splitting at line feeds reads a file with mixed line ends too.
@@ -34,7 +34,7 @@ function textGrids(upload, chosenEncoding) {
       Papa.parse(text, { delimiter, newline, step, fastMode: false });
     },
   }));
-  return { grids, encoding };
+  return { grids, ...decoding };
 }
 
 function cellText(value) {

@@ -9,7 +9,7 @@ import { makeDateJoiner } from './dateColumns.js';
 import { findTable } from './table.js';
 import { fold, readYesOrNo, saysNothing } from './words.js';
 
-const ROWS_SHOWN = 5;
+const ROWS_SHOWN = 4;
 const HEAD_ROWS_SHOWN = 12;
 const MOST_WORDS = 200;
 const MOST_WORDS_SHOWN = 40;
@@ -79,11 +79,12 @@ const unreadColumns = (columns) =>
     .map(({ name, index }) => quote(name) || `#${index + 1}`);
 
 function describe(table, columns) {
-  const { names, headerRow, head, sample, tabs, tab, encoding } = table;
+  const { names, headerRow, head, sample, tabs, tab, encoding, encodingExample } = table;
   const layout = headerRow > 0 ? names.map(fold).join('\n') : String(names.length);
   return {
     key: createHash('sha256').update(layout).digest('hex').slice(0, 32),
     encoding,
+    encodingExample,
     tabs: tabs.map(quote),
     tab,
     headerRow,

@@ -53,7 +53,7 @@ const byRank = (a, b) => b.rank.map((figure, at) => figure - a.rank[at]).find(Bo
  * @param roleOfName tells which header cells are known
  */
 export async function findTable(upload, choices, roleOfName) {
-  const { grids, encoding } = await gridsOf(upload, choices);
+  const { grids, ...decoding } = await gridsOf(upload, choices);
   const tabs = grids.flatMap(({ name }) => name ?? []);
   const candidates = choices.tab < tabs.length ? [grids[choices.tab]] : grids;
   const [best] = candidates.map((grid) => surveyGrid(grid, roleOfName)).sort(byRank);
@@ -73,5 +73,5 @@ export async function findTable(upload, choices, roleOfName) {
     });
   const sample = head.slice(headerRow).filter(isRow);
   const tab = tabs.length > 0 ? grids.indexOf(best.grid) : null;
-  return { names, sample, eachRow, headerRow, head, tabs, tab, encoding };
+  return { names, sample, eachRow, headerRow, head, tabs, tab, ...decoding };
 }

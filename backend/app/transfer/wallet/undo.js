@@ -18,7 +18,7 @@ async function removeRows(access, kind, importId) {
     if (rows.length === 0) return;
     await access.store(
       (records) => rows.forEach(({ id }) => records.followRemove(kind, id)),
-      (records) => [records.all('categories'), rows.map(({ id }) => records.find(kind, id))],
+      (records) => [records.all('categories'), records.all('imports'), rows.map(({ id }) => records.find(kind, id))],
     );
   }
 }
@@ -38,7 +38,9 @@ export const undoImport = (context, asker, id) =>
   previewOrStore(context, asker, false, async (access) => {
     const { reader, member, store } = access;
     if (!member.coupleId) throw notFound();
-    const { categoryIds } = await readOne(reader, member, 'imports', id);
+    const { categoryIds, keepsBalance } = await readOne(reader, member, 'imports', id);
+    // Until the rows have all gone, so that the corrections are not worked out after each of them.
+    await store((records) => records.follow('imports', id, { keepsBalance: false }));
     for (const kind of ENTRY_KINDS) await removeRows(access, kind, id);
     const unused = [];
     for (const categoryId of categoryIds) {
@@ -46,6 +48,6 @@ export const undoImport = (context, asker, id) =>
     }
     await store((records) => {
       for (const categoryId of unused) records.followRemove('categories', categoryId);
-      records.save('imports', id, {}, { derived: { undoneAt: records.at } });
+      records.save('imports', id, {}, { derived: { keepsBalance, undoneAt: records.at } });
     });
   });

@@ -46,9 +46,10 @@ function writeOf(entry, terms) {
   return isOwnExport ? withTies(write, entry, liveIds, coupleId) : write;
 }
 
-function storeAll(store, writes) {
+function storeAll(store, writes, importId) {
   function preload(records) {
     records.all('categories');
+    records.find('imports', importId);
     for (const { kind, id } of writes) records.find(kind, id);
   }
   return store((records) => {
@@ -101,7 +102,7 @@ async function takeRows({ reader, member, store }, read, terms, answer) {
     const categories = [...tally.newCategories]
       .slice(madeBefore)
       .map(([id, fields]) => ({ kind: 'categories', id, fields }));
-    await storeAll(store, [...categories, ...writes]);
+    await storeAll(store, [...categories, ...writes], terms.importId);
   }
   return tally;
 }
@@ -148,6 +149,6 @@ export const importWallet = (context, asker, read, choices) =>
     const derived = { source, keepsBalance, count: answer.added, categoryIds, ...tally.span };
     // The import's own record comes last, so that its rows do not each work the corrections out.
     const record = { kind: 'imports', id: importId, fields: { name }, derived };
-    await storeAll(store, [...(keepsBalance ? offsets : []), record]);
+    await storeAll(store, [...(keepsBalance ? offsets : []), record], importId);
     return { ...answer, keepsBalance, importId };
   });
