@@ -225,6 +225,17 @@ for (const engine of ENGINES) {
       assert.match(await a.get('/events/export'), /SUMMARY:Ring/);
     });
 
+    test('an imported date that became part of a surprise is not imported over', async () => {
+      const { a, b } = await server.linkCouple();
+      await send(a, '/events/import', DATES);
+      const trip = { title: 'Trip', startDay: '2027-07-02', endDay: '2027-07-04', surprise: true };
+      const { id: tripId } = await a.post('/events', trip);
+      const { id } = (await items(a, JULY)).find(({ title }) => title === 'Picnic');
+      await a.patch(`/events/${id}`, { tripId, title: 'Proposal' });
+      assert.deepEqual(counts(await send(b, '/events/import?pick=f', DATES)), [0, 2]);
+      assert.equal((await a.get(`/events/${id}`)).title, 'Proposal');
+    });
+
     test('an event that was deleted since comes back only when ticked', async () => {
       const { a } = await server.linkCouple();
       await send(a, '/events/import', DATES);

@@ -38,7 +38,8 @@ export const steps = {
   },
   editImportedAmount: (step) =>
     changeRow(step, 'save', { fields: { amount: pick([step.serial, MAX_AMOUNT], step.serial) } }),
-  moveImportedRow: (step) => changeRow(step, 'save', { fields: { on: monthsAgo(step.serial % 3) } }),
+  moveImportedRow: (step) =>
+    changeRow(step, 'save', { fields: { on: monthsAgo(step.serial % 3) } }),
   deleteImportedRow: (step) => changeRow(step, 'delete'),
   async undoImport({ phone, choice }) {
     const made = choice % 4 === 0 && pick(phone.list('imports'), choice);

@@ -3,6 +3,12 @@ import { readByIds } from '../../sync/reads.js';
 import { previewOrStore, refuseStrangers } from '../previewOrStore.js';
 import { describeEntry, matchEntries, planEvents, possibleIds } from './plan.js';
 
+// A date that the partner has hidden is still here, and must not be written over. Only its status is used.
+const seeingSurprises = ({ db, kinds }) => ({
+  db,
+  kinds: { events: { ...kinds.events, viewFor: null } },
+});
+
 /**
  * Imports the events that the couple does not have yet.
  * @param choices `{preview, pick, who, today}`
@@ -13,7 +19,7 @@ export const importEvents = (context, asker, { batches, ...read }, { preview, pi
     const answer = { added: 0, unchanged: 0, ...read, ...(preview && { events: [] }) };
     let first = 0;
     for await (const entries of batches()) {
-      const held = await readByIds(reader, member, 'events', possibleIds(entries));
+      const held = await readByIds(seeingSurprises(reader), member, 'events', possibleIds(entries));
       const matched = matchEntries(entries, held);
       const plan = planEvents(matched, { pick, who, first });
       await store(

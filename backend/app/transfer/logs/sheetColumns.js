@@ -84,8 +84,10 @@ function withStartAsDay(roles, table) {
 
 /** A role, or null, for each column. */
 export function guessRoles(table) {
+  const isOwnExport = table.names.some((name) => roleOfName(name) === 'periodFlag');
   let roles = table.names.map((name, at) => {
     const role = roleOfName(name) ?? null;
+    if (role === 'signs' && !isOwnExport) return 'symptoms';
     // "Period" may head the days of her periods.
     return role === 'period' && holdsMostly(table, at, looksLikeDay) ? null : role;
   });

@@ -11,6 +11,7 @@ import { MOST_CATEGORIES } from '@couple-wallet/core/wallet/categoryRules';
 import { vocabulary } from '../sheets/words.js';
 
 const NAME_LIMIT = 20;
+const LAST_ORDER = 1_000_000;
 
 const defaultKeyFor = vocabulary([
   ['food', 'food groceries grocery diningout restaurants foodanddrink 食費 食料品 外食 飲食'],
@@ -44,7 +45,10 @@ export function planCategories(names, held, terms, chosen = {}) {
       const message = 'categories names one that is not a category of this couple';
       throw new Problem('unknown_reference', message, { field: 'categories' });
     }
-    const fields = { name: shorten(name, NAME_LIMIT).trim(), sortOrder: nextOrder + made.length };
+    const fields = {
+      name: shorten(name, NAME_LIMIT).trim(),
+      sortOrder: Math.min(nextOrder + made.length, LAST_ORDER),
+    };
     const twin = findCategoryNamed([...held, ...made], fields.name);
     if (twin) return { name, id: twin.id, fields: twin.fields };
     if (nameKey(fields.name) === '' || held.length + made.length >= MOST_CATEGORIES) {

@@ -1,8 +1,11 @@
 /** Wallet imports, their corrections and their undo over HTTP, on each database. */
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, before, describe, test } from 'node:test';
 import { packTicks } from '@couple-wallet/core/transfer/ticks';
 import { defaultCategoryId } from '@couple-wallet/core/wallet/categories';
+import { openingBalanceId } from '@couple-wallet/core/wallet/corrections';
+import { WALLET_CSV_HEADER } from '@couple-wallet/core/wallet/csv';
 import { ENGINES } from '../../../testing/databases.js';
 import { startServer } from '../../../testing/startServer.js';
 import { TODAY } from '../testing/files.js';
@@ -136,6 +139,33 @@ for (const engine of ENGINES) {
 
       assert.deepEqual(counts(await send(a, HISTORY)), [3, 0, 'income', 'deleted_before']);
       assert.deepEqual([await spentIn(a, '2027-01'), await balanceOf(a)], [200, 0]);
+    });
+
+    test('another couple cannot undo an import', async () => {
+      const [{ a }, other] = [await server.linkCouple(), await server.linkCouple()];
+      const { importId } = await send(a, HISTORY);
+      assert.equal((await other.a.call('DELETE', `/wallet/imports/${importId}`)).status, 404);
+      assert.equal((await items(a, 'expenses')).length, 3);
+    });
+
+    test('an opening balance and a pay-in with its repayment come back as such', async () => {
+      const { a, b, coupleId } = await server.linkCouple();
+      const [opening, payIn, repayment] = [1, 2, 3].map(() => randomUUID());
+      const fileWith = (amount) =>
+        [
+          WALLET_CSV_HEADER.trim(),
+          `2027-03-01,repayment,payBack,700,,,Someone,false,${repayment},,${payIn}`,
+          `2027-03-01,deposit,payIn,700,,,Someone,false,${payIn},,`,
+          `2027-01-01,deposit,correction,${amount},,,Someone,false,${opening},,opening`,
+        ].join('\n');
+      const payers = JSON.stringify([b.id]);
+      assert.deepEqual(counts(await send(a, fileWith(5000), { payers })), [3, 0]);
+      assert.deepEqual(counts(await send(a, fileWith(6000))), [0, 2, 'opening_exists']);
+      assert.equal((await a.get(`/deposits/${openingBalanceId(coupleId)}`)).corrects, 'opening');
+      const [{ payInId, payeeId }] = await items(a, 'repayments');
+      assert.equal(payeeId, b.id);
+      await a.delete(`/deposits/${payInId}`);
+      assert.deepEqual(await items(a, 'repayments'), []);
     });
 
     test('our own export adds nothing here, and comes back whole in another couple', async () => {

@@ -18,7 +18,11 @@ async function removeRows(access, kind, importId) {
     if (rows.length === 0) return;
     await access.store(
       (records) => rows.forEach(({ id }) => records.followRemove(kind, id)),
-      (records) => [records.all('categories'), records.all('imports'), rows.map(({ id }) => records.find(kind, id))],
+      (records) => [
+        records.all('categories'),
+        records.all('imports'),
+        rows.map(({ id }) => records.find(kind, id)),
+      ],
     );
   }
 }
