@@ -8,8 +8,8 @@ import { createQueue } from './queue.js';
 import { Replica } from './replica.js';
 
 const SAVE_DELAY_MS = 250;
-// About ten milliseconds of work on a slow phone.
-const RECORDS_PER_SLICE = 400;
+// 400 are about ten milliseconds of work on a slow phone.
+const RECORDS_PER_SLICE = { idle: 400, hurried: 2000, beforeHome: Infinity };
 
 /** What keeps one user's queue and cache apart from every other user's and server's. */
 export const scopeOf = ({ server, me }) => `${encodeURIComponent(server)}/${me.user.id}`;
@@ -32,7 +32,7 @@ export class Workspace {
   #show;
   #now;
   #whenIdle;
-  #hurried = false;
+  #pace = 'idle';
   #rules = null;
   #replayed = { changes: [] };
   #totals = {};
@@ -68,7 +68,7 @@ export class Workspace {
 
   /** Resolves as `loaded` does, but without waiting for idle moments. */
   loadNow() {
-    this.#hurried = true;
+    if (this.#pace === 'idle') this.#pace = 'hurried';
     return this.loaded;
   }
 
@@ -91,7 +91,7 @@ export class Workspace {
     await this.#read(manifest, recent);
     const early = isCurrent && !compareAll && this.position.whole;
     if (early) this.publish();
-    this.#hurried = !early;
+    this.#pace = early ? 'idle' : 'beforeHome';
     this.loaded = this.#loadRest(manifest, compareAll);
     if (!early) await this.loaded;
   }
@@ -115,8 +115,8 @@ export class Workspace {
   async #loadRest(manifest, compareAll) {
     const { unread } = this.replica;
     while (unread.size > 0 && !this.closed) {
-      if (!this.#hurried) await this.#whenIdle();
-      let room = this.#hurried ? Infinity : RECORDS_PER_SLICE;
+      if (this.#pace === 'idle') await this.#whenIdle();
+      let room = RECORDS_PER_SLICE[this.#pace];
       const slice = [];
       for (const [name, [count]] of unread) {
         slice.push(name);
