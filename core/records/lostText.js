@@ -3,14 +3,22 @@
  * see, by their fingerprints; replacing one of those is meant, and replacing any other is not.
  */
 import { derivedId } from './ids.js';
-import { authorOf, withGroups } from './merge.js';
+import { authorOf, stampKey, withGroups } from './merge.js';
 import { contentOf, isErased, isLive, viewOf } from './record.js';
 
 const fingerprint = (text) => derivedId('text', text).slice(-12);
 
+const isShown = (definition, record) => isLive(record) && !definition.isSkipped?.(record);
+
+/** A text field's text, or those of a list's items. */
+const textsOf = (value) => [value ?? []].flat().flatMap((each) => each.text ?? (each || []));
+
 /** The fingerprints of a record's texts. */
-export const textsIn = ({ texts = [] }, record) =>
-  isLive(record) ? texts.flatMap((field) => (record[field] ? fingerprint(record[field]) : [])) : [];
+export function textsIn(definition, record) {
+  if (!isShown(definition, record)) return [];
+  const { texts = [], textLists = [] } = definition;
+  return [...texts, ...textLists].flatMap((field) => textsOf(record[field])).map(fingerprint);
+}
 
 /** What is left of a deleted record, as one member may read it. */
 function remainsOf(definition, after, userId) {
@@ -39,16 +47,21 @@ export function keptTexts(definition, record, fields, after) {
  * @param write `{before, after, fields, userId, seen}`
  */
 export function lostTexts(definition, { before, after, fields, userId, seen }) {
+  const { texts = [], textLists = [] } = definition;
+  const stays = isShown(definition, after);
+  // Lists merge item by item, so an item is lost only together with its record.
   const lostFrom = (holder) =>
-    (definition.texts ?? []).filter(
-      (field) =>
-        holder[field] &&
-        !(isLive(after) && after[field] === holder[field]) &&
-        !seen.includes(fingerprint(holder[field])),
-    );
+    (stays
+      ? texts.filter((field) => after[field] !== holder[field])
+      : [...texts, ...textLists]
+    ).filter((field) => textsOf(holder[field]).some((text) => !seen.includes(fingerprint(text))));
+  // A record that a rule can take away was made by one, so only later writes to it were typed.
+  const isRules = after.deletedByRule || (isLive(after) && !stays);
+  const wasTyped = (field) => !isRules || before.stamps[stampKey(definition, field)];
   const own = lostFrom(fields);
+  const replaced = isShown(definition, before) ? lostFrom(before).filter(wasTyped) : [];
   return [
     ...(own.length > 0 ? [keep(definition, userId, fields, own, after)] : []),
-    ...(isLive(before) ? keptTexts(definition, before, lostFrom(before), after) : []),
+    ...keptTexts(definition, before, replaced, after),
   ];
 }

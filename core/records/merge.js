@@ -63,6 +63,9 @@ function blank({ owner, defaults }, { id }, { userId, coupleId }) {
 const lastWriter = ({ owner }, { updatedAt, by }) =>
   owner === 'couple' && by ? { updatedAt, updatedBy: by } : { updatedAt };
 
+const hasNewText = (items, before) =>
+  items.some(({ text }) => !before.some((item) => item.text === text));
+
 function mergeFields(definition, record, write) {
   const { fields, updatedAt, by } = write;
   const merged = { ...record, stamps: { ...record.stamps } };
@@ -81,7 +84,10 @@ function mergeFields(definition, record, write) {
     }
     merged[field] = combine(value, record[field]);
     if (updatedAt !== record.stamps['*']) merged.stamps[stampKey(definition, field)] = updatedAt;
-    if (isText && value !== record[field] && by && by !== authorOf(record, field)) {
+    const isTyped = isText
+      ? value !== record[field]
+      : definition.textLists?.includes(field) && hasNewText(value, record[field]);
+    if (isTyped && by && by !== authorOf(record, field)) {
       merged.authors = { ...merged.authors, [field]: by };
     }
   }

@@ -4,7 +4,7 @@ import { sameValue } from '../values.js';
 import { dayIn } from '../zones.js';
 import { Draft } from './draft.js';
 import { lostTexts } from './lostText.js';
-import { applyWrite, revived, stampKey } from './merge.js';
+import { applyWrite, revived } from './merge.js';
 import { contentOf, isErased, isLive } from './record.js';
 import { checkFields } from './schemas.js';
 
@@ -119,13 +119,11 @@ export class Records {
   followRemove(kind, id) {
     const before = this.get(kind, id);
     if (!before) return;
-    const { erasedOnDelete, defaults, texts = [] } = this.kinds[kind];
+    const { erasedOnDelete, defaults } = this.kinds[kind];
     const deletedAt = before.updatedAt > this.at ? before.updatedAt : this.at;
     const content = erasedOnDelete ? { ...before, ...defaults } : before;
     const record = { ...content, deletedAt, deletedByRule: true };
-    // What it was made with is the rule's own, but somebody typed what was written into it since.
-    const typed = texts.filter((field) => before.stamps[stampKey(this.kinds[kind], field)]);
-    this.#keepLostTexts(kind, before, record, {}, typed);
+    this.#keepLostTexts(kind, before, record, {});
     this.store(kind, before, record, {});
   }
 
@@ -210,12 +208,12 @@ export class Records {
     return { id, action, fields, updatedAt, by: this.user.id };
   }
 
-  #keepLostTexts(kind, before, after, fields, texts = this.kinds[kind].texts) {
+  #keepLostTexts(kind, before, after, fields) {
     const { seen } = this.#terms;
     // Text that this same change wrote a moment ago was not typed by anyone else.
     const earlier = this.wasStamped(kind, after.id) ? undefined : before;
     const write = { before: earlier, after, fields, userId: this.user.id, seen };
-    for (const lost of seen ? lostTexts({ ...this.kinds[kind], texts }, write) : []) {
+    for (const lost of seen ? lostTexts(this.kinds[kind], write) : []) {
       this.kept.push({ ...lost, reason: 'overwritten', kind, recordId: after.id });
     }
   }

@@ -138,7 +138,8 @@ async function takeStep(run, { step, device, choice }, serial) {
   await phone.quiet();
 }
 
-async function play(t, engine, script) {
+/** With `inStep`, every device has seen all that came before each of its changes. */
+async function play(t, engine, script, { inStep } = {}) {
   const server = await startServer({ engine, now: NOW, settings: { rateLimit: false } });
   const couple = await twoPhones(null, server);
   const phones = [couple.phoneA, await phoneOf(null, server, couple.a), couple.phoneB];
@@ -149,7 +150,14 @@ async function play(t, engine, script) {
   try {
     for (const [index, each] of script.entries()) {
       server.clock.advance(1000 + each.choice * 100);
+      if (inStep && !STEPS[each.step] && each.step !== 'undo') continue;
       await takeStep(run, each, index + 1);
+      if (!inStep) continue;
+      for (const phone of [phones[each.device], ...phones]) await phone.sync();
+      const kept = phones.flatMap((phone) => phone.list('keptChanges'));
+      // The partner can delete a surprise, and never sees its text.
+      const isLost = ({ reason, record }) => reason === 'overwritten' && !record?.hiddenBy;
+      assert.deepEqual(kept.filter(isLost), []);
     }
     for (const [index, phone] of phones.entries()) await signInAgain(phone, users[index]);
     await settle(...phones);
@@ -190,6 +198,14 @@ for (const [index, engine] of ENGINES.entries()) {
     await fc.assert(property, { seed: SEED + index, numRuns, endOnFailure: true, unbiased: true });
   });
 }
+
+test('no text needs a look where nobody wrote unseen', async (t) => {
+  const property = fc.asyncProperty(scripts, async (script) => {
+    await play(t, 'memory', script, { inStep: true });
+  });
+  const numRuns = Math.ceil(RUNS / 3);
+  await fc.assert(property, { seed: SEED, numRuns, endOnFailure: true, unbiased: true });
+});
 
 test('those runs sent every named change', () => {
   assert.deepEqual(

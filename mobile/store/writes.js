@@ -33,7 +33,8 @@ export function createWrites({ workspace, newId, clock, onQueued }) {
     const terms = rules.termsOf(workspace, now);
     const { result, records } = rules.runOnDraft(draft, terms, { ...intent, at: backdatedTo });
     const entries = records.draft.entries();
-    const asSeen = ({ id, before }) => (opened?.id === id ? opened : before);
+    const asSeen = ({ kind, id, before }) =>
+      opened?.id === id ? opened : (records.baselineOf(kind, id) ?? before);
     const stored = entries.flatMap(({ kind, id }) => {
       const record = replica.confirmed(kind, id);
       return record ? { record, month: monthOfRecord(kind, record) } : [];
