@@ -5,7 +5,7 @@ import { contentOf } from '../records/record.js';
 import { withItemEdits } from './checklist.js';
 import { WHEN_FIELDS } from './defaults.js';
 import { seriesOf, withoutMemories } from './occurrences.js';
-import { refuseIfUnseen, withoutMask } from './secrecy.js';
+import { refuseIfUnseen, surpriseRepeats, withoutMask } from './secrecy.js';
 import { SHARED_FIELDS, inSlot } from './series/occurrenceRecords.js';
 import { setFirstAside } from './series/parts.js';
 import { countRemoved } from './series/removals.js';
@@ -54,6 +54,7 @@ function counting(records, slotId, change) {
 }
 
 function startRepeating(records, record, repeat) {
+  if (record.hiddenBy) throw surpriseRepeats();
   const isTicked = record.checklist.some(({ done }) => done);
   if (!isTicked && !slotIdOf(record) && !hasHistory(records, record, [])) {
     return saveOnTop(records, record, { repeat });

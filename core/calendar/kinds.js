@@ -84,6 +84,8 @@ const events = {
   groups: EVENT_GROUPS,
   combine: { checklist: mergeChecklists },
   texts: ['title', 'place', 'memo', 'memory'],
+  textLists: ['checklist'],
+  isSkipped: (event) => event.skipped,
   sortKey: ({ startDay, startsAt }) => (startDay ?? startsAt ?? '').slice(0, 10),
   cacheDay(event) {
     const end = !event.repeat && endOf(event);

@@ -17,6 +17,10 @@ export const plannersOnly = (field) =>
     status: 403,
   });
 
+/** The refusal of a repeat on anything hidden, whose occurrences would not be. */
+export const surpriseRepeats = () =>
+  new Problem('surprise_repeats', 'A surprise cannot repeat', { field: 'surprise' });
+
 const seenAlready = (field) =>
   new Problem('surprise_too_late', `${field} cannot hide a date that the partner has seen`, {
     field,
@@ -79,6 +83,7 @@ function hiddenWith(records, date, trip, joins) {
 export function withSecrecy(records, date, write) {
   const { before, fields } = write;
   refuseDetails(records, before, fields);
+  if (date.repeat && date.hiddenWithTrip) throw surpriseRepeats();
 
   const trip = records.find('events', tripIdOf(date));
   const joins = tripIdOf(date) !== (before && tripIdOf(before));
@@ -93,9 +98,7 @@ export function withSecrecy(records, date, write) {
   }
   if (!date.surprise) return { ...date, ...REVEALED };
 
-  if (date.repeat || slotIdOf(date)) {
-    throw new Problem('surprise_repeats', 'A surprise cannot repeat', { field: 'surprise' });
-  }
+  if (date.repeat || slotIdOf(date)) throw surpriseRepeats();
   if (before && !before.hiddenBy && !isRestored) throw seenAlready('surprise');
   const hidden = { ...date, hiddenBy: date.hiddenBy ?? records.user.id, hiddenWithTrip: false };
   return { ...hidden, revealAt: revealTime(records, hidden, write) };

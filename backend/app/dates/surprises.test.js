@@ -154,6 +154,15 @@ onEachEngine('surprises', (server) => {
       tripId: trip.id,
     });
     assert.doesNotMatch(await everything(b), LEAK);
+    await a.patch(partPath, { rating: 5 });
+    for (const query of ['', '?scope=all']) {
+      await refused(
+        a.patch(partPath + query, { repeat: 'FREQ=DAILY' }),
+        400,
+        'surprise_repeats',
+        'surprise',
+      );
+    }
     await b.patch(path, {});
     await a.patch(partPath, { tripId: null });
     assert.doesNotMatch(await everything(b), LEAK);
