@@ -1,5 +1,6 @@
 /** Two devices that change the same thing unseen, and what goes wrong on the way to the server. */
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { after, test } from 'node:test';
@@ -151,6 +152,37 @@ test('a memo on an occurrence is kept when its stretch is deleted unseen, and on
   await settle(phoneA, phoneB);
   assert.equal(phoneB.get('events', unseen).memo, 'Ask about the pool');
 });
+
+const UNSEEN_EDITS = {
+  memory: { memory: 'A good class' },
+  'checklist item': { checklist: [{ id: randomUUID(), text: 'A good class', done: false }] },
+};
+
+for (const [what, fields] of Object.entries(UNSEEN_EDITS)) {
+  for (const repeat of [null, 'FREQ=WEEKLY']) {
+    test(`a ${what} is kept when its ${repeat ? 'occurrence' : 'date'} is deleted unseen`, async (t) => {
+      for (const arrivesFirst of [true, false]) {
+        const { phoneA, phoneB, b } = await twoPhones(t, server);
+        await b.post('/events', { title: 'Gym', startDay: TODAY, repeat });
+        const { id } = (await b.get(`/events?from=${TODAY}&to=${addDays(TODAY, 7)}`)).items.at(-1);
+        await settle(phoneA, phoneB);
+        goOffline(phoneA, phoneB);
+        await phoneA.change('editDate', { id, fields });
+        server.clock.advance(MINUTE_MS);
+        await phoneB.change('deleteDate', { id });
+        await settle(...(arrivesFirst ? [phoneA, phoneB] : [phoneB, phoneA]));
+        assert.deepEqual([keptOn(phoneA).length, keptOn(phoneB)], [1, []]);
+
+        const [kept] = phoneA.list('keptChanges');
+        assert.match(JSON.stringify(kept.fields), /A good class/);
+        await phoneA.change('save', { kind: 'events', id, fields: kept.fields });
+        await phoneA.sync();
+        const date = await b.get(`/events/${id}`);
+        assert.ok(!date.skipped && JSON.stringify(date).includes('A good class'));
+      }
+    });
+  }
+}
 
 test('deleting an occurrence does not bring back its deleted expense', async (t) => {
   const { phoneA, phoneB, a, expense } = await twoPhones(t, server);

@@ -106,15 +106,28 @@ async function reopen(kept) {
   return readState().changesMade > before;
 }
 
+/** The kept fields, with a list's items added to those that it has by now. */
+function fieldsToPutBack(kept) {
+  const present = presentRecord(kept);
+  const lists = (KINDS[kept.kind].textLists ?? [])
+    .filter((field) => present && kept.fields[field])
+    .map((field) => {
+      const isMissing = ({ id }) => !present[field].some((item) => item.id === id);
+      return [field, [...present[field], ...kept.fields[field].filter(isMissing)]];
+    });
+  return { ...kept.fields, ...Object.fromEntries(lists) };
+}
+
 /** Takes an entry off the list, and resolves to the function that undoes that. */
 export const dismiss = (kept) => deleteRecord('keptChanges', kept.id);
 
 /** Puts an entry back, and takes it off the list. Resolves to whether it did; throws a Problem. */
 export async function putBack(kept) {
-  const { kind, recordId: id, fields, record } = kept;
+  const { kind, recordId: id, record } = kept;
   const way = wayBack(kept);
   if (way === 'form' && !(await reopen(kept))) return false;
   if (way === 'atOnce') {
+    const fields = fieldsToPutBack(kept);
     // The list shows only the kept text, so the one that it replaces is kept for its writer in turn.
     const shown = { opened: { id, ...fields } };
     await changeOrThrow('save', { kind, id, fields, opened: record ?? undefined }, shown);
