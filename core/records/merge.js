@@ -101,11 +101,15 @@ function create(definition, write, origin) {
   return mergeFields(definition, record, write);
 }
 
+/** A record that is being deleted, with its texts noted as replaced. */
+export const withTextsReplaced = (definition, record) =>
+  definition.texts
+    ? { ...record, replacedStamps: replacedStampsOf(record, textStampsOf(definition, record)) }
+    : record;
+
 function remove(definition, record, write) {
   if (write.updatedAt < record.updatedAt) return record;
-  const { deletedByRule, ...whole } = record;
-  if (definition.texts)
-    whole.replacedStamps = replacedStampsOf(record, textStampsOf(definition, record));
+  const { deletedByRule, ...whole } = withTextsReplaced(definition, record);
   const kept = definition.erasedOnDelete ? erased(definition, whole) : whole;
   return { ...kept, ...lastWriter(definition, write), deletedAt: write.updatedAt };
 }

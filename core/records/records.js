@@ -4,7 +4,7 @@ import { sameValue } from '../values.js';
 import { dayIn } from '../zones.js';
 import { Draft } from './draft.js';
 import { lostTexts } from './lostText.js';
-import { applyWrite, revived } from './merge.js';
+import { applyWrite, revived, withTextsReplaced } from './merge.js';
 import { contentOf, isErased, isLive } from './record.js';
 import { checkFields } from './schemas.js';
 
@@ -119,10 +119,14 @@ export class Records {
   followRemove(kind, id) {
     const before = this.get(kind, id);
     if (!before) return;
-    const { erasedOnDelete, defaults } = this.kinds[kind];
+    const definition = this.kinds[kind];
     const deletedAt = before.updatedAt > this.at ? before.updatedAt : this.at;
-    const content = erasedOnDelete ? { ...before, ...defaults } : before;
-    const record = { ...content, deletedAt, deletedByRule: true };
+    const record = {
+      ...withTextsReplaced(definition, before),
+      ...(definition.erasedOnDelete && definition.defaults),
+      deletedAt,
+      deletedByRule: true,
+    };
     this.#keepLostTexts(kind, before, record, {});
     this.store(kind, before, record, {});
   }

@@ -1,6 +1,7 @@
 /** Signing in compares a kept cache with the server. A copy that is only old must change nothing. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { runUpkeep } from '../../backend/app/upkeep.js';
 import { startServer } from '../../backend/testing/startServer.js';
 import { backUp, signInAgain } from './testing/backups.js';
 import { NOW, TODAY, phoneOf, settle, twoPhones } from './testing/twoPhones.js';
@@ -82,6 +83,19 @@ test('a note that was made shared and then reworded needs no look on a stale dev
   await phoneA.sync();
   await endSession(server, tablet, a);
   assert.deepEqual([tablet.list('logs')[0].note, tablet.list('keptChanges')], ['Second', []]);
+});
+
+test('a note whose import was undone and erased needs no look on a stale device', async (t) => {
+  const { server, a, b, phoneB } = await startCouple(t);
+  await importRow(a);
+  await phoneB.sync();
+  await phoneB.save('expenses', phoneB.list('expenses')[0].id, { note: 'Lunch' });
+  await phoneB.sync();
+  await undoImport(a);
+  server.clock.advance(31 * 86_400_000);
+  await runUpkeep(server.context);
+  await endSession(server, phoneB, b);
+  assert.deepEqual([amountsOn(phoneB), phoneB.list('keptChanges')], [[], []]);
 });
 
 test('the tombstones of a format 1 cache reach a restored server', async (t) => {
