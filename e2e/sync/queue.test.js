@@ -224,6 +224,17 @@ test('two tabs share one queue and cache without loss', async (t) => {
   await assertMatchesServer(second, a);
 });
 
+test('a change whose reply was lost stays on screen when its retry is answered', async (t) => {
+  const { phoneA } = await twoPhones(t, server);
+  phoneA.network = 'deaf';
+  await phoneA.save('deposits', null, { amount: 500, on: TODAY });
+  await phoneA.until(({ trouble }) => trouble);
+  phoneA.network = 'online';
+  await phoneA.save('deposits', null, { amount: 20, on: TODAY });
+  await phoneA.until(({ unsent }) => unsent === 0);
+  assert.equal(phoneA.state.balance, 520);
+});
+
 test('a hidden tab does not put its old copy back into the shared cache', async (t) => {
   const { phoneA: front, a, b } = await twoPhones(t, server);
   const hidden = await phoneOf(t, server, a, { disk: front.disk });
@@ -234,6 +245,7 @@ test('a hidden tab does not put its old copy back into the shared cache', async 
   hidden.calls = [];
   await hidden.device.onOtherTab();
   assert.deepEqual(hidden.calls, []);
+  await hidden.device.onBackground();
   await front.restart();
   assert.equal(front.state.balance, 5100);
 });

@@ -170,7 +170,7 @@ export function createAppStore(services) {
         open?.sync?.restart(connection);
         if (connection.connected !== false) formerSessions.check();
       },
-      onBackground: () => open?.workspace.save(),
+      onBackground: () => open?.workspace.saveIfChanged(),
       onOtherTab: followStoredSession,
     });
   }

@@ -198,6 +198,11 @@ export class Workspace {
     this.#saveTimer ??= setTimeout(() => this.save(), SAVE_DELAY_MS);
   }
 
+  /** Saves without the delay. A tab with no news must not write its old copy over another's. */
+  saveIfChanged() {
+    return this.#saveTimer ? this.save() : this.#saving;
+  }
+
   /** Writes the cache, and only then lets answered changes leave the queue on disk. */
   save() {
     clearTimeout(this.#saveTimer);

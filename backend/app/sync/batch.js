@@ -10,8 +10,8 @@ import { inTransaction } from './inTransaction.js';
 import { openReceipts } from './receipts.js';
 import { feedOf } from './source.js';
 
-// In a receipt, these stand where a REST write has its kind.
-const [APPLIED, REFUSED] = ['change', 'refusal'];
+// In a receipt, this stands where a REST write has its kind.
+const NAMED_CHANGE = 'named change';
 
 const isPlainObject = (value) => value?.constructor === Object;
 const isId = (value) => typeof value === 'string' && /^[\da-f-]{36}$/.test(value);
@@ -53,18 +53,26 @@ function readWritten(transaction, member, keys) {
   const { kinds } = transaction.context.rules;
   const distinct = new Map(keys.map((key) => [`${key.kind}/${key.id}`, key]));
   return transaction.whenLoaded(() =>
-    [...distinct.values()].map(({ kind, id }) => {
-      const { record } = transaction.feed(feedOf(member, kinds[kind])).entry(kind, id);
+    [...distinct.values()].flatMap(({ kind, id }) => {
+      // An earlier call may have written it in a couple that has ended since.
+      const feed = kinds[kind] && feedOf(member, kinds[kind]);
+      const record = feed && transaction.feed(feed).entry(kind, id).record;
+      if (!record) return [];
       const view = viewOf(kinds[kind], record, member.user.id);
       return changeEntry({ kind, id, revision: record.revision }, view, FORMAT);
     }),
   );
 }
 
-const resultOf = ({ key, kind, recordId }) =>
-  kind === REFUSED
-    ? { key, status: 'refused', problem: JSON.parse(recordId) }
-    : { key, status: 'applied' };
+function receiptFor(key, { problem, keys }) {
+  const { code, field, params } = problem ?? {};
+  const outcome = { problem: problem && { code, field, params }, keys };
+  return { key, kind: NAMED_CHANGE, recordId: JSON.stringify(outcome) };
+}
+
+/** `{problem, keys}` from a receipt. One of a REST write, as a format 1 queue made, names one record. */
+const outcomeIn = ({ kind, recordId }) =>
+  kind === NAMED_CHANGE ? JSON.parse(recordId) : { keys: [{ kind, id: recordId }] };
 
 /**
  * Runs changes in order: `{results, changes}`, the second as a page of `GET /changes` has them.
@@ -81,23 +89,24 @@ export const runBatch = (context, writer, changes) =>
     const undone = new Set(runnable.map(({ args }) => args.of));
     const undoSteps = new Map();
     const options = { undoOf: (key) => undoSteps.get(key), onFault: writer.onFault };
-    const written = [];
 
     await preload(transaction, member, runnable);
     for (const change of runnable) {
       const { key } = change;
       if (receipts.has(key)) continue;
-      const { problem, records, keys } = await attempt(transaction, member, change, options);
-      if (undone.has(key)) undoSteps.set(key, problem ? [] : stepsToUndo(records));
-      for (const each of keys) written.push(each);
-      const { code, field, params } = problem ?? {};
-      const recordId = problem ? JSON.stringify({ code, field, params }) : '';
-      receipts.set(key, { key, kind: problem ? REFUSED : APPLIED, recordId });
+      const outcome = await attempt(transaction, member, change, options);
+      if (undone.has(key)) undoSteps.set(key, outcome.problem ? [] : stepsToUndo(outcome.records));
+      receipts.set(key, receiptFor(key, outcome));
     }
+    const outcomes = runnable.map(({ key }) => outcomeIn(receipts.get(key)));
+    // Also what an earlier call wrote, since the phone stops showing a change once it is answered.
+    const written = outcomes.flatMap(({ keys }) => keys);
     return {
-      results: changes.map(({ key }, index) =>
-        index < runnable.length ? resultOf(receipts.get(key)) : { key, status: 'held' },
-      ),
+      results: changes.map(({ key }, index) => {
+        const { problem } = outcomes[index] ?? {};
+        if (problem) return { key, status: 'refused', problem };
+        return { key, status: outcomes[index] ? 'applied' : 'held' };
+      }),
       changes: await readWritten(transaction, member, written),
     };
   });

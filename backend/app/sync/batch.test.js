@@ -27,7 +27,12 @@ onEachEngine('batches', (server) => {
       ['deposits', 'keptChanges', 'deposits'],
     );
     await a.delete(`/deposits/${changes[0].args.id}`);
-    assert.deepEqual(await send(a, changes), { results: first.results, changes: [] });
+    const again = await send(a, changes);
+    assert.deepEqual(again.results, first.results);
+    assert.deepEqual(
+      [again.changes[0].record, again.changes.slice(1)],
+      [null, first.changes.slice(1)],
+    );
     assert.equal((await a.get('/balance')).balance, 20);
   });
 
