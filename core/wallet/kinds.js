@@ -1,7 +1,6 @@
 /** The wallet's kinds of record. */
 import { addMonthsToDay, monthOf } from '../days.js';
 import { Problem } from '../problem.js';
-import { plainWrite } from '../records/changes.js';
 import { isErased } from '../records/record.js';
 import { offsetImportedMonths, refuseOffsetWrite } from '../transfer/importedEntries.js';
 import { dayIn } from '../zones.js';
@@ -204,11 +203,11 @@ const shares = {
   defaults: { amount: null },
   fields: ({ z, id, yen }) => ({ payerId: z.optional(id), amount: z.nullable(yen) }),
   check: (fields, context) => withWriterAs('payerId', fields, context),
-  write(records, write) {
-    const { action, id, fields } = write;
-    const isNew = action === 'save' && !records.find('shares', id);
+  write(records, { action, id, fields, opened }) {
+    if (action === 'delete') return records.remove('shares', id)?.id ?? id;
+    const isNew = !records.find('shares', id);
     const own = isNew ? shareId(records.check('shares', fields).payerId) : id;
-    return plainWrite(records, 'shares', { ...write, id: own });
+    return records.save('shares', own, fields, { opened }).id;
   },
   beforeStore(records, share, { fields }) {
     refuseStrangers(records, fields);
