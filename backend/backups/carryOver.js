@@ -2,6 +2,7 @@
  * A restore must not undo what people took back since the backup. This repeats it on the restored
  * database, through the server's own writes, so that partners' copies and predictions follow.
  */
+import { Problem } from '@couple-wallet/core/problem';
 import { needsRestoring } from '@couple-wallet/core/records/merge';
 import { createContext } from '../app/context.js';
 import { deleteAccount, unlinkCouple } from '../app/couples/leaving.js';
@@ -97,7 +98,16 @@ async function carryWithdrawals(context, replaced, userId) {
       needsRestoring(kinds[kind], record, restored.get(key)?.record),
   );
   await inTransaction(context, { userId }, async (transaction, member) => {
-    for (const [, args] of later) await runChange(transaction, member, { name: 'restore', args });
+    const restore = (args) => runChange(transaction, member, { name: 'restore', args });
+    // One record may need the room that another makes, as with a limit on how many there can be.
+    const refused = [];
+    for (const [, args] of later) {
+      await restore(args).catch((error) => {
+        if (!(error instanceof Problem)) throw error;
+        refused.push(args);
+      });
+    }
+    for (const args of refused) await restore(args);
   });
 }
 

@@ -2,11 +2,14 @@
 import assert from 'node:assert/strict';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { describe, test } from 'node:test';
+import { MOST_SIGNS } from '@couple-wallet/core/cycle/defaults';
 import { ENGINES } from '../testing/databases.js';
 import { databaseFile } from './dataFolder.js';
 import { BACKED_UP_TABLES, SESSION_TABLES } from './tables.js';
 import { temporaryFolder } from './testing/folders.js';
 import { startInstallation } from './testing/installation.js';
+
+const signIdOf = (name) => `00000000-0000-4000-8000-${name.padStart(12, '0')}`;
 
 const logsOf = async (user) =>
   (await user.get('/logs')).items.sort((x, y) => x.day.localeCompare(y.day));
@@ -51,6 +54,27 @@ for (const engine of ENGINES) {
       assert.equal((await tracker.get(`/tracking/${a.id}`)).historySharedWith, null);
       assert.deepEqual(await logsOf(await wallet.signIn(gaveUp.b)), []);
       assert.equal((await logsOf(await wallet.signIn(gaveUp.a))).length, 1);
+    });
+
+    test('signs swapped at their limit do not stop the restore', async (t) => {
+      const wallet = await startInstallation(t, engine);
+      const { a } = await wallet.server.linkCouple();
+      const sign = (name, archived) => ({
+        kind: 'signs',
+        id: signIdOf(name),
+        fields: { name, archived },
+      });
+      const offered = Array.from({ length: MOST_SIGNS }, (_, at) => sign(`${at + 1}`, false));
+      await wallet.server.seed(a, [sign('0', true), ...offered]);
+      const backup = await wallet.backUp();
+      await wallet.server.seed(a, [sign('1', true), sign('0', false), sign('1', true)]);
+      await wallet.restore(backup);
+      const tracker = await wallet.signIn(a);
+      const archived = (await tracker.get('/signs')).items.filter((each) => each.archived);
+      assert.deepEqual(
+        archived.map(({ name }) => name),
+        ['1'],
+      );
     });
 
     test('deletions and unlinks hold, through one restore after another', async (t) => {
