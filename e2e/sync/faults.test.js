@@ -229,6 +229,26 @@ test('Undo leaves what the partner has changed since, and a second tap does noth
   assert.deepEqual([phoneB.state.balance, phoneB.get('expenses', id).note], [-3, 'Old']);
 });
 
+test('Undo of a change made on a stale copy puts back what the server had', async (t) => {
+  const { phoneA, phoneB, a, expense } = await twoPhones(t, server);
+  const log = await phoneA.save('logs', null, { day: TODAY, mood: 3, note: 'Withdrawn words' });
+  const { id } = await phoneA.save('expenses', null, expense());
+  await phoneA.sync();
+  await a.patch(`/logs/${log.id}`, { notePrivate: true });
+  await a.patch(`/expenses/${id}`, { amount: 1500 });
+  server.clock.advance(MINUTE_MS);
+  goOffline(phoneA);
+  const made = [
+    await phoneA.change('clearDay', { day: TODAY }),
+    await phoneA.change('save', { kind: 'expenses', id, fields: { amount: 2 } }),
+  ];
+  await settle(phoneA);
+  for (const { undo } of made) await undo();
+  await settle(phoneA, phoneB);
+  assert.deepEqual([phoneA.get('logs', log.id).note, phoneB.state.balance], [log.note, -1500]);
+  assert.doesNotMatch(JSON.stringify(phoneB.replies), /Withdrawn/);
+});
+
 const CLOCK_FAULTS = {
   'jumps a year ahead': { before: 0, after: YEAR_MS },
   'is corrected': { before: YEAR_MS, after: 0 },

@@ -2,7 +2,7 @@
  * The changes that the server has not yet answered, oldest first.
  * Each save is its own stored entry, so it is kept whole or not at all, and two tabs never collide.
  *
- * A change is `{key, name, args, format, at, coupleId, seen}` as the server takes it, and:
+ * A change is `{key, name, args, format, at, coupleId, seen, undoable}` as the server takes it, and:
  * - `own`: it is about the user's own records, not the couple's
  * - `since`: the earliest month of the cache that it touches
  * - `typed`, `erased`: the texts that it put into and took out of records, each `fingerprint/id`

@@ -1,5 +1,6 @@
 /** The two loops: a held poll that reads changes, and the queue going out in batches. */
 import { Problem } from '@couple-wallet/core/problem';
+import { cached } from '@couple-wallet/core/values';
 import { nextBatch } from './batches.js';
 import { receiveChanges, takeRecords } from './receive.js';
 import { sendBackWhatIsMissing } from './restore.js';
@@ -8,6 +9,7 @@ const POLL_SECONDS = 3;
 const SHORTEST_IDLE_POLL_MS = 1000;
 const BATCH_TIMEOUT_MS = 60_000;
 const LARGE_BATCH = 50;
+const MOST_UNDOS = 1000;
 
 const serverTooOld = () => new Problem('server_too_old', 'The server must be updated first');
 
@@ -39,6 +41,7 @@ function stamped(changes, clock) {
 export function createSync({ workspace, services, link, onTrouble, onRefusal, onCoupleLost }) {
   const { call, clock } = link;
   const { queue } = workspace;
+  const undoSteps = new Map();
   const trouble = { reading: null, writing: null };
   // Changes wait for a good read, which is what reveals a restored server or a changed couple.
   let caughtUp = false;
@@ -60,8 +63,14 @@ export function createSync({ workspace, services, link, onTrouble, onRefusal, on
     return call({ method: 'POST', url: '/changes', data, ...patience });
   }
 
+  // A change may have done more, or less, on the server than on this phone's older copy.
+  function withServersSteps(change) {
+    const steps = change.name === 'revert' && undoSteps.get(change.args.of);
+    return steps ? { ...change, args: { ...change.args, steps } } : change;
+  }
+
   async function sendBatch() {
-    const batch = nextBatch(queue.changes());
+    const batch = nextBatch(queue.changes()).map(withServersSteps);
     const { coupleId } = workspace;
     const { results, changes } = await post(batch);
     // A late reply must not bring back records of a couple that has ended meanwhile.
@@ -69,7 +78,8 @@ export function createSync({ workspace, services, link, onTrouble, onRefusal, on
     const answered = results.filter(({ status }) => status !== 'held');
     queue.markAnswered(answered.map(({ key }) => key));
     if (!pageIsWaiting) workspace.changed();
-    for (const [index, { problem }] of answered.entries()) {
+    for (const [index, { key, problem, undo }] of answered.entries()) {
+      if (undo) cached(undoSteps, key, () => undo, MOST_UNDOS);
       if (problem && !workspace.closed) onRefusal(batch[index], problem);
     }
     if (answered.length < results.length) throw serverTooOld();

@@ -110,7 +110,7 @@ export function createWrites({ workspace, newId, clock, onQueued }) {
       let undone;
       // A second tap on Undo gets the first one's answer.
       const undo = () => (undone ??= changeOrThrow('revert', args, { always: true }));
-      return { changes: [change], result, undo };
+      return { changes: [{ ...change, undoable: true }], result, undo };
     };
   }
 

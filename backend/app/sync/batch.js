@@ -76,6 +76,7 @@ const outcomeIn = ({ kind, recordId }) =>
 
 /**
  * Runs changes in order: `{results, changes}`, the second as a page of `GET /changes` has them.
+ * An `undoable` change's result has the steps that `undo` it. They hold text, so no receipt keeps them.
  * A change that this server is too old for is `held`, with all that follow it.
  * @param writer `{userId, device, onFault}`
  */
@@ -86,7 +87,6 @@ export const runBatch = (context, writer, changes) =>
     const firstHeld = changes.findIndex(isTooNew);
     const runnable = firstHeld < 0 ? changes : changes.slice(0, firstHeld);
     const receipts = await openReceipts(transaction, writer, runnable);
-    const undone = new Set(runnable.map(({ args }) => args.of));
     const undoSteps = new Map();
     const options = { undoOf: (key) => undoSteps.get(key), onFault: writer.onFault };
 
@@ -95,7 +95,7 @@ export const runBatch = (context, writer, changes) =>
       const { key } = change;
       if (receipts.has(key)) continue;
       const outcome = await attempt(transaction, member, change, options);
-      if (undone.has(key)) undoSteps.set(key, outcome.problem ? [] : stepsToUndo(outcome.records));
+      if (change.undoable) undoSteps.set(key, outcome.problem ? [] : stepsToUndo(outcome.records));
       receipts.set(key, receiptFor(key, outcome));
     }
     const outcomes = runnable.map(({ key }) => outcomeIn(receipts.get(key)));
@@ -104,8 +104,8 @@ export const runBatch = (context, writer, changes) =>
     return {
       results: changes.map(({ key }, index) => {
         const { problem } = outcomes[index] ?? {};
-        if (problem) return { key, status: 'refused', problem };
-        return { key, status: outcomes[index] ? 'applied' : 'held' };
+        if (!outcomes[index]) return { key, status: 'held' };
+        return { key, status: problem ? 'refused' : 'applied', problem, undo: undoSteps.get(key) };
       }),
       changes: await readWritten(transaction, member, written),
     };

@@ -26,6 +26,7 @@ const change = z.object({
   at: z.optional(instant),
   coupleId: z.optional(z.nullable(id)),
   seen: z.optional(z.array(z.string())),
+  undoable: z.optional(z.boolean()),
 });
 
 const batch = z.object({
