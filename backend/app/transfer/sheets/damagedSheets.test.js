@@ -4,7 +4,8 @@ import { test } from 'node:test';
 import { Problem } from '@couple-wallet/core/problem';
 import { DAY_ORDERS, ENCODINGS, SHEET_ROLES } from '@couple-wallet/core/transfer/sheetRoles';
 import fc from 'fast-check';
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { startServer } from '../../../testing/startServer.js';
 import { damaged } from '../testing/damage.js';
 import { inShiftJis, lines, logsIn, problemsIn, walletIn } from '../testing/files.js';
 import { moneyForward, payPay, zaim } from '../testing/walletFiles.js';
@@ -33,10 +34,17 @@ const SHEETS = [
   WORKBOOK,
 ];
 
-/** A sound zip around a damaged sheet, which the zip's own checks would not let through. */
-const damagedInside = damaged([unzipSync(WORKBOOK)['xl/worksheets/1.xml']]).map((sheet) =>
-  zipSync({ ...unzipSync(WORKBOOK), 'xl/worksheets/1.xml': sheet }, { mtime: '2027-01-01' }),
-);
+const TAB = 'xl/worksheets/1.xml';
+const TAB_XML = strFromU8(unzipSync(WORKBOOK)[TAB]);
+const withTab = (xml) => zipSync({ ...unzipSync(WORKBOOK), [TAB]: xml }, { mtime: '2027-01-01' });
+
+/**
+ * A sound zip around a damaged tab, which the zip's own checks would not let through. A huge cell address
+ * exhausts the library's memory, which only the server's child process survives.
+ */
+const damagedInside = damaged([TAB_XML])
+  .filter((xml) => !/ r="[^"]{5}/.test(xml))
+  .map(withTab);
 
 const choicesFor = ({ offered, special }) =>
   fc.record(
@@ -72,7 +80,7 @@ for (const [sort, problemsOf] of Object.entries(PROBLEMS_BY_SORT)) {
     });
     await fc.assert(holds, {
       seed: SEED,
-      numRuns: Number(process.env.RUNS ?? 400),
+      numRuns: 400,
       timeout: 20_000,
     });
   });
@@ -81,4 +89,20 @@ for (const [sort, problemsOf] of Object.entries(PROBLEMS_BY_SORT)) {
 test('a workbook that unpacks past the limit is refused unopened', async () => {
   const parts = { ...unzipSync(WORKBOOK), 'xl/huge.xml': strToU8(' '.repeat(33 * 1024 * 1024)) };
   await assert.rejects(walletIn(zipSync(parts, { level: 1 })), { code: 'file_too_complex' });
+});
+
+test('over HTTP, a damaged sheet gives no 500 and no partial write', async (t) => {
+  const server = await startServer({ settings: { rateLimit: false } });
+  t.after(() => server.close());
+  const { a } = await server.linkCouple();
+  const send = (bytes) => a.call('POST', '/wallet/import', Buffer.from(bytes));
+  const countStored = async () => (await a.get('/expenses')).items.length;
+  const endlessRows = withTab(strToU8(TAB_XML.replace('r="2"', 'r="9999999999"')));
+  assert.equal((await send(endlessRows)).body.error.code, 'file_too_complex');
+  for (const bytes of fc.sample(damaged(SHEETS.slice(2)), { seed: SEED, numRuns: 5 })) {
+    const before = await countStored();
+    const { status, body } = await send(bytes);
+    assert.ok(status < 500, JSON.stringify(body));
+    if (status >= 400) assert.equal(await countStored(), before);
+  }
 });

@@ -1,6 +1,7 @@
 /** Gives the day in each of a sheet's date cells, asking for what the sheet leaves open. */
 import { daysBetween, isDay, yearOf } from '@couple-wallet/core/days';
-import { Skip, quote, refusal } from '../refusals.js';
+import { cached } from '@couple-wallet/core/values';
+import { Skip, quote, refusal, refuseIfTooMany } from '../refusals.js';
 import { findDayOrder, namesADay, readingsOf } from './days.js';
 
 const MOST_DATE_CELLS = 60_000;
@@ -45,33 +46,36 @@ function daysByRow(firsts, year) {
  */
 export function makeDayReader(sheet, roles, { order, year, today }) {
   const cells = new Map();
-  const firstCells = [];
-  sheet.eachRow(({ row, texts }) => {
-    let first;
-    for (const text of roles.map((role) => texts[role]).filter(Boolean)) {
-      if (!cells.has(text)) cells.set(text, { row, text, days: readingsOf(text) });
-      if (namesADay(cells.get(text).days)) first ??= cells.get(text);
+  const textsIn = ({ texts }) => roles.map((role) => texts[role]).filter(Boolean);
+  sheet.eachRow((read) => {
+    for (const text of textsIn(read)) {
+      cached(cells, text, () => ({ row: read.row, text, days: readingsOf(text) }));
     }
-    if (first) firstCells.push([row, first]);
-    if (cells.size > MOST_DATE_CELLS) throw refusal('file_too_long', { max: MOST_DATE_CELLS });
+    refuseIfTooMany(cells.size, MOST_DATE_CELLS);
   });
-  const [firstRow, firstCell] = firstCells[0] ?? [];
-  if (firstCell?.days.yearless && !year) {
-    throw refusal('day_year', { row: firstRow, value: quote(firstCell.text.trim()) });
+  const dated = [...cells.values()].filter(({ days }) => namesADay(days));
+  if (dated[0]?.days.yearless && !year) {
+    throw refusal('day_year', { row: dated[0].row, value: quote(dated[0].text.trim()) });
   }
-  const dayOrder = order ?? findDayOrder([...cells.values()], today);
-  const readFirsts = () =>
-    firstCells
-      .map(([row, { days }]) => ({ row, day: days[dayOrder], yearless: days.yearless }))
-      .filter(({ day }) => day);
-  let rowDays;
+  const dayOrder = order ?? findDayOrder(dated, today);
+
+  function firstDays() {
+    const firsts = [];
+    sheet.eachRow((read) => {
+      const readings = textsIn(read).map((text) => cells.get(text).days);
+      const days = readings.find((one) => one[dayOrder]);
+      if (days) firsts.push({ row: read.row, day: days[dayOrder], yearless: days.yearless });
+    });
+    return firsts;
+  }
+  const lacksYears = dated.some(({ days }) => days.yearless);
+  const rowDays = lacksYears && daysByRow(firstDays(), year ?? yearOf(today));
 
   return function dayOf(text, row) {
     if (text === undefined) throw new Skip('no_day');
-    const { [dayOrder]: read, yearless } = cells.get(text)?.days ?? {};
+    const { [dayOrder]: read, yearless } = cells.get(text).days;
     if (read && !yearless) return read;
-    if (read) rowDays ??= daysByRow(readFirsts(), year ?? yearOf(today));
-    const day = read && nearest(read, rowDays.get(row) ?? today);
+    const day = read && nearest(read, rowDays.get(row));
     if (!isDay(day)) throw new Skip('bad_day', { value: quote(text.trim()) });
     return day;
   };
