@@ -102,6 +102,7 @@ test('5. Date total', async (t) => {
   const total = ({ page }) => page.getByTestId('date-total').getByText('¥5,200').waitFor();
   for (const each of [phone, partner]) {
     await each.openTab('Dates');
+    await choose(each, 'Agenda');
     await press(each, /^Aquarium/);
   }
   await press(phone, 'Link expenses');

@@ -28,7 +28,8 @@ export function Gate() {
   usePhotoUpkeep();
   useLayoutEffect(() => setLanguage(language), [language]);
   // A sheet or a toast must not show one user's or couple's records to the next.
-  useEffect(() => closeAllSheets, [user?.id, linked]);
+  // Sheets close before the tabs' own effects run, since a shortcut opens one there.
+  useLayoutEffect(() => closeAllSheets, [user?.id, linked]);
   useEffect(() => clearToasts, [user?.id]);
   useEffect(() => {
     if (!started) return;
