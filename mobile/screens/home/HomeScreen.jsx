@@ -19,7 +19,7 @@ import { CoupleBadge } from './CoupleBadge';
 import { QuickActions } from './QuickActions';
 
 // Each shows only when it has something to say.
-const CARDS = [NeedsALook, LostCopy, SetUpCard, DueReminders, HomeDates, HomeCycle];
+const CARDS = [NeedsALook, LostCopy, SetUpCard, DueReminders, HomeCycle, HomeDates];
 const LOWER_CARDS = [HomeMoney, HomeRecent, HomeMemories, HomeScreenHint];
 
 function Cards({ cards }) {
