@@ -1,6 +1,6 @@
 /** The trace that a change leaves on an entry, and the recent rows that Home makes of it. */
 import { createdAtOf } from '../records/merge.js';
-import { sameValue } from '../values.js';
+import { cached, sameValue } from '../values.js';
 import { ENTRY_KINDS, listEntries } from './entries.js';
 import { filterEntries } from './totals.js';
 
@@ -31,12 +31,18 @@ export function lastActionOn(entry) {
   return entry.updatedAt === createdAtOf(entry) ? 'added' : 'changed';
 }
 
+// Home asks each time that it is drawn, and a partner's list can hold ten years.
+const latestByList = new WeakMap();
+const latestIn = (list) =>
+  cached(latestByList, list, () =>
+    list.reduce((latest, { changedAt }) => (changedAt > latest ? changedAt : latest), ''),
+  );
+
 /** The latest `changedAt` among `{deposits, expenses, repayments}`; '' if there is none. */
 export const latestChangeOf = (entries) =>
-  ENTRY_KINDS.flatMap((kind) => entries[kind]).reduce(
-    (latest, { changedAt }) => (changedAt > latest ? changedAt : latest),
-    '',
-  );
+  ENTRY_KINDS.map((kind) => latestIn(entries[kind]))
+    .sort()
+    .at(-1);
 
 // A pay-in speaks for its repayment, and an import would bury everything else.
 const isNews = (entry) => !entry.payInId && (!entry.importId || entry.earlierAmount);

@@ -13,10 +13,10 @@ const fold = (text) => cached(foldedTexts, text, () => foldForSearch(text), MOST
 
 function wordTest(word, labelOf) {
   const amount = parseYen(word);
-  return (entry, kind) =>
-    entry.amount === amount ||
-    fold(entry.note).includes(word) ||
-    fold(labelOf(kind, entry)).includes(word);
+  const answers = new Map();
+  const isIn = (text) =>
+    answers.get(text) ?? cached(answers, text, () => fold(text).includes(word));
+  return (entry, kind) => entry.amount === amount || isIn(entry.note) || isIn(labelOf(kind, entry));
 }
 
 /**

@@ -21,7 +21,9 @@ async function start(t) {
       await settle(...phones);
       for (const phone of phones) phone.network = 'offline';
     },
+    /** A's queue arrives first. */
     async meet() {
+      await settle(couple.phoneA);
       await settle(...phones);
       await assertMatchesServer(couple.phoneA, couple.a);
       await assertMatchesServer(couple.phoneB, couple.b);

@@ -48,7 +48,7 @@ function usePartnerChanges() {
   useEffect(() => (looking ? endLook : undefined), [looking]);
 
   const markedAfter = memory?.markedAfter ?? null;
-  return markedAfter === null ? [] : changesSince(changed, markedAfter);
+  return markedAfter !== null && latest > markedAfter ? changesSince(changed, markedAfter) : [];
 }
 
 /** `{kind, entry, mark?}` for each row: the partner's changes, then the latest entries up to today. */

@@ -171,7 +171,7 @@ export default {
     end: 'End',
     pauseOne: 'Pause {{name}}',
     resumeOne: 'Resume {{name}}',
-    wasPaused: 'Paused',
+    wasPaused: 'Recurring entry paused',
     wasResumed: 'Resumed. Days that were missed are not added.',
     wasEnded: 'Ended. Its entries stay.',
     saved: 'Recurring entry saved',
