@@ -1,5 +1,6 @@
 /** The small shape that says whose something is, for those who cannot tell the colours apart. */
-import { View } from 'react-native';
+import { cached } from '@couple-wallet/core/values';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from './theme';
 
 const SHAPES = {
@@ -20,9 +21,15 @@ const SHAPES = {
   }),
 };
 
+// A month draws dozens, and a browser applies a registered style much faster than an inline one.
+const registered = new Map();
+
 /** `person` is `{tint, shape}`, from usePeople. `color` replaces the tint's ink. */
-export function PersonMark({ person, size = 10, color }) {
+export function PersonMark({ person: { tint, shape }, size = 10, color, style }) {
   const { colors } = useTheme();
-  const ink = color ?? colors.inks[person.tint];
-  return <View aria-hidden style={SHAPES[person.shape](size, ink, colors.clear)} />;
+  const ink = color ?? colors.inks[tint];
+  const { mark } = cached(registered, `${shape} ${size} ${ink}`, () =>
+    StyleSheet.create({ mark: SHAPES[shape](size, ink, colors.clear) }),
+  );
+  return <View aria-hidden style={[mark, style]} />;
 }

@@ -3,12 +3,16 @@ import { openDB } from 'idb';
 
 const STORE = 'files';
 
-// A connection for each use, since Safari drops one that is left open in the background.
+let opening = null;
+
 async function inDatabase(work) {
-  const db = await openDB('couple-wallet-photos', 1, {
+  const reopen = () => (opening = null);
+  opening ??= openDB('couple-wallet-photos', 1, {
     upgrade: (created) => created.createObjectStore(STORE),
+    terminated: reopen,
   });
-  return work(db).finally(() => db.close());
+  opening.catch(reopen);
+  return work(await opening);
 }
 
 // An empty array sorts after every string, so this covers all the keys that begin so.

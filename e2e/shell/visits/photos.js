@@ -5,8 +5,6 @@ import { DATE } from '../markup.js';
 export const seed = ({ a, dateEventId }) => a.post(`/events/${dateEventId}/photos`, SMALL_JPEG);
 
 export default {
-  'Dates/Past dates': [
-    ['dateReview', 'Year in review'],
-    ['dateDetail', DATE, ['photo', 'Photo 1 of 1']],
-  ],
+  Dates: [['dateDetail', DATE, ['photo', 'Photo 1 of 1']]],
+  'Dates/Past dates': [['dateReview', 'Year in review']],
 };

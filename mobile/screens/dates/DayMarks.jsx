@@ -35,13 +35,13 @@ const CUT = Platform.select({
   default: (numberOfLines) => ({ numberOfLines, ellipsizeMode: 'clip' }),
 });
 
-function Words({ color, wraps, style, children }) {
+function Words({ wraps, style, children }) {
   const styles = useStyles();
   return (
     <NativeText
       {...CUT(wraps ? 2 : 1)}
       allowFontScaling={false}
-      style={[styles.words, wraps ? styles.twoLines : styles.oneLine, { color }, style]}
+      style={[styles.words, wraps ? styles.twoLines : styles.oneLine, style]}
     >
       {children}
     </NativeText>
@@ -57,17 +57,15 @@ function Bar({ plan, days, begins, ends, lane }) {
     <View style={[styles.span, place]}>
       <View style={[styles.bar, edges, { backgroundColor: colors.inks[plan.tint] }]}>
         <PersonMark person={plan} size={MARK_SIZE} color={colors.background} />
-        <Words color={colors.background} style={styles.bold}>
-          {plan.title}
-        </Words>
+        <Words style={styles.barTitle}>{plan.title}</Words>
       </View>
     </View>
   );
 }
 
-function Mark({ plan, size }) {
+function Mark({ plan, size, style }) {
   const styles = useStyles();
-  if (!plan.emoji) return <PersonMark person={plan} size={size} />;
+  if (!plan.emoji) return <PersonMark person={plan} size={size} style={style} />;
   return (
     <NativeText allowFontScaling={false} style={styles.emoji}>
       {plan.emoji}
@@ -77,22 +75,16 @@ function Mark({ plan, size }) {
 
 function Plan({ plan, wraps }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   return (
-    <View style={[styles.line, { backgroundColor: colors.tints[plan.tint] }]}>
-      <View style={styles.mark}>
-        <Mark plan={plan} size={MARK_SIZE} />
-      </View>
-      <Words color={colors.text} wraps={wraps && !ONE_WORD.test(plan.title)}>
-        {plan.title}
-      </Words>
+    <View style={[styles.line, styles[plan.tint]]}>
+      <Mark plan={plan} size={MARK_SIZE} style={styles.mark} />
+      <Words wraps={wraps && !ONE_WORD.test(plan.title)}>{plan.title}</Words>
     </View>
   );
 }
 
 function Titles({ marks, height, occasion, planOf }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { shown, more, spare } = fitDay(marks, roomIn(height));
   const showsOccasion = Boolean(occasion) && spare > 0;
   // Spare lines go to the first titles, as a second line each.
@@ -109,7 +101,7 @@ function Titles({ marks, height, occasion, planOf }) {
       )}
       {showsOccasion && (
         <View style={styles.line}>
-          <Words color={colors.danger} wraps={wrapping > shown.length} style={styles.occasion}>
+          <Words wraps={wrapping > shown.length} style={styles.occasion}>
             {occasion}
           </Words>
         </View>
@@ -202,6 +194,9 @@ export function EstimateRing() {
 }
 
 const useStyles = makeStyles((colors) => ({
+  ...Object.fromEntries(
+    Object.entries(colors.tints).map(([tint, backgroundColor]) => [tint, { backgroundColor }]),
+  ),
   cell: { paddingTop: 2, borderTopWidth: 1, borderColor: colors.divider },
   number: {
     minWidth: NUMBER_SIZE,
@@ -228,6 +223,7 @@ const useStyles = makeStyles((colors) => ({
     marginBottom: 1,
     paddingLeft: 2,
     paddingVertical: 1,
+    alignItems: 'flex-start',
     flexDirection: 'row',
     gap: 2,
     borderRadius: 4,
@@ -239,14 +235,15 @@ const useStyles = makeStyles((colors) => ({
     lineHeight: TEXT_HEIGHT,
     letterSpacing: -0.3,
     marginRight: -1,
+    color: colors.text,
     overflow: 'hidden',
   },
   oneLine: { height: TEXT_HEIGHT, ...Platform.select({ web: { lineBreak: 'anywhere' } }) },
   twoLines: { maxHeight: 2 * TEXT_HEIGHT },
-  occasion: { fontSize: 9, textAlign: 'center' },
-  mark: { height: TEXT_HEIGHT, justifyContent: 'center' },
+  occasion: { color: colors.danger, fontSize: 9, textAlign: 'center' },
+  mark: { marginTop: (TEXT_HEIGHT - MARK_SIZE) / 2 },
   emoji: { fontSize: 9, lineHeight: TEXT_HEIGHT, color: colors.text },
-  bold: { ...FONTS.bold, letterSpacing: 0 },
+  barTitle: { ...FONTS.bold, letterSpacing: 0, color: colors.background },
   more: {
     ...FONTS.bold,
     fontSize: 10,

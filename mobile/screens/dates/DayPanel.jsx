@@ -9,15 +9,17 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { makeStyles } from '@/components/theme';
+import { makeStyles, useTheme } from '@/components/theme';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { useCalendarView, useOccurrences } from '@/hooks/dates/calendar';
 import { useCoupleSettings } from '@/hooks/records';
+import { openSheet } from '@/hooks/sheets';
 import { useText } from '@/locales';
 import { joined } from '@/locales/formats';
 import { DateRow } from './DateRow';
 import { LeftAfterDates } from './LeftAfterDates';
-import { countdownTo, grouped } from './wording';
+import { useLook } from './looks';
+import { countdownTo, grouped, titleOf } from './wording';
 
 function DayList({ day, dates, view, onAdd }) {
   const styles = useStyles();
@@ -46,17 +48,41 @@ function DayList({ day, dates, view, onAdd }) {
   );
 }
 
+/** While the list is folded, the day's plans open straight from the bar. */
+function Shortcut({ date, zone }) {
+  const styles = useStyles();
+  const text = useText();
+  const { colors } = useTheme();
+  const { tint } = useLook(date, zone);
+  return (
+    <Tappable
+      onPress={() => openSheet('dateDetail', { id: date.id })}
+      style={[styles.shortcut, { backgroundColor: colors.tints[tint] }]}
+    >
+      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        {titleOf(date, text)}
+      </Text>
+    </Tappable>
+  );
+}
+
 export function DayPanel({ day, isOpen, onToggle, onAdd }) {
   const styles = useStyles();
   const { t, language, nameDay } = useText();
   const view = useCalendarView();
   const dates = useOccurrences(day, day);
-  const count = dates.filter(isOn).length;
+  const planned = dates.filter(isOn);
+  const count = planned.length;
+  const hasShortcuts = !isOpen && count > 0;
   const plans = count > 0 ? t('photos.month.plans', { count }) : t('photos.month.noPlans');
   return (
     <View style={styles.panel}>
       <View style={styles.bar}>
-        <Tappable aria-expanded={isOpen} onPress={onToggle} style={styles.toggle}>
+        <Tappable
+          aria-expanded={isOpen}
+          onPress={onToggle}
+          style={[styles.toggle, hasShortcuts && styles.besideShortcuts]}
+        >
           <Icon name={isOpen ? 'chevron-down' : 'chevron-up'} size={20} tone="link" />
           <View style={styles.words}>
             <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.5}>
@@ -67,6 +93,18 @@ export function DayPanel({ day, isOpen, onToggle, onAdd }) {
             </Text>
           </View>
         </Tappable>
+        {hasShortcuts && (
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.shortcuts}
+            contentContainerStyle={styles.shortcutRow}
+          >
+            {planned.map((date) => (
+              <Shortcut key={date.id} date={date} zone={view.zone} />
+            ))}
+          </ScrollView>
+        )}
         <IconButton
           label={t('dates.add')}
           icon="add"
@@ -97,13 +135,25 @@ const useStyles = makeStyles((colors) => ({
     gap: SPACE.md,
   },
   toggle: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: SIZE.target,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
   },
-  words: { flex: 1 },
+  besideShortcuts: { flexGrow: 0, maxWidth: '55%' },
+  words: { flexShrink: 1 },
+  shortcuts: { flex: 1 },
+  shortcutRow: { gap: SPACE.xs },
+  shortcut: {
+    minWidth: SIZE.target,
+    maxWidth: 160,
+    minHeight: SIZE.target,
+    paddingHorizontal: SPACE.md,
+    justifyContent: 'center',
+    borderRadius: RADIUS.row,
+  },
   add: { backgroundColor: colors.primary },
   list: { flexGrow: 0 },
   rows: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md, gap: SPACE.sm },

@@ -46,6 +46,9 @@ export function MonthView({ month, day, onShow, onAdd }) {
     if (!isOpen) setRoom(heightOf(event));
   }
 
+  // The room is never given back, so that turning to a month with no legend draws it only once.
+  const makeRoomForLegend = (event) => setLegendHeight(Math.max(legendHeight, heightOf(event)));
+
   const arrange = (grid, legend) => (
     <ScrollView
       ref={scroller}
@@ -55,7 +58,7 @@ export function MonthView({ month, day, onShow, onAdd }) {
       style={styles.fill}
     >
       {grid}
-      <View onLayout={(event) => setLegendHeight(heightOf(event))}>{legend}</View>
+      <View onLayout={makeRoomForLegend}>{legend}</View>
     </ScrollView>
   );
 

@@ -6,6 +6,7 @@ import { formatYen } from '@couple-wallet/core/money';
 import { albumOf } from '@couple-wallet/core/photos/album';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BelowFold } from '@/components/BelowFold';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -115,7 +116,12 @@ function Review({ review, album, view }) {
         </Text>
       )}
       {hasAlbum && part === 'album' ? (
-        <AlbumMonths months={album.months} zone={view.zone} />
+        <>
+          <AlbumMonths months={album.months.slice(0, 1)} zone={view.zone} />
+          <BelowFold>
+            <AlbumMonths months={album.months.slice(1)} zone={view.zone} />
+          </BelowFold>
+        </>
       ) : (
         <Figures review={review} view={view} />
       )}

@@ -15,14 +15,18 @@ const events = [
   },
 ];
 
+const onShow = jest.fn();
+
 async function showMonth(fontScale) {
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
-  await renderScreen(<MonthView month="2027-05" day={DAY} onShow={() => {}} />, {
+  await renderScreen(<MonthView month="2027-05" day={CHOSEN} onShow={onShow} />, {
     records: { events },
   });
 }
 
 const titles = () => screen.queryAllByText('Dentist', { includeHiddenElements: true });
+// The bar under the month names the chosen day's plans too, so another day is chosen.
+const CHOSEN = '2027-05-01';
 
 test('at the usual size a day names its plan, and the legend its owner', async () => {
   await showMonth(1);
@@ -34,5 +38,6 @@ test('with large text a day has marks alone, and its list is one tap away', asyn
   await showMonth(1.5);
   expect(titles()).toHaveLength(0);
   await fireEvent.press(screen.getByLabelText(/May 12, 2027.*Dentist \(Ben\)/));
-  expect(titles()).toHaveLength(1);
+  expect(onShow).toHaveBeenCalledWith({ day: DAY });
+  expect(screen.getByRole('button', { expanded: true })).toBeTruthy();
 });
