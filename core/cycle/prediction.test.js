@@ -212,12 +212,21 @@ describe('the status and the calendar', () => {
   });
 
   test('a day logged without a period ends it, that day and the next', () => {
-    const logs = [logOn('2027-02-28')];
-    for (const today of ['2027-02-28', '2027-03-01']) {
+    const logs = [logOn('2027-03-01')];
+    for (const today of ['2027-03-01', '2027-03-02']) {
       assert.equal(cycleStatus(prediction, today, logs).phase, 'follicular');
       assert.equal(estimateFinder(prediction, today, logs)('2027-03-02'), null);
     }
     assert.equal(estimateFinder(prediction, '2027-03-01')('2027-03-02').kind, 'predicted');
+  });
+
+  test('a temperature on the second and third morning does not end it', () => {
+    const logs = ['2027-02-27', '2027-02-28'].map((day) => logOn(day, { basalTemp: 36.4 }));
+    const days = ['2027-02-27', '2027-02-28', '2027-03-01'];
+    assert.deepEqual(
+      days.map((today) => cycleStatus(prediction, today, logs).periodDay),
+      [2, 3, 4],
+    );
   });
 
   test('the calendar shows three cycles ahead and no more', () => {

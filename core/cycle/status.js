@@ -3,11 +3,15 @@ import { addDays, daysBetween } from '../days.js';
 import { byDay, isPeriodDay } from './cycles.js';
 import { estimatedCycles, lastStartOf } from './prediction.js';
 
-/** The unlogged days, from today, that her latest period is expected to last: `[first, last]` or null. */
+// "None" is the form's default, so a morning's temperature this early does not say that it is over.
+const LEAST_PERIOD_DAYS = 3;
+
+/** The unmarked days, from today, that her latest period is expected to last: `[first, last]` or null. */
 function restOfPeriod(prediction, today, logs) {
   const start = lastStartOf(prediction);
   const latest = logs
     .filter(({ day }) => day >= start && day <= today)
+    .filter((log) => isPeriodDay(log) || daysBetween(start, log.day) >= LEAST_PERIOD_DAYS)
     .sort(byDay)
     .at(-1);
   if (latest && !isPeriodDay(latest)) return null;
