@@ -89,7 +89,7 @@ onEachEngine('every route', (server) => {
       assert.doesNotMatch(JSON.stringify(body), new RegExp(`secret|${owner.email}`), call.route);
       assert.ok(status < 500 && status !== 401, call.route);
       if (!call.id) continue;
-      const reading = call.kind === 'preferences' ? 404 : 200;
+      const reading = ['preferences', 'signs'].includes(call.kind) ? 404 : 200;
       const ofOwner = call.method === 'GET' ? reading : 403;
       assert.equal(status, KINDS[call.kind].owner === 'user' ? ofOwner : 200, call.route);
     }
