@@ -6,6 +6,7 @@ import { predictCycle } from './prediction.js';
 
 // A start this little ahead of its likely range is no surprise.
 const DAYS_EARLY_UNASKED = 3;
+const LONGEST_LIKELY_PERIOD = 10;
 
 /** The period flag that goes with a newly chosen flow. `saved` is the day as it is stored. */
 export function flagForFlow(flow, saved, logs) {
@@ -28,6 +29,9 @@ export function isEarlyForPeriod(day, logs, pauses) {
   );
   return Boolean(expected) && day < addDays(expected.likelyStart, -DAYS_EARLY_UNASKED);
 }
+
+/** Whether bleeding on this day comes too long after a start to be likely the same period. */
+export const isLongAfter = (start, day) => daysBetween(start.day, day) >= LONGEST_LIKELY_PERIOD;
 
 /**
  * Whether an earlier start of the same period may have been a mistake: she is marking the period

@@ -1,7 +1,14 @@
 /** Filling in period days, by scenario. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { checkPeriod, checkStarts, flagForFlow, flowForFlag, isEarlyForPeriod, isStartInDoubt } from './logging.js';
+import {
+  checkPeriod,
+  checkStarts,
+  flagForFlow,
+  flowForFlag,
+  isEarlyForPeriod,
+  isStartInDoubt,
+} from './logging.js';
 import { handOverStart, markPeriod, nearbyStart } from './periods.js';
 import { logOn, periodOf, startsOn } from './testing/logs.js';
 
@@ -66,7 +73,10 @@ test('flow suggests a start, or ongoing when a period is under way', () => {
 
 test('taking the flow away takes the flag, unless that was logged without one', () => {
   for (const periodFlag of ['start', 'ongoing']) {
-    assert.equal(flagForFlow('none', logOn('2027-06-03', { periodFlag, flow: 'light' }), []), 'none');
+    assert.equal(
+      flagForFlow('none', logOn('2027-06-03', { periodFlag, flow: 'light' }), []),
+      'none',
+    );
   }
   assert.equal(flagForFlow('none', june[0], june), 'start');
 });

@@ -11,7 +11,10 @@ const LOW = [36.3, 36.4, 36.5, 36.35, 36.4, 36.3];
 
 describe('a typed temperature', () => {
   const check = (typed) =>
-    checkInput(schemasOf(kinds.logs).whole, logOn('2027-03-01', { basalTemp: parseTemperature(typed) }));
+    checkInput(
+      schemasOf(kinds.logs).whole,
+      logOn('2027-03-01', { basalTemp: parseTemperature(typed) }),
+    );
 
   for (const typed of [
     '36.55',

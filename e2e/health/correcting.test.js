@@ -87,6 +87,17 @@ test('a flow on cycle day 16 asks first, and taking it back leaves nothing', asy
   assert.equal((await a.get('/prediction')).prediction.nextPeriodStart, '2027-01-10');
 });
 
+test('a flow on cycle day 13 is not taken for the last period', async (t) => {
+  const { a } = await coupleWith(world, starts('2026-12-16'));
+  const phone = await openHealth(world, t, { user: a });
+  await phone.press('Log today');
+  await phone.choose('Flow', 'Light');
+  await phone.press('Save');
+  await phone.sees('Did a new period start?');
+  await phone.press('Yes, a new period');
+  await serverHolds(a, 'periodFlag', { '2026-12-16': 'start', '2026-12-28': 'start' });
+});
+
 test('beside a wrong start, the same period asks which day it began', async (t) => {
   const { a } = await coupleWith(world, starts('2026-12-16'));
   const phone = await openHealth(world, t, { user: a });

@@ -1,5 +1,5 @@
 /** What she is asked before a period's start is stored. */
-import { isEarlyForPeriod, isStartInDoubt } from '@couple-wallet/core/cycle/logging';
+import { isEarlyForPeriod, isLongAfter, isStartInDoubt } from '@couple-wallet/core/cycle/logging';
 import { nearbyStart } from '@couple-wallet/core/cycle/periods';
 import { readAccount } from '@/hooks/account';
 import { readRecordsBy, readTracking } from '@/hooks/records';
@@ -11,11 +11,11 @@ export const readPeriodLogs = () => readRecordsBy('logs', 'periodOf', readAccoun
 
 const otherBleeding = () => ({ value: { notPeriod: true }, label: t('health.early.no') });
 
-const askIfPeriod = () =>
+const askIfPeriod = (yes) =>
   confirm({
     title: t('health.early.title'),
     text: t('health.early.text'),
-    choices: [{ value: {}, label: t('health.early.yes'), variant: 'primary' }, otherBleeding()],
+    choices: [{ value: yes, label: t('health.early.yes'), variant: 'primary' }, otherBleeding()],
   });
 
 function askWhichDay(earlier, first) {
@@ -40,8 +40,9 @@ export async function askAboutStart(period, { suggested = false } = {}) {
   const start = nearbyStart(period, logs);
   if (!start) {
     const { pauses } = readTracking(readAccount().user.id);
-    return suggested && isEarlyForPeriod(period.first, logs, pauses) ? askIfPeriod() : {};
+    return suggested && isEarlyForPeriod(period.first, logs, pauses) ? askIfPeriod({}) : {};
   }
+  if (suggested && isLongAfter(start, period.first)) return askIfPeriod({ nearby: 'separate' });
   const answer = await confirm({
     title: t('health.same.title'),
     text: t('health.same.text', { day: getText().formatDay(start.day) }),

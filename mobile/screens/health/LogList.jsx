@@ -44,6 +44,7 @@ export function LogList({ view, month, logs }) {
     .sort(byDay)
     .reverse();
   const whole = opened === month;
+  const ownEmpty = month <= monthOf(view.today) ? 'noneOwn' : 'noneYet';
   return (
     <>
       <SectionHeading
@@ -64,11 +65,7 @@ export function LogList({ view, month, logs }) {
       ))}
       {all.length === 0 && (
         <Text variant="small" tone="muted">
-          {t(
-            view.editable && month <= monthOf(view.today)
-              ? 'health.logs.noneOwn'
-              : 'health.logs.none',
-          )}
+          {t(`health.logs.${view.editable ? ownEmpty : 'noneShared'}`)}
         </Text>
       )}
     </>
