@@ -96,6 +96,8 @@ export function saveOnTop(records, record, fields, derived) {
   const stamps = Object.keys(fields).map((field) =>
     stampOf({ groups: EVENT_GROUPS }, record, field),
   );
-  const at = [records.at, ...stamps].sort().at(-1);
+  const latest = stamps.sort().at(-1);
+  // A stamp of its own, or a restore could not tell that the field has changed.
+  const at = latest > records.at ? new Date(Date.parse(latest) + 1).toISOString() : records.at;
   return records.save('events', record.id, fields, { at, derived });
 }

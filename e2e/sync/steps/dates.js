@@ -10,17 +10,32 @@ import { TODAY } from '../testing/twoPhones.js';
 
 // Past any clock's error, so that no surprise ends; other steps' dates lie before it.
 const FIRST = addDays(TODAY, 500);
-const RULES = [null, 'FREQ=WEEKLY', 'FREQ=WEEKLY;INTERVAL=2', 'FREQ=WEEKLY;COUNT=4', 'FREQ=MONTHLY'];
+const RULES = [
+  null,
+  'FREQ=WEEKLY',
+  'FREQ=WEEKLY;INTERVAL=2',
+  'FREQ=WEEKLY;COUNT=4',
+  'FREQ=MONTHLY',
+];
 
 const pick = (list, choice) => list[choice % list.length];
 const shownOn = (phone) =>
   occurrencesBetween(phone.list('events'), addDays(FIRST, -60), addDays(FIRST, 45), 'UTC');
-const item = ({ serial, typed }) => ({ id: derivedId('item', serial), text: typed(`item ${serial}.`), done: false });
+// Ids are random, so the order of one day's dates must not rest on them.
+const orderOf = ({ startDay, title, stamps }) => `${startDay}${title}${stamps['*']}`;
+const item = ({ serial, typed }) => ({
+  id: derivedId('item', serial),
+  text: typed(`item ${serial}.`),
+  done: false,
+});
 
 /** A step on one of the dates that the phone shows. */
 const onDate = (act, keep = () => true) =>
   async function withDate(step) {
-    const date = pick(shownOn(step.phone).filter(keep), step.choice);
+    const dates = shownOn(step.phone)
+      .filter(keep)
+      .sort((a, b) => orderOf(a).localeCompare(orderOf(b)));
+    const date = pick(dates, step.choice);
     if (date) await act(step, date);
   };
 
@@ -50,18 +65,34 @@ export const steps = {
     }),
   addPart: onDate(
     ({ phone, serial, hidden }, trip) =>
-      phone.save('events', null, { title: hidden(`Secret ${serial}.`), startDay: trip.startDay, tripId: trip.id }),
+      phone.save('events', null, {
+        title: hidden(`Secret ${serial}.`),
+        startDay: trip.startDay,
+        tripId: trip.id,
+      }),
     (date) => date.surprise && isOpen(date) && !date.tripId,
   ),
-  writeSeriesMemo: onDate((step, date) => edit(step, date, { memo: step.typed(`series memo ${step.serial}.`) }), isOpen),
-  remember: onDate((step, date) => edit(step, date, { memory: step.typed(`memory ${step.serial}.`) }), isOpen),
+  writeSeriesMemo: onDate(
+    (step, date) => edit(step, date, { memo: step.typed(`series memo ${step.serial}.`) }),
+    isOpen,
+  ),
+  remember: onDate(
+    (step, date) => edit(step, date, { memory: step.typed(`memory ${step.serial}.`) }),
+    isOpen,
+  ),
   moveDate: onDate((step, date) => {
     const startDay = addDays(date.startDay, (step.serial % 9) - 4);
     const endDay = addDays(startDay, daysBetween(date.startDay, date.endDay));
     return edit(step, date, { startDay, endDay }, { withParts: true });
   }),
-  changeRule: onDate((step, date) => edit(step, date, { repeat: pick(RULES, step.serial) }), isOpen),
-  addItem: onDate((step, date) => edit(step, date, { checklist: [...date.checklist, item(step)] }), isOpen),
+  changeRule: onDate(
+    (step, date) => edit(step, date, { repeat: pick(RULES, step.serial) }),
+    isOpen,
+  ),
+  addItem: onDate(
+    (step, date) => edit(step, date, { checklist: [...date.checklist, item(step)] }),
+    isOpen,
+  ),
   tickItem: onDate(
     ({ phone, serial }, { id, checklist }) => {
       const { id: itemId, done } = pick(checklist, serial);
@@ -78,8 +109,12 @@ export const steps = {
     await phone.change('linkExpenses', { id, link: [expense.id], unlink: [] });
   }),
   async makeDateFromExpense({ phone, choice, undoable }) {
-    const expense = pick(phone.list('expenses'), choice);
-    if (expense) undoable(await phone.change('dateFromExpense', { expenseId: expense.id, title: 'Dinner' }));
+    const expense = pick(
+      phone.list('expenses').sort((a, b) => a.amount - b.amount),
+      choice,
+    );
+    if (expense)
+      undoable(await phone.change('dateFromExpense', { expenseId: expense.id, title: 'Dinner' }));
   },
 };
 
@@ -90,7 +125,10 @@ export function check({ phones }) {
     const slots = shownOn(phone).map((date) => slotIdOf(date) ?? date.id);
     assert.equal(new Set(slots).size, slots.length, 'a place holds two dates');
     for (const { dateEventId } of phone.list('expenses').filter((expense) => expense.dateEventId)) {
-      assert.ok(events.some(({ id, skipped }) => id === dateEventId && !skipped), 'an expense is linked to no date');
+      assert.ok(
+        events.some(({ id, skipped }) => id === dateEventId && !skipped),
+        'an expense is linked to no date',
+      );
     }
   }
 }
