@@ -2,13 +2,13 @@
 import { EVENT_LIMITS } from '@couple-wallet/core/calendar/defaults';
 import { shorten } from '@couple-wallet/core/text';
 import { isCorrection } from '@couple-wallet/core/wallet/totals';
-import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
 import { makeDateFrom } from '@/hooks/dates/changes';
 import { showUndo, tellIfRefused } from '@/hooks/toasts';
 import { useCategories } from '@/hooks/wallet/categories';
 import { useText } from '@/locales';
 
-/** `onMade` gets the date's id. An expense that is linked already, or a correction, has no button. */
+/** `onMade` gets the date's id. An expense that is linked already, or a correction, has no chip. */
 export function DateFromExpense({ expense, onMade }) {
   const { t } = useText();
   const categories = useCategories();
@@ -23,12 +23,5 @@ export function DateFromExpense({ expense, onMade }) {
     onMade?.(made.result);
   }
 
-  return (
-    <Button
-      label={t('dates.fromExpense')}
-      icon="heart-outline"
-      variant="secondary"
-      onPress={make}
-    />
-  );
+  return <Chip label={t('dates.fromExpense')} icon="heart-outline" onPress={make} />;
 }
