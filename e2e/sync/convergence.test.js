@@ -29,7 +29,10 @@ const SEED = Number(process.env.SYNC_SEED ?? 20270106);
 const files = readdirSync(new URL('steps', import.meta.url));
 const features = await Promise.all(files.map((file) => import(`./steps/${file}`)));
 
-const recordsOn = (phone) => Object.keys(KINDS).map((kind) => phone.list(kind));
+const recordsOn = (phone) =>
+  Object.entries(KINDS).map(([kind, { isSkipped }]) =>
+    phone.list(kind).filter((record) => !isSkipped?.(record)),
+  );
 const sentBy = ({ calls }) => calls.flatMap(({ data }) => data?.changes ?? []);
 const isRestore = ({ name }) => name === 'restore';
 
