@@ -12,9 +12,12 @@
  * - `undoable({undo})`: a later step may undo this
  */
 import assert from 'node:assert/strict';
+import crypto from 'node:crypto';
 import { readdirSync } from 'node:fs';
-import { test } from 'node:test';
+import { syncBuiltinESMExports } from 'node:module';
+import { mock, test } from 'node:test';
 import { sumYen } from '@couple-wallet/core/money';
+import { derivedId } from '@couple-wallet/core/records/ids';
 import { KINDS } from '@couple-wallet/core/records/kinds';
 import { RULES } from '@couple-wallet/core/records/rules';
 import fc from 'fast-check';
@@ -141,11 +144,20 @@ async function takeStep(run, { step, device, choice }, serial) {
   await phone.quiet();
 }
 
+/** Ids that are the same in every run, since steps pick records by the order of their ids. */
+function idsOf(name) {
+  let count = 0;
+  return () => derivedId(name, (count += 1));
+}
+
 /** With `inStep`, every device has seen all that came before each of its changes. */
 async function play(t, engine, script, { inStep } = {}) {
   const server = await startServer({ engine, now: NOW, settings: { rateLimit: false } });
+  const serversIds = mock.method(crypto, 'randomUUID', idsOf('server'));
+  syncBuiltinESMExports();
   const couple = await twoPhones(null, server);
   const phones = [couple.phoneA, await phoneOf(null, server, couple.a), couple.phoneB];
+  for (const [index, phone] of phones.entries()) phone.newId = idsOf(`phone ${index}`);
   const users = [couple.a, couple.a, couple.b];
   const memories = new Map(features.map((feature) => [feature, new Map()]));
   const run = { t, server, couple, phones, memories };
@@ -187,6 +199,8 @@ async function play(t, engine, script, { inStep } = {}) {
   } finally {
     for (const phone of phones) await phone.kill();
     await server.close();
+    serversIds.mock.restore();
+    syncBuiltinESMExports();
   }
 }
 

@@ -59,7 +59,11 @@ export const steps = {
     if (phone.get('events', id)) undoable(await phone.change('delete', { kind: 'events', id }));
   },
   async dismissKept({ phone, choice }) {
-    const kept = pick(phone.list('keptChanges'), choice);
+    // Their ids follow the clock.
+    const kept = pick(
+      phone.list('keptChanges').sort((a, b) => a.revision - b.revision),
+      choice,
+    );
     if (kept) await phone.store.remove('keptChanges', kept.id);
   },
   setClock: ({ phone, choice }) => (phone.clockError = pick(CLOCK_ERRORS, choice) * HOUR_MS),

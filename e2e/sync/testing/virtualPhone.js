@@ -47,8 +47,8 @@ export class VirtualPhone {
   #inFlight = new Set();
 
   /** With `polling`, the phone runs its own loop; without, it reads only on `sync()`. */
-  constructor({ server, now, disk = memoryDisk(), polling = false }) {
-    Object.assign(this, { server, now, disk, polling });
+  constructor({ server, now, disk = memoryDisk(), polling = false, newId = randomUUID }) {
+    Object.assign(this, { server, now, disk, polling, newId });
   }
 
   get state() {
@@ -80,7 +80,7 @@ export class VirtualPhone {
       storage: this.disk,
       openCache: (scope) => openKeyValueCache(this.disk, scope),
       request: this.#request,
-      newId: randomUUID,
+      newId: () => this.newId(),
       now: () => this.now() + this.clockError,
       uptime: () => performance.now(),
       whenIdle: () => new Promise((resolve) => setTimeout(resolve)),
