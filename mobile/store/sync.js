@@ -40,8 +40,7 @@ function stamped(changes, clock) {
  */
 export function createSync({ workspace, services, link, onTrouble, onRefusal, onCoupleLost }) {
   const { call, clock } = link;
-  const { queue } = workspace;
-  const undoSteps = new Map();
+  const { queue, undoSteps } = workspace;
   const trouble = { reading: null, writing: null };
   // Changes wait for a good read, which is what reveals a restored server or a changed couple.
   let caughtUp = false;
@@ -63,7 +62,7 @@ export function createSync({ workspace, services, link, onTrouble, onRefusal, on
     return call({ method: 'POST', url: '/changes', data, ...patience });
   }
 
-  // A change may have done more, or less, on the server than on this phone's older copy.
+  // For an Undo that was queued before its change was answered.
   function withServersSteps(change) {
     const steps = change.name === 'revert' && undoSteps.get(change.args.of);
     return steps ? { ...change, args: { ...change.args, steps } } : change;

@@ -25,6 +25,8 @@ export class Workspace {
   download = null;
   /** Resolves once everything on disk is in the replica. */
   loaded;
+  /** By key, the steps that undo what recent changes did on the server, which may be more or less. */
+  undoSteps = new Map();
   isLoaded = false;
   closed = false;
 

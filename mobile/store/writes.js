@@ -33,8 +33,7 @@ export function createWrites({ workspace, newId, clock, onQueued }) {
     const terms = rules.termsOf(workspace, now);
     const { result, records } = rules.runOnDraft(draft, terms, { ...intent, at: backdatedTo });
     const entries = records.draft.entries();
-    const asSeen = ({ kind, id, before }) =>
-      opened?.id === id ? opened : (records.baselineOf(kind, id) ?? before);
+    const asSeen = ({ id, before }) => (opened?.id === id ? opened : before);
     const stored = entries.flatMap(({ kind, id }) => {
       const record = replica.confirmed(kind, id);
       return record ? { record, month: monthOfRecord(kind, record) } : [];
@@ -106,10 +105,15 @@ export function createWrites({ workspace, newId, clock, onQueued }) {
       const wroteNothing = records.draft.entries().length === 0 && records.kept.length === 0;
       if (wroteNothing && !options?.always) return { changes: [], result, undo: NOTHING_TO_UNDO };
       const kind = rules.kindOfChange(rules.RULES, intent);
-      const args = { kind, of: change.key, steps: rules.stepsToUndo(records) };
+      const steps = rules.stepsToUndo(records);
+      const args = () => ({
+        kind,
+        of: change.key,
+        steps: workspace.undoSteps.get(change.key) ?? steps,
+      });
       let undone;
       // A second tap on Undo gets the first one's answer.
-      const undo = () => (undone ??= changeOrThrow('revert', args, { always: true }));
+      const undo = () => (undone ??= changeOrThrow('revert', args(), { always: true }));
       return { changes: [{ ...change, undoable: true }], result, undo };
     };
   }
