@@ -4,21 +4,17 @@
  */
 import { derivedId } from './ids.js';
 import { authorOf, stampKey, withGroups } from './merge.js';
-import { contentOf, isErased, isLive, viewOf } from './record.js';
+import { contentOf, isErased, isLive, isShown, textsOf, typedFieldsOf, viewOf } from './record.js';
 
 const fingerprint = (text) => derivedId('text', text).slice(-12);
 
-const isShown = (definition, record) => isLive(record) && !definition.isSkipped?.(record);
-
-/** A text field's text, or those of a list's items. */
-const textsOf = (value) => [value ?? []].flat().flatMap((each) => each.text ?? (each || []));
-
 /** The fingerprints of a record's texts. */
-export function textsIn(definition, record) {
-  if (!isShown(definition, record)) return [];
-  const { texts = [], textLists = [] } = definition;
-  return [...texts, ...textLists].flatMap((field) => textsOf(record[field])).map(fingerprint);
-}
+export const textsIn = (definition, record) =>
+  isShown(definition, record)
+    ? typedFieldsOf(definition)
+        .flatMap((field) => textsOf(record[field]))
+        .map(fingerprint)
+    : [];
 
 /** What is left of a deleted record, as one member may read it. */
 function remainsOf(definition, after, userId) {
@@ -47,13 +43,13 @@ export function keptTexts(definition, record, fields, after) {
  * @param write `{before, after, fields, userId, seen}`
  */
 export function lostTexts(definition, { before, after, fields, userId, seen }) {
-  const { texts = [], textLists = [] } = definition;
+  const { texts = [] } = definition;
   const stays = isShown(definition, after);
   // Lists merge item by item, so an item is lost only together with its record.
   const lostFrom = (holder) =>
     (stays
       ? texts.filter((field) => after[field] !== holder[field])
-      : [...texts, ...textLists]
+      : typedFieldsOf(definition)
     ).filter((field) => textsOf(holder[field]).some((text) => !seen.includes(fingerprint(text))));
   // A record that a rule can take away was made by one, so only later writes to it were typed.
   const isRules = after.deletedByRule || (isLive(after) && !stays);

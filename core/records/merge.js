@@ -3,7 +3,16 @@
  * `record.stamps` holds the stamp of each field or group written since creation; '*' covers the rest.
  */
 import { sameValue } from '../values.js';
-import { contentOf, erased, isErased, isLive } from './record.js';
+import {
+  contentOf,
+  erased,
+  hasTextsOf,
+  isErased,
+  isLive,
+  isShown,
+  textsOf,
+  typedFieldsOf,
+} from './record.js';
 
 /** The name under which a field is stamped: its group's, or its own. */
 export function stampKey({ groups }, field) {
@@ -40,18 +49,21 @@ const MOST_REPLACED_STAMPS = 20;
 export const replacedStampsOf = (record, more) =>
   [...new Set([...(record.replacedStamps ?? []), ...more])].sort().slice(-MOST_REPLACED_STAMPS);
 
-const textStampsOf = (definition, record, fields = definition.texts ?? []) =>
-  fields.filter((field) => record[field]).map((field) => stampOf(definition, record, field));
+const textStampsOf = (definition, record, fields = typedFieldsOf(definition)) =>
+  fields
+    .filter((field) => textsOf(record[field]).length > 0)
+    .map((field) => stampOf(definition, record, field));
 
 /** The text fields of one copy of a record that the other copy has neither got nor replaced. */
 export function textsUnknownTo(definition, other, copy) {
   const known = other?.replacedStamps;
-  if (!known || !isLive(copy)) return [];
-  return (definition.texts ?? []).filter((field) => {
+  if (!known || !isShown(definition, copy)) return [];
+  return typedFieldsOf(definition).filter((field) => {
     const stamp = stampOf(definition, copy, field);
     const isTooOldToTell = known.length === MOST_REPLACED_STAMPS && stamp < known[0];
-    const isSame = other[field] === copy[field] || stampOf(definition, other, field) === stamp;
-    return copy[field] && !isSame && !known.includes(stamp) && !isTooOldToTell;
+    const isSame =
+      hasTextsOf(other[field], copy[field]) || stampOf(definition, other, field) === stamp;
+    return !isSame && !known.includes(stamp) && !isTooOldToTell;
   });
 }
 
@@ -63,16 +75,14 @@ function blank({ owner, defaults }, { id }, { userId, coupleId }) {
 const lastWriter = ({ owner }, { updatedAt, by }) =>
   owner === 'couple' && by ? { updatedAt, updatedBy: by } : { updatedAt };
 
-const hasNewText = (items, before) =>
-  items.some(({ text }) => !before.some((item) => item.text === text));
-
 function mergeFields(definition, record, write) {
   const { fields, updatedAt, by } = write;
+  const typedFields = typedFieldsOf(definition);
   const merged = { ...record, stamps: { ...record.stamps } };
   for (const [field, value] of Object.entries(fields)) {
     const combine = definition.combine?.[field] ?? ((winner) => winner);
     const loses = updatedAt < stampOf(definition, record, field);
-    const isText = definition.texts?.includes(field);
+    const isText = typedFields.includes(field);
     // Also where the words stay the same, since their old stamp is how a stale copy is recognised.
     if (isText && updatedAt !== record.stamps['*']) {
       const replaced = loses ? [updatedAt] : textStampsOf(definition, record, [field]);
@@ -84,10 +94,7 @@ function mergeFields(definition, record, write) {
     }
     merged[field] = combine(value, record[field]);
     if (updatedAt !== record.stamps['*']) merged.stamps[stampKey(definition, field)] = updatedAt;
-    const isTyped = isText
-      ? value !== record[field]
-      : definition.textLists?.includes(field) && hasNewText(value, record[field]);
-    if (isTyped && by && by !== authorOf(record, field)) {
+    if (isText && !hasTextsOf(record[field], value) && by && by !== authorOf(record, field)) {
       merged.authors = { ...merged.authors, [field]: by };
     }
   }

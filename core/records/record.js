@@ -27,6 +27,21 @@ export const contentOf = (record) =>
 /** Whether a record exists and is not a tombstone. */
 export const isLive = (record) => Boolean(record) && !record.deletedAt;
 
+/** Whether a record is live, and not marked by its kind as standing for a deletion. */
+export const isShown = (definition, record) => isLive(record) && !definition.isSkipped?.(record);
+
+/** The fields that hold typed text, or a list of items that do. */
+export const typedFieldsOf = ({ texts = [], textLists = [] }) => [...texts, ...textLists];
+
+/** The texts in the value of such a field. */
+export const textsOf = (value) => [value ?? []].flat().flatMap((each) => each.text ?? (each || []));
+
+/** Whether one such value has every text of another. */
+export function hasTextsOf(value, other) {
+  const texts = textsOf(value);
+  return textsOf(other).every((text) => texts.includes(text));
+}
+
 /** Whether a tombstone has lost its content, so that only a whole record can bring it back. */
 export const isErased = (record) => Boolean(record.deletedAt) && !record.stamps;
 

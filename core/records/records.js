@@ -3,7 +3,7 @@ import { Problem, notFound } from '../problem.js';
 import { sameValue } from '../values.js';
 import { dayIn } from '../zones.js';
 import { Draft } from './draft.js';
-import { lostTexts } from './lostText.js';
+import { lostTexts, textsIn } from './lostText.js';
 import { applyWrite, revived, withTextsReplaced } from './merge.js';
 import { contentOf, isErased, isLive } from './record.js';
 import { checkFields } from './schemas.js';
@@ -16,6 +16,7 @@ export class Records {
   kept = [];
   #terms;
   #instant;
+  #seen;
   #stamped = new Set();
   #baselines = new Map();
 
@@ -32,6 +33,7 @@ export class Records {
     Object.assign(this, { kinds, user, partner, couple, timezone, now, onServer });
     this.draft = new Draft(kinds, source);
     this.#terms = terms;
+    this.#seen = terms.seen && [...terms.seen];
     this.#instant = new Date(now).toISOString();
     this.at = terms.at < this.#instant ? terms.at : this.#instant;
     /** Whether the change was made in the couple that the user is in now. */
@@ -92,7 +94,8 @@ export class Records {
     const write = this.#write(id, 'save', { ...checked, ...derived }, at, before);
     const record = applyWrite(definition, before, write, this.originOf(kind, this.#terms.author));
     const isBackdated = write.updatedAt < this.at;
-    if (!isBackdated) this.#keepLostTexts(kind, before, record, checked);
+    this.#keepLostTexts(kind, before, record, isBackdated ? {} : checked);
+    this.#noteTexts(kind, before, record);
     const stored = this.store(kind, before, record, checked, { stamped: !isBackdated });
     if (asItWas) this.#baselines.set(`${kind}/${id}`, stored);
     return stored;
@@ -213,13 +216,18 @@ export class Records {
   }
 
   #keepLostTexts(kind, before, after, fields) {
-    const { seen } = this.#terms;
-    // Text that this same change wrote a moment ago was not typed by anyone else.
-    const earlier = this.wasStamped(kind, after.id) ? undefined : before;
-    const write = { before: earlier, after, fields, userId: this.user.id, seen };
-    for (const lost of seen ? lostTexts(this.kinds[kind], write) : []) {
+    if (!this.#seen) return;
+    const write = { before, after, fields, userId: this.user.id, seen: this.#seen };
+    for (const lost of lostTexts(this.kinds[kind], write)) {
       this.kept.push({ ...lost, reason: 'overwritten', kind, recordId: after.id });
     }
+  }
+
+  /** Text that this change has itself written or copied is not lost if it then replaces it. */
+  #noteTexts(kind, before, after) {
+    if (!this.#seen) return;
+    const earlier = textsIn(this.kinds[kind], before);
+    this.#seen.push(...textsIn(this.kinds[kind], after).filter((text) => !earlier.includes(text)));
   }
 
   #isPartners({ userId }) {

@@ -11,7 +11,7 @@ import {
   textsUnknownTo,
   writesToRestore,
 } from './merge.js';
-import { contentOf, isBlank, isLive, viewOf } from './record.js';
+import { contentOf, hasTextsOf, isBlank, isLive, isShown, viewOf } from './record.js';
 import { checkFields, parse, schemasOf } from './schemas.js';
 
 function restoreTombstone(records, kind, held, before) {
@@ -104,7 +104,7 @@ export function restoreRecord(records, kind, held) {
     [held, before],
   ]) {
     const lost = textsUnknownTo(definition, other, copy).filter(
-      (field) => !isLive(after) || after[field] !== copy[field],
+      (field) => !isShown(definition, after) || !hasTextsOf(after[field], copy[field]),
     );
     replaced.push(...lost.map((field) => stampOf(definition, copy, field)));
     for (const kept of keptTexts(definition, copy, lost, after)) {

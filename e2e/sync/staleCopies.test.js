@@ -1,5 +1,6 @@
 /** Signing in compares a kept cache with the server. A copy that is only old must change nothing. */
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { runUpkeep } from '../../backend/app/upkeep.js';
 import { startServer } from '../../backend/testing/startServer.js';
@@ -96,6 +97,25 @@ test('a note whose import was undone and erased needs no look on a stale device'
   await runUpkeep(server.context);
   await endSession(server, phoneB, b);
   assert.deepEqual([amountsOn(phoneB), phoneB.list('keptChanges')], [[], []]);
+});
+
+test('an item that a restore lost is kept when the list has been ticked since', async (t) => {
+  const { server, a, b, phoneA, phoneB } = await startCouple(t);
+  const item = (text) => ({ id: randomUUID(), text, done: false });
+  const checklist = [item('Tickets')];
+  const { id } = await phoneA.save('events', null, { title: 'Zoo', startDay: TODAY, checklist });
+  await settle(phoneA, phoneB);
+  const restore = await backUp(t, server);
+  await phoneA.change('editDate', { id, fields: { checklist: [...checklist, item('Sun cream')] } });
+  await phoneA.sync();
+  await restore();
+  await signInAgain(phoneB, b);
+  server.clock.advance(60_000);
+  await phoneB.change('tickItem', { id, itemId: checklist[0].id, done: true });
+  await phoneB.sync();
+  await signInAgain(phoneA, a);
+  assert.match(JSON.stringify(phoneA.list('keptChanges')), /Sun cream/);
+  assert.deepEqual(phoneB.list('keptChanges'), []);
 });
 
 test('the tombstones of a format 1 cache reach a restored server', async (t) => {
