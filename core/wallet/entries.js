@@ -1,6 +1,5 @@
 /** Deposits, expenses and repayments as one list. */
 import { createdAtOf } from '../records/merge.js';
-import { cached } from '../values.js';
 
 /** The kinds of record that the wallet lists. */
 export const ENTRY_KINDS = ['deposits', 'expenses', 'repayments'];
@@ -8,7 +7,15 @@ export const ENTRY_KINDS = ['deposits', 'expenses', 'repayments'];
 /** The member that an entry is about: its payer, or a repayment's payee. */
 export const payerOf = (entry) => entry.payerId ?? entry.payeeId;
 
-const orderOf = ({ entry }) => `${createdAtOf(entry)}${entry.id}`;
+/** The latest day from which there are at least `count` entries; '' if there are fewer in all. */
+function dayThatReaches(entries, count) {
+  const counts = new Map();
+  for (const kind of ENTRY_KINDS) {
+    for (const { on } of entries[kind] ?? []) counts.set(on, (counts.get(on) ?? 0) + 1);
+  }
+  let left = count;
+  return [...counts.keys()].sort().findLast((day) => (left -= counts.get(day)) <= 0) ?? '';
+}
 
 /**
  * `{kind, entry}` for each record: the latest day first, and within a day the latest added.
@@ -16,16 +23,10 @@ const orderOf = ({ entry }) => `${createdAtOf(entry)}${entry.id}`;
  * @param atLeast stops at the end of the day that brings the list to this length
  */
 export function listEntries(entries, atLeast = Infinity) {
-  const days = new Map();
-  for (const kind of ENTRY_KINDS) {
-    for (const entry of entries[kind] ?? []) cached(days, entry.on, () => []).push({ kind, entry });
-  }
-  const list = [];
-  for (const day of [...days.keys()].sort().reverse()) {
-    if (list.length >= atLeast) break;
-    for (const row of days.get(day).sort((a, b) => (orderOf(a) < orderOf(b) ? 1 : -1))) {
-      list.push(row);
-    }
-  }
-  return list;
+  const first = atLeast === Infinity ? '' : dayThatReaches(entries, atLeast);
+  return ENTRY_KINDS.flatMap((kind) =>
+    (entries[kind] ?? [])
+      .filter(({ on }) => on >= first)
+      .map((entry) => ({ kind, entry, order: `${entry.on}${createdAtOf(entry)}${entry.id}` })),
+  ).sort((a, b) => (a.order < b.order ? 1 : -1));
 }

@@ -13,10 +13,16 @@ const fold = (text) => cached(foldedTexts, text, () => foldForSearch(text), MOST
 
 function wordTest(word, labelOf) {
   const amount = parseYen(word);
-  const answers = new Map();
-  const isIn = (text) =>
-    answers.get(text) ?? cached(answers, text, () => fold(text).includes(word));
-  return (entry, kind) => entry.amount === amount || isIn(entry.note) || isIn(labelOf(kind, entry));
+  const [byNote, byCategory] = [new Map(), new Map()];
+  const remember = (answers, key, text) => answers.set(key, fold(text).includes(word)).get(key);
+  const inNote = ({ note }) => byNote.get(note) ?? remember(byNote, note, note);
+  function inLabel(entry, kind) {
+    // Nearly every entry is an expense, whose label is its category's.
+    const key = kind === 'expenses' && entry.categoryId;
+    if (!key) return fold(labelOf(kind, entry)).includes(word);
+    return byCategory.get(key) ?? remember(byCategory, key, labelOf(kind, entry));
+  }
+  return (entry, kind) => entry.amount === amount || inNote(entry) || inLabel(entry, kind);
 }
 
 /**
