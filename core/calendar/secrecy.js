@@ -11,7 +11,7 @@ import { isIdea, ownDayOf, timesOf } from './when.js';
 const REVEALED = { hiddenBy: null, hiddenWithTrip: false, revealAt: null };
 
 /** The refusal of what only a surprise's planner may do. */
-export const plannersOnly = (field) =>
+const plannersOnly = (field) =>
   new Problem('surprise_hidden', 'A surprise can only be moved or deleted until it is revealed', {
     field,
     status: 403,

@@ -112,7 +112,7 @@ export const slotsFrom = (series, day) =>
     : (series.slots ?? null);
 
 /** The key of a series' occurrence on a day. Keys put the slots of all its parts in order. */
-export const keyOn = (series, day) =>
+const keyOn = (series, day) =>
   hasMoved(series) ? dayNumbered(series.slots, series.slots.offset + numberOn(series, day)) : day;
 
 /** The day on which a key falls in a series, or the nearest such day if it is not one of its keys. */
