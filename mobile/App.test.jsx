@@ -75,8 +75,8 @@ test('Home has the whole balance and this month’s totals, and leads to the tab
     expenses: [entry(4_500, today), entry(26_000, '2020-01-15')],
   });
   expect(await screen.findByTestId('balance')).toHaveTextContent('-¥500');
-  expect(screen.getByText('¥30,000')).toBeOnTheScreen();
-  expect(screen.getByText('¥4,500')).toBeOnTheScreen();
+  expect(screen.getByText('Paid in this month').parent).toHaveTextContent(/¥30,000$/);
+  expect(screen.getByText('Spent this month').parent).toHaveTextContent(/¥4,500$/);
   expect(screen.queryByRole('button', { name: 'Log today' })).toBeNull();
   expect(screen.getAllByRole('tab')).toHaveLength(5);
 
