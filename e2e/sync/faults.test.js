@@ -115,6 +115,21 @@ test('of a memo reworded offline only the last wording is kept, and none if it w
   assert.deepEqual(memos.sort(), ['First', 'Undeleted']);
 });
 
+test('a series’ memo that lost is kept, though one occurrence was reworded since', async (t) => {
+  const { phoneA, phoneB, a } = await twoPhones(t, server);
+  await a.post('/events', { title: 'Gym', startDay: TODAY, repeat: 'FREQ=WEEKLY' });
+  const [first, second] = (await a.get(`/events?from=${TODAY}&to=${addDays(TODAY, 7)}`)).items;
+  await a.patch(`/events/${second.id}`, { place: 'Annex' });
+  await settle(phoneA, phoneB);
+  goOffline(phoneA);
+  await phoneA.change('editDate', { id: first.id, scope: 'all', fields: { memo: 'Hers' } });
+  await phoneA.change('editDate', { id: second.id, fields: { memo: '' } });
+  server.clock.advance(MINUTE_MS);
+  await phoneB.change('editDate', { id: first.id, scope: 'all', fields: { memo: 'His' } });
+  await settle(phoneB, phoneA);
+  assert.ok(keptOn(phoneA).some(([, { memo }]) => memo === 'Hers'));
+});
+
 test('a note that loses to a delete is kept, with the entry to make again', async (t) => {
   const { phoneA, phoneB, expense } = await twoPhones(t, server);
   const { id } = await phoneA.save('expenses', null, expense());

@@ -115,8 +115,10 @@ test('signing out offline wipes the data at once, and ends the session on reconn
   const keysLeft = () => [...phoneA.disk.texts.keys()].filter((key) => key !== 'device');
   const session = server.client(phoneA.store.connection().token);
   phoneA.network = 'offline';
-  await phoneA.save('expenses', null, expense());
+  const { id } = await phoneA.save('expenses', null, expense());
+  const undo = await phoneA.store.remove('expenses', id);
   await phoneA.store.signOut();
+  await assert.rejects(undo(), { code: 'unauthorized' });
   assert.deepEqual(keysLeft(), ['formerSessions']);
   await phoneA.restart();
   await settle(phoneA);

@@ -31,24 +31,18 @@ export function fitsQueue(changes) {
   return changes.every(fits) && firstWithin(own, OWN_LIMITS).length === own.length;
 }
 
-/** The items that are not among the others. */
-export function without(items, others) {
-  const known = new Set(others);
-  return items.filter((item) => !known.has(item));
-}
-
 const fingerprintIn = (text) => text.split('/')[0];
 
 /** Lists as `seen` what a change typed and a later one took back, so that it is not kept as lost. */
 function withSecondThoughts(changes) {
-  const [erased, typedAgain] = [new Set(), new Set()];
-  const isTakenBack = (text) => erased.has(text) && !typedAgain.has(fingerprintIn(text));
+  const [erased, standing] = [new Set(), new Set()];
   const marked = [...changes].reverse().map((change) => {
-    const takenBack = (change.typed ?? []).filter(isTakenBack);
-    for (const text of without(change.typed ?? [], takenBack)) typedAgain.add(fingerprintIn(text));
+    const typed = change.typed ?? [];
+    // One text can be in several records, and stands as long as it is left in any.
+    for (const text of typed) if (!erased.has(text)) standing.add(fingerprintIn(text));
     for (const text of change.erased ?? []) erased.add(text);
-    if (takenBack.length === 0) return change;
-    return { ...change, seen: [...change.seen, ...takenBack.map(fingerprintIn)] };
+    const takenBack = typed.map(fingerprintIn).filter((each) => !standing.has(each));
+    return takenBack.length > 0 ? { ...change, seen: [...change.seen, ...takenBack] } : change;
   });
   return marked.reverse();
 }

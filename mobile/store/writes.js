@@ -4,11 +4,16 @@ import { FORMAT } from '@couple-wallet/core/records/format';
 import { KINDS } from '@couple-wallet/core/records/kinds';
 import { changedFields } from '@couple-wallet/core/records/merge';
 import { contentOf, isLive } from '@couple-wallet/core/records/record';
-import { fitsQueue, without } from './batches.js';
+import { fitsQueue } from './batches.js';
 import { monthOfRecord } from './chunks.js';
 
 const latestOf = (texts) => texts.reduce((a, b) => (b > a ? b : a), '');
 const NOTHING_TO_UNDO = async () => {};
+
+function without(items, others) {
+  const known = new Set(others);
+  return items.filter((item) => !known.has(item));
+}
 
 /**
  * @param clock from serverClock.js
@@ -68,6 +73,8 @@ export function createWrites({ workspace, newId, clock, onQueued }) {
 
   async function enqueue(changes, draft, confirmedVersion) {
     if (changes.length === 0) return;
+    // Such as a late Undo, which would lie unseen on a disk that may just have been wiped.
+    if (workspace.closed) throw new Problem('unauthorized', 'Sign in again');
     if (!fitsQueue([...workspace.queue.changes(), ...changes])) {
       throw new Problem('queue_full', 'Too many changes are waiting to be sent');
     }
