@@ -14,7 +14,7 @@ import { LOG_DEFAULTS } from './defaults.js';
 export const HISTORY_SWITCH = 'historySharedWith';
 
 /** The values that have an audience, with the fields that describe them and their switch. */
-export const LOG_VALUES = {
+const LOG_VALUES = {
   periodFlag: { describedBy: ['excludeCycle', 'longCycleKept'] },
   flow: {},
   ovulationTest: {},

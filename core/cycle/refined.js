@@ -18,7 +18,7 @@ export const firstPositiveTest = (cycle, logs) =>
   logsInCycle(logs, cycle).filter(isPositiveTest).sort(byDay)[0]?.day;
 
 /** The days from `dayIn(cycle)` to the next start, in the latest cycles where that is plausible. */
-export function latestGaps(cycles, dayIn) {
+function latestGaps(cycles, dayIn) {
   const gaps = [];
   for (const cycle of [...cycles].reverse()) {
     const day = cycle.nextStart && cycle.ignored !== 'paused' && dayIn(cycle);
@@ -52,7 +52,7 @@ function estimateAfter(current, earlier, dayIn, usualGap) {
  * start is `days` after the day `from`.
  * @param logs must hold the positive tests of these cycles
  */
-export function estimateFromTest(cycles, logs) {
+function estimateFromTest(cycles, logs) {
   const testIn = (cycle) => firstPositiveTest(cycle, logs);
   const estimate = estimateAfter(cycles.at(-1), cycles, testIn, USUAL_DAYS_AFTER_TEST);
   return estimate && { ...estimate, source: 'test' };
@@ -62,7 +62,7 @@ export function estimateFromTest(cycles, logs) {
  * The same from the day before the current cycle's temperature rise, with its `shift`.
  * @param logs must cover the current cycle and those that are averaged
  */
-export function estimateFromTemperature(cycles, logs) {
+function estimateFromTemperature(cycles, logs) {
   function lastLowDay(cycle) {
     const shift = shiftIn(cycle, logs);
     return shift && addDays(shift.riseDay, -1);

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { seededChance } from '../../backend/demo/chance.js';
 import { sampleLogs } from '../../backend/demo/sampleLogs.js';
-import { checkBothSchemes, storedText } from '../testing/steps.js';
+import { checkBothSchemes, storedText, type } from '../testing/steps.js';
 import { startWorld } from '../testing/world.js';
 import { coupleWith, openHealth, starts } from './testing/tracker.js';
 
@@ -121,6 +121,22 @@ test('she is asked once what she shares, and he learns of the start and what hel
   await partner.openTab('Health');
   await partner.sees('A warm drink');
   await partner.sees('Period start · Medium flow · Painkiller');
+});
+
+test('her first temperature, logged offline on day 2, is charted and leaves the period going', async (t) => {
+  const { a, b } = await coupleWith(world, starts('2027-03-16'));
+  const tracker = await openHealth(world, t, { user: a, installed: true });
+  await tracker.sees('Period, day 2');
+  await tracker.goOffline();
+  await tracker.press('Log today');
+  await type(tracker, 'Basal temperature', '3652');
+  await tracker.press('Save');
+  await tracker.page.getByTestId('temperature-chart').waitFor();
+  await tracker.goOnline();
+
+  const partner = await openHealth(world, t, { user: b });
+  await partner.sees('36.52 °C');
+  await partner.sees('Period, day 2');
 });
 
 const aYearOfLogs = () =>

@@ -1,7 +1,7 @@
 /** Reminders that depend on what the server lets each partner see, in a browser. */
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { press, upcomingReminders } from '../testing/steps.js';
+import { choose, press, upcomingReminders } from '../testing/steps.js';
 import { startWorld } from '../testing/world.js';
 
 let world;
@@ -27,6 +27,17 @@ test('he hears of her start and of a surprise’s time, and not of her own plans
   const listed = (await upcomingReminders(phone)).join('\n');
   assert.match(listed, /Fri, Mar 19 · 7:00 PM Coming up: A surprise/);
   assert.doesNotMatch(listed, /Dentist|Hakone|Gora/);
+});
+
+test('she gets a notice of her own only once she turns it on', async (t) => {
+  const { a } = await world.linkCouple();
+  await a.post('/logs', { day: '2027-02-26', periodFlag: 'start' });
+  const phone = await world.openPhone(t, { user: a });
+  assert.doesNotMatch((await upcomingReminders(phone)).join(), /period/);
+  await choose(phone, 'My period notice', 'switch');
+  await press(phone, 'Upcoming reminders');
+  await phone.sees('Your period may start soon');
+  await phone.sees(/Tue, Mar 23 · 9:00\sAM/);
 });
 
 test('a tracker with no partner is prompted on the Link screen, and can log from there', async (t) => {

@@ -47,8 +47,18 @@ export function useHealthView(mode = 'own') {
   const startHidden =
     !editable && !periodLogs.some((log) => log.day === lastStart && log.periodFlag === 'start');
   return {
-    ...{ mode, owner, editable, today, tracking, sharing, signs },
-    ...{ prediction, periodLogs, cycles, startHidden, visible },
+    mode,
+    owner,
+    editable,
+    today,
+    tracking,
+    sharing,
+    signs,
+    prediction,
+    periodLogs,
+    cycles,
+    startHidden,
+    visible,
   };
 }
 

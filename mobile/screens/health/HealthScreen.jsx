@@ -21,6 +21,7 @@ import { ComingSigns } from './ComingSigns';
 import { CycleCalendar } from './CycleCalendar';
 import { ForgottenPeriod } from './ForgottenPeriod';
 import { HealthMenu } from './HealthMenu';
+import { NoEstimate } from './NoEstimate';
 import { PeriodButton } from './PeriodButton';
 import { SharingQuestion } from './SharingQuestion';
 import { StatusCard } from './StatusCard';
@@ -36,7 +37,7 @@ function Records({ mode }) {
   const status = prediction && cycleStatus(prediction, today, recentLogs);
   return (
     <>
-      <StatusCard view={view} status={status} />
+      {status ? <StatusCard view={view} status={status} /> : <NoEstimate view={view} />}
       {editable && (
         <Stack row wrap gap="sm">
           <Button

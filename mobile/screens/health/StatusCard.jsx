@@ -1,10 +1,7 @@
-/** The top of the Health tab: where today stands, the estimates, or why there are none. */
+/** The top of the Health tab: where today stands, and the estimates. */
 import { lengthsBeyondRule } from '@couple-wallet/core/cycle/cycles';
-import { openPause } from '@couple-wallet/core/cycle/pauses';
 import { useWindowDimensions } from 'react-native';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { Stack } from '@/components/Stack';
 import { Tappable } from '@/components/Tappable';
@@ -12,7 +9,6 @@ import { Text } from '@/components/Text';
 import { makeStyles, useTheme } from '@/components/theme';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { useRefinedEstimate } from '@/hooks/health/refined';
-import { changeTracking } from '@/hooks/health/tracking';
 import { openSheet } from '@/hooks/sheets';
 import { useText } from '@/locales';
 import { CycleRing } from './CycleRing';
@@ -55,7 +51,8 @@ function leadOf(words, view, status, longCycles) {
   return [headline(words, daysLeft), line];
 }
 
-function Estimates({ view, status }) {
+/** `status` is from `cycleStatus`. */
+export function StatusCard({ view, status }) {
   const styles = useStyles();
   const words = useText();
   const { t, formatDayRange } = words;
@@ -118,78 +115,10 @@ function Estimates({ view, status }) {
   );
 }
 
-function NoEstimate({ view: { editable, owner, tracking, cycles, today } }) {
-  const words = useText();
-  const { t } = words;
-  const styles = useStyles();
-  const name = owner.displayName;
-  const pause = openPause(tracking.pauses);
-  if (pause) {
-    return (
-      <Card tint="purple" style={styles.empty}>
-        <EmptyState
-          icon="pause"
-          tint="purple"
-          title={t('health.pause.paused')}
-          text={editable && t('health.pause.since', { day: words.nameDay(pause.from, today) })}
-          action={
-            editable && {
-              label: t('health.pause.resume'),
-              onPress: () => openSheet('cyclePause'),
-              style: styles.onTint,
-            }
-          }
-        />
-      </Card>
-    );
-  }
-  const resumed = editable && cycles?.length > 0;
-  const isNew = editable && cycles?.length === 0 && !tracking.askedForPastStarts;
-  const ownHint = isNew ? t('health.starts.question') : resumed && t('health.pause.waiting');
-  return (
-    <Card tint="pink" style={styles.empty}>
-      <EmptyState
-        icon="flower"
-        tint="pink"
-        title={t('health.noStart')}
-        text={editable ? ownHint : t('health.partner.noStart', { name })}
-      />
-      {isNew && (
-        <Stack gap="xs" style={styles.choices}>
-          <Button small label={t('health.starts.add')} onPress={() => openSheet('pastStarts')} />
-          <Stack row wrap gap="sm" style={styles.centred}>
-            <Button
-              small
-              variant="text"
-              label={t('health.starts.import')}
-              onPress={() => openSheet('healthImport')}
-            />
-            <Button
-              small
-              variant="text"
-              label={t('common.skip')}
-              onPress={() => changeTracking({ askedForPastStarts: true })}
-            />
-          </Stack>
-        </Stack>
-      )}
-    </Card>
-  );
-}
-
-/** `status` is from `cycleStatus`, or null without a prediction. */
-export function StatusCard({ view, status }) {
-  return status ? <Estimates view={view} status={status} /> : <NoEstimate view={view} />;
-}
-
 const useStyles = makeStyles((colors) => ({
   card: { gap: SPACE.md, padding: SPACE.md, paddingBottom: SPACE.sm },
   lead: { flexGrow: 1, flexShrink: 1, padding: SPACE.xs },
   panel: { padding: SPACE.md, borderRadius: RADIUS.row, backgroundColor: colors.background },
-  empty: { padding: 0, gap: 0 },
-  choices: { margin: SPACE.lg, marginTop: -SPACE.sm, marginBottom: SPACE.sm },
-  centred: { justifyContent: 'center' },
-  onTint: { marginTop: SPACE.sm, backgroundColor: colors.background },
   grow: { flex: 1 },
   method: { minHeight: SIZE.target, paddingHorizontal: SPACE.xs, gap: 2 },
 }));

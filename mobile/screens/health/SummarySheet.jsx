@@ -4,6 +4,7 @@ import { Card } from '@/components/Card';
 import { Sheet } from '@/components/Sheet';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { SPACE } from '@/constants/layout';
 import { CYCLES_PRINTED, useDoctorSummary } from '@/hooks/health/summary';
 import { useText } from '@/locales';
 import { joined } from '@/locales/formats';
@@ -68,7 +69,7 @@ export default function SummarySheet() {
       <Text variant="small" tone="muted">
         {t('cycles.summary.text', { cycles: CYCLES_PRINTED })}
       </Text>
-      <Card style={{ gap: 16 }}>
+      <Card style={{ gap: SPACE.lg }}>
         <Section title={heading} lines={[byline]} />
         {above.map(section)}
         <Cycles {...table} />
@@ -78,7 +79,7 @@ export default function SummarySheet() {
         <Section title={t('health.fields.temperature')}>
           <ChartKey days={charts.flatMap(({ days }) => days)} />
           {charts.map(({ title, days }) => (
-            <Stack key={days[0].day} gap="xs">
+            <Stack key={days[0].day} gap="xs" style={{ marginTop: SPACE.sm }}>
               <Text variant="label">{title}</Text>
               <ChartFrame days={days} />
             </Stack>
