@@ -77,8 +77,9 @@ onEachEngine('every route', (server) => {
     assertLearnsNothing(former));
 
   test("gives the partner the couple's records, and nothing private", async () => {
-    const personal = ({ logs, tracking, preferences, devices }) => [
+    const personal = ({ logs, signs, tracking, preferences, devices }) => [
       logs,
+      signs,
       tracking,
       preferences,
       devices,
@@ -89,8 +90,10 @@ onEachEngine('every route', (server) => {
       assert.doesNotMatch(JSON.stringify(body), new RegExp(`secret|${owner.email}`), call.route);
       assert.ok(status < 500 && status !== 401, call.route);
       if (!call.id) continue;
-      const reading = ['preferences', 'signs'].includes(call.kind) ? 404 : 200;
-      const ofOwner = call.method === 'GET' ? reading : 403;
+      const reading = call.kind === 'preferences' ? 404 : 200;
+      const ofKnown = call.method === 'GET' ? reading : 403;
+      // The partner has no copy of her own signs, so to him they do not exist.
+      const ofOwner = call.kind === 'signs' ? 404 : ofKnown;
       assert.equal(status, KINDS[call.kind].owner === 'user' ? ofOwner : 200, call.route);
     }
     assert.deepEqual(personal(await ownersData()), before);
