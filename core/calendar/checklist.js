@@ -4,6 +4,9 @@
  * counts fewer `flips` than the stored one has missed a tick, and does not undo it.
  */
 import { derivedId } from '../records/ids.js';
+import { EVENT_LIMITS } from './defaults.js';
+
+const idForRewording = ({ id, text }) => derivedId('item', id, text);
 
 const byId = (items) => new Map(items.map((item) => [item.id, item]));
 
@@ -40,6 +43,21 @@ export function mergeChecklists(later, earlier) {
   });
 }
 
+/**
+ * Two lists that grew apart across a restore, as one. Neither says what it has removed, so every
+ * item stays, in both its wordings. If they do not fit in one list, `list` stands.
+ */
+export function uniteChecklists(list, other) {
+  const texts = new Set(list.map(({ text }) => text));
+  const present = byId(list);
+  const missing = other
+    .filter(({ text }) => !texts.has(text))
+    .map((item) => (present.has(item.id) ? { ...item, id: idForRewording(item) } : item));
+  const counted = list.map((item) => ({ flips: 0, ...item }));
+  const united = withItemIds([...mergeChecklists(counted, other), ...missing]);
+  return united.length <= EVENT_LIMITS.checklist ? united : list;
+}
+
 /** The list with one item ticked or unticked. */
 export const withTick = (checklist, itemId, done) =>
   checklist.map((item) =>
@@ -64,7 +82,7 @@ export function withItemEdits(checklist, before, after, { keepBoth }) {
   after.forEach(({ id, text }, at) => {
     const isLost = present.has(id) ? !items.some((item) => item.text === text) : true;
     if (was.get(id)?.text === text || !isLost || (was.has(id) && !keepBoth)) return;
-    const added = { id: present.has(id) ? derivedId('item', id, text) : id, text };
+    const added = { id: present.has(id) ? idForRewording({ id, text }) : id, text };
     // It goes before the next of its neighbours that is still there, or else at the end.
     const later = new Set(after.slice(at + 1).map((item) => item.id));
     const position = items.findIndex((item) => later.has(item.id));

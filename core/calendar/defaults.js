@@ -50,6 +50,8 @@ export const EVENT_DEFAULTS = {
   slots: null,
   // When a series' day, pattern and clock were each last chosen, since they merge one by one.
   changedAt: null,
+  // What a series' times were before their last change; series/sentTimes.js explains why.
+  formerTimes: null,
   // The deleted trip that it was part of, and is part of again if that returns.
   unlinkedFrom: null,
   hiddenBy: null,

@@ -2,7 +2,7 @@
 import { LAST_DAY } from '../days.js';
 import { dayInId } from '../records/ids.js';
 import { checkWhen } from './checkWhen.js';
-import { mergeChecklists, withItemIds } from './checklist.js';
+import { mergeChecklists, uniteChecklists, withItemIds } from './checklist.js';
 import { EVENT_DEFAULTS, EVENT_GROUPS, EVENT_LIMITS } from './defaults.js';
 import { writeEvent } from './plainWrites.js';
 import { isRule } from './rule.js';
@@ -15,6 +15,29 @@ import { viewFor } from './surprises.js';
 const MOST_COUNTED = 1_000_000;
 
 const endOf = ({ endDay, endsAt, startsAt }) => (endDay ?? endsAt ?? startsAt)?.slice(0, 10);
+
+function derivedFields({ z, day, id, instant, rule, text, wholeNumber, zone }) {
+  const era = wholeNumber(0, MOST_COUNTED);
+  const repeat = text(500).check(rule(isRule, 'bad_value', 'must be a repeat rule'));
+  const offset = wholeNumber(-MOST_COUNTED, MOST_COUNTED);
+  const slots = z.nullable(
+    z.union([z.object({ era, startDay: day, repeat, offset }), z.object({ era })]),
+  );
+  const times = z.union([
+    z.object({ startDay: day, endDay: z.nullable(day) }),
+    z.object({ startsAt: instant, endsAt: z.nullable(instant), timezone: zone }),
+  ]);
+  return {
+    slotId: z.nullable(id.check(rule(dayInId, 'bad_value', 'must end with a day'))),
+    slots,
+    changedAt: z.nullable(z.partial(z.object({ day: instant, pattern: instant, clock: instant }))),
+    formerTimes: z.nullable(z.object({ until: instant, changedBy: id, times, repeat, slots })),
+    unlinkedFrom: z.nullable(id),
+    hiddenBy: z.nullable(id),
+    hiddenWithTrip: z.boolean(),
+    revealAt: z.nullable(z.iso.datetime()),
+  };
+}
 
 const events = {
   owner: 'couple',
@@ -58,31 +81,14 @@ const events = {
     skipped: z.boolean(),
     sourceUid: z.nullable(text(255)),
   }),
-  derivedFields: ({ z, day, id, instant, rule, text, wholeNumber }) => ({
-    slotId: z.nullable(id.check(rule(dayInId, 'bad_value', 'must end with a day'))),
-    slots: z.nullable(
-      z.union([
-        z.object({
-          era: wholeNumber(0, MOST_COUNTED),
-          startDay: day,
-          repeat: text(500).check(rule(isRule, 'bad_value', 'must be a repeat rule')),
-          offset: wholeNumber(-MOST_COUNTED, MOST_COUNTED),
-        }),
-        z.object({ era: wholeNumber(0, MOST_COUNTED) }),
-      ]),
-    ),
-    changedAt: z.nullable(z.partial(z.object({ day: instant, pattern: instant, clock: instant }))),
-    unlinkedFrom: z.nullable(id),
-    hiddenBy: z.nullable(id),
-    hiddenWithTrip: z.boolean(),
-    revealAt: z.nullable(z.iso.datetime()),
-  }),
+  derivedFields,
   check(fields, context) {
     const checklist = fields.checklist && withItemIds(fields.checklist, context.current?.checklist);
     return checkWhen({ ...fields, ...(checklist && { checklist }) }, context);
   },
   groups: EVENT_GROUPS,
   combine: { checklist: mergeChecklists },
+  unite: { checklist: uniteChecklists },
   texts: ['title', 'place', 'memo', 'memory'],
   textLists: ['checklist'],
   isSkipped: (event) => event.skipped,

@@ -73,7 +73,7 @@ export function occurrenceOn(series, day) {
     ...(day !== ownDayOf(series) && withoutMemories(series)),
     ...timesOn(series, day),
     ...{ id, slotId: id, seriesId: familyOf(series), occurrenceDay: day },
-    ...{ repeat: null, slots: null, changedAt: null, sourceUid: null },
+    ...{ repeat: null, slots: null, changedAt: null, formerTimes: null, sourceUid: null },
   };
 }
 

@@ -11,6 +11,7 @@ import { refuseIfUnseen, withoutMask } from './secrecy.js';
 import { inSlot, updateOccurrences } from './series/occurrenceRecords.js';
 import { freshSlots } from './series/parts.js';
 import { keepStep, yearsCorrected } from './series/reshape.js';
+import { timesMeant } from './series/sentTimes.js';
 import { changedTimes, patternOf, samePattern } from './series/timing.js';
 import { familyKeyIn, familyKeyOf, fixedSlotsOf, namesSlotOf, slotIdOf } from './slots.js';
 import {
@@ -78,7 +79,7 @@ function saveEvent(records, id, input, opened) {
   const stored = [records.find('events', id)].find((record) => record && !isErased(record));
   refuseIfUnseen(records, stored);
   // With no fields, it undoes a delete.
-  const isUndo = Object.keys(input).length === 0 && stored;
+  const isUndo = Object.keys(input).length === 0 && stored?.deletedAt;
   const date = stored?.repeat || isUndo ? undefined : findDate(records, id);
   if (date?.slotId && records.at === COPIED_AT) return recordOf(records, date).id;
   if (date && input.repeat && seriesOf(partsAround(records, date), date)) {
@@ -108,8 +109,11 @@ function saveEvent(records, id, input, opened) {
 function writeStretch(records, { action, id, fields }, scope) {
   refuseIfUnseen(records, records.find('events', id));
   const date = findDate(records, id);
-  if (action === 'save')
-    return editDate(records, { id: date ? recordOf(records, date).id : id, scope, fields }).id;
+  if (action === 'save') {
+    if (!date) return editDate(records, { id, scope, fields }).id;
+    const meant = { ...fields, ...timesMeant(records, date, fields) };
+    return editDate(records, { id: recordOf(records, date).id, scope, fields: meant }).id;
+  }
   // Ending a series that the partner has ended earlier is no error.
   const wasInSeries = partsUnder(records, familyKeyIn(id)).some((part) => namesSlotOf(part, id));
   if (!date && !wasInSeries && !records.find('events', id)) throw notFound();

@@ -57,6 +57,74 @@ onEachEngine('series', (server) => {
     assert.equal(await days(), '');
   });
 
+  /** Sends two writes that were both made offline, in each order of making and of arrival. */
+  async function offlineInEveryOrder(writesOf, check) {
+    const hoursAgo = (hours) => new Date(server.clock.now() - hours * 3_600_000).toISOString();
+    for (const [firstIsLater, arrival] of [false, true].flatMap((later) => [
+      [later, [0, 1]],
+      [later, [1, 0]],
+    ])) {
+      const series = await saturdays({ updatedAt: hoursAgo(9) });
+      const stamps = (firstIsLater ? [1, 2] : [2, 1]).map(hoursAgo);
+      for (const at of arrival) {
+        const [user, path, fields] = writesOf(series)[at];
+        await user.patch(path, { ...fields, updatedAt: stamps[at] });
+      }
+      check(await series.list(), firstIsLater);
+    }
+  }
+
+  test('a new day and a new time, both sent late, both hold', async () => {
+    const late = (day) => `2027-${day}T12:00:00.000Z`;
+    await offlineInEveryOrder(
+      ({ a, b, path }) => [
+        [a, `${path('10-16')}?scope=following`, { startsAt: evening('10-15') }],
+        [b, `${path('10-23')}?scope=all`, { startsAt: late('10-23') }],
+      ],
+      (dates) =>
+        assert.deepEqual(
+          dates.map(({ startsAt }) => startsAt),
+          ['10-02', '10-09', '10-15', '10-22', '10-29', '11-05'].map(late),
+        ),
+    );
+  });
+
+  test('the later of two places wins, also on the occurrence that the earlier was sent to', async () => {
+    await offlineInEveryOrder(
+      ({ a, b, path }) => [
+        [a, `${path('10-02')}?scope=all`, { place: 'A' }],
+        [b, `${path('10-16')}?scope=following`, { place: 'B' }],
+      ],
+      (dates, firstIsLater) =>
+        assert.equal(dates.map(({ place }) => place).join(''), firstIsLater ? 'AAAAAA' : 'AABBBB'),
+    );
+  });
+
+  test('a move that was seen can be taken back, and a start alone keeps the length', async () => {
+    const { a, b, path, list } = await saturdays({ endsAt: '2027-10-02T12:00:00Z' });
+    await a.patch(`${path('10-09')}?scope=all`, { startsAt: evening('10-08') });
+    await b.patch(`${path('10-09')}?scope=all`, { startsAt: evening('10-09') });
+    const [{ startsAt, endsAt }] = await list();
+    assert.deepEqual([startsAt, endsAt], [evening('10-02'), '2027-10-02T12:00:00.000Z']);
+
+    const yearly = { title: 'Us', startDay: '2024-03-10', repeat: 'FREQ=YEARLY' };
+    const { id } = await a.post('/events', yearly);
+    await a.patch(`/events/${id}?scope=all`, { startDay: '2024-03-12' });
+    const { items } = await b.get('/events?from=2027-03-01&to=2027-03-31');
+    assert.deepEqual(
+      items.map(({ startDay, endDay }) => [startDay, endDay]),
+      [['2027-03-12', '2027-03-12']],
+    );
+  });
+
+  test('a write with no fields undoes the delete of one occurrence', async () => {
+    const { a, id, path, spend } = await saturdays();
+    await spend(occurrenceId(id, '2027-10-09'));
+    await a.delete(path('10-09'));
+    await a.patch(path('10-09'), {});
+    assert.equal((await a.get(path('10-09'))).total, 800);
+  });
+
   test('a wrong scope, or wrong fields for one, are refused by name', async () => {
     const { a, path } = await saturdays();
     await refused(a.delete(`${path('10-09')}?scope=some`), 400, 'bad_value', 'scope');

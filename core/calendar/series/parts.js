@@ -88,7 +88,8 @@ export function partFromKey(records, part, key) {
     repeat: ruleOf(patternOf(part), until, times),
   };
   const id = derivedId('following', part.id, slotIdOn(part, day));
-  const derived = { slots: slotsFrom(part, day), changedAt: part.changedAt };
+  const { changedAt, formerTimes } = part;
+  const derived = { slots: slotsFrom(part, day), changedAt, formerTimes };
   const later = copyPart(records, part, id, changes, derived);
   endPart(records, part, addDays(day, -1));
   return later;

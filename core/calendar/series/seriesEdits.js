@@ -17,6 +17,7 @@ import { hasBegun, isIdea, ownDayOf, timesOn } from '../when.js';
 import { inSlot, isMereCopy, updateOccurrences } from './occurrenceRecords.js';
 import { cutPart, endPart, freshSlots, partFromKey, removePart, setFirstAside } from './parts.js';
 import { landingDay, reshape } from './reshape.js';
+import { formerTimesOf } from './sentTimes.js';
 import { patternOf } from './timing.js';
 
 const ASPECTS = ['day', 'pattern', 'clock'];
@@ -88,7 +89,11 @@ function retimePart(records, part, timing, anchor, slots) {
     ...part.changedAt,
     ...Object.fromEntries(aspects.map((a) => [a, records.at])),
   };
-  saveOnTop(records, part, when, { slots: restarted ? slots : movedSlots, changedAt });
+  saveOnTop(records, part, when, {
+    slots: restarted ? slots : movedSlots,
+    changedAt,
+    formerTimes: formerTimesOf(records, part),
+  });
   return { restarted, aspects };
 }
 
@@ -113,8 +118,10 @@ function updateAnchor(records, recordId, anchor, { details, checklist, timing })
   const day = (timing.day || timing.pattern) && placeAnchor(records, record, anchor, timing);
   if (!record) return;
   const isRetimed = (day || timing.clock) && !isIdea(record);
+  // A later edit of the series may have beaten this one, and then beats it here too.
+  const series = findSlot(partsFor(records, anchor), anchor.slotId)?.series ?? details;
   const wanted = {
-    ...details,
+    ...Object.fromEntries(Object.keys(details).map((field) => [field, series[field]])),
     ...(checklist && {
       checklist: withItemEdits(record.checklist, ...checklist, { keepBoth: false }),
     }),
