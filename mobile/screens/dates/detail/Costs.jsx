@@ -88,6 +88,19 @@ export function Costs({ date, view }) {
     openSheet('entry', { kind: 'expenses', draft });
   }
 
+  const rowOf = (kind) => (entry) => {
+    const part = dates.find(({ id }) => id !== date.id && id === entry.dateEventId);
+    return (
+      <EntryRow key={entry.id} kind={kind} entry={entry}>
+        {part && (
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {part.title}
+          </Text>
+        )}
+      </EntryRow>
+    );
+  };
+
   const button = { variant: 'secondary', small: true, style: styles.button };
   return (
     <Stack>
@@ -106,7 +119,7 @@ export function Costs({ date, view }) {
           </>
         )}
         {Boolean(date.budget) && <Budget total={net} budget={date.budget} />}
-        {expenses.length > 0 && (
+        {expenses.length > 1 && (
           <Stack row wrap gap="xl" style={styles.breakdowns}>
             <Breakdown
               title={t('dates.byCategory')}
@@ -132,12 +145,8 @@ export function Costs({ date, view }) {
           onPress={() => openSheet('dateLinks', { id: date.id })}
         />
       </Stack>
-      {expenses.map((expense) => (
-        <EntryRow key={expense.id} kind="expenses" entry={expense} />
-      ))}
-      {refunds.map((refund) => (
-        <EntryRow key={refund.id} kind="deposits" entry={refund} />
-      ))}
+      {expenses.map(rowOf('expenses'))}
+      {refunds.map(rowOf('deposits'))}
     </Stack>
   );
 }
