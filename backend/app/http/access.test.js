@@ -90,10 +90,13 @@ onEachEngine('every route', (server) => {
       assert.doesNotMatch(JSON.stringify(body), new RegExp(`secret|${owner.email}`), call.route);
       assert.ok(status < 500 && status !== 401, call.route);
       if (!call.id) continue;
+      if (call.kind === 'signs') {
+        // Her signs do not exist for him, so he can delete only the one that his POST made.
+        assert.ok(status === 404 || body.userId === partner.id, call.route);
+        continue;
+      }
       const reading = call.kind === 'preferences' ? 404 : 200;
-      const ofKnown = call.method === 'GET' ? reading : 403;
-      // The partner has no copy of her own signs, so to him they do not exist.
-      const ofOwner = call.kind === 'signs' ? 404 : ofKnown;
+      const ofOwner = call.method === 'GET' ? reading : 403;
       assert.equal(status, KINDS[call.kind].owner === 'user' ? ofOwner : 200, call.route);
     }
     assert.deepEqual(personal(await ownersData()), before);
