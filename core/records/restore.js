@@ -89,6 +89,24 @@ function restoreContent(records, kind, held) {
 }
 
 /**
+ * Where the later list never knew the earlier one, the kind's `unite` keeps the items of both.
+ * Returns the stamps of the lists that were taken in, so that no stale copy adds them again.
+ */
+function uniteLists(records, kind, before, held) {
+  const definition = records.kinds[kind];
+  if (!before || viewOf(definition, before, records.user.id) !== before) return [];
+  return Object.entries(definition.unite ?? {}).flatMap(([field, unite]) => {
+    const after = records.get(kind, held.id);
+    const heldWon = stampOf(definition, held, field) > stampOf(definition, before, field);
+    const [winner, loser] = heldWon ? [held, before] : [before, held];
+    if (!after || !textsUnknownTo(definition, winner, loser).includes(field)) return [];
+    const list = heldWon ? before[field] : checkedContent(records, definition, held)[field];
+    records.follow(kind, held.id, { [field]: unite(after[field], list) });
+    return stampOf(definition, loser, field);
+  });
+}
+
+/**
  * Merges a held record or tombstone into the stored one, with its own stamps. A text that loses to
  * a copy which never knew of it is kept for its writer.
  */
@@ -96,9 +114,10 @@ export function restoreRecord(records, kind, held) {
   const definition = records.kinds[kind];
   const before = records.toWrite(kind, held.id);
   restoreContent(records, kind, held);
+  const united = uniteLists(records, kind, before, held);
   const after = records.find(kind, held.id);
   if (!after || (before && viewOf(definition, before, records.user.id) !== before)) return;
-  const replaced = [...(held.replacedStamps ?? [])];
+  const replaced = [...(held.replacedStamps ?? []), ...united];
   for (const [copy, other] of [
     [before, held],
     [held, before],

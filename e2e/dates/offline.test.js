@@ -1,5 +1,6 @@
 /** Dates through the app's real store and server, with no browser: the queue, and a restore. */
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { occurrencesBetween } from '@couple-wallet/core/calendar/occurrences';
 import { seenOf } from '@couple-wallet/core/calendar/series/timing';
@@ -118,4 +119,40 @@ test('a series that moved after the backup comes back with its skip and its cost
     [0, 8, 22, 29].map((days) => addDays(TODAY, days)),
   );
   assert.equal(dates[2].id, dateEventId);
+});
+
+test('checklists that grew apart across a restore keep every item, wording and tick', async (t) => {
+  for (const lostEditIsLater of [false, true]) {
+    const { server, a, b, phoneA, phoneB } = await start(t);
+    const item = (text) => ({ id: randomUUID(), text, done: false });
+    const [hat, map, pen] = ['Hat', 'Map', 'Pen'].map(item);
+    const { id } = await phoneA.save('events', null, { title: 'Zoo', checklist: [hat, map, pen] });
+    await settle(phoneA, phoneB);
+    const restore = await backUp(t, server);
+    phoneB.network = 'offline';
+    const list = (phone, ...checklist) => phone.change('editDate', { id, fields: { checklist } });
+    const edits = [
+      async () => {
+        await phoneA.change('tickItem', { id, itemId: pen.id, done: true });
+        await list(phoneA, { ...hat, text: 'Cap' }, map, pen, item('Tea'));
+        await phoneA.sync();
+      },
+      () => list(phoneB, { ...hat, text: 'Beret' }, map, pen, item('Rug')),
+    ];
+    for (const edit of lostEditIsLater ? edits.reverse() : edits) {
+      server.clock.advance(60_000);
+      await edit();
+    }
+    await restore();
+    await signInAgain(phoneB, b);
+    await signInAgain(phoneA, a);
+    await settle(phoneA, phoneB);
+    for (const phone of [phoneA, phoneB]) {
+      const items = phone
+        .get('events', id)
+        .checklist.map(({ text, done }) => text + (done ? '✓' : ''));
+      assert.equal(items.sort().join(' '), 'Beret Cap Map Pen✓ Rug Tea');
+      assert.deepEqual(phone.list('keptChanges'), []);
+    }
+  }
 });

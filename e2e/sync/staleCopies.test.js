@@ -114,8 +114,8 @@ test('an item that a restore lost is kept when the list has been ticked since', 
   await phoneB.change('tickItem', { id, itemId: checklist[0].id, done: true });
   await phoneB.sync();
   await signInAgain(phoneA, a);
-  assert.match(JSON.stringify(phoneA.list('keptChanges')), /Sun cream/);
-  assert.deepEqual(phoneB.list('keptChanges'), []);
+  assert.match(JSON.stringify(phoneA.get('events', id).checklist), /Sun cream/);
+  assert.deepEqual([phoneA.list('keptChanges'), phoneB.list('keptChanges')], [[], []]);
 });
 
 test('the tombstones of a format 1 cache reach a restored server', async (t) => {
