@@ -16,6 +16,7 @@ const FORMS = {
   expenses: { sheet: 'entry', name: byAmount },
   repayments: { sheet: 'repayment', name: byAmount },
   recurring: { sheet: 'recurring', name: byAmount },
+  photos: { name: ({ dateEventId }) => readRecord('events', dateEventId)?.title },
   signs: { name: ({ name }) => name },
   categories: { sheet: 'category', name: ({ name }) => name },
   events: { sheet: 'date', name: ({ title }) => title },

@@ -45,6 +45,7 @@ export const batch = z.object({
     key: text,
     status: z.enum(['applied', 'refused', 'held']),
     problem: z.optional(z.looseObject({ code: text })),
+    undo: z.optional(z.array(z.looseObject({}))),
   }),
   changes: changeList,
 });

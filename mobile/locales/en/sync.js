@@ -26,6 +26,7 @@ export default {
     expenses: 'The expense of {{name}}',
     logs: 'The log for {{name}}',
     recurring: 'The recurring entry of {{name}}',
+    photos: 'A photo of “{{name}}”',
     signs: 'The sign “{{name}}”',
     repayments: 'The repayment of {{name}}',
     other: 'A change',

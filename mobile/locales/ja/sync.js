@@ -26,6 +26,7 @@ export default {
     expenses: '{{name}}の支出',
     logs: '{{name}}の記録',
     recurring: '{{name}}の定期記録',
+    photos: '「{{name}}」の写真',
     signs: '項目「{{name}}」',
     repayments: '{{name}}の精算',
     other: '変更',
