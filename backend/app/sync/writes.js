@@ -5,7 +5,7 @@ import { idToSave } from '@couple-wallet/core/records/changes';
 import { viewOf } from '@couple-wallet/core/records/record';
 import { partnersRecord } from '@couple-wallet/core/records/records';
 import { cached } from '@couple-wallet/core/values';
-import { followWrites, preload, runChange } from './apply.js';
+import { preload, runChange } from './apply.js';
 import { inTransaction } from './inTransaction.js';
 import { refuseIfCoupleChanged } from './members.js';
 import { onceAmong, openReceipts } from './receipts.js';
@@ -151,18 +151,4 @@ export const writeRecords = (context, writer, writes) =>
       records.push(await readBack(transaction, member, kind, ids[index]));
     }
     return records;
-  });
-
-/**
- * Runs `work(tx, member, store, transaction)` under the couple's lock. What it gives to
- * `store(writes)`, a batch at a time, is saved all or none, and only one batch is in memory.
- */
-export const writeInBatches = (context, writer, work) =>
-  inTransaction(context, writer, (transaction, member) => {
-    async function store(writes) {
-      await writeAll(transaction, member, writer, writes);
-      await followWrites(transaction, member);
-      await transaction.unload();
-    }
-    return work(transaction.tx, member, store, transaction);
   });
