@@ -20,6 +20,7 @@ test('a surprise trip with a plan reaches the partner only when it is revealed',
   await planner.checkAccess();
   await planner.leave('Add date', 'Save');
   await planner.press(/^Hakone/);
+  await planner.sees(/It is revealed after Sat, May 15\.$/);
   await planner.press(/^Add to the plan/);
   await planner.type('Title', 'Ropeway');
   await planner.type('Memo', 'Book at https://example.com/rope or 0460-85-1234');
@@ -115,4 +116,22 @@ test('a form that was open meanwhile keeps the partner’s items, and ending a r
   await phone.daySays('2027-05-01', 'Run');
   await phone.press('Undo');
   await phone.daySays('2027-05-22', 'Run');
+});
+
+test('one tap makes an expense a date with that cost, and Undo takes both back', async (t) => {
+  const { a, b, categories } = await world.linkCouple();
+  const dinner = { amount: 8400, on: '2027-05-05', categoryId: categories.food, note: 'Sushi' };
+  await b.post('/expenses', dinner);
+  const phone = await openDates(world, t, { user: a, tab: 'Wallet' });
+  await phone.press(/^Sushi/);
+  await phone.leave('Edit expense', 'Make this a date');
+  await phone.openTab('Dates');
+  await phone.openDate('2027-05-05', 'Sushi');
+  await phone.page.getByTestId('date-total').getByText('¥8,400').waitFor();
+  await phone.leave('Sushi', 'Close');
+  await phone.press('Undo');
+  await phone.daySays('2027-05-05', 'Children.s Day');
+  await phone.openTab('Wallet');
+  await phone.press(/^Sushi/);
+  await phone.sees('Make this a date');
 });

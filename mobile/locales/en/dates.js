@@ -149,6 +149,7 @@ export default {
     hint: '{{name}} sees only “A surprise” and its time, until you reveal it or it is over.',
     hidden: 'Hidden from {{name}}',
     hiddenUntil: '{{name}} sees only “A surprise” and its time. It is revealed on {{when}}.',
+    hiddenThrough: '{{name}} sees only “A surprise” and its time. It is revealed after {{when}}.',
     hiddenIdea: '{{name}} sees only “A surprise” until you reveal it.',
     withTrip: '{{name}} can’t see this, as it is part of a surprise trip.',
     leftOver: '{{name}} can’t see this, as it was part of a surprise trip.',
@@ -158,6 +159,8 @@ export default {
     revealed: 'Revealed to {{name}}',
     theirs: '{{name}} has planned something',
     theirsHint: 'It stays secret until it is revealed. You can still move or delete it.',
+    expensesShow:
+      '{{name}} will see the expenses that you link, and their notes. The date itself stays hidden.',
     expenseShows: '{{name}} will see this expense and its note. The date itself stays hidden.',
   },
 

@@ -81,7 +81,7 @@ export default withDate(function LinksSheet({ date, view, close }) {
             onToggle={() => toggle(item.id)}
           />
         )}
-        ListHeaderComponent={<SurpriseLinkNotice dateEventId={date.id} />}
+        ListHeaderComponent={<SurpriseLinkNotice dateEventId={date.id} several />}
         ListEmptyComponent={<EmptyState icon="receipt" text={t('dates.nothingToLink')} />}
         ListFooterComponent={
           <Button label={t('dates.lookFurther')} variant="text" onPress={candidates.lookFurther} />

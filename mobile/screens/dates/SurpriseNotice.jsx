@@ -1,4 +1,5 @@
 /** What each partner is told of a surprise, and the way to reveal it. */
+import { addDays } from '@couple-wallet/core/days';
 import { wallClock } from '@couple-wallet/core/zones';
 import { Notice } from '@/components/Notice';
 import { useAccount } from '@/hooks/account';
@@ -16,14 +17,19 @@ export function useSurpriseWords() {
   return (key, values) => t(`dates.surprise.${key}`, { name, ...values });
 }
 
-function whatIsHidden(date) {
-  if (date.hiddenWithTrip) return date.tripId ? 'withTrip' : 'leftOver';
-  return date.revealAt ? 'hiddenUntil' : 'hiddenIdea';
+/** `[key, values]` for the words on what the partner sees, and until when. */
+function whatIsHidden(date, { today, zone }, { nameDay, formatTime }) {
+  if (date.hiddenWithTrip) return [date.tripId ? 'withTrip' : 'leftOver'];
+  if (!date.revealAt) return ['hiddenIdea'];
+  const { day, time } = wallClock(date.revealAt, zone);
+  if (time === '00:00')
+    return ['hiddenThrough', { when: nameDay(addDays(day, -1), today, 'weekday') }];
+  return ['hiddenUntil', { when: `${nameDay(day, today, 'weekday')} ${formatTime(time)}` }];
 }
 
 /** For a date's page. It draws nothing for a date that both can see. */
 export function SurpriseNotice({ date, view }) {
-  const { nameDay, formatTime } = useText();
+  const text = useText();
   const say = useSurpriseWords();
   const isMine = useIsMySecret(date);
   if (date.withheld) {
@@ -37,23 +43,25 @@ export function SurpriseNotice({ date, view }) {
     if (tellIfRefused(await editOne(date, { surprise: false }))) showToast(say('revealed'));
   }
 
-  const state = whatIsHidden(date);
-  const end = date.revealAt && wallClock(date.revealAt, view.zone);
-  const when = end && `${nameDay(end.day, view.today, 'weekday')} ${formatTime(end.time)}`;
+  const [state, values] = whatIsHidden(date, view, text);
   return (
     <Notice
       tint="yellow"
       icon="eye-off"
       title={say('hidden')}
-      text={say(state, { when })}
+      text={say(state, values)}
       actions={state === 'withTrip' ? [] : [{ label: say('reveal'), onPress: reveal }]}
     />
   );
 }
 
 /** For wherever an expense is linked to a date: the wallet is open to both, even for a surprise. */
-export function SurpriseLinkNotice({ dateEventId }) {
+export function SurpriseLinkNotice({ dateEventId, several }) {
   const say = useSurpriseWords();
   const isSecret = useIsMySecret(useDate(dateEventId));
-  return isSecret && <Notice tone="warning" icon="eye" text={say('expenseShows')} />;
+  return (
+    isSecret && (
+      <Notice tone="warning" icon="eye" text={say(several ? 'expensesShow' : 'expenseShows')} />
+    )
+  );
 }
