@@ -61,6 +61,22 @@ function Breakdown({ title, expenses, field, nameOf }) {
   );
 }
 
+/** On a trip's page, an entry names the part that it is for. */
+function Entries({ kind, entries, parts }) {
+  return entries.map((entry) => {
+    const part = parts.find(({ id }) => id === entry.dateEventId);
+    return (
+      <EntryRow key={entry.id} kind={kind} entry={entry}>
+        {part && (
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {part.title}
+          </Text>
+        )}
+      </EntryRow>
+    );
+  });
+}
+
 /** An expense is paid today, unless the date is already over. */
 function likelyDay(date, { today, zone }) {
   return !isIdea(date) && spanOf(date, zone).last < today ? spanOf(date, zone).first : today;
@@ -72,6 +88,7 @@ export function Costs({ date, view }) {
   const categories = useCategories();
   const payerName = useMemberName();
   const dates = withParts(view.events, date);
+  const parts = dates.slice(1);
   const linkedBy = (read) => (calendar) =>
     dates.flatMap((each) => read(calendar, each)).sort(newestFirst);
   const expenses = useFromCalendar(linkedBy(costsOf));
@@ -88,19 +105,6 @@ export function Costs({ date, view }) {
     openSheet('entry', { kind: 'expenses', draft });
   }
 
-  const rowOf = (kind) => (entry) => {
-    const part = dates.find(({ id }) => id !== date.id && id === entry.dateEventId);
-    return (
-      <EntryRow key={entry.id} kind={kind} entry={entry}>
-        {part && (
-          <Text variant="caption" tone="muted" numberOfLines={1}>
-            {part.title}
-          </Text>
-        )}
-      </EntryRow>
-    );
-  };
-
   const button = { variant: 'secondary', small: true, style: styles.button };
   return (
     <Stack>
@@ -108,7 +112,7 @@ export function Costs({ date, view }) {
       <Card>
         <Stack row wrap testID="date-total">
           <Text style={styles.grow}>
-            {t(dates.length > 1 ? 'dates.trip.total' : 'dates.total')}
+            {t(parts.length > 0 ? 'dates.trip.total' : 'dates.total')}
           </Text>
           <Text variant="title">{formatYen(total)}</Text>
         </Stack>
@@ -145,8 +149,8 @@ export function Costs({ date, view }) {
           onPress={() => openSheet('dateLinks', { id: date.id })}
         />
       </Stack>
-      {expenses.map(rowOf('expenses'))}
-      {refunds.map(rowOf('deposits'))}
+      <Entries kind="expenses" entries={expenses} parts={parts} />
+      <Entries kind="deposits" entries={refunds} parts={parts} />
     </Stack>
   );
 }
