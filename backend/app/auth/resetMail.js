@@ -1,6 +1,5 @@
 /** Mails a reset code through the operator's own SMTP server. */
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { createTransport } from 'nodemailer';
 import { isLoopback } from '../http/addresses.js';
 import { loggable } from '../http/errors.js';
 import { issueResetCode } from './writes.js';
@@ -34,7 +33,6 @@ export function createResetMail(app, context) {
   const { username, hostname } = new URL(smtpUrl);
   // Left to itself, the library sends the password and the code in clear if it is offered no TLS.
   const requireTLS = !isLoopback(hostname);
-  const transport = createTransport({ url: smtpUrl, requireTLS, ...TIMEOUTS });
   const login = decodeURIComponent(username);
   const from = mailFrom ?? (login.includes('@') ? login : `no-reply@${hostname}`);
   const sending = new Set();
@@ -42,13 +40,14 @@ export function createResetMail(app, context) {
   async function send(address) {
     await nextTurn();
     const code = await issueResetCode(context, address, CODE_LIFE_MS);
-    if (code) await transport.sendMail({ from, to: { address }, ...message(code) });
+    if (!code) return;
+    // Loaded here, since it takes 14 MB and most servers never send mail.
+    const { createTransport } = await import('nodemailer');
+    const transport = createTransport({ url: smtpUrl, requireTLS, ...TIMEOUTS });
+    await transport.sendMail({ from, to: { address }, ...message(code) });
   }
 
-  app.addHook('onClose', async () => {
-    await Promise.all(sending);
-    transport.close();
-  });
+  app.addHook('onClose', () => Promise.all(sending));
 
   return (email) => {
     const job = send(email)

@@ -2,10 +2,6 @@
 import { PHOTO_LIMITS, PHOTO_SIZES, megabytes } from '@couple-wallet/core/photos/limits';
 import { Problem } from '@couple-wallet/core/problem';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
-
-// No picture is read twice, so a cache would only hold memory.
-sharp.cache(false);
 
 // Pictures share Node's four worker threads with password checks and files, which must not wait.
 const inTurn = pLimit(2);
@@ -28,7 +24,15 @@ function refuseAsUnreadable() {
   throw new Problem('not_a_picture', message);
 }
 
-const encode = (bytes, { side, quality }) =>
+/** sharp takes 30 MB, so a server that gets no photo never loads it. */
+async function loadSharp() {
+  const { default: sharp } = await import('sharp');
+  // No picture is read twice, so a cache would only hold memory.
+  sharp.cache(false);
+  return sharp;
+}
+
+const encode = (sharp, bytes, { side, quality }) =>
   sharp(bytes, { failOn: 'error' })
     .timeout({ seconds: LONGEST_SECONDS })
     .autoOrient()
@@ -42,10 +46,11 @@ export const preparePicture = (bytes = Buffer.alloc(0)) => inTurn(() => prepare(
 
 async function prepare(bytes) {
   if (!KNOWN_START.test(bytes.toString('latin1', 0, 12))) refuseAsUnreadable();
+  const sharp = await loadSharp();
   const { width, height } = await sharp(bytes, { limitInputPixels: false })
     .metadata()
     .catch(refuseAsUnreadable);
   if (width * height > PHOTO_LIMITS.uploadPixels) throw tooLarge();
-  const picture = await encode(bytes, PHOTO_SIZES.picture).catch(refuseAsUnreadable);
-  return { picture, thumbnail: await encode(picture, PHOTO_SIZES.thumbnail) };
+  const picture = await encode(sharp, bytes, PHOTO_SIZES.picture).catch(refuseAsUnreadable);
+  return { picture, thumbnail: await encode(sharp, picture, PHOTO_SIZES.thumbnail) };
 }
