@@ -24,7 +24,7 @@ async function askAndSignOut(unsentPhotos) {
 }
 
 /** A function that signs out, asking first if this device alone holds something. It says if it did. */
-export function useSignOut() {
+export function useConfirmedSignOut() {
   const unsentPhotos = useUnsentPhotos();
   return () => askAndSignOut(unsentPhotos);
 }

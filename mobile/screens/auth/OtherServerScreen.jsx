@@ -5,7 +5,7 @@ import { Stack } from '@/components/Stack';
 import { setServerAddress, useServerAddress, useSessionStatus } from '@/hooks/account';
 import { useForm } from '@/hooks/form';
 import { dropInvite } from '@/hooks/invite';
-import { useSignOut } from '@/hooks/settings/signOut';
+import { useConfirmedSignOut } from '@/hooks/settings/signOut';
 import { useText } from '@/locales';
 import { CodeCard } from './CodeCard';
 import { LinkPicture } from './Pictures';
@@ -16,7 +16,7 @@ export function OtherServerScreen({ server }) {
   const { t } = useText();
   const { address } = useServerAddress();
   const signedIn = useSessionStatus() === 'signedIn';
-  const askAndSignOut = useSignOut();
+  const askAndSignOut = useConfirmedSignOut();
   const form = useForm({
     initial: {},
     async onSubmit() {

@@ -5,7 +5,7 @@ import { ChipGroup } from '@/components/Chip';
 import { Field } from '@/components/Field';
 import { updateProfile } from '@/hooks/account';
 import { useForm } from '@/hooks/form';
-import { useSignOut } from '@/hooks/settings/signOut';
+import { useConfirmedSignOut } from '@/hooks/settings/signOut';
 import { useText } from '@/locales';
 import { ProfilePicture } from '../auth/Pictures';
 import { Poster } from '../auth/Poster';
@@ -15,7 +15,7 @@ import NeedsALook from '../sync/NeedsALook';
 
 export function ProfileScreen() {
   const { t } = useText();
-  const askAndSignOut = useSignOut();
+  const askAndSignOut = useConfirmedSignOut();
   const form = useForm({
     initial: { displayName: '', isTracker: null },
     onSubmit: checkedBy(profileSchema, updateProfile),

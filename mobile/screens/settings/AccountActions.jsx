@@ -4,7 +4,7 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { useTheme } from '@/components/theme';
 import { useAccount } from '@/hooks/account';
-import { useSignOut } from '@/hooks/settings/signOut';
+import { useConfirmedSignOut } from '@/hooks/settings/signOut';
 import { openSheet } from '@/hooks/sheets';
 import { useTask } from '@/hooks/task';
 import { exportAccount } from '@/hooks/transfer/exports';
@@ -22,7 +22,7 @@ export function AccountActions() {
   const { t } = useText();
   const { linked } = useAccount();
   const exporting = useTask(exportAccount);
-  const leaving = useTask(useSignOut());
+  const leaving = useTask(useConfirmedSignOut());
   return (
     <Card>
       <ActionRow
