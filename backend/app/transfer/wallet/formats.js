@@ -1,4 +1,5 @@
 /** The exports that are recognised by their header, and what their columns mean. */
+import { WALLET_CSV_COLUMNS } from '@couple-wallet/core/wallet/csv';
 import { fold, vocabulary, withoutUnit } from '../sheets/words.js';
 
 /** `marks` are columns that only this format has together. Units in brackets make no difference. */
@@ -6,21 +7,7 @@ const FORMATS = [
   {
     source: 'own',
     marks: ['day', 'kind', 'purpose', 'amount'],
-    roles: [
-      ['date', 'day'],
-      ['spent', 'amount'],
-      ...[
-        'kind',
-        'purpose',
-        'category',
-        'note',
-        'payer',
-        'ownPocket',
-        'id',
-        'payerId',
-        'relatedId',
-      ].map((name) => [name, name]),
-    ],
+    roles: WALLET_CSV_COLUMNS.map((name) => [{ day: 'date', amount: 'spent' }[name] ?? name, name]),
   },
   {
     source: 'moneyForward',
