@@ -17,13 +17,8 @@ import {
   refuseStrangers,
 } from './entryRules.js';
 import { shareId } from './payingIn.js';
-import {
-  checkRule,
-  correctLatePostings,
-  postDueEntries,
-  postingDueAt,
-  writeRule,
-} from './recurring.js';
+import { checkRule, postDueEntries, postingDueAt, writeRule } from './recurring.js';
+import { correctLatePostings } from './ruleChanges.js';
 import { writeEntry } from './settling.js';
 import { balanceChangeOf, owedChangeOf, owedTotal, repaidTotal } from './totals.js';
 
@@ -172,19 +167,39 @@ const repayments = {
   },
 };
 
+const ANY_PURPOSE = [...new Set(Object.values(PURPOSES).flat())];
+
 const recurring = {
   owner: 'couple',
-  defaults: { ...FILING_DEFAULTS, purpose: null, lastOn: null, paused: false, postedThrough: null },
+  defaults: {
+    ...FILING_DEFAULTS,
+    purpose: null,
+    lastOn: null,
+    paused: false,
+    postedThrough: null,
+    pastTerms: [],
+  },
   fields: ({ z, day, text, ...builders }) => ({
     ...filingFields({ z, text, ...builders }),
     kind: z.enum(Object.keys(PURPOSES)),
-    purpose: z.nullable(z.enum([...new Set(Object.values(PURPOSES).flat())])),
+    purpose: z.nullable(z.enum(ANY_PURPOSE)),
     firstOn: day,
     repeat: text(500, { required: true }),
     lastOn: z.nullable(day),
     paused: z.boolean(),
   }),
-  derivedFields: ({ z, day }) => ({ postedThrough: z.nullable(day) }),
+  derivedFields: ({ z, day, ...builders }) => ({
+    postedThrough: z.nullable(day),
+    pastTerms: z.array(
+      z.object({
+        ...filingFields({ z, ...builders }),
+        purpose: z.enum(ANY_PURPOSE),
+        paused: z.boolean(),
+        lastOn: z.nullable(day),
+        until: day,
+      }),
+    ),
+  }),
   check: (fields, context) => withWriterAs('payerId', fields, context),
   groups: { schedule: ['firstOn', 'repeat'] },
   texts: ['note'],

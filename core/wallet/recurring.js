@@ -4,33 +4,23 @@
  */
 import { addDays } from '../days.js';
 import { Problem } from '../problem.js';
-import { createdAtOf, stampOf } from '../records/merge.js';
-import { isErased, isLive } from '../records/record.js';
-import { dayIn, instantAt } from '../zones.js';
-import { checkSchedule, nextDayOf, postingId, scheduledDays, unpostedDays } from './schedule.js';
+import { isLive } from '../records/record.js';
+import { instantAt } from '../zones.js';
+import {
+  ENTRY_FIELDS,
+  SCHEDULE_FIELDS,
+  dayOfChange,
+  fieldsOf,
+  withPastTerms,
+} from './ruleChanges.js';
+import { checkSchedule, nextDayOf, postingId, unpostedDays } from './schedule.js';
 
 export const MOST_RULES = 200;
 
 /** How many past days a new rule may post at once: ten years of a weekly entry. */
 export const MOST_PAST_POSTINGS = 530;
 
-const ENTRY_FIELDS = [
-  'amount',
-  'note',
-  'payerId',
-  'purpose',
-  'categoryId',
-  'ownPocket',
-  'dateEventId',
-];
-const SCHEDULE_FIELDS = ['firstOn', 'repeat', 'lastOn', 'paused'];
-
-const fieldsOf = (rule, names) => Object.fromEntries(names.map((field) => [field, rule[field]]));
-
 const startOf = (records, day) => instantAt(day, '00:00', records.timezone);
-
-/** The day on which the change being run was made, which is in the past if it waited offline. */
-const dayOfChange = ({ at, timezone, today }) => [dayIn(at, timezone), today].sort()[0];
 
 /** The instant at which a rule next posts, or null. */
 export function postingDueAt(records, rule) {
@@ -58,7 +48,7 @@ export function writeRule(records, { action, id, fields, opened }) {
   };
   postDue(dayOfChange(records));
   if (action === 'delete') records.remove('recurring', id);
-  else records.save('recurring', id, fields, { opened });
+  else records.save('recurring', id, fields, { opened, derived: withPastTerms(records, id) });
   postDue();
   return id;
 }
@@ -89,41 +79,4 @@ export function checkRule(records, rule, before) {
   if (!before || (isLive(before) && !rescheduled)) return rule;
   const yesterday = addDays(dayOfChange(records), -1);
   return rule.postedThrough > yesterday ? rule : { ...rule, postedThrough: yesterday };
-}
-
-const isUntouched = (entry) => entry.updatedAt === createdAtOf(entry);
-
-/** The day on which each thing that differs from `before` was changed, by its field. */
-function daysOfChanges({ kinds, timezone }, rule, before) {
-  const stamps = [...ENTRY_FIELDS, ...SCHEDULE_FIELDS]
-    .filter((field) => rule[field] !== before[field])
-    .map((field) => [field, stampOf(kinds.recurring, rule, field)]);
-  if (rule.deletedAt) stamps.push(['deletedAt', rule.deletedAt]);
-  return new Map(stamps.map(([field, stamp]) => [field, dayIn(stamp, timezone)]));
-}
-
-/**
- * A change made offline, or lost in a restore, can arrive after the server has posted later days by
- * the old rule. Those entries then follow the change, unless someone has edited them.
- */
-export function correctLatePostings(records, rule, before) {
-  if (!isLive(before) || isErased(rule)) return;
-  const changedOn = daysOfChanges(records, rule, before);
-  const [firstChange = records.today] = [...changedOn.values()].sort();
-  if (firstChange >= records.today) return;
-  const from = addDays(firstChange, 1);
-  const days = scheduledDays(rule, from, records.today);
-  const dayById = new Map(days.map((day) => [postingId(rule, day), day]));
-  for (const entry of records.between(rule.kind, from, records.today)) {
-    if (entry.recurringId !== rule.id || !isUntouched(entry)) continue;
-    const missed = (field) => changedOn.get(field) < entry.on;
-    const isStopped =
-      missed('deletedAt') ||
-      (missed('paused') && rule.paused) ||
-      (missed('lastOn') && entry.on > rule.lastOn);
-    const fields = fieldsOf(rule, ENTRY_FIELDS.filter(missed));
-    if (missed('firstOn') || missed('repeat')) fields.on = dayById.get(entry.id) ?? entry.on;
-    if (isStopped) records.followRemove(rule.kind, entry.id);
-    else records.follow(rule.kind, entry.id, fields);
-  }
 }
