@@ -9,12 +9,16 @@ export const payerOf = (entry) => entry.payerId ?? entry.payeeId;
 
 /** The latest day from which there are at least `count` entries; '' if there are fewer in all. */
 function dayThatReaches(entries, count) {
-  const counts = new Map();
+  let [latest, first] = [[], ''];
   for (const kind of ENTRY_KINDS) {
-    for (const { on } of entries[kind] ?? []) counts.set(on, (counts.get(on) ?? 0) + 1);
+    for (const { on } of entries[kind] ?? []) {
+      // Once there are enough later days, most entries cost only this comparison.
+      if (on <= first || latest.push(on) < 4 * count) continue;
+      latest = latest.sort().slice(-count);
+      [first] = latest;
+    }
   }
-  let left = count;
-  return [...counts.keys()].sort().findLast((day) => (left -= counts.get(day)) <= 0) ?? '';
+  return latest.sort().at(-count) ?? '';
 }
 
 /**

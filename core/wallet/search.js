@@ -37,15 +37,14 @@ export function searchEntries(entries, query, labelOf) {
     .split(/\s+/)
     .filter(Boolean)
     .map((word) => wordTest(word, labelOf));
-  return filterEntries(
-    entries,
-    (entry, kind) =>
-      (!categoryId || entry.categoryId === categoryId) &&
-      (!payerId || payerOf(entry) === payerId) &&
-      (!from || entry.on >= from) &&
-      (!to || entry.on <= to) &&
-      (!Number.isInteger(least) || entry.amount >= least) &&
-      (!Number.isInteger(most) || entry.amount <= most) &&
-      wordTests.every((test) => test(entry, kind)),
-  );
+  const tests = [
+    categoryId && ((entry) => entry.categoryId === categoryId),
+    payerId && ((entry) => payerOf(entry) === payerId),
+    from && (({ on }) => on >= from),
+    to && (({ on }) => on <= to),
+    Number.isInteger(least) && (({ amount }) => amount >= least),
+    Number.isInteger(most) && (({ amount }) => amount <= most),
+    ...wordTests,
+  ];
+  return tests.filter(Boolean).reduce((left, test) => filterEntries(left, test), entries);
 }

@@ -1,5 +1,5 @@
 /** The entries that match a query, over their count and total, drawn a page at a time. */
-import { useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { EmptyState, Loading } from '@/components/EmptyState';
 import { Stack } from '@/components/Stack';
@@ -17,11 +17,20 @@ const PAGE = 60;
 const renderRow = ({ item }) => <EntryRow kind={item.kind} entry={item.entry} />;
 const keyOf = ({ kind, entry }) => `${kind}/${entry.id}`;
 
+/** Whether this query's first screenful has been drawn, so that the rows below it may follow. */
+function useDrawn(query) {
+  const key = JSON.stringify(query);
+  const [drawn, setDrawn] = useState(null);
+  useEffect(() => startTransition(() => setDrawn(key)), [key]);
+  return drawn === key;
+}
+
 /** For a Sheet with `scroll={false}`. `children` go above the list, and scroll with it. */
 export function FoundEntries({ query, emptyText, children }) {
   const { t, language } = useText();
   const [length, setLength] = useState(PAGE);
   const { rows, count, sums } = useEntrySearch(query, length);
+  const isDrawn = useDrawn(query);
   if (!useComplete()) return <Loading />;
   const header = (
     <Stack>
@@ -37,12 +46,12 @@ export function FoundEntries({ query, emptyText, children }) {
   );
   return (
     <FlatList
-      data={rows}
+      data={isDrawn ? rows : rows.slice(0, FIRST_SCREEN)}
       renderItem={renderRow}
       keyExtractor={keyOf}
       initialNumToRender={FIRST_SCREEN}
       windowSize={3}
-      onEndReached={() => rows.length < count && setLength(rows.length + PAGE)}
+      onEndReached={() => isDrawn && rows.length < count && setLength(rows.length + PAGE)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
       ListHeaderComponent={header}

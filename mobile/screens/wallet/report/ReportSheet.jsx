@@ -1,5 +1,5 @@
 /** The report of a month or a year: where the money went, when, and who paid in. */
-import { FIRST_DAY, LAST_DAY, yearOf } from '@couple-wallet/core/days';
+import { FIRST_DAY, LAST_DAY, monthOf, yearOf } from '@couple-wallet/core/days';
 import { formatYen } from '@couple-wallet/core/money';
 import {
   daysOf,
@@ -76,7 +76,9 @@ function Details({ period, entries, report, onShow }) {
     name: displayName,
     amount: report.deposits.find(({ payerId }) => payerId === id)?.amount ?? 0,
   }));
-  const months = report.trend.map(({ month, amount }) => ({
+  const thisMonth = monthOf(useWalletToday());
+  const reached = report.trend.filter(({ month, amount }) => month <= thisMonth || amount !== 0);
+  const months = reached.map(({ month, amount }) => ({
     label: formatMonth(month, 'long'),
     amount,
     onPress: () => onShow(month),
@@ -135,7 +137,7 @@ function Report({ period, onShow }) {
       {rows.length > 0 && <SectionHeading title={t('wallet.report.byCategory')} />}
       {slices.length > 0 && <CategoryPie rows={slices} />}
       {rows.length > 0 && <ReportTable rows={rows} words={wordsFor(period)} onOpen={openEntries} />}
-      <BelowFold>
+      <BelowFold key={period}>
         <Details {...{ period, entries, report, onShow }} />
       </BelowFold>
     </>
