@@ -1,4 +1,5 @@
 /** What only a saved entry has: its refunds, and ways to repeat it or make it a date. */
+import { ruleFor } from '@couple-wallet/core/calendar/choices';
 import { addMonthsToDay } from '@couple-wallet/core/days';
 import { sumYen } from '@couple-wallet/core/money';
 import { isCorrection, isRefund } from '@couple-wallet/core/wallet/totals';
@@ -38,7 +39,14 @@ export function EntryExtras({ kind, entry, form, close }) {
   }
   const repeat = () =>
     openSheet('recurring', {
-      draft: { ...shared, kind, amount, firstOn: nextMonthlyDay(entry.on, today) },
+      draft: {
+        ...shared,
+        kind,
+        amount,
+        firstOn: nextMonthlyDay(entry.on, today),
+        // From the entry's own day, so that the 31st does not stay the 28th after February.
+        repeat: ruleFor({ kind: 'monthlyByDay' }, { startDay: entry.on }),
+      },
     });
   const onMade = (made) => (form.dirty ? form.set({ dateEventId: made }) : close());
 
