@@ -130,7 +130,7 @@ test("Home marks the partner's changes until the next look, and tells of a passe
   await choose(phone, 'Dinner', 'checkbox');
   await save(phone);
   await phone.sees(/Expense of ¥500 saved/);
-  await phone.sees('Food is ¥300 over its limit.');
+  await phone.sees('Spending on Food is ¥300 over its limit.');
   await press(phone, 'See limits');
   await phone.sees('¥22,300 of ¥22,000 this month');
 });

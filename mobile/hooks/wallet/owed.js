@@ -3,7 +3,15 @@ import { MAX_AMOUNT } from '@couple-wallet/core/money';
 import { owedTotal, repaidTotal } from '@couple-wallet/core/wallet/totals';
 import { useTotal } from '@/hooks/records';
 import { changeOrThrow, newId } from '@/hooks/writes';
+import { useMembers } from './members';
 import { useWalletToday } from './months';
+
+/** Whether anything is owed, to either partner or by them. */
+export function useAnyDebt() {
+  const [user, partner] = useMembers();
+  const debts = [useTotal(owedTotal(user?.id)), useTotal(owedTotal(partner?.id))];
+  return debts.some(Boolean);
+}
 
 /**
  * `{owed, repaid, most, settle}` for one member. `owed` is below zero if they owe the wallet, and

@@ -21,7 +21,7 @@ export function readPassedLimits() {
   return passedLimits(limitsOf(limited, entries, today));
 }
 
-/** 'Food is ¥1,200 over its limit.', for one of `passedLimits`. */
+/** 'Spending on Food is ¥1,200 over its limit.', for one of `passedLimits`. */
 export function overLimitText({ id, left }, categories, t) {
   const category = categories.find((each) => each.id === id);
   const amount = formatYen(-left);

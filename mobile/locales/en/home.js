@@ -9,6 +9,7 @@ export default {
   addDeposit: 'Add deposit',
   logToday: 'Log today',
   limit: 'This month’s limit: {{standing}}',
+  money: 'Your money',
   recent: {
     title: 'Recent entries',
     all: 'See all',

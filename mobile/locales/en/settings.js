@@ -84,7 +84,7 @@ export default {
   },
   setUp: {
     cardTitle: 'You are linked!',
-    cardText: 'Take a minute to set your first day together, the closing day and reminders.',
+    cardText: 'Take a minute to set your first day together, the wallet and reminders.',
     open: 'Set up',
     title: 'A quick set-up',
     text: 'All of it is optional, and can be changed later.',

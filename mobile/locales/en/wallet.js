@@ -145,7 +145,7 @@ export default {
     used: '{{spent}} of {{limit}} this month',
     left: '{{amount}} left · {{perDay}} a day',
     over: '{{amount}} over',
-    passed: '{{name}} is {{amount}} over its limit.',
+    passed: 'Spending on {{name}} is {{amount}} over its limit.',
     monthPassed: 'This month’s spending is {{amount}} over its limit.',
     see: 'See limits',
   },

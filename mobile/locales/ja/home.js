@@ -1,6 +1,6 @@
 /** The Home tab. */
 export default {
-  greeting: 'こんにちは、{{name}}さん',
+  greeting: '{{name}}さん、こんにちは',
   couple: '{{first}}と{{second}}',
   balance: 'ふたりの残高',
   deposits: '今月の入金',
@@ -9,6 +9,7 @@ export default {
   addDeposit: '入金を追加',
   logToday: '今日の記録',
   limit: '今月の予算：{{standing}}',
+  money: 'ふたりのお金',
   recent: {
     title: '最近の記録',
     all: 'すべて見る',

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Select } from '@/components/Select';
+import { Text } from '@/components/Text';
 import { Toggle } from '@/components/Toggle';
 import { SPACE } from '@/constants/layout';
 import { updateProfile, useAccount } from '@/hooks/account';
@@ -28,11 +29,11 @@ export function Profile() {
         onPress={() => openSheet('displayName')}
       />
       {partner?.isTracker ? (
-        <Row
-          plain
-          title={t('settings.trackerRole')}
-          note={t('settings.trackerTaken', { name: partner.displayName })}
-        />
+        <Row plain title={t('settings.trackerRole')}>
+          <Text variant="small" tone="muted">
+            {t('settings.trackerTaken', { name: partner.displayName })}
+          </Text>
+        </Row>
       ) : (
         <Toggle label={t('settings.tracker')} hint={t('settings.trackerHint')} {...role} />
       )}

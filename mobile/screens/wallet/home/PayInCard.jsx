@@ -1,8 +1,9 @@
-/** Who has paid in for the coming closing day. On Home it shows while anybody has some left. */
+/** Who has paid in for the coming closing day. */
 import { formatYen } from '@couple-wallet/core/money';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
+import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useTask } from '@/hooks/task';
 import { showUndo } from '@/hooks/toasts';
@@ -29,8 +30,7 @@ function Payer({ displayName, share, paid, coming, done }) {
   );
 }
 
-/** With `always`, it also shows when there is nothing to pay. */
-export function PayInCard({ always }) {
+export function PayInCard() {
   const { t, formatDay } = useText();
   const { closing, payers } = usePayingIn();
   const [user] = payers;
@@ -39,7 +39,6 @@ export function PayInCard({ always }) {
     const { undo } = await user.payRest();
     showUndo(t('wallet.deposits.saved', { amount }), undo);
   });
-  if (!always && payers.every(({ rest }) => rest === 0)) return null;
   return (
     <Card>
       <Text variant="strong">{t('wallet.payingIn.heading', { day: formatDay(closing) })}</Text>
@@ -47,7 +46,9 @@ export function PayInCard({ always }) {
         <Payer key={payer.id} {...payer} />
       ))}
       {user?.rest > 0 && (
-        <Button label={t('wallet.payingIn.payRest', { amount })} small onPress={pay.run} />
+        <Stack row>
+          <Button label={t('wallet.payingIn.payRest', { amount })} small onPress={pay.run} />
+        </Stack>
       )}
     </Card>
   );

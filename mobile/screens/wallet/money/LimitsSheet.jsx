@@ -9,6 +9,7 @@ import { SectionHeading } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useTheme } from '@/components/theme';
 import { openSheet } from '@/hooks/sheets';
 import { useCategories } from '@/hooks/wallet/categories';
 import { useLimits } from '@/hooks/wallet/limits';
@@ -19,13 +20,14 @@ const edit = (id) => openSheet('limit', id === WHOLE_MONTH ? {} : { id });
 
 function LimitCard({ status, label, icon, tint }) {
   const text = useText();
+  const { colors } = useTheme();
   const { id, spent, limit, left } = status;
   const used = text.t('wallet.limits.used', { spent: formatYen(spent), limit: formatYen(limit) });
   const standing = limitText(status, text);
   return (
     <Card tint={tint} label={`${label}, ${used}, ${standing}`} onPress={() => edit(id)}>
       <Stack row wrap gap="sm">
-        <Icon name={icon} size={18} />
+        <Icon name={icon} size={18} color={colors.inks[tint]} />
         <Stack grow>
           <Text variant="strong">{label}</Text>
         </Stack>

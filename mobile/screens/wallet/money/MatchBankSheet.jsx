@@ -16,8 +16,10 @@ import { SignedAmountField } from './SignedAmountField';
 
 function Line({ label, amount, signed, variant = 'small' }) {
   return (
-    <Stack row wrap gap="sm" accessible style={styles.line}>
-      <Text variant={variant}>{label}</Text>
+    <Stack row gap="sm" accessible>
+      <Text variant={variant} style={styles.label}>
+        {label}
+      </Text>
       <Text variant={variant}>{formatYen(amount, { signed })}</Text>
     </Stack>
   );
@@ -59,4 +61,4 @@ export default function MatchBankSheet({ close }) {
   );
 }
 
-const styles = StyleSheet.create({ line: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ label: { flex: 1 } });

@@ -36,7 +36,7 @@ export default function PayingInSheet({ close }) {
           {...form.field(id)}
         />
       ))}
-      {payers.some(({ share }) => share) && <PayInCard always />}
+      {payers.some(({ share }) => share) && <PayInCard />}
     </Sheet>
   );
 }

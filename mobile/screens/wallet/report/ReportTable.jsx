@@ -57,7 +57,7 @@ function Line({ name, figures, color, layout: { widths, stacked }, onPress, ...s
             key={column}
             {...look}
             {...emphasis[column]}
-            style={[styles.figure, { width: widths[column] }]}
+            style={[styles.figure, { minWidth: widths[column] }]}
           >
             {figure}
           </Text>
