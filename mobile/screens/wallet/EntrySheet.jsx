@@ -75,12 +75,12 @@ export default function EntrySheet({ kind: firstKind = 'expenses', id, draft, cl
       <AmountField form={form} autoFocus={form.isNew} hint={hints[sort] && t(hints[sort])} />
       {isPaired && <Notice text={t('wallet.owed.paired')} />}
       {stored && <EntryTrace entry={stored} />}
+      {stored && <EntryExtras kind={firstKind} entry={stored} form={form} close={close} />}
       {isExpense && form.isNew && <ShopChips form={form} />}
       {takesCategory(form.values) && <CategoryField form={form} />}
       <BelowFold>
         {isExpense && <DateOffers form={form} />}
         {isExpense && <SurpriseLinkNotice dateEventId={form.values.dateEventId} />}
-        {stored && <EntryExtras kind={firstKind} entry={stored} form={form} close={close} />}
         <NoteField form={form} placeholder={isExpense ? t('wallet.notePlaceholder') : undefined} />
         <DayField label={t('wallet.day')} max={addMonthsToDay(today, 12)} {...form.field('on')} />
         <RarerFields form={form} stored={stored} />

@@ -19,7 +19,7 @@ function Payer({ displayName, share, paid, coming, done }) {
     <Row
       plain
       accessible
-      icon={done ? 'checkmark-circle' : 'ellipse-outline'}
+      icon={done ? 'checkmark-circle' : 'time-outline'}
       tint={done ? 'green' : undefined}
       title={displayName}
       note={joined(

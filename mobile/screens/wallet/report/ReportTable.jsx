@@ -10,7 +10,7 @@ import { useContentWidth } from './chartFrame';
 
 // The room that a figure's character takes, at the usual text size.
 const CHARACTER = 9;
-const NARROWEST_FIGURE = 5 * CHARACTER;
+const NARROWEST_FIGURE = 6 * CHARACTER;
 const NARROWEST_NAME = 120;
 
 /**
