@@ -6,6 +6,7 @@ import { cellToText } from '../csv.js';
 import { A, B } from '../records/testing/memoryRecords.js';
 import { changesSince, recentRows } from './activity.js';
 import { writeWalletCsv } from './csv.js';
+import { listEntries } from './entries.js';
 import { limitsOf, passedLimits } from './limits.js';
 import { searchEntries } from './search.js';
 import { recentShops } from './shops.js';
@@ -115,4 +116,20 @@ test('the CSV file has every entry, and no typed text in it can run as a formula
   );
   assert.ok(data.flatMap(Object.values).every((cell) => !/^[=+\-@]/.test(cell)));
   assert.equal(cellToText(data[0].note), note);
+});
+
+test('a list cut short is the start of the whole one, and ends with a whole day', () => {
+  const expenses = Array.from({ length: 300 }, (_, index) => ({
+    id: String(index),
+    on: `2027-03-${String(1 + ((index * index) % 28)).padStart(2, '0')}`,
+    updatedAt: noonOn(today),
+  }));
+  const all = listEntries({ expenses });
+  for (const length of [1, 3, 60, 299, 300, 400]) {
+    const { on } = (all[length - 1] ?? all.at(-1)).entry;
+    assert.deepEqual(
+      listEntries({ expenses }, length),
+      all.filter(({ entry }) => entry.on >= on),
+    );
+  }
 });

@@ -115,3 +115,13 @@ test('Home posts a recurring entry that is due, with no server', async () => {
   await renderScreen(<HomeMoney />, { records: { categories: CATEGORIES, recurring } });
   expect(await screen.findByText('The wallet owes Aki ¥900')).toBeOnTheScreen();
 });
+
+test('an entry of the 31st repeats on the last day of each month', async () => {
+  const id = '7b1f3c52-0a4e-4d0b-9a57-3f6c1e2d8a90';
+  const expenses = [spend(FOOD, 900, { id, on: '2026-01-31' })];
+  await renderSheet('entry', { id }, { records: { categories: CATEGORIES, expenses } });
+  await press('Repeat');
+  await screen.findByText('Add recurring entry');
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Save' }).at(-1));
+  await waitFor(() => expect(readRecords('recurring')[0]?.repeat).toContain('BYMONTHDAY=-1'));
+});
