@@ -88,11 +88,14 @@ function coupleIn(row) {
   };
 }
 
-/** A feed's head, from its row. */
-export const headIn = ({ id, totals, ...head }) => ({
-  ...head,
-  feed: id,
-  totals: JSON.parse(totals ?? '{}'),
+/** A feed's head, from a row in which its columns have this prefix. */
+export const headIn = (row, feed, prefix = '') => ({
+  feed,
+  revision: row[`${prefix}revision`],
+  tag: row[`${prefix}tag`],
+  totals: JSON.parse(row[`${prefix}totals`] ?? '{}'),
+  bytes: row[`${prefix}bytes`],
+  dueAt: row[`${prefix}dueAt`],
 });
 
 /** The refusal for a session that has ended, or never was. */
@@ -104,9 +107,7 @@ function memberIn(row) {
   const trackersPrediction = row.user_isTracker
     ? row.user_prediction
     : row.partner_isTracker && row.partner_prediction;
-  const headOf = (table, id) =>
-    headIn({ id, ...Object.fromEntries(HEAD.map((name) => [name, row[`${table}_${name}`]])) });
-  const shared = headOf('shared', coupleId);
+  const shared = headIn(row, coupleId, 'shared_');
   return {
     user: {
       id: row.user_id,
@@ -126,7 +127,7 @@ function memberIn(row) {
     },
     partnerLeft: JSON.parse(row.user_partnerLeft),
     coupleId,
-    heads: { own: headOf('own', row.user_id), shared },
+    heads: { own: headIn(row, row.user_id, 'own_'), shared },
     totals: shared.totals,
     prediction: trackersPrediction || 'null',
   };

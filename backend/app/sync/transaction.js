@@ -85,7 +85,7 @@ export class Transaction {
 
   /** `{feed, revision, tag, totals, bytes, dueAt}` of a feed, as this transaction has left it. */
   async head(id) {
-    if (!this.#heads.has(id)) this.#heads.set(id, headIn((await readHead(this.tx, { id }))[0]));
+    if (!this.#heads.has(id)) this.#heads.set(id, headIn((await readHead(this.tx, { id }))[0], id));
     return this.#heads.get(id);
   }
 
