@@ -47,15 +47,23 @@ export function createServerClock(device, { clockOffset = 0, heardAt = 0 } = {})
     },
 
     /** What a change keeps of this moment, to be stamped from later. */
-    reading: () => ({ device: device.now(), offset, earliest: earliest() }),
+    reading: () => ({
+      device: device.now(),
+      uptime: device.uptime(),
+      offset,
+      earliest: earliest(),
+    }),
 
     /**
-     * When a reading was taken, now that the server has been heard again. If the device's clock has
-     * moved, it moved either before the reading or after it; what is possible tells which.
+     * When a reading was taken, now that the server has been heard again. The newest offset is the
+     * truest, unless the device's clock has moved since; then what is possible tells which holds.
      */
     timeOf(reading) {
-      const hasMoved = Math.abs(offset - reading.offset) > SLACK_MS;
-      const possible = [reading.offset, ...(hasMoved ? [offset] : [])]
+      const unexplained = device.now() - reading.device - (device.uptime() - reading.uptime);
+      const mayHaveMoved = [unexplained, offset - reading.offset].every(
+        (ms) => Math.abs(ms) > SLACK_MS,
+      );
+      const possible = (mayHaveMoved ? [reading.offset, offset] : [offset])
         .map((each) => reading.device + each)
         .filter((time) => time >= reading.earliest - SLACK_MS && time <= now() + SLACK_MS);
       const time = possible.length > 0 ? Math.min(...possible) : reading.earliest;
