@@ -1,9 +1,11 @@
 /** "Needs a look": what was refused, replaced unseen or left in an open form, and putting it back. */
 import { formatYen } from '@couple-wallet/core/money';
 import { KINDS } from '@couple-wallet/core/records/kinds';
+import { hasTextsOf, typedFieldsOf } from '@couple-wallet/core/records/record';
+import { useShallow } from 'zustand/react/shallow';
 import { getText } from '@/locales';
 import { readAccount } from './account';
-import { readRecord, readState, useRecords } from './records';
+import { readRecord, readState, useAppState } from './records';
 import { openSheet } from './sheets';
 import { changeOrThrow, deleteRecord } from './writes';
 
@@ -44,8 +46,20 @@ const wholeOf = (kept) => ({ ...kept.record, ...presentRecord(kept), ...kept.fie
 /** Whether it was stored after all, though not quite as it was entered. */
 export const wasSavedOtherwise = (kept) => kept.problem?.code === 'category_replaced';
 
-/** The entries, in no order. */
-export const useKeptChanges = () => useRecords('keptChanges');
+/** Whether overwritten text stands in its record again, as when the partner undid their delete. */
+function isBack(tables, { reason, kind, recordId, fields }) {
+  const record = reason === 'overwritten' && tables[kind]?.get(recordId);
+  return (
+    Boolean(record) &&
+    typedFieldsOf(KINDS[kind]).every((field) => hasTextsOf(record[field], fields[field]))
+  );
+}
+
+/** The entries that still need a look, in no order. */
+export const useKeptChanges = () =>
+  useAppState(
+    useShallow(({ tables }) => tables.keptChanges.all().filter((kept) => !isBack(tables, kept))),
+  );
 
 /** What an entry is about, such as "The expense of ¥1,200". */
 export function nameOf(kept) {
