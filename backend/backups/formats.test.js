@@ -29,12 +29,13 @@ async function assertReadsAll(client, { changes: expected }, balance) {
 }
 
 for (const { format, stored } of STORED_FORMATS) {
-  const { users, balance } = JSON.parse(stored('expected.json'));
+  // At the time it was stored, or recurring entries would have been posted since.
+  const { users, balance, storedAt } = JSON.parse(stored('expected.json'));
 
   test(`a database of ${format} opens with its records, sessions and cursors`, async (t) => {
     const dataDir = temporaryFolder();
     writeFileSync(databaseFile(dataDir), stored('wallet.db'));
-    const { server } = await startInstallation(t, 'sqlite', dataDir);
+    const { server } = await startInstallation(t, 'sqlite', dataDir, storedAt);
     for (const user of users) {
       const client = server.client(user.token);
       await assertReadsAll(client, user, balance);
@@ -58,7 +59,7 @@ for (const { format, stored } of STORED_FORMATS) {
     test(`a backup of ${format} is restored on ${engine}`, async (t) => {
       const file = path.join(temporaryFolder(), 'backup.db');
       writeFileSync(file, stored('backup.db'));
-      const wallet = await startInstallation(t, engine);
+      const wallet = await startInstallation(t, engine, undefined, storedAt);
       await wallet.restore(file);
       for (const user of users) await assertReadsAll(await wallet.signIn(user), user, balance);
     });

@@ -9,7 +9,13 @@ import { occurrenceId } from '@couple-wallet/core/records/ids';
 import { writeRecords } from '../../backend/app/sync/writes.js';
 import { startServer } from '../../backend/testing/startServer.js';
 import { backUp, signInAgain } from '../sync/testing/backups.js';
-import { NOW, TODAY, assertMatchesServer, settle, twoPhones } from '../sync/testing/twoPhones.js';
+import {
+  NOW,
+  TODAY,
+  assertMatchesServer,
+  syncPhones,
+  twoPhones,
+} from '../sync/testing/twoPhones.js';
 
 const RECORDS = 200;
 
@@ -37,25 +43,25 @@ test('renaming a series with many occurrence records is one queued change, and s
     fields: { rating: 4 },
   });
   await writeRecords(server.context, { userId: a.id }, Array.from({ length: RECORDS }, rated));
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   const titles = () => new Set(phoneB.list('events').map(({ title }) => title));
 
   phoneA.network = 'offline';
   const { undo } = await edit(phoneA, TODAY, 'all', { title: 'Stroll' });
   assert.equal(phoneA.state.unsent, 1);
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   assert.deepEqual(titles(), new Set(['Stroll']));
   phoneA.network = 'offline';
   await undo();
   assert.equal(phoneA.state.unsent, 1);
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   assert.deepEqual(titles(), new Set(['Walk']));
 });
 
 test('words for a stretch that the partner has ended, and a memo that lost, wait in Needs a look', async (t) => {
   const { a, phoneA, phoneB } = await start(t);
   await a.post('/events', { title: 'Run', startDay: TODAY, repeat: 'FREQ=WEEKLY' });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   phoneA.network = phoneB.network = 'offline';
   await edit(phoneB, TODAY, 'all', { memo: 'Bring water' });
   await edit(phoneB, addDays(TODAY, 21), 'following', { place: 'Riverside' });
@@ -64,7 +70,7 @@ test('words for a stretch that the partner has ended, and a memo that lost, wait
     scope: 'following',
   });
   await edit(phoneA, TODAY, 'all', { memo: 'Bring tea' });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   const kept = phoneB.list('keptChanges').map(({ fields }) => fields.memo ?? fields.place);
   assert.deepEqual(kept.sort(), ['Bring water', 'Riverside']);
   assert.deepEqual(
@@ -79,15 +85,15 @@ test("after a restore the partner's copy of a surprise is not sent back, and its
   const days = { startDay: addDays(TODAY, 9), endDay: addDays(TODAY, 10) };
   const trip = await phoneA.save('events', null, { title: 'Secret trip', ...days, surprise: true });
   await phoneA.save('events', null, { title: 'Secret inn', ...days, tripId: trip.id });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   await restore();
 
   await signInAgain(phoneB, b);
-  await settle(phoneB);
+  await syncPhones(phoneB);
   const clientOf = (phone) => server.client(phone.store.connection().token);
   assert.deepEqual((await clientOf(phoneB).get('/events')).items, []);
   await signInAgain(phoneA, a);
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   assert.deepEqual(
     phoneB.list('events').map(({ title }) => title),
     ['A surprise'],
@@ -100,19 +106,19 @@ test("after a restore the partner's copy of a surprise is not sent back, and its
 test('a series that moved after the backup comes back with its skip and its cost in their places', async (t) => {
   const { server, a, b, phoneA, phoneB, expense } = await start(t);
   await a.post('/events', { title: 'Run', startDay: TODAY, repeat: 'FREQ=WEEKLY' });
-  await settle(phoneA);
+  await syncPhones(phoneA);
   await phoneA.change('deleteDate', { id: dateOn(phoneA, addDays(TODAY, 14)).id });
   const dateEventId = dateOn(phoneA, addDays(TODAY, 21)).id;
   await phoneA.save('expenses', null, expense({ dateEventId }));
-  await settle(phoneA);
+  await syncPhones(phoneA);
   const restore = await backUp(t, server);
   const later = addDays(TODAY, 8);
   await edit(phoneA, addDays(TODAY, 7), 'following', { startDay: later, endDay: later });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   await restore();
   await signInAgain(phoneB, b);
   await signInAgain(phoneA, a);
-  await settle(phoneB, phoneA);
+  await syncPhones(phoneB, phoneA);
   const dates = occurrencesBetween(phoneA.list('events'), TODAY, addDays(TODAY, 30), 'UTC');
   assert.deepEqual(
     dates.map(({ startDay }) => startDay),
@@ -127,7 +133,7 @@ test('checklists that grew apart across a restore keep every item, wording and t
     const item = (text) => ({ id: randomUUID(), text, done: false });
     const [hat, map, pen] = ['Hat', 'Map', 'Pen'].map(item);
     const { id } = await phoneA.save('events', null, { title: 'Zoo', checklist: [hat, map, pen] });
-    await settle(phoneA, phoneB);
+    await syncPhones(phoneA, phoneB);
     const restore = await backUp(t, server);
     phoneB.network = 'offline';
     const list = (phone, ...checklist) => phone.change('editDate', { id, fields: { checklist } });
@@ -146,7 +152,7 @@ test('checklists that grew apart across a restore keep every item, wording and t
     await restore();
     await signInAgain(phoneB, b);
     await signInAgain(phoneA, a);
-    await settle(phoneA, phoneB);
+    await syncPhones(phoneA, phoneB);
     for (const phone of [phoneA, phoneB]) {
       const items = phone
         .get('events', id)

@@ -6,15 +6,16 @@ import { databaseFile } from '../../backend/backups/dataFolder.js';
 import { temporaryFolder } from '../../backend/backups/testing/folders.js';
 import { startInstallation } from '../../backend/backups/testing/installation.js';
 import { STORED_FORMATS, within } from '../../backend/backups/testing/storedFormats.js';
-import { assertMatchesServer, settle } from '../sync/testing/twoPhones.js';
+import { assertMatchesServer, syncPhones } from '../sync/testing/twoPhones.js';
 import { VirtualPhone } from '../sync/testing/virtualPhone.js';
 
 for (const { format, stored } of STORED_FORMATS) {
   test(`a phone of ${format} shows all that it held, and sends its queue`, async (t) => {
     const { texts, shown, balance, unsent } = JSON.parse(stored('phone.json'));
+    const { storedAt } = JSON.parse(stored('expected.json'));
     const dataDir = temporaryFolder();
     writeFileSync(databaseFile(dataDir), stored('wallet.db'));
-    const { server } = await startInstallation(t, 'sqlite', dataDir);
+    const { server } = await startInstallation(t, 'sqlite', dataDir, storedAt);
     const phone = new VirtualPhone({ now: server.clock.now });
     Object.assign(phone, { reroute: server.url, network: 'offline' });
     phone.disk.texts = new Map(texts);
@@ -30,7 +31,7 @@ for (const { format, stored } of STORED_FORMATS) {
     await phone.start();
     assert.equal(phone.state.unsent, unsent);
     assertShowsAll();
-    await settle(phone);
+    await syncPhones(phone);
     assertShowsAll();
     await assertMatchesServer(phone, server.client(phone.store.connection().token));
   });

@@ -6,7 +6,7 @@ import { signIdFor } from '@couple-wallet/core/cycle/signs';
 import { logId } from '@couple-wallet/core/records/ids';
 import { link } from '../../backend/testing/client.js';
 import { startServer } from '../../backend/testing/startServer.js';
-import { NOW, TODAY, phoneOf, settle, twoPhones } from '../sync/testing/twoPhones.js';
+import { NOW, TODAY, phoneOf, syncPhones, twoPhones } from '../sync/testing/twoPhones.js';
 
 let server;
 before(async () => (server = await startServer({ now: NOW })));
@@ -29,7 +29,7 @@ async function threeDevices(t) {
   return {
     ...couple,
     tablet,
-    syncAll: () => settle(couple.phoneA, tablet, couple.phoneB),
+    syncAll: () => syncPhones(couple.phoneA, tablet, couple.phoneB),
     write: (device, fields, day = TODAY) =>
       change(device, 'saveLog', { day, fields, audiences: audiencesAt(device, day) }),
     changePeriod: (device, name, args) =>
@@ -49,7 +49,7 @@ test('a note written under Private on a stale tablet never reaches him', async (
   await syncAll();
   tablet.network = 'offline';
   await write(phoneA, { note: 'first', notePrivate: false });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   assert.deepEqual(valuesOn(phoneB, 'note'), [['first']]);
 
   await write(tablet, { note: 'second', notePrivate: true });
@@ -128,7 +128,7 @@ test('a new partner gets the estimate alone, also of what her tablet wrote offli
   const next = await server.signUp({ displayName: 'Chris' });
   await link(a, next);
   const phoneC = await phoneOf(t, server, next);
-  await settle(phoneA, tablet, phoneC);
+  await syncPhones(phoneA, tablet, phoneC);
 
   assert.deepEqual(valuesOn(phoneA, 'note'), [[''], ['for Ben']]);
   assert.deepEqual(phoneC.list('logs'), []);

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { createClient, linkCouple } from '../../backend/testing/client.js';
 import { freePort } from '../../scripts/support/ports.js';
-import { assertMatchesServer, phoneOf, settle } from '../sync/testing/twoPhones.js';
+import { assertMatchesServer, phoneOf, syncPhones } from '../sync/testing/twoPhones.js';
 import { install } from './testing/command.js';
 import { DAY, DepositStream, allDeposits } from './testing/writing.js';
 
@@ -32,7 +32,7 @@ test('after a restore from an older backup, the phones send back what it lacks',
   );
   await phoneA.save('logs', null, { day: DAY, periodFlag: 'start' });
   await phoneB.save('events', null, { title: 'After the backup' });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   phoneB.network = 'offline';
   await phoneB.save('deposits', null, { amount: 7, on: DAY, note: 'Queued' });
 
@@ -56,7 +56,7 @@ test('after a restore from an older backup, the phones send back what it lacks',
     await phone.sync();
     await phone.signIn(user);
   }
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   await assertMatchesServer(phoneA, again);
   assert.equal(phoneA.state.balance, stream.acknowledged.size * 100 + 7);
   assert.deepEqual([phoneA.list('events').length, phoneB.list('logs').length], [1, 1]);

@@ -5,7 +5,7 @@ import { download } from '../../backend/app/photos/testing/pictures.js';
 import { startInstallation } from '../../backend/backups/testing/installation.js';
 import { ENGINES } from '../../backend/testing/databases.js';
 import { startServer } from '../../backend/testing/startServer.js';
-import { NOW, TODAY, settle, twoPhones } from '../sync/testing/twoPhones.js';
+import { NOW, TODAY, syncPhones, twoPhones } from '../sync/testing/twoPhones.js';
 import { openPhotos } from './testing/phonePhotos.js';
 
 const server = await startServer({ now: NOW, settings: { rateLimit: false } });
@@ -15,12 +15,12 @@ async function coupleWithDate(t, { on = server, ...fields } = {}) {
   const couple = await twoPhones(t, on);
   const { phoneA, phoneB } = couple;
   const date = await phoneA.save('events', null, { title: 'Zoo', startDay: TODAY, ...fields });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   const [photosA, photosB] = [openPhotos(phoneA), openPhotos(phoneB)];
   async function exchange() {
-    await settle(phoneA, phoneB);
+    await syncPhones(phoneA, phoneB);
     await Promise.all([photosA.sendAll(), photosB.sendAll()]);
-    await settle(phoneA, phoneB);
+    await syncPhones(phoneA, phoneB);
   }
   return { ...couple, date, photosA, photosB, exchange };
 }
@@ -36,9 +36,9 @@ test('a photo added offline to a new date outlasts a restart, and the partner ke
   assert.ok(await photosA.address(photo, 'picture'));
   await phoneA.restart();
   const reopened = openPhotos(phoneA, photosA.files);
-  await settle(phoneA);
+  await syncPhones(phoneA);
   await reopened.sendAll();
-  await settle(phoneB);
+  await syncPhones(phoneB);
   assert.deepEqual(await photosA.files.ids('unsent'), []);
 
   const arrived = phoneB.get('photos', photo.id);
@@ -82,7 +82,7 @@ test('when both add six offline, ten stay and two wait in Needs a look with thei
   phoneA.network = phoneB.network = 'offline';
   for (let count = 0; count < 6; count += 1)
     await Promise.all([photosA.add(date.id), photosB.add(date.id)]);
-  await settle(phoneA);
+  await syncPhones(phoneA);
   await exchange();
   const { items } = await a.get(`/events/${date.id}/photos`);
   assert.equal(items.filter(({ bytes }) => bytes).length, 10);

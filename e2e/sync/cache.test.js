@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { addDays } from '@couple-wallet/core/days';
 import { startServer } from '../../backend/testing/startServer.js';
-import { NOW, TODAY, assertMatchesServer, settle, twoPhones } from './testing/twoPhones.js';
+import { NOW, TODAY, assertMatchesServer, syncPhones, twoPhones } from './testing/twoPhones.js';
 import { VirtualPhone } from './testing/virtualPhone.js';
 
 const server = await startServer({ now: NOW });
@@ -111,7 +111,7 @@ for (const [damage, name, text] of [
     phoneA.disk.texts.set(chunkKey(phoneA, name), text);
     await phoneA.restart();
     assert.deepEqual([phoneA.state.balance, phoneA.state.unsent], [null, 1]);
-    await settle(phoneA);
+    await syncPhones(phoneA);
     phoneA.network = 'offline';
     await phoneA.restart();
     assert.equal(phoneA.state.balance, -8500);
@@ -144,7 +144,7 @@ test('an app closed between sending a write and hearing back counts it once', as
   assert.equal((await a.get('/balance')).balance, 500);
   await phoneA.start();
   assert.deepEqual([phoneA.state.balance, phoneA.state.unsent], [500, 1]);
-  await settle(phoneA);
+  await syncPhones(phoneA);
   assert.equal(phoneA.state.balance, 500);
   await assertMatchesServer(phoneA, a);
 });

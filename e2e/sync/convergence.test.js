@@ -24,7 +24,7 @@ import fc from 'fast-check';
 import { ENGINES } from '../../backend/testing/databases.js';
 import { startServer } from '../../backend/testing/startServer.js';
 import { backUp, signInAgain } from './testing/backups.js';
-import { NOW, assertMatchesServer, phoneOf, settle, twoPhones } from './testing/twoPhones.js';
+import { NOW, assertMatchesServer, phoneOf, syncPhones, twoPhones } from './testing/twoPhones.js';
 
 const RUNS = Number(process.env.SYNC_RUNS ?? 12);
 const SEED = Number(process.env.SYNC_SEED ?? 20270106);
@@ -175,7 +175,7 @@ async function play(t, engine, script, { inStep } = {}) {
       assert.deepEqual(kept.filter(isLost), []);
     }
     for (const [index, phone] of phones.entries()) await signInAgain(phone, users[index]);
-    await settle(...phones);
+    await syncPhones(...phones);
 
     for (const phone of phones) {
       await assertMatchesServer(phone, server.client(phone.store.connection().token));

@@ -11,7 +11,7 @@ import {
   TODAY,
   assertMatchesServer,
   phoneOf,
-  settle,
+  syncPhones,
   twoPhones,
 } from './testing/twoPhones.js';
 
@@ -45,7 +45,7 @@ for (const [how, withdraw] of Object.entries(WITHDRAWALS)) {
     await phoneB.sync();
     assert.ok(phoneA.state.unsent > 0 && phoneB.state.balance < 0);
     phoneA.onArrival = () => {};
-    await settle(phoneA, phoneB);
+    await syncPhones(phoneA, phoneB);
     assert.equal(phoneB.state.balance, -300_000);
     assert.doesNotMatch(JSON.stringify(phoneB.replies), /Withdrawn/);
   });
@@ -56,7 +56,7 @@ test('500 queued writes arrive in two calls', async (t) => {
   goOffline(phoneA);
   await phoneA.sync();
   for (let count = 0; count < 500; count += 1) await phoneA.save('expenses', null, expense());
-  await settle(phoneA);
+  await syncPhones(phoneA);
   assert.deepEqual([batchesOf(phoneA).length, phoneA.state.balance], [2, -500_000]);
   await assertMatchesServer(phoneA, a);
 });
@@ -66,12 +66,12 @@ for (const field of ['memo', 'memory']) {
     test(`of two ${field}s the later wins and the other is kept, the ${order} arriving first`, async (t) => {
       const { phoneA, phoneB } = await twoPhones(t, server);
       const { id } = await phoneA.save('events', null, { title: 'Tea', startDay: TODAY });
-      await settle(phoneA, phoneB);
+      await syncPhones(phoneA, phoneB);
       goOffline(phoneA, phoneB);
       await phoneA.save('events', id, { [field]: 'Hers' });
       server.clock.advance(MINUTE_MS);
       await phoneB.save('events', id, { [field]: 'His' });
-      await settle(...(order === 'earlier' ? [phoneA, phoneB] : [phoneB, phoneA]));
+      await syncPhones(...(order === 'earlier' ? [phoneA, phoneB] : [phoneB, phoneA]));
       assert.equal(phoneA.get('events', id)[field], 'His');
       assert.deepEqual(
         [keptOn(phoneA), keptOn(phoneB)],
@@ -84,13 +84,13 @@ for (const field of ['memo', 'memory']) {
 test('text that was seen is replaced quietly, but not text that came while the form was open', async (t) => {
   const { phoneA, phoneB } = await twoPhones(t, server);
   const { id } = await phoneA.save('events', null, { title: 'Tea', startDay: TODAY, memo: 'One' });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   const opened = await phoneB.save('events', id, { memo: 'Two' });
-  await settle(phoneB, phoneA);
+  await syncPhones(phoneB, phoneA);
   await phoneA.save('events', id, { memo: 'Three' });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   await phoneB.store.save([{ kind: 'events', id, values: { memo: 'Four' }, opened }]);
-  await settle(phoneB, phoneA);
+  await syncPhones(phoneB, phoneA);
   assert.deepEqual([keptOn(phoneA), keptOn(phoneB)], [[['overwritten', { memo: 'Three' }]], []]);
 });
 
@@ -100,7 +100,7 @@ test('of a memo reworded offline only the last wording is kept, and none if it w
   for (const title of ['Tea', 'Zoo', 'Gym']) {
     ids.push((await phoneA.save('events', null, { title, startDay: TODAY })).id);
   }
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   goOffline(phoneA);
   for (const memo of ['Frist', 'First']) await phoneA.save('events', ids[0], { memo });
   for (const memo of ['Never mind', '']) await phoneA.save('events', ids[1], { memo });
@@ -110,7 +110,7 @@ test('of a memo reworded offline only the last wording is kept, and none if it w
   )();
   server.clock.advance(MINUTE_MS);
   for (const id of ids) await phoneB.save('events', id, { memo: 'His' });
-  await settle(phoneB, phoneA);
+  await syncPhones(phoneB, phoneA);
   const memos = keptOn(phoneA).map(([, { memo }]) => memo);
   assert.deepEqual(memos.sort(), ['First', 'Undeleted']);
 });
@@ -120,25 +120,25 @@ test('a series’ memo that lost is kept, though one occurrence was reworded sin
   await a.post('/events', { title: 'Gym', startDay: TODAY, repeat: 'FREQ=WEEKLY' });
   const [first, second] = (await a.get(`/events?from=${TODAY}&to=${addDays(TODAY, 7)}`)).items;
   await a.patch(`/events/${second.id}`, { place: 'Annex' });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   goOffline(phoneA);
   await phoneA.change('editDate', { id: first.id, scope: 'all', fields: { memo: 'Hers' } });
   await phoneA.change('editDate', { id: second.id, fields: { memo: '' } });
   server.clock.advance(MINUTE_MS);
   await phoneB.change('editDate', { id: first.id, scope: 'all', fields: { memo: 'His' } });
-  await settle(phoneB, phoneA);
+  await syncPhones(phoneB, phoneA);
   assert.ok(keptOn(phoneA).some(([, { memo }]) => memo === 'Hers'));
 });
 
 test('a note that loses to a delete is kept, with the entry to make again', async (t) => {
   const { phoneA, phoneB, expense } = await twoPhones(t, server);
   const { id } = await phoneA.save('expenses', null, expense());
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   goOffline(phoneA);
   await phoneA.save('expenses', id, { note: 'For the trip' });
   server.clock.advance(MINUTE_MS);
   await phoneB.store.remove('expenses', id);
-  await settle(phoneB, phoneA);
+  await syncPhones(phoneB, phoneA);
   const [{ fields, record }] = phoneA.list('keptChanges');
   assert.deepEqual(
     [phoneA.state.balance, fields, record.amount],
@@ -153,18 +153,18 @@ test('a memo on an occurrence is kept when its stretch is deleted unseen, and on
   const [first, seen, unseen] = items.map(({ id }) => id);
   await phoneA.sync();
   await phoneA.change('editDate', { id: seen, fields: { memo: 'Bring shoes' } });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   await phoneA.change('editDate', { id: unseen, fields: { memo: 'Ask about the pool' } });
   await phoneA.sync();
   await phoneB.change('deleteDate', { id: first, scope: 'following' });
-  await settle(phoneB, phoneA);
+  await syncPhones(phoneB, phoneA);
   assert.deepEqual(
     [keptOn(phoneA), keptOn(phoneB)],
     [[['overwritten', { memo: 'Ask about the pool' }]], []],
   );
   const [{ recordId: id, fields, record: opened }] = phoneA.list('keptChanges');
   await phoneA.change('save', { kind: 'events', id, fields, opened });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   assert.equal(phoneB.get('events', unseen).memo, 'Ask about the pool');
 });
 
@@ -180,12 +180,12 @@ for (const [what, fields] of Object.entries(UNSEEN_EDITS)) {
         const { phoneA, phoneB, b } = await twoPhones(t, server);
         await b.post('/events', { title: 'Gym', startDay: TODAY, repeat });
         const { id } = (await b.get(`/events?from=${TODAY}&to=${addDays(TODAY, 7)}`)).items.at(-1);
-        await settle(phoneA, phoneB);
+        await syncPhones(phoneA, phoneB);
         goOffline(phoneA, phoneB);
         await phoneA.change('editDate', { id, fields });
         server.clock.advance(MINUTE_MS);
         await phoneB.change('deleteDate', { id });
-        await settle(...(arrivesFirst ? [phoneA, phoneB] : [phoneB, phoneA]));
+        await syncPhones(...(arrivesFirst ? [phoneA, phoneB] : [phoneB, phoneA]));
         assert.deepEqual([keptOn(phoneA).length, keptOn(phoneB)], [1, []]);
 
         const [kept] = phoneA.list('keptChanges');
@@ -205,27 +205,27 @@ test('deleting an occurrence does not bring back its deleted expense', async (t)
   const day = addDays(TODAY, 7);
   const [{ id: dateEventId }] = (await a.get(`/events?from=${day}&to=${day}`)).items;
   const { id } = await a.post('/expenses', expense({ dateEventId }));
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   goOffline(phoneA);
   await phoneB.store.remove('expenses', id);
   server.clock.advance(MINUTE_MS);
   await phoneA.store.remove('events', dateEventId);
-  await settle(phoneB, phoneA);
+  await syncPhones(phoneB, phoneA);
   assert.deepEqual([phoneA.state.balance, phoneB.list('expenses')], [0, []]);
 });
 
 test('saving an untouched form leaves a deleted entry deleted, and an edit brings it back', async (t) => {
   const { phoneA, phoneB, expense } = await twoPhones(t, server);
   const opened = await phoneA.save('expenses', null, expense());
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   await phoneB.store.remove('expenses', opened.id);
-  await settle(phoneB, phoneA);
+  await syncPhones(phoneB, phoneA);
   const save = (values) => phoneA.store.save([{ kind: 'expenses', id: opened.id, values, opened }]);
   await save({});
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   assert.equal(phoneB.state.balance, 0);
   await save({ amount: 5 });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   assert.equal(phoneB.state.balance, -5);
 });
 
@@ -234,13 +234,13 @@ test('Undo leaves what the partner has changed since, and a second tap does noth
   const { id } = await phoneA.save('expenses', null, expense({ note: 'Old' }));
   const fields = { amount: 2, note: 'New' };
   const { undo } = await phoneA.change('save', { kind: 'expenses', id, fields });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   goOffline(phoneA);
   await phoneB.save('expenses', id, { amount: 3 });
   await phoneB.sync();
   await Promise.all([undo(), undo()]);
   assert.equal(phoneA.state.unsent, 1);
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   assert.deepEqual([phoneB.state.balance, phoneB.get('expenses', id).note], [-3, 'Old']);
 });
 
@@ -257,9 +257,9 @@ test('Undo of a change made on a stale copy puts back what the server had', asyn
     await phoneA.change('clearDay', { day: TODAY }),
     await phoneA.change('save', { kind: 'expenses', id, fields: { amount: 2 } }),
   ];
-  await settle(phoneA);
+  await syncPhones(phoneA);
   for (const { undo } of made) await undo();
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   assert.deepEqual([phoneA.get('logs', log.id).note, phoneB.state.balance], [log.note, -1500]);
   assert.doesNotMatch(JSON.stringify(phoneB.replies), /Withdrawn/);
 });
@@ -276,7 +276,7 @@ for (const [what, errors] of Object.entries(CLOCK_FAULTS)) {
       const { phoneA, phoneB, expense } = await twoPhones(t, server);
       const { id } = await phoneB.save('expenses', null, expense());
       phoneA.clockError = errors.before;
-      await settle(phoneB, phoneA);
+      await syncPhones(phoneB, phoneA);
       goOffline(phoneA);
       phoneA.clockError = errors.after;
       if (restarts) await phoneA.restart();
@@ -289,7 +289,7 @@ for (const [what, errors] of Object.entries(CLOCK_FAULTS)) {
         await phone.save('expenses', id, values);
       }
       await phoneA.save('expenses', null, expense({ amount: 10 }));
-      await settle(phoneB, phoneA);
+      await syncPhones(phoneB, phoneA);
       const { amount, on } = phoneB.get('expenses', id);
       assert.deepEqual([amount, on, phoneB.state.balance], [2, '2027-02-02', -12]);
     });
@@ -376,7 +376,7 @@ test('kinds and fields of a later release are kept, and dropped with their coupl
   assert.match(onDisk(), /A lighthouse/);
   phoneA.reroute = null;
   await b.post('/couples/unlink');
-  await settle(phoneA);
+  await syncPhones(phoneA);
   assert.doesNotMatch(onDisk(), /A lighthouse/);
 });
 
@@ -390,7 +390,7 @@ test('an open form’s draft survives an ended session, and an unlink', async (t
   await phoneA.signIn(a);
   note = 'Another';
   await b.post('/couples/unlink');
-  await settle(phoneA);
+  await syncPhones(phoneA);
   const drafts = keptOn(phoneA).map(([reason, fields]) => `${reason}: ${fields.note}`);
   assert.deepEqual(drafts.sort(), ['draft: Another', 'draft: Half written']);
 });
@@ -409,7 +409,7 @@ test('every device wipes a deleted account, also if the reply is lost, but never
   phoneA.network = 'deaf';
   await assert.rejects(phoneA.store.deleteAccount(a.password), { code: 'unreachable' });
   await expired.restart();
-  await settle(phoneA, tablet, expired);
+  await syncPhones(phoneA, tablet, expired);
   for (const phone of [phoneA, tablet, expired]) {
     await phone.restart();
     assert.deepEqual([phone.state.endedSession.reason, holds(phone)], ['deleted', false]);

@@ -11,7 +11,7 @@ import {
   TODAY,
   assertMatchesServer,
   phoneOf,
-  settle,
+  syncPhones,
   twoPhones,
 } from './testing/twoPhones.js';
 import { VirtualPhone } from './testing/virtualPhone.js';
@@ -23,11 +23,11 @@ after(server.close);
 test('an edit sends only what changed, so both partners keep theirs', async (t) => {
   const { phoneA, phoneB } = await twoPhones(t, server);
   const { id } = await phoneA.save('events', null, { title: 'Tea', startDay: TODAY });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   phoneA.network = phoneB.network = 'offline';
   await phoneA.save('events', id, { title: 'Tea', memo: 'Book ahead' });
   await phoneB.save('events', id, { title: 'Dinner', memo: '' });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   const { title, memo } = phoneA.get('events', id);
   assert.deepEqual({ title, memo }, { title: 'Dinner', memo: 'Book ahead' });
 });
@@ -36,13 +36,13 @@ test('a phone whose clock is a day fast does not beat a later edit', async (t) =
   const { phoneA, phoneB, expense } = await twoPhones(t, server);
   phoneA.clockError = DAY_MS;
   const { id } = await phoneB.save('expenses', null, expense());
-  await settle(phoneB, phoneA);
+  await syncPhones(phoneB, phoneA);
   phoneA.network = 'offline';
   await phoneA.restart();
   await phoneA.save('expenses', id, { amount: 1 });
   server.clock.advance(60_000);
   await phoneB.save('expenses', id, { amount: 2 });
-  await settle(phoneB, phoneA);
+  await syncPhones(phoneB, phoneA);
   assert.equal(phoneA.get('expenses', id).amount, 2);
 });
 
@@ -78,7 +78,7 @@ test('three refused deposits are all listed, also after a restart', async (t) =>
   for (const amount of [1, 2, 3]) await phoneA.save('deposits', null, { amount, on: TODAY });
   await phoneA.save('logs', null, { day: TODAY, mood: 3 });
   await b.post('/couples/unlink');
-  await settle(phoneA);
+  await syncPhones(phoneA);
   assert.equal(phoneA.refusals.length, 3);
   phoneA.network = 'offline';
   await phoneA.restart();
@@ -97,7 +97,7 @@ test('an ended session keeps a full queue until the same user signs in again', a
   phoneA.network = 'offline';
   for (let count = 0; count < 300; count += 1) await phoneA.save('expenses', null, expense());
   await a.post('/auth/logout-others');
-  await settle(phoneA);
+  await syncPhones(phoneA);
   assert.deepEqual(
     [phoneA.state.status, phoneA.state.endedSession],
     ['signedOut', { reason: 'expired', email: a.email, unsent: 300 }],
@@ -121,7 +121,7 @@ test('signing out offline wipes the data at once, and ends the session on reconn
   await assert.rejects(undo(), { code: 'unauthorized' });
   assert.deepEqual(keysLeft(), ['formerSessions']);
   await phoneA.restart();
-  await settle(phoneA);
+  await syncPhones(phoneA);
   assert.equal((await session.call('GET', '/me')).status, 401);
   assert.deepEqual(keysLeft(), []);
 });
@@ -130,14 +130,14 @@ test('writes queued for an earlier couple never reach the new one, but logs surv
   const { phoneA, phoneB, a, b } = await twoPhones(t, server);
   await phoneA.save('logs', null, { day: '2027-03-01', periodFlag: 'start', note: 'Shared then' });
   await phoneB.save('deposits', null, { amount: 77_777, on: TODAY });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   phoneA.network = 'offline';
   await phoneA.save('deposits', null, { amount: 500, on: TODAY });
   await phoneA.save('logs', null, { day: TODAY, note: 'Unsent' });
   await b.post('/couples/unlink');
   const next = await server.signUp();
   await link(a, next);
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
 
   assert.deepEqual(
     phoneA.refusals.map(({ problem }) => problem.code),
@@ -157,14 +157,14 @@ test('writes queued for an earlier couple never reach the new one, but logs surv
 test('an offline edit brings back a record whose content the server has erased', async (t) => {
   const { phoneA, phoneB, a, expense } = await twoPhones(t, server);
   const { id } = await phoneA.save('expenses', null, expense({ note: 'Hotel' }));
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   await phoneB.store.remove('expenses', id);
   await phoneB.sync();
   phoneA.network = 'offline';
   server.clock.advance(31 * DAY_MS);
   await runUpkeep(server.context);
   await phoneA.save('expenses', id, { amount: 2000 });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   assert.deepEqual([phoneB.get('expenses', id).note, phoneB.state.balance], ['Hotel', -2000]);
   await assertMatchesServer(phoneA, a);
 });
@@ -178,10 +178,10 @@ test('undo brings back a date with its expenses, and a log with all it held', as
     await phoneA.store.remove('events', event.id),
     await phoneA.store.remove('logs', log.id),
   ];
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   assert.deepEqual([phoneB.get('expenses', id).dateEventId, phoneB.list('logs')], [null, []]);
   for (const undo of undos) await undo();
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   assert.equal(phoneB.get('expenses', id).dateEventId, event.id);
   assert.equal(phoneB.get('logs', log.id).mood, 4);
 });
@@ -213,15 +213,15 @@ test('two tabs share one queue and cache without loss', async (t) => {
   second.polling = false;
   assert.equal(second.state.balance, -2000);
 
-  await settle(second);
+  await syncPhones(second);
   await b.post('/deposits', { amount: 5000, on: '2026-01-01' });
-  await settle(first);
+  await syncPhones(first);
   second.network = 'offline';
   await second.sync();
   await first.kill();
   second.network = 'online';
   await second.restart();
-  await settle(second);
+  await syncPhones(second);
   assert.equal(second.state.balance, 3000);
   await assertMatchesServer(second, a);
 });
@@ -241,7 +241,7 @@ test('a hidden tab does not put its old copy back into the shared cache', async 
   const { phoneA: front, a, b } = await twoPhones(t, server);
   const hidden = await phoneOf(t, server, a, { disk: front.disk });
   await b.post('/deposits', { amount: 5000, on: TODAY });
-  await settle(front);
+  await syncPhones(front);
   front.network = 'offline';
   await front.save('deposits', null, { amount: 100, on: TODAY });
   hidden.calls = [];
@@ -273,7 +273,7 @@ test('a change that a background refresh has refused waits in "Needs a look"', a
   phoneA.network = 'offline';
   await phoneA.store.remove('categories', categories.food);
   await b.post('/expenses', expense());
-  await settle(phoneA);
+  await syncPhones(phoneA);
   await phoneA.restart();
   const [{ problem, recordId }] = phoneA.list('keptChanges');
   assert.deepEqual([problem.code, recordId], ['category_in_use', categories.food]);

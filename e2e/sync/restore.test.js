@@ -12,7 +12,7 @@ import {
   TODAY,
   assertMatchesServer,
   phoneOf,
-  settle,
+  syncPhones,
   twoPhones,
 } from './testing/twoPhones.js';
 
@@ -25,7 +25,7 @@ for (const sessions of ['kept', 'ended']) {
     const { phoneA, phoneB, a, b, expense } = await twoPhones(t, server);
     const edited = await phoneA.save('expenses', null, expense());
     const removed = await phoneA.save('expenses', null, expense({ amount: 7 }));
-    await settle(phoneA, phoneB);
+    await syncPhones(phoneA, phoneB);
     await server.database.sqlite.backup(backup.file);
 
     server.clock.advance(60_000);
@@ -39,7 +39,7 @@ for (const sessions of ['kept', 'ended']) {
     await phoneA.store.remove('expenses', removed.id);
     await phoneA.save('logs', null, { day: TODAY, periodFlag: 'start', note: 'Mine' });
     await phoneA.save('tracking', null, { shareNotes: false });
-    await settle(phoneA, phoneB);
+    await syncPhones(phoneA, phoneB);
     phoneA.network = phoneB.network = 'offline';
     await phoneB.save('expenses', added.id, { note: 'Queued' });
     await server.close();
@@ -59,7 +59,7 @@ for (const sessions of ['kept', 'ended']) {
       await phone.sync();
       await phone.signIn(user);
     }
-    await settle(phoneA, phoneB);
+    await syncPhones(phoneA, phoneB);
 
     await assertMatchesServer(phoneA, newA);
     await assertMatchesServer(phoneB, newB);
@@ -87,7 +87,7 @@ test('what was added and deleted after the backup stays deleted, whatever a stal
   const restore = await backUp(t, server);
   const added = await phoneA.save('expenses', null, expense());
   const log = await phoneA.save('logs', null, { day: TODAY, note: 'Taken back' });
-  await settle(phoneA, tablet);
+  await syncPhones(phoneA, tablet);
   server.clock.advance(60_000);
   await phoneA.store.remove('expenses', added.id);
   await phoneA.store.remove('logs', log.id);
@@ -161,7 +161,7 @@ test('a phone that was offline for years, with a reply lost, loses and doubles n
   const server = await startOwnServer(t);
   const { phoneA, phoneB, a, expense } = await twoPhones(t, server);
   const { id } = await phoneB.save('expenses', null, expense());
-  await settle(phoneB, phoneA);
+  await syncPhones(phoneB, phoneA);
   phoneA.network = 'deaf';
   await phoneA.save('deposits', null, { amount: 500, on: TODAY });
   await phoneA.sync();
@@ -176,7 +176,7 @@ test('a phone that was offline for years, with a reply lost, loses and doubles n
     (await server.database.db.selectFrom(table).selectAll().execute()).length;
   assert.ok((await count('receipts')) <= 5 && (await count('commits')) <= 7);
 
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   assert.ok(phoneA.replies.some((reply) => reply.reset));
   assert.equal(phoneA.state.balance, 560);
   await assertMatchesServer(phoneA, a);

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { runUpkeep } from '../../backend/app/upkeep.js';
 import { startServer } from '../../backend/testing/startServer.js';
 import { backUp, signInAgain } from './testing/backups.js';
-import { NOW, TODAY, phoneOf, settle, twoPhones } from './testing/twoPhones.js';
+import { NOW, TODAY, phoneOf, syncPhones, twoPhones } from './testing/twoPhones.js';
 
 async function startCouple(t) {
   const server = await startServer({ now: NOW });
@@ -55,7 +55,7 @@ test('what came back after a backup returns with a restore, whichever device is 
     ])) {
       await signInAgain(phone, user);
     }
-    await settle(phoneA, phoneB);
+    await syncPhones(phoneA, phoneB);
     assert.deepEqual([amountsOn(phoneA), amountsOn(phoneB)], [[300], [300]]);
   }
 });
@@ -104,7 +104,7 @@ test('an item that a restore lost is kept when the list has been ticked since', 
   const item = (text) => ({ id: randomUUID(), text, done: false });
   const checklist = [item('Tickets')];
   const { id } = await phoneA.save('events', null, { title: 'Zoo', startDay: TODAY, checklist });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   const restore = await backUp(t, server);
   await phoneA.change('editDate', { id, fields: { checklist: [...checklist, item('Sun cream')] } });
   await phoneA.sync();

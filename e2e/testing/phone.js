@@ -73,6 +73,16 @@ async function openSignedIn(page, url, { email, password }) {
   await page.getByRole('heading').first().waitFor();
 }
 
+/** Stands in for the service worker, so that no test depends on which code had loaded by then. */
+const serveFilesOffline = (context) =>
+  context.route(/\/(_expo|assets)\//, (route) =>
+    route
+      .fetch()
+      .then((response) => route.fulfill({ response }))
+      // The phone was closed meanwhile.
+      .catch(() => {}),
+  );
+
 /**
  * Opens the app at `url`, on a clock that starts at `time` and keeps running.
  * @param options `{user, installed, time}` and any of Playwright's context options, with `timezone`
@@ -110,7 +120,10 @@ export async function openPhone(browser, url, options = {}) {
         .filter({ visible: true })
         .first()
         .waitFor({ state: 'detached' }),
-    goOffline: () => context.setOffline(true),
+    async goOffline() {
+      if (!installed) await serveFilesOffline(context);
+      await context.setOffline(true);
+    },
     goOnline: () => context.setOffline(false),
     /** Fails on any serious or critical fault that axe-core finds, by all its rules or by these. */
     checkAccess: async (rules) => assert.deepEqual(await seriousAccessFaults(page, rules), []),

@@ -4,7 +4,13 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { owedTotal } from '@couple-wallet/core/wallet/totals';
 import { startServer } from '../../backend/testing/startServer.js';
-import { NOW, TODAY, assertMatchesServer, settle, twoPhones } from '../sync/testing/twoPhones.js';
+import {
+  NOW,
+  TODAY,
+  assertMatchesServer,
+  syncPhones,
+  twoPhones,
+} from '../sync/testing/twoPhones.js';
 
 const DAY_MS = 86_400_000;
 
@@ -18,13 +24,13 @@ async function start(t) {
     server,
     phones,
     async goOffline() {
-      await settle(...phones);
+      await syncPhones(...phones);
       for (const phone of phones) phone.network = 'offline';
     },
     /** A's queue arrives first. */
     async meet() {
-      await settle(couple.phoneA);
-      await settle(...phones);
+      await syncPhones(couple.phoneA);
+      await syncPhones(...phones);
       await assertMatchesServer(couple.phoneA, couple.a);
       await assertMatchesServer(couple.phoneB, couple.b);
     },

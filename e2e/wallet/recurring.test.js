@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startServer } from '../../backend/testing/startServer.js';
 import { backUp, signInAgain } from '../sync/testing/backups.js';
-import { NOW, settle, twoPhones } from '../sync/testing/twoPhones.js';
+import { NOW, syncPhones, twoPhones } from '../sync/testing/twoPhones.js';
 
 /** A couple with ¥100 due each Thursday from March 11, and a backup from before the first. */
 async function start(t) {
@@ -16,7 +16,7 @@ async function start(t) {
     firstOn: '2027-03-11',
     repeat: 'FREQ=WEEKLY',
   });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   const [opened] = phoneA.list('recurring');
   const restore = await backUp(t, server);
   const goTo = (day) => server.clock.set(`2027-${day}T03:00:00Z`);
@@ -33,14 +33,14 @@ async function start(t) {
         await afterEach?.();
       }
     },
-    sync: () => settle(phoneA, phoneB),
+    sync: () => syncPhones(phoneA, phoneB),
     async restore() {
       await restore();
       await signInAgain(phoneA, a);
       await signInAgain(phoneB, b);
     },
     async posted() {
-      await settle(phoneA, phoneB);
+      await syncPhones(phoneA, phoneB);
       assert.deepEqual(phoneA.list('expenses'), phoneB.list('expenses'));
       assert.deepEqual([...phoneA.list('keptChanges'), ...phoneB.list('keptChanges')], []);
       return phoneB

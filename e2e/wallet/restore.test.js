@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { owedTotal } from '@couple-wallet/core/wallet/totals';
 import { startServer } from '../../backend/testing/startServer.js';
 import { backUp, signInAgain } from '../sync/testing/backups.js';
-import { NOW, TODAY, settle, twoPhones } from '../sync/testing/twoPhones.js';
+import { NOW, TODAY, syncPhones, twoPhones } from '../sync/testing/twoPhones.js';
 
 const KINDS = ['deposits', 'expenses', 'repayments', 'categories', 'shares'];
 
@@ -15,7 +15,7 @@ test('corrections, a refund, a pay-in with its repayment and a limit come back o
   t.after(() => server.close());
   await phoneA.change('setOpeningBalance', { amount: -500, on: TODAY, matchedBefore: 0 });
   const bought = await phoneB.save('expenses', null, expense({ amount: 18_900, ownPocket: true }));
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   const restore = await backUp(t, server);
 
   server.clock.advance(60_000);
@@ -27,9 +27,9 @@ test('corrections, a refund, a pay-in with its repayment and a limit come back o
   await phoneB.save('deposits', payIn.id, { amount: 9000 });
   await phoneB.save('expenses', bought.id, { categoryId: categories.dates });
   await phoneA.save('categories', categories.food, { monthlyLimit: 30_000 });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   await phoneA.change('matchBank', { bank: 99_560, on: TODAY });
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
 
   const shown = (phone) => ({
     figures: [phone.state.balance, phone.state.totals[owedTotal(b.id)]],
@@ -43,6 +43,6 @@ test('corrections, a refund, a pay-in with its repayment and a limit come back o
   await restore();
   await signInAgain(phoneA, a);
   await signInAgain(phoneB, b);
-  await settle(phoneA, phoneB);
+  await syncPhones(phoneA, phoneB);
   assert.deepEqual([shown(phoneA), shown(phoneB)], [before, before]);
 });

@@ -8,10 +8,13 @@ import { copyBackupFile, restoreBackup } from '../restore.js';
 import { snapshotPostgres, snapshotSqlite, using } from '../snapshot.js';
 import { temporaryFolder } from './folders.js';
 
-/** `{server, backUp, restore, signIn}` for the test `t`. A restore puts a new `server` there. */
-export async function startInstallation(t, engine, dataDir = temporaryFolder()) {
+/**
+ * `{server, backUp, restore, signIn}` for the test `t`. A restore puts a new `server` there.
+ * @param now the time at which each server's clock starts, if not the present
+ */
+export async function startInstallation(t, engine, dataDir = temporaryFolder(), now) {
   const place = engine === 'postgres' ? await createPlace(engine) : { file: databaseFile(dataDir) };
-  const start = () => startServer({ place, settings: { rateLimit: false } });
+  const start = () => startServer({ place, now, settings: { rateLimit: false } });
   const installation = {
     server: await start(),
 

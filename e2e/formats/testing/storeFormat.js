@@ -1,6 +1,6 @@
 /**
  * Stores this release's format for later releases to be tested against. After changing what the
- * server or a phone stores: `node e2e/formats/testing/storeFormat.js format-2`.
+ * server or a phone stores: `node e2e/formats/testing/storeFormat.js format-3`.
  * Stored formats are never made again.
  */
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
@@ -8,6 +8,7 @@ import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { KINDS } from '@couple-wallet/core/records/kinds';
 import { contentOf } from '@couple-wallet/core/records/record';
+import { addSamplePhotos } from '../../../backend/demo/samplePhotos.js';
 import { seedSampleCouple } from '../../../backend/demo/seedCouple.js';
 import { startServer } from '../../../backend/testing/startServer.js';
 import { databaseFile } from '../../../backend/backups/dataFolder.js';
@@ -23,7 +24,8 @@ const store = (name, content) => writeFileSync(path.join(folder, `${name}.gz`), 
 
 const file = databaseFile(temporaryFolder());
 const server = await startServer({ place: { file } });
-const { a, b } = await seedSampleCouple(server.context, { sizes: SIZES });
+const { a, b } = await seedSampleCouple(server.context, { sizes: SIZES, household: true });
+await addSamplePhotos(server.context, { a, b }, 1);
 const tracker = server.client(a.token);
 const [[expense], [log, otherLog]] = await Promise.all(
   ['/expenses', '/logs'].map(async (list) => (await tracker.get(list)).items),
@@ -47,6 +49,12 @@ await phone.save('expenses', edited.id, { amount: 123, note: 'Edited offline' })
 await phone.store.remove('expenses', deleted.id);
 await phone.save('logs', null, { day: otherLog.day, basalTemp: 36.55, symptoms: ['cramps'] });
 await phone.save('settings', null, { closingDay: 10 });
+const { id: seriesId } = phone.list('events').find(({ repeat }) => repeat);
+await phone.change('clearDay', {
+  day: phone.list('logs').find(({ id }) => id !== otherLog.id).day,
+});
+const { undo } = await phone.change('delete', { kind: 'events', id: seriesId });
+await undo();
 const shown = Object.keys(KINDS).flatMap((kind) =>
   phone.list(kind).map((record) => ({ kind, id: record.id, content: contentOf(record) })),
 );
@@ -59,7 +67,8 @@ for (const { email, password, token } of [a, b]) {
   const { changes, cursor } = await server.client(token).get('/changes');
   users.push({ email, password, token, changes, cursor });
 }
-store('expected.json', JSON.stringify({ ...(await tracker.get('/balance')), users }));
+const storedAt = new Date().toISOString();
+store('expected.json', JSON.stringify({ ...(await tracker.get('/balance')), users, storedAt }));
 await snapshotSqlite(file, `${file}.backup`);
 await server.close();
 store('wallet.db', readFileSync(file));

@@ -31,7 +31,7 @@ export async function twoPhones(t, server, options) {
 }
 
 /** Puts the phones online, and syncs until each has the others' writes. */
-export async function settle(...phones) {
+export async function syncPhones(...phones) {
   for (const phone of phones) phone.network = 'online';
   for (const phone of [...phones, ...phones]) await phone.sync();
 }

@@ -1,8 +1,8 @@
 /** Needs a look, and the state of sync. */
 export default {
   needsALook: '要確認',
-  waiting_one: '入力どおりに保存されなかったものが{{count}}件あります',
-  waiting_other: '入力どおりに保存されなかったものが{{count}}件あります',
+  waiting_one: '{{count}}件が入力どおりに保存されていません',
+  waiting_other: '{{count}}件が入力どおりに保存されていません',
   onlyYou: 'この一覧はあなただけに表示されます。対応するまで残ります。',
   emptyTitle: '確認するものはありません',
   emptyText: '保存できなかった入力は、ここに残ります。',
