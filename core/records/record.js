@@ -66,9 +66,11 @@ export function erased({ keptOnDelete = [] }, record) {
 /** A stored record in today's shape, whichever release wrote it. */
 export function inPresentShape(definition, record) {
   if (!definition || isErased(record)) return record;
-  const filled = { ...record };
+  let filled = record;
   for (const field in definition.defaults) {
-    if (filled[field] === undefined) filled[field] = definition.defaults[field];
+    if (record[field] !== undefined) continue;
+    if (filled === record) filled = { ...record };
+    filled[field] = definition.defaults[field];
   }
   return definition.upgrade?.(filled) ?? filled;
 }

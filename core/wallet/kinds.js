@@ -112,6 +112,7 @@ const entryKind = (kind) => ({
   }),
   check: (fields, context) => withWriterAs('payerId', refuseFarAhead(fields, context), context),
   indexes: indexesBy('categoryId', 'dateEventId', 'unlinkedFrom', 'importId'),
+  references: { categoryId: 'categories', dateEventId: 'events' },
   totals: (entry) => entryTotals(kind, entry),
   write(records, write) {
     refuseOffsetWrite(records, kind, write.id);

@@ -1,6 +1,6 @@
 /** Commits the writes that arrive together as one, since the wait for the disk is most of the cost. */
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
+import { gather } from './gather.js';
 
 const LARGEST_GROUP = 128;
 const SAVEPOINT = CompiledQuery.raw('savepoint member');
@@ -40,18 +40,9 @@ export function groupCommit(db) {
     }
   }
 
-  /** Lets the event loop run for as long as each turn brings more writes. */
-  async function gather() {
-    let before;
-    do {
-      before = waiting.length;
-      await nextTurn();
-    } while (waiting.length > before && waiting.length < LARGEST_GROUP);
-  }
-
   async function drain() {
     while (waiting.length > 0) {
-      await gather();
+      await gather(waiting, LARGEST_GROUP);
       await commit(waiting.splice(0, LARGEST_GROUP));
     }
     running = null;

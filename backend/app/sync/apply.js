@@ -101,15 +101,22 @@ export async function runOnRecords(transaction, member, run) {
   });
 }
 
-/** Reads the records that many changes are about in a few queries, ahead of running them. */
+/** Reads the records that changes are about, or name, in a few queries, ahead of running them. */
 export async function preload(transaction, member, changes) {
   const { rules } = transaction.context;
+  function read(kind, id) {
+    const feed = feedOf(member, rules.kinds[kind]);
+    if (feed && /^[\da-f-]{36}$/.test(id)) transaction.feed(feed).entry(kind, String(id));
+  }
   await transaction.whenLoaded(() => {
     for (const change of changes) {
       const kind = kindOfChange(rules, change);
-      const feed = kind && feedOf(member, rules.kinds[kind]);
-      const id = change.args?.id ?? change.args?.record?.id;
-      if (feed && /^[\da-f-]{36}$/.test(id)) transaction.feed(feed).entry(kind, String(id));
+      if (!kind) continue;
+      const { id, record, fields = record } = change.args;
+      read(kind, id ?? record?.id);
+      for (const [field, named] of Object.entries(rules.kinds[kind].references ?? {})) {
+        read(named, fields?.[field]);
+      }
     }
   });
 }

@@ -5,6 +5,7 @@ import { idToSave } from '@couple-wallet/core/records/changes';
 import { viewOf } from '@couple-wallet/core/records/record';
 import { partnersRecord } from '@couple-wallet/core/records/records';
 import { cached } from '@couple-wallet/core/values';
+import { gather } from '../db/gather.js';
 import { preload, runChange } from './apply.js';
 import { inTransaction } from './inTransaction.js';
 import { refuseIfCoupleChanged } from './members.js';
@@ -67,13 +68,11 @@ async function writeGroup(transaction, member, group) {
   const outcomes = [];
   const writers = group.map(({ writer }) => writer);
   const receipts = await openReceipts(transaction, { userId: member.user.id }, writers);
-  // One write's record is read together with those that it points to.
-  if (group.length > 1)
-    await preload(
-      transaction,
-      member,
-      group.map(({ write }) => ({ name: 'save', args: write })),
-    );
+  await preload(
+    transaction,
+    member,
+    group.map(({ write }) => ({ name: 'save', args: write })),
+  );
   for (const each of group) {
     try {
       outcomes.push({ record: await writeOne(transaction, member, receipts, each) });
@@ -88,6 +87,7 @@ async function writeGroup(transaction, member, group) {
 async function drain(context, userId, lines) {
   const waiting = lines.get(userId);
   while (waiting.length > 0) {
+    await gather(waiting, LARGEST_GROUP);
     let group;
     const takeGroup = () => (group ??= waiting.splice(0, LARGEST_GROUP));
     try {
