@@ -55,8 +55,10 @@ await phone.change('clearDay', {
 });
 const { undo } = await phone.change('delete', { kind: 'events', id: seriesId });
 await undo();
+// When a queued change arrives is the server's to say.
+const lasting = ({ changedAt, ...record }) => contentOf(record);
 const shown = Object.keys(KINDS).flatMap((kind) =>
-  phone.list(kind).map((record) => ({ kind, id: record.id, content: contentOf(record) })),
+  phone.list(kind).map((record) => ({ kind, id: record.id, content: lasting(record) })),
 );
 const { balance, unsent } = phone.state;
 await phone.kill();
