@@ -49,7 +49,10 @@ export async function readWhere({ db, kinds }, member, kind, narrow) {
 export const readBy = async (reader, member, kind, index, keys) =>
   keys.length === 0
     ? []
-    : readWhere(reader, member, kind, (rows, column) => rows.where(column(index), 'in', keys));
+    : readWhere(reader, member, kind, (rows, column) =>
+        // Without the order, SQLite looks for several keys by reading the whole kind.
+        rows.where(column(index), 'in', keys).orderBy(column(index)),
+      );
 
 /** The live records whose day, or other sort key, lies from `first` to `last`. */
 export const readBetween = (reader, member, kind, first, last) =>
