@@ -8,7 +8,7 @@ import { createContext } from '../app/context.js';
 import { deleteAccount, unlinkCouple } from '../app/couples/leaving.js';
 import { updateProfile } from '../app/settings/writes.js';
 import { runChange } from '../app/sync/apply.js';
-import { departureHash } from '../app/sync/departures.js';
+import { digest } from '../app/digest.js';
 import { inTransaction } from '../app/sync/inTransaction.js';
 import { recordIn } from '../app/sync/rows.js';
 import { SESSION_TABLES } from './tables.js';
@@ -41,8 +41,8 @@ async function repeatDepartures(database, replaced) {
   // Kept even for those whom this backup never knew, as a later restore may bring one that does.
   const departures = await addMissingRows(database, replaced, 'departures');
   const times = new Map(departures.map(({ idHash, at }) => [idHash, Date.parse(at)]));
-  const hasLeft = (id) => Boolean(id) && times.has(departureHash(id));
-  const asItLeft = (id) => createContext({ database, now: () => times.get(departureHash(id)) });
+  const hasLeft = (id) => Boolean(id) && times.has(digest(id));
+  const asItLeft = (id) => createContext({ database, now: () => times.get(digest(id)) });
 
   const users = await all(database.db, 'users');
   const parted = new Map(

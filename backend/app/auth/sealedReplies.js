@@ -5,7 +5,8 @@
  */
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 import { Problem } from '@couple-wallet/core/problem';
-import { deriveKey, digest } from './secrets.js';
+import { digest } from '../digest.js';
+import { deriveKey } from './secrets.js';
 
 const KEPT_MS = 24 * 3_600_000;
 const CIPHER = 'aes-256-gcm';

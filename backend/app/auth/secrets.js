@@ -1,10 +1,8 @@
 /** Making and hashing passwords, tokens and codes. None is ever stored as it is. */
-import { hash as sha, randomBytes, randomInt } from 'node:crypto';
+import { randomBytes, randomInt } from 'node:crypto';
 import { INVITE_ALPHABET, readInviteCode } from '@couple-wallet/core/accounts/inviteCode';
 import { hash, hashRaw, verify } from '@node-rs/argon2';
-
-/** The hash of something too random to guess, for which a fast hash is enough. */
-export const digest = (text) => sha('sha256', text, 'base64url');
+import { digest } from '../digest.js';
 
 export const randomToken = () => randomBytes(32).toString('base64url');
 

@@ -6,18 +6,12 @@ import { memberBySession, readMember, signedOut } from '../sync/members.js';
 import { endCalendarFeeds } from '../feed/writes.js';
 import { forgetTries } from '../http/throttle.js';
 import { inTransaction } from '../sync/inTransaction.js';
+import { digest } from '../digest.js';
 import { Transaction } from '../sync/transaction.js';
 import { seedRecord } from '../sync/apply.js';
 import { admitByInvite } from './admission.js';
 import { forgetReplies } from './sealedReplies.js';
-import {
-  digest,
-  digestCode,
-  groupedCode,
-  hashPassword,
-  passwordFits,
-  randomToken,
-} from './secrets.js';
+import { digestCode, groupedCode, hashPassword, passwordFits, randomToken } from './secrets.js';
 
 const NO_RESET = { resetHash: null, resetExpiresAt: null };
 

@@ -3,7 +3,7 @@ import { addDays } from '@couple-wallet/core/days';
 import { notFound } from '@couple-wallet/core/problem';
 import { depositReminders } from '@couple-wallet/core/reminders/plan';
 import { dayIn } from '@couple-wallet/core/zones';
-import { digest } from '../auth/secrets.js';
+import { digest } from '../digest.js';
 import { readOccurrences } from '../dates/reads.js';
 import { readMember } from '../sync/members.js';
 import { readBetween, readOne, readWhere, readerOf } from '../sync/reads.js';

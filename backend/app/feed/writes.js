@@ -1,5 +1,6 @@
 /** Making and ending a user's calendar feed. Its token is stored only as a hash. */
-import { digest, randomToken } from '../auth/secrets.js';
+import { randomToken } from '../auth/secrets.js';
+import { digest } from '../digest.js';
 import { inTransaction } from '../sync/inTransaction.js';
 import { coupleFeed } from '../sync/reads.js';
 

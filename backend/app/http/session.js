@@ -1,7 +1,7 @@
 /** Finds who is calling. Every route needs a session unless its config says `public`. */
 import { id, rule } from '@couple-wallet/core/fields';
 import * as z from 'zod/mini';
-import { digest } from '../auth/secrets.js';
+import { digest } from '../digest.js';
 import { prepared } from '../db/prepared.js';
 import { hasDueWork } from '../sync/due.js';
 import { inTransaction } from '../sync/inTransaction.js';

@@ -3,7 +3,7 @@ import { Problem } from '@couple-wallet/core/problem';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
-import { digest } from '../auth/secrets.js';
+import { digest } from '../digest.js';
 
 const WINDOW_MS = 15 * 60_000;
 const REQUESTS_A_MINUTE = 30_000;

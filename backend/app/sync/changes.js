@@ -1,7 +1,7 @@
 /** What has changed for a member since a cursor, and the poll that waits for it. */
-import { hash } from 'node:crypto';
 import { isLive } from '@couple-wallet/core/records/record';
 import { prepared } from '../db/prepared.js';
+import { digest } from '../digest.js';
 import { readCursor, writeCursor } from './cursor.js';
 import { memberBySession, signedOut } from './members.js';
 import { recordFor } from './rows.js';
@@ -105,7 +105,7 @@ async function readChanges({ database: { db }, rules, derived }, member, { since
 
   for (const [kind, recordOf] of Object.entries(derived)) {
     const record = recordOf(member);
-    cursor[kind] = hash('sha256', `${coupleId}${JSON.stringify(record)}`, 'base64url').slice(0, 12);
+    cursor[kind] = digest(`${coupleId}${JSON.stringify(record)}`).slice(0, 12);
     if (cursor[kind] !== from?.[kind]) page.changes.push({ kind, id: user.id, record });
   }
   const reader = { db, kinds: rules.kinds, userId: user.id, format };
