@@ -38,9 +38,6 @@ export function useRecordsByKeys(kind, index, keys) {
 /** The deleted records of a kind whose content is not yet erased, once `useComplete` is true. */
 export const useDeletedRecords = (kind) => useAppState(({ deleted }) => deleted[kind].all());
 
-/** Resolves once every record on the device can be read; until then only recent ones can. */
-export const loadAllRecords = () => appStore.loadAll();
-
 /** The one record of a `single` kind for an owner, or the kind's defaults. */
 export const singleIn = ({ tables }, kind, ownerId) =>
   tables[kind].get(ownerId) ?? KINDS[kind].defaults;

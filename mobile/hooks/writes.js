@@ -23,8 +23,8 @@ export const previewChange = (name, args) => appStore.preview(name, args);
 
 /**
  * Saves all the edits or none, sending only what changed: `{records, problems}`.
- * @param edits each `{kind, id, values}`, with no id for a new record or a log. `updatedAt`
- *   backdates a new record. `opened` is the record as its form first saw it, which lets the edit
+ * @param edits each `{kind, id, values}`, with no id for a new record or a log.
+ *   `opened` is the record as its form first saw it, which lets the edit
  *   bring it back if it was deleted meanwhile.
  */
 export const saveRecords = (edits) => appStore.save(edits);

@@ -30,13 +30,13 @@ export function createWrites({ workspace, newId, clock, onQueued }) {
   }
 
   /** Runs a change on a draft: `{result, records, change}`, the last as the queue keeps it. */
-  function run(rules, draft, { name, args }, { opened, backdatedTo } = {}) {
+  function run(rules, draft, { name, args }, { opened } = {}) {
     const { replica, coupleId } = workspace;
     const now = Math.max(clock.now(), Date.parse(workspace.queue.changes().at(-1)?.at) || 0);
     // As the server will get them, and as they will come back from the disk.
     const intent = { name, args: JSON.parse(JSON.stringify(args)), coupleId };
     const terms = rules.termsOf(workspace, now);
-    const { result, records } = rules.runOnDraft(draft, terms, { ...intent, at: backdatedTo });
+    const { result, records } = rules.runOnDraft(draft, terms, intent);
     const entries = records.draft.entries();
     const asSeen = ({ id, before }) => (opened?.id === id ? opened : before);
     const stored = entries.flatMap(({ kind, id }) => {
@@ -55,7 +55,7 @@ export function createWrites({ workspace, newId, clock, onQueued }) {
       ...intent,
       key: newId(),
       format: FORMAT,
-      at: backdatedTo ?? latestOf([records.at, ...entries.map(({ record }) => record.updatedAt)]),
+      at: latestOf([records.at, ...entries.map(({ record }) => record.updatedAt)]),
       seen: [
         ...new Set(edited.flatMap((entry) => rules.textsIn(KINDS[entry.kind], asSeen(entry)))),
       ],
@@ -63,10 +63,8 @@ export function createWrites({ workspace, newId, clock, onQueued }) {
       erased: without(textsBefore, textsAfter),
       own: KINDS[rules.kindOfChange(rules.RULES, intent)]?.owner === 'user',
       since: stored.flatMap(({ month }) => month ?? []).sort()[0] ?? '9999',
-      ...(!backdatedTo && {
-        clock: clock.reading(),
-        notBefore: latestOf(stored.map(({ record }) => record.updatedAt)),
-      }),
+      clock: clock.reading(),
+      notBefore: latestOf(stored.map(({ record }) => record.updatedAt)),
     };
     return { result, records, change };
   }
@@ -171,9 +169,12 @@ export function createWrites({ workspace, newId, clock, onQueued }) {
       const saved = edits.map((edit) => {
         const { id, args } = argsToSave(rules, draft, edit);
         if (!args) return { ...edit, id };
-        const backdatedTo = draft.find(edit.kind, id) ? undefined : edit.updatedAt;
-        const options = { opened: edit.opened, backdatedTo };
-        const { change, result } = run(rules, draft, { name: 'save', args }, options);
+        const { change, result } = run(
+          rules,
+          draft,
+          { name: 'save', args },
+          { opened: edit.opened },
+        );
         changes.push(change);
         return { ...edit, id: result };
       });
