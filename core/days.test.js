@@ -11,6 +11,7 @@ import {
   lastDayOf,
   weekdayOf,
 } from './days.js';
+import { setDeviceZone } from './testing/deviceZone.js';
 
 test('only real days in the one spelling are days', () => {
   assert.ok(isDay('2028-02-29'));
@@ -42,8 +43,8 @@ describe('day arithmetic agrees with a clock that never changes', () => {
     'Pacific/Auckland',
     'America/Santiago',
   ]) {
-    test(`on a device in ${zone}`, () => {
-      process.env.TZ = zone;
+    test(`on a device in ${zone}`, (t) => {
+      setDeviceZone(t, zone);
       const property = fc.property(
         fc.nat(30_000),
         fc.integer({ min: -800, max: 800 }),

@@ -13,15 +13,6 @@ const ON_ANDROID_TOO = [
 // Packages that ship only ES modules, or syntax that Node cannot run.
 const UNBUILT = ['react-native', '@react-native', 'expo', '@expo', '@react-navigation', 'uuid'];
 
-const babel = (caller) => [
-  'babel-jest',
-  {
-    caller: { name: 'metro', bundler: 'metro', ...caller },
-    presets: ['babel-preset-expo'],
-    plugins: ['@babel/plugin-transform-dynamic-import'],
-  },
-];
-
 const project = (platform, tests) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -30,10 +21,7 @@ const project = (platform, tests) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  transform: {
-    // As in the app, our own code goes through the React Compiler.
-    '\\.[jt]sx?$': babel({ platform, supportsReactCompiler: true }),
-  },
+  transform: { '\\.[jt]sx?$': ['<rootDir>/testing/transformer.cjs', { platform }] },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNBUILT.join('|')}|standard-navigation|recyclerlistview)`,
     '/node_modules/@react-native/babel-preset/',

@@ -1,6 +1,6 @@
 /** `npm test`: sets up, then runs every check. `npm test -- backend e2e/a.test.js` runs only those. */
 import { StepError, attempt, say, script } from './support/commands.js';
-import { installDependencies, setUpSqlite } from './support/install.js';
+import { installDependencies } from './support/install.js';
 import { PARTS } from './test/parts.js';
 
 const covers = (part, path) => path.startsWith(`${part.name}/`);
@@ -19,26 +19,52 @@ function choose(wanted) {
   });
 }
 
+/** Runs commands in turn, until one fails. */
+async function passes(commands, options) {
+  for (const command of commands) {
+    const { ok, output } = await attempt(command, options);
+    if (ok) continue;
+    console.error(output);
+    return false;
+  }
+  return true;
+}
+
 async function runPart({ part, paths }) {
   say(part.title);
   const started = Date.now();
-  const { command, ...options } = await part.prepare(paths);
-  const { ok, output } = await attempt(command, { show: !part.quiet, ...options });
-  if (!ok) console.error(output);
+  const { commands, ...options } = await part.prepare(paths);
+  const ok = await passes(commands, { show: !part.quiet, ...options });
   const seconds = Math.round((Date.now() - started) / 1000);
   return { ok, summary: `${part.name.padEnd(9)}${ok ? 'passed' : 'FAILED'} in ${seconds} s` };
+}
+
+/** Starts all that the parts need at once, and runs each part when its own needs are met. */
+async function runInTurn(choices) {
+  const needsOf = ({ part }) => part.needs ?? [];
+  const setUps = new Map([...new Set(choices.flatMap(needsOf))].map((need) => [need, need()]));
+  // A failure is reported by the first part that waits for it.
+  Promise.allSettled(setUps.values());
+  const results = [];
+  for (const choice of choices) {
+    await Promise.all(needsOf(choice).map((need) => setUps.get(need)));
+    results.push(await runPart(choice));
+  }
+  return results;
 }
 
 await script(async () => {
   const chosen = choose(process.argv.slice(2));
   await installDependencies();
 
-  // Quiet parts mostly keep one core busy, so they run together; the others use every core.
+  // Set-up and the quiet parts each use one core at most, so they run beside the others.
   const quiet = chosen.filter(({ part }) => part.quiet);
-  const [, ...results] = await Promise.all([setUpSqlite(), ...quiet.map(runPart)]);
-  for (const choice of chosen.filter(({ part }) => !part.quiet)) {
-    results.push(await runPart(choice));
-  }
+  const printing = chosen.filter(({ part }) => !part.quiet);
+  const [quietResults, printedResults] = await Promise.all([
+    Promise.all(quiet.map(runPart)),
+    runInTurn(printing),
+  ]);
+  const results = [...quietResults, ...printedResults];
 
   console.log(`\n${results.map(({ summary }) => summary).join('\n')}`);
   if (!results.every(({ ok }) => ok)) process.exitCode = 1;

@@ -1,7 +1,8 @@
 /** Calls a running server over HTTP, as a stranger or as a signed-in user. */
 import { randomUUID } from 'node:crypto';
 
-const PASSWORD = 'correct horse battery';
+/** The password of an account whose test gives it none. */
+export const PASSWORD = 'correct horse battery';
 
 /**
  * `call(method, path, body?, headers?)` gives `{status, headers, body}`; a string or bytes are sent

@@ -4,14 +4,16 @@ import { subscribe } from 'node:diagnostics_channel';
 import { existsSync, readdirSync } from 'node:fs';
 import { KINDS } from '@couple-wallet/core/records/kinds';
 
-const registered = new Set();
+// The routes of the server that started last.
+let registered;
 
 // Fastify announces each instance before it has any route, so none can be added unseen.
-subscribe('fastify.initialization', ({ fastify }) =>
+subscribe('fastify.initialization', ({ fastify }) => {
+  const routes = (registered = new Set());
   fastify.addHook('onRoute', ({ method, url }) => {
-    for (const verb of [method].flat()) if (verb !== 'HEAD') registered.add(`${verb} ${url}`);
-  }),
-);
+    for (const verb of [method].flat()) if (verb !== 'HEAD') routes.add(`${verb} ${url}`);
+  });
+});
 
 // A feature's `testing/calls.js` exports `fields(text, categoryId)`, valid fields for each of its
 // kinds that has the usual routes, and `calls(ids)`, a call to each of its other routes. Its

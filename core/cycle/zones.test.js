@@ -8,6 +8,7 @@ import { markPeriod } from './periods.js';
 import { predictCycle } from './prediction.js';
 import { findShift } from './temperature.js';
 import { readingsFrom, startsOn } from './testing/logs.js';
+import { setDeviceZone } from '../testing/deviceZone.js';
 
 const RUNS = { seed: 20270326, numRuns: 200 };
 // Counted in UTC, apart from the code under test.
@@ -20,16 +21,16 @@ test('a log at 08:00 in Tokyo or 23:00 in California falls on that local day', (
   assert.equal(dayIn('2027-03-10T23:00:00-08:00', 'America/Los_Angeles'), '2027-03-10');
 });
 
-test('a cycle across the clock change in New York has 28 days', () => {
-  process.env.TZ = 'America/New_York';
+test('a cycle across the clock change in New York has 28 days', (t) => {
+  setDeviceZone(t, 'America/New_York');
   assert.equal(listCycles(startsOn('2026-03-01', '2026-03-29'))[0].length, 28);
 });
 
 for (const zone of ['Asia/Tokyo', 'America/Los_Angeles', 'Pacific/Auckland']) {
   describe(`in ${zone}`, () => {
     const holds = (name, ...property) =>
-      test(name, () => {
-        process.env.TZ = zone;
+      test(name, (t) => {
+        setDeviceZone(t, zone);
         assert.equal(new Intl.DateTimeFormat().resolvedOptions().timeZone, zone);
         fc.assert(fc.property(...property), RUNS);
       });

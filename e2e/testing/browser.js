@@ -9,4 +9,8 @@ export const browserOptions = async () => ({
   args: ['--disable-gpu', '--disable-quic'],
 });
 
-export const launchBrowser = async () => chromium.launch(await browserOptions());
+/** Starts it, with any further `flags`. */
+export async function launchBrowser(flags = []) {
+  const { args, ...options } = await browserOptions();
+  return chromium.launch({ ...options, args: [...args, ...flags] });
+}

@@ -5,6 +5,11 @@ import { launchBrowser } from './browser.js';
 import { openPhone } from './phone.js';
 
 const MINUTE_MS = 60_000;
+// A test's page lasts seconds, too short to gain from compiling ahead, optimising or tidying memory.
+const SHORT_LIVED_PAGES = [
+  '--js-flags=--no-compile-hints-magic --max-opt=1',
+  '--initial-old-space-size=256 --min-semi-space-size=16 --no-flush-bytecode',
+].join(' ');
 
 /**
  * Takes `startServer`'s options and returns all that it does, with `browser`, `openPhone` and
@@ -14,7 +19,7 @@ export async function startWorld(options = {}) {
   await buildWebApp();
   const settings = { webDir: WEB_DIR, rateLimit: false, ...options.settings };
   const server = await startServer({ ...options, settings });
-  const browser = await launchBrowser();
+  const browser = await launchBrowser([SHORT_LIVED_PAGES]);
 
   return {
     ...server,

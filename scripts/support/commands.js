@@ -3,6 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { constants, setPriority } from 'node:os';
 import path from 'node:path';
 import { ROOT, inProject } from './project.js';
 
@@ -19,9 +20,13 @@ delete process.env.npm_config_allow_scripts;
 export const start = ([program, ...args], { env, ...options } = {}) =>
   spawn(program, args, { cwd: ROOT, env: { ...process.env, ...env }, ...options });
 
-/** Runs a command to its end: `{ok, output}`. With `show`, the output is printed instead. */
-export async function attempt(command, { show = false, ...options } = {}) {
+/**
+ * Runs a command to its end: `{ok, output}`. With `show`, the output is printed instead. With
+ * `lowPriority`, it mostly takes the time that other programs leave.
+ */
+export async function attempt(command, { show = false, lowPriority = false, ...options } = {}) {
   const child = start(command, { stdio: show ? [0, 2, 2] : 'pipe', ...options });
+  if (lowPriority) setPriority(child.pid, constants.priority.PRIORITY_LOW);
   const chunks = [];
   for (const stream of [child.stdout, child.stderr]) stream?.on('data', (c) => chunks.push(c));
   const [status] = await once(child, 'close');
@@ -41,11 +46,24 @@ export const npm = (...args) =>
     ? [process.execPath, process.env.npm_execpath, ...args]
     : ['npm', ...args];
 
+// Builds and tests run much code a few times each. By default V8 spends a quarter of their time
+// optimising code that they are about to leave. Later releases have no such flag.
+const OPTIMISE_LATER = process.version.startsWith('v20.') ? ['--interrupt-budget=1000000'] : [];
+
+/** The command for Node, set for a job that runs once and ends. */
+export const node = (...args) => [
+  process.execPath,
+  '--min-semi-space-size=32',
+  '--max-semi-space-size=32',
+  ...OPTIMISE_LATER,
+  ...args,
+];
+
 /** The command for an installed package's program. */
 export function tool(name, ...args) {
   const manifest = createRequire(inProject('mobile/package.json')).resolve(`${name}/package.json`);
   const { bin } = JSON.parse(readFileSync(manifest, 'utf8'));
-  return [process.execPath, path.join(path.dirname(manifest), bin[name] ?? bin), ...args];
+  return node(path.join(path.dirname(manifest), bin[name] ?? bin), ...args);
 }
 
 /** Where Expo's commands run, with settings that keep them from contacting Expo's servers. */

@@ -53,6 +53,7 @@ const GOOD = {
 const spoilt = (kind) => damaged(GOOD[kind]);
 
 let server, a;
+const usualFolder = tmpdir();
 const uploads = mkdtempSync(join(tmpdir(), 'wallet-uploads-'));
 
 before(async () => {
@@ -61,6 +62,7 @@ before(async () => {
   process.env.TMPDIR = uploads;
 });
 after(async () => {
+  process.env.TMPDIR = usualFolder;
   await server.close();
   rmSync(uploads, { recursive: true });
 });

@@ -7,7 +7,7 @@ import { fileURLToPath } from 'node:url';
 const parent = mkdtempSync(path.join(tmpdir(), 'wallet-backups-'));
 process.on('exit', () => rmSync(parent, { recursive: true }));
 
-/** An empty folder, which is removed when the test file ends. */
+/** An empty folder, which is removed when the tests end. */
 export const temporaryFolder = () => mkdtempSync(parent + path.sep);
 
 /** Holds a folder for each format that has been released. */
