@@ -62,10 +62,12 @@ test('it can be installed, keeps only its own files, and opens every tab offline
 
   const balance = await page.getByTestId('balance').textContent();
   await devtools.send('Network.clearBrowserCache');
+  // Leaving cuts off whatever code the app was still loading, which must not count as a failure.
+  await page.goto('about:blank');
   await phone.goOffline();
   const failed = [];
   page.on('requestfailed', (request) => failed.push(new URL(request.url()).pathname));
-  await page.reload();
+  await page.goto(world.url);
   await phone.sees(balance);
   await phone.sees('Offline – changes will sync.');
   for (const tab of ['Wallet', 'Dates', 'Health', 'Settings']) {
@@ -116,18 +118,24 @@ test('a new release waits for the next opening, breaks no open page, and loses n
   const { page, context } = phone;
   const release = () => page.locator('[data-release]').getAttribute('data-release');
   const kept = () => page.evaluate(() => caches.keys());
-  /** Comes back to the app, and gives the state in which the worker that this finds ends up. */
-  const resume = () =>
-    page.evaluate(async () => {
+  // The browser also looks for releases by itself, and may find one before the app does.
+  const watchForWorkers = () =>
+    page.evaluateHandle(async () => {
+      const workers = [];
       const registration = await navigator.serviceWorker.ready;
-      document.dispatchEvent(new Event('visibilitychange'));
-      await new Promise((resolve) => (registration.onupdatefound = resolve));
-      const worker = registration.installing;
-      while (!['activated', 'redundant'].includes(worker.state)) {
-        await new Promise((resolve) => (worker.onstatechange = resolve));
-      }
-      return worker.state;
+      registration.onupdatefound = () => workers.push(registration.installing);
+      return workers;
     });
+  let found = await watchForWorkers();
+  /** Comes back to the app, and gives the state in which the new release's worker ends up. */
+  async function resume() {
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    const state = () => found.evaluate((workers) => workers[0]?.state ?? 'not found');
+    await until(async () => (await state()) !== 'not found');
+    await until(async () => (await state()) !== 'installing');
+    await until(async () => ['activated', 'redundant'].includes(await state()));
+    return found.evaluate((workers) => workers.shift().state);
+  }
 
   const first = await release();
   const firstScripts = (await cachedPaths(page)).filter((each) => /^\/_expo.*\.js$/.test(each));
@@ -157,6 +165,7 @@ test('a new release waits for the next opening, breaks no open page, and loses n
   await context.unrouteAll();
   await until(async () => (await a.get('/balance')).balance === 4500);
 
+  found = await watchForWorkers();
   await publishRelease(webDir, 'third');
   assert.equal(await resume(), 'activated');
   assert.deepEqual((await kept()).slice(0, -1), [second]);

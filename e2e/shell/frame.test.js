@@ -37,11 +37,13 @@ test('a sheet owns the keyboard, asks before losing text, and gives the focus ba
   await button('Add expense').focus();
   await page.keyboard.press('Enter');
   await hasFocus(amount);
+  // The page is covered just after the sheet is drawn, and keys at this speed would put that off.
+  await page.locator('[inert]', { has: page.getByTestId('balance') }).waitFor();
   await page.keyboard.type('1200');
   for (let step = 0; step < 25; step += 1) {
     await page.keyboard.press('Tab');
-    const outside = await page.locator('#root :focus:not([role=dialog] *)').count();
-    assert.equal(outside, 0);
+    const outside = page.locator('#root :focus:not([role=dialog] *)');
+    assert.deepEqual(await outside.evaluateAll((all) => all.map((one) => one.outerHTML)), []);
   }
 
   await page.keyboard.press('Escape');
