@@ -77,6 +77,7 @@ function problemFrom(issue) {
 
 /** Checks input against a schema: `{value, problems}`, with no value if there are problems. */
 export function checkInput(schema, input) {
-  const { data, error } = z.safeParse(schema, input, { reportInput: true });
+  // zod would add `async` by a spread, which is slow; see `withFields`.
+  const { data, error } = z.safeParse(schema, input, { reportInput: true, async: false });
   return { value: data, problems: error?.issues.map(problemFrom) ?? [] };
 }

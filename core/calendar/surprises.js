@@ -2,6 +2,7 @@
  * What the partner may know of a surprise. While a date is hidden, `hiddenBy` names its planner and
  * `revealAt` is the end that the planner set. A part of a surprise trip has `hiddenWithTrip` too.
  */
+import { pick } from '../values.js';
 import { EVENT_DEFAULTS, WHEN_FIELDS } from './defaults.js';
 
 const SHOWN_FIELDS = [
@@ -9,9 +10,6 @@ const SHOWN_FIELDS = [
   ...WHEN_FIELDS,
   ...['cancelled', 'tripId', 'hiddenBy', 'revealAt'],
 ];
-
-const pick = (object, names) =>
-  Object.fromEntries(Object.entries(object).filter(([name]) => names.includes(name)));
 
 /** Whether a date's details are kept from this user. */
 export const isHiddenFrom = (date, userId) => Boolean(date.hiddenBy) && date.hiddenBy !== userId;

@@ -1,5 +1,6 @@
 /** The partner's copies of the tracker's logs and settings. Anything not named here is left out. */
 import { stampOf } from '../records/merge.js';
+import { pick } from '../values.js';
 import {
   HISTORY_SWITCH,
   VALUE_SWITCHES,
@@ -11,8 +12,6 @@ import {
 } from './audience.js';
 import { LOG_DEFAULTS, TRACKING_DEFAULTS } from './defaults.js';
 import { signNamesOf } from './signs.js';
-
-const pick = (record, fields) => Object.fromEntries(fields.map((field) => [field, record[field]]));
 
 /** The `sharing` that the rules of audience.js take. */
 export const sharingOf = ({ user, partner, couple }, tracking) => ({
@@ -40,7 +39,9 @@ export function logForPartner(log, sharing, signs = []) {
   const stamps = shown.map((name) => stampOf({}, log, name));
   const signNames = shown.includes('signs') && signNamesOf(log, signs);
   return {
-    ...pick(log, ['id', 'userId', 'day']),
+    id: log.id,
+    userId: log.userId,
+    day: log.day,
     coupleId,
     ...LOG_DEFAULTS,
     ...pick(log, shown.flatMap(fieldsOfValue)),

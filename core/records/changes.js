@@ -1,5 +1,6 @@
 /** The named changes that every kind has: a plain edit, a delete, Undo, and a restored record. */
 import { notFound } from '../problem.js';
+import { withFields } from '../values.js';
 import { partnersRecord } from './records.js';
 import { isErased } from './record.js';
 import { restoreRecord } from './restore.js';
@@ -44,7 +45,7 @@ export default {
       const stored = records.toWrite(kind, id);
       const isMissing = !stored || isErased(stored);
       if (existing && isMissing && !definition.existsUnstored?.(records, id)) throw notFound();
-      return write(records, kind, { ...details, id, action: 'save' });
+      return write(records, kind, withFields(details, { id, action: 'save' }));
     },
   },
 

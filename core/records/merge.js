@@ -2,7 +2,7 @@
  * How a write changes a record: the later stamp wins, field by field, and a tie goes to the write.
  * `record.stamps` holds the stamp of each field or group written since creation; '*' covers the rest.
  */
-import { sameValue } from '../values.js';
+import { sameValue, withFields } from '../values.js';
 import {
   contentOf,
   erased,
@@ -78,7 +78,7 @@ const lastWriter = ({ owner }, { updatedAt, by }) =>
 function mergeFields(definition, record, write) {
   const { fields, updatedAt, by } = write;
   const typedFields = typedFieldsOf(definition);
-  const merged = { ...record, stamps: { ...record.stamps } };
+  const merged = withFields(record, { stamps: withFields(record.stamps) });
   for (const [field, value] of Object.entries(fields)) {
     const combine = definition.combine?.[field] ?? ((winner) => winner);
     const loses = updatedAt < stampOf(definition, record, field);
@@ -98,7 +98,7 @@ function mergeFields(definition, record, write) {
       merged.authors = { ...merged.authors, [field]: by };
     }
   }
-  return updatedAt < record.updatedAt ? merged : { ...merged, ...lastWriter(definition, write) };
+  return updatedAt < record.updatedAt ? merged : withFields(merged, lastWriter(definition, write));
 }
 
 function create(definition, write, origin) {

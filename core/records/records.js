@@ -1,6 +1,6 @@
 /** What a named change, or a kind's rule, reads and writes through. It only fills a draft. */
 import { Problem, notFound } from '../problem.js';
-import { sameValue } from '../values.js';
+import { sameValue, withFields } from '../values.js';
 import { dayIn } from '../zones.js';
 import { Draft } from './draft.js';
 import { lostTexts, textsIn } from './lostText.js';
@@ -91,7 +91,7 @@ export class Records {
     const current = before && !isErased(before) ? before : undefined;
     const whole = !current && opened && !definition.erasedOnDelete && contentOf(opened);
     const checked = this.check(kind, whole ? { ...whole, ...input } : input, current);
-    const write = this.#write(id, 'save', { ...checked, ...derived }, at, before);
+    const write = this.#write(id, 'save', withFields(checked, derived), at, before);
     const record = applyWrite(definition, before, write, this.originOf(kind, this.#terms.author));
     const isBackdated = write.updatedAt < this.at;
     this.#keepLostTexts(kind, before, record, isBackdated ? {} : checked);

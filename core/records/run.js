@@ -1,5 +1,6 @@
 /** Runs one named change: the same function on a phone's copy and on the server's records. */
 import { Problem } from '../problem.js';
+import { withFields } from '../values.js';
 import { Records } from './records.js';
 import { argsSchemaOf, parse } from './schemas.js';
 
@@ -22,7 +23,7 @@ export function runChange(rules, source, terms, change) {
     throw new Problem('unknown_change', `There is no change named ${name}`);
   }
   const definition = rules.changes[name];
-  const records = new Records(rules.kinds, source, { ...terms, at, coupleId, seen });
+  const records = new Records(rules.kinds, source, withFields(terms, { at, coupleId, seen }));
   if (rules.kinds[definition.kind]?.owner === 'couple') records.requireCouple();
   const checked = parse(argsSchemaOf(rules.kinds, definition), args);
   return { result: definition.run(records, checked, terms), records };

@@ -18,12 +18,10 @@ export class Table {
   totals = {};
   #records = new Group();
   #definition;
-  #keyOf;
   #indexes = new Map();
 
   constructor(definition) {
     this.#definition = definition;
-    this.#keyOf = { ...definition.indexes, ...definition.phoneIndexes };
   }
 
   get(id) {
@@ -54,14 +52,19 @@ export class Table {
     else this.#records.delete(id);
     this.#records.list = null;
     for (const [index, groups] of this.#indexes) {
-      const former = old && groups.get(this.#keyOf[index](old));
+      const former = old && groups.get(this.#keyOf(index, old));
       if (former?.delete(id)) former.list = null;
       if (record) this.#file(groups, index, id, record);
     }
   }
 
+  #keyOf(index, record) {
+    const { indexes, phoneIndexes } = this.#definition;
+    return (phoneIndexes?.[index] ?? indexes[index])(record);
+  }
+
   #file(groups, index, id, record) {
-    const key = this.#keyOf[index](record);
+    const key = this.#keyOf(index, record);
     if (!key) return;
     const group = cached(groups, key, () => new Group());
     group.set(id, record);

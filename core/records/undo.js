@@ -7,11 +7,12 @@ import { changedFields, stampKey } from './merge.js';
 import { contentOf, isBlank, isLive, viewOf } from './record.js';
 import { parse, schemasOf } from './schemas.js';
 
-const pick = (record, keep) => Object.fromEntries(Object.entries(record).filter(([f]) => keep(f)));
+const fieldsWhere = (record, keep) =>
+  Object.fromEntries(Object.entries(record).filter(([f]) => keep(f)));
 
 /** The fields that identify a record which is filled piecemeal, such as a log's day. */
 const keyFieldsOf = ({ defaults }, record) =>
-  pick(contentOf(record), (field) => !(field in defaults));
+  fieldsWhere(contentOf(record), (field) => !(field in defaults));
 
 function stepFor(definition, userId, { before, record }) {
   const [was, became] = [before, record].map((each) => {
@@ -46,7 +47,7 @@ function putBack(records, { kind, id, followed }, values, mayDerive) {
   const { whole, stored } = schemasOf(records.kinds[kind]);
   const checked = parse(stored, values);
   if (followed && mayDerive && records.get(kind, id)) return records.follow(kind, id, checked);
-  const derived = mayDerive ? pick(checked, (field) => !(field in whole.shape)) : undefined;
+  const derived = mayDerive ? fieldsWhere(checked, (field) => !(field in whole.shape)) : undefined;
   return records.save(kind, id, checked, { derived });
 }
 
@@ -67,7 +68,7 @@ function undoStep(records, step) {
     const changedSince = Object.keys(became)
       .filter((field) => !sameValue(present[field] ?? null, became[field] ?? null))
       .map((field) => stampKey(definition, field));
-    const values = pick(was, (field) => !changedSince.includes(stampKey(definition, field)));
+    const values = fieldsWhere(was, (field) => !changedSince.includes(stampKey(definition, field)));
     if (!Object.keys(became).some((field) => field in values)) return;
     const record = putBack(records, step, values, mayDerive);
     if (created && isBlank(definition, record)) records.followRemove(kind, id);

@@ -1,6 +1,6 @@
 /** The trace that a change leaves on an entry, and the recent rows that Home makes of it. */
 import { createdAtOf } from '../records/merge.js';
-import { cached, sameValue } from '../values.js';
+import { cached, sameValue, withFields } from '../values.js';
 import { ENTRY_KINDS, listEntries } from './entries.js';
 import { filterEntries } from './totals.js';
 
@@ -20,7 +20,7 @@ export function withTrace(records, entry, before) {
   if (!isStamped || isAutomatic) return entry;
   const isLatest = entry.updatedAt !== before?.updatedAt;
   const changedBy = (isLatest && (before ? entry.updatedBy : entry.createdBy)) || records.user.id;
-  const traced = { ...entry, changedBy, changedAt: new Date(records.now).toISOString() };
+  const traced = withFields(entry, { changedBy, changedAt: new Date(records.now).toISOString() });
   if (!before?.amount || before.amount === entry.amount) return traced;
   return { ...traced, earlierAmount: before.amount, amountChangedBy: changedBy };
 }

@@ -3,6 +3,7 @@ import { addMonthsToDay, monthOf } from '../days.js';
 import { Problem } from '../problem.js';
 import { isErased } from '../records/record.js';
 import { offsetImportedMonths, refuseOffsetWrite } from '../transfer/importedEntries.js';
+import { withFields } from '../values.js';
 import { dayIn } from '../zones.js';
 import { withTrace } from './activity.js';
 import { nameKey } from './categories.js';
@@ -44,7 +45,7 @@ const categories = {
 
 /** Makes the writer the payer, or the payee, of a new record that names none. */
 const withWriterAs = (field, fields, { current, userId }) =>
-  current ? fields : { ...fields, [field]: fields[field] ?? userId };
+  current ? fields : withFields(fields, { [field]: fields[field] ?? userId });
 
 function refuseFarAhead(fields, { now, timezone }) {
   if (fields.on > addMonthsToDay(dayIn(now, timezone), 12)) {

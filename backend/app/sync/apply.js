@@ -5,7 +5,7 @@ import { applyWrite } from '@couple-wallet/core/records/merge';
 import { isLive } from '@couple-wallet/core/records/record';
 import { Records } from '@couple-wallet/core/records/records';
 import { kindOfChange, runChange as runOn } from '@couple-wallet/core/records/run';
-import { cached } from '@couple-wallet/core/values';
+import { cached, withFields } from '@couple-wallet/core/values';
 import { updateCopies } from './copies.js';
 import { feedOf, sourceFor, termsFor } from './source.js';
 
@@ -37,8 +37,8 @@ export async function keepFor(transaction, { userId, ...fields }) {
 
 function withDueTimes({ result, records }) {
   const writes = records.draft.entries().map((entry) => ({
-    ...entry,
     dueAt: isLive(entry.record) ? records.kinds[entry.kind].dueAt?.(records, entry.record) : null,
+    ...entry,
   }));
   return { result, records, writes };
 }
@@ -85,7 +85,7 @@ async function storeRun(transaction, member, run) {
  */
 export async function runChange(transaction, member, change, terms) {
   const source = await sourceFor(transaction, member);
-  const allTerms = { ...termsFor(transaction, member), ...terms };
+  const allTerms = withFields(termsFor(transaction, member), terms);
   return storeRun(transaction, member, () =>
     runOn(transaction.context.rules, source, allTerms, change),
   );

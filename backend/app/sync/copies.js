@@ -3,6 +3,7 @@
  * feed as it is written, and taken back when it stops being shared, so no read has to filter.
  */
 import { isLive } from '@couple-wallet/core/records/record';
+import { withFields } from '@couple-wallet/core/values';
 import { readRecords } from './source.js';
 
 const BATCH = 250;
@@ -17,7 +18,7 @@ async function copyRecords(transaction, member, keys) {
     }),
   );
   for (const { kind, id, copy, row } of copies) {
-    const body = copy && JSON.stringify({ ...copy, revision: row?.revision });
+    const body = copy && JSON.stringify(withFields(copy, { revision: row?.revision }));
     // An id that the partner has used for a record of their own is never written over.
     if (body === (row?.body ?? null) || (row && !row.copied)) continue;
     await transaction.put({ feed: partnersFeed, kind, id }, copy, { copied: 1 });
