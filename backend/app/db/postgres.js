@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { statementNames } from './prepared.js';
+import { PipelinedClient, inPipelinedTransaction } from './postgresClient.js';
 
 const CHANNEL = 'wallet_wakeups';
 const RECONNECT_MS = 500;
@@ -24,14 +24,6 @@ types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 // Whoever is using a connection that breaks gets the error from their query.
 const ignore = () => {};
-
-// Kysely sends bare text, which PostgreSQL would parse and plan each time.
-class PreparingClient extends pg.Client {
-  query(text, ...rest) {
-    const name = statementNames.get(text);
-    return super.query(name ? { name, text } : text, ...rest);
-  }
-}
 
 /** Keeps one connection listening, and makes a new one whenever it is lost. */
 function relay(config, onMessage, onListening) {
@@ -73,7 +65,7 @@ export function openPostgres(url, wakeups) {
   };
   const pool = new pg.Pool({
     ...config,
-    Client: PreparingClient,
+    Client: PipelinedClient,
     max: CONNECTIONS,
     idle_in_transaction_session_timeout: LONGEST_PAUSE_MS,
     lock_timeout: LONGEST_LOCK_WAIT_MS,
@@ -93,7 +85,7 @@ export function openPostgres(url, wakeups) {
 
   async function attempt(work, tries = 1) {
     try {
-      return await db.transaction().execute(work);
+      return await inPipelinedTransaction(pool, work);
     } catch (error) {
       if (error.code === DEADLOCK && tries < MOST_TRIES) return attempt(work, tries + 1);
       throw error;

@@ -4,6 +4,7 @@ import { FORMAT } from '@couple-wallet/core/records/format';
 import { viewOf } from '@couple-wallet/core/records/record';
 import { kindOfChange } from '@couple-wallet/core/records/run';
 import { stepsToUndo } from '@couple-wallet/core/records/undo';
+import { atOnce } from '../db/atOnce.js';
 import { keepFor, preload, runChange } from './apply.js';
 import { changeEntry } from './changes.js';
 import { inTransaction } from './inTransaction.js';
@@ -86,11 +87,13 @@ export const runBatch = (context, writer, changes) =>
       format > FORMAT || !Object.hasOwn(context.rules.changes, name);
     const firstHeld = changes.findIndex(isTooNew);
     const runnable = firstHeld < 0 ? changes : changes.slice(0, firstHeld);
-    const receipts = await openReceipts(transaction, writer, runnable);
+    const [receipts] = await atOnce([
+      openReceipts(transaction, writer, runnable),
+      preload(transaction, member, runnable),
+    ]);
     const undoSteps = new Map();
     const options = { undoOf: (key) => undoSteps.get(key), onFault: writer.onFault };
 
-    await preload(transaction, member, runnable);
     for (const change of runnable) {
       const { key } = change;
       if (receipts.has(key)) continue;

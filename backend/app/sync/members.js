@@ -8,6 +8,7 @@
  */
 import { Problem } from '@couple-wallet/core/problem';
 import { KINDS } from '@couple-wallet/core/records/kinds';
+import { atOnce } from '../db/atOnce.js';
 import { isSqlite, prepared } from '../db/prepared.js';
 
 const PERSON = ['id', 'displayName', 'isTracker', 'timezone', 'prediction'];
@@ -144,8 +145,10 @@ export const memberBySession = async (db, tokenHash) =>
 export async function lockMember(tx, userId, otherId = userId) {
   // SQLite runs one writing transaction at a time.
   if (isSqlite(tx)) return readMember(tx, userId);
-  const locked = await lockHouseholds(tx, { userId, otherId });
-  const member = await readMember(tx, userId);
+  const [locked, member] = await atOnce([
+    lockHouseholds(tx, { userId, otherId }),
+    readMember(tx, userId),
+  ]);
   const joinedMeanwhile = member?.partner && !locked.some(({ id }) => id === member.partner.id);
   return joinedMeanwhile ? lockMember(tx, userId, otherId) : member;
 }

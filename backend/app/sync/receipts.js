@@ -41,7 +41,7 @@ export async function openReceipts(transaction, { userId, device = null }, chang
     { userId },
   );
   const receipts = new Map(found.map((receipt) => [receipt.key, receipt]));
-  transaction.atClose(receipts, () =>
+  transaction.withLastWrites(() =>
     upsertReceipts(tx, [...receipts.values()], { userId, device, at }),
   );
   return receipts;

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Problem } from '@couple-wallet/core/problem';
 import { addToTotals } from '@couple-wallet/core/records/record';
-import { cached } from '@couple-wallet/core/values';
+import { cached, withFields } from '@couple-wallet/core/values';
+import { atOnce } from '../db/atOnce.js';
 import { prepared, preparedForList } from '../db/prepared.js';
 import { LoadedFeed } from './loadedFeed.js';
 import { headIn } from './members.js';
@@ -48,6 +49,7 @@ export class Transaction {
   #heads = new Map();
   #changedFeeds = new Set();
   #lastSteps = new Map();
+  #lastQueries = [];
   #steps = 0;
 
   /** @param member one just read under their lock, which spares reading their feeds' heads */
@@ -126,7 +128,7 @@ export class Transaction {
     const before = await this.whenLoaded(() => this.feed(feed).entry(kind, id));
     const head = await this.advance(feed);
     const { revision } = head;
-    const record = content ? { ...content, revision } : undefined;
+    const record = content ? withFields(content, { revision }) : undefined;
     const body = record ? JSON.stringify(record) : null;
     const bytes = Buffer.byteLength(body ?? '');
     const columns = columnsOf(definition, record, { now: this.now, ...options });
@@ -161,6 +163,11 @@ export class Transaction {
     this.#lastSteps.set(name, step);
   }
 
+  /** Has `query()` sent along with the transaction's own last writes. */
+  withLastWrites(query) {
+    this.#lastQueries.push(query);
+  }
+
   /** Writes the stored rows to the database, so that queries see them. */
   async flush() {
     const rows = [...this.#unsaved.values()];
@@ -171,13 +178,16 @@ export class Transaction {
   /** Ends the transaction's work: saves the counters, and tags this commit in each feed. */
   async close(member) {
     for (const step of this.#lastSteps.values()) await step();
-    await this.flush();
+    const queries = [this.flush(), ...this.#lastQueries.map((query) => query())];
     for (const id of this.#changedFeeds) {
       const head = { ...this.#heads.get(id), tag: randomUUID().slice(-12) };
-      await saveHead(this.tx, { ...head, totals: JSON.stringify(head.totals) });
-      await saveCommit(this.tx, { ...head, at: this.instant });
+      queries.push(
+        saveHead(this.tx, { ...head, totals: JSON.stringify(head.totals) }),
+        saveCommit(this.tx, { at: this.instant, ...head }),
+      );
       const readers = id === member?.coupleId ? member.couple.memberIds : [id];
       for (const userId of readers) this.wake(userId);
     }
+    await atOnce(queries);
   }
 }

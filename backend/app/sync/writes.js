@@ -5,6 +5,7 @@ import { idToSave } from '@couple-wallet/core/records/changes';
 import { viewOf } from '@couple-wallet/core/records/record';
 import { partnersRecord } from '@couple-wallet/core/records/records';
 import { cached } from '@couple-wallet/core/values';
+import { atOnce } from '../db/atOnce.js';
 import { gather } from '../db/gather.js';
 import { preload, runChange } from './apply.js';
 import { inTransaction } from './inTransaction.js';
@@ -67,12 +68,11 @@ async function writeOne(transaction, member, receipts, { writer, write }) {
 async function writeGroup(transaction, member, group) {
   const outcomes = [];
   const writers = group.map(({ writer }) => writer);
-  const receipts = await openReceipts(transaction, { userId: member.user.id }, writers);
-  await preload(
-    transaction,
-    member,
-    group.map(({ write }) => ({ name: 'save', args: write })),
-  );
+  const saves = group.map(({ write }) => ({ name: 'save', args: write }));
+  const [receipts] = await atOnce([
+    openReceipts(transaction, { userId: member.user.id }, writers),
+    preload(transaction, member, saves),
+  ]);
   for (const each of group) {
     try {
       outcomes.push({ record: await writeOne(transaction, member, receipts, each) });
