@@ -32,8 +32,11 @@ export function readInput(app) {
     done(bytes.length > 0 ? new Problem('bad_content_type', 'Send the body as JSON') : null),
   );
 
-  app.setValidatorCompiler(({ schema }) => (input) => {
-    const { value, problems } = checkInput(schema, input ?? {});
-    return problems.length > 0 ? { error: problems[0] } : { value };
+  app.setValidatorCompiler(({ schema }) => {
+    let compiled;
+    return (input) => {
+      const { value, problems } = checkInput((compiled ??= z.compile(schema)), input ?? {});
+      return problems.length > 0 ? { error: problems[0] } : { value };
+    };
   });
 }

@@ -2,14 +2,10 @@
 import { id, rule } from '@couple-wallet/core/fields';
 import * as z from 'zod/mini';
 import { digest } from '../digest.js';
-import { prepared } from '../db/prepared.js';
 import { hasDueWork } from '../sync/due.js';
 import { inTransaction } from '../sync/inTransaction.js';
 import { memberBySession, signedOut } from '../sync/members.js';
-
-const sessionRows = prepared((db, value) =>
-  db.selectFrom('sessions').select('userId').where('tokenHash', '=', value('tokenHash')),
-);
+import { createOwnerLookup } from './sessionOwners.js';
 
 /** The headers that any write may carry. */
 export const writeHeaders = z.looseObject({
@@ -47,6 +43,7 @@ async function presentMember(context, sessionHash) {
  */
 export function requireSessions(app, context) {
   const { database } = context;
+  const ownerOf = createOwnerLookup(database.db);
   app.decorateRequest('userId', null);
   app.decorateRequest('member', null);
   app.decorateRequest('sessionHash', '');
@@ -59,8 +56,7 @@ export function requireSessions(app, context) {
     request.sessionHash = digest(token);
     request.wakeupsBeforeRead = database.wakeups.count;
     if (config.userIdOnly) {
-      const [session] = await sessionRows(database.db, { tokenHash: request.sessionHash });
-      request.userId = session?.userId;
+      request.userId = await ownerOf(request.sessionHash);
     } else {
       request.member = await presentMember(context, request.sessionHash);
       request.userId = request.member?.user.id;
