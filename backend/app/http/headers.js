@@ -46,6 +46,3 @@ export async function addHeaders(app, { now, settings }) {
     });
   }
 }
-
-/** Sends text that is already JSON. */
-export const sendJson = (reply, text) => reply.type('application/json; charset=utf-8').send(text);

@@ -1,15 +1,13 @@
 /** The caller's own account, devices and preferences, and the couple's settings. */
-import { Readable } from 'node:stream';
 import { deviceSchema, passwordSchema, profileSchema } from '@couple-wallet/core/accounts/schemas';
 import { confirmPassword } from '../auth/writes.js';
 import { deleteAccount } from '../couples/leaving.js';
 import { meOf } from '../sync/members.js';
-import { sendJson } from '../http/headers.js';
 import * as replies from '../http/replies.js';
 import { callerOf, writeHeaders as headers, writerOf } from '../http/session.js';
 import { throttled } from '../http/throttle.js';
 import { addRecordRoutes } from '../sync/recordRoutes.js';
-import { exportText, readDevices } from './reads.js';
+import { exportStream, readDevices } from './reads.js';
 import { saveDevice, updateProfile } from './writes.js';
 
 export async function settingsRoutes(app, context) {
@@ -36,7 +34,7 @@ export async function settingsRoutes(app, context) {
   const exporting = { summary: 'All that the caller may read' };
   app.get('/me/export', { schema: exporting }, async ({ member }, reply) => {
     reply.header('Content-Disposition', 'attachment; filename="couple-wallet.json"');
-    return sendJson(reply, Readable.from(exportText(context, member), { objectMode: false }));
+    return reply.type('application/json; charset=utf-8').send(await exportStream(context, member));
   });
 
   const devices = { summary: "The caller's signed-in devices" };
