@@ -19,12 +19,14 @@ const INHERITED = ['payerId', 'categoryId', 'ownPocket', 'dateEventId'];
 const unknown = (field, what) =>
   new Problem('unknown_reference', `${field} is not ${what} of this couple`, { field });
 
-/** Refuses a payer or a payee who is not in the couple. */
-export function refuseStrangers({ couple }, fields) {
-  for (const field of ['payerId', 'payeeId']) {
-    if (fields[field] && !couple.memberIds.includes(fields[field]))
-      throw unknown(field, 'a member');
-  }
+/** Refuses a field that names someone who is not in the couple. */
+export function refuseStranger({ couple }, field, id) {
+  if (id && !couple.memberIds.includes(id)) throw unknown(field, 'a member');
+}
+
+/** The same for a write's payer and payee. */
+export function refuseStrangers(records, fields) {
+  for (const field of ['payerId', 'payeeId']) refuseStranger(records, field, fields[field]);
 }
 
 /** The category to file under. If it has been deleted, that is "other", and the writer is told. */

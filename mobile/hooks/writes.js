@@ -12,11 +12,7 @@ export { loadRules as loadChecks } from '@/store/workspace';
 export const makeChange = (name, args, options) => appStore.change(name, args, options);
 
 /** The same, but it throws the first Problem. */
-export async function changeOrThrow(name, args, options) {
-  const { problems, ...outcome } = await makeChange(name, args, options);
-  if (problems.length > 0) throw problems[0];
-  return outcome;
-}
+export const changeOrThrow = (name, args, options) => appStore.changeOrThrow(name, args, options);
 
 /** What a change would give, with nothing stored: `{result, problems}`. */
 export const previewChange = (name, args) => appStore.preview(name, args);

@@ -243,6 +243,7 @@ export function createAppStore(services) {
     },
 
     change: (name, args, options) => open.writes.change(name, args, options),
+    changeOrThrow: (name, args, options) => open.writes.changeOrThrow(name, args, options),
     preview: (name, args) => open.writes.preview(name, args),
     save: (edits) => open.writes.save(edits),
     remove: (kind, id) => open.writes.remove(kind, id),

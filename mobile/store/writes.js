@@ -186,6 +186,9 @@ export function createWrites({ workspace, newId, clock, onQueued }) {
     /** Makes a named change: `{result, problems, undo}`. */
     change,
 
+    /** The same, but it throws the first Problem. */
+    changeOrThrow,
+
     /** What a change would give, with nothing stored: `{result, problems}`. */
     preview: (name, args) =>
       inTurn(async () => {

@@ -1,5 +1,4 @@
 /** Lets one piece of work be both an import and its preview, so that their counts agree. */
-import { Problem } from '@couple-wallet/core/problem';
 import { followWrites, runOnRecords } from '../sync/apply.js';
 import { inTransaction } from '../sync/inTransaction.js';
 import { refuseIfCoupleChanged } from '../sync/members.js';
@@ -24,11 +23,4 @@ export function previewOrStore(context, asker, preview, work) {
     }
     return work({ reader: readerOf(context, transaction.tx), member, store });
   });
-}
-
-/** Refuses a choice that names someone outside the couple. */
-export function refuseStrangers({ couple }, field, ids) {
-  if (ids.some((id) => id && !couple.memberIds.includes(id))) {
-    throw new Problem('unknown_reference', `${field} is not a member of this couple`, { field });
-  }
 }

@@ -1,6 +1,7 @@
 /** Previews or stores a calendar's events. */
+import { refuseStranger } from '@couple-wallet/core/wallet/entryRules';
 import { readByIds } from '../../sync/reads.js';
-import { previewOrStore, refuseStrangers } from '../previewOrStore.js';
+import { previewOrStore } from '../previewOrStore.js';
 import { describeEntry, matchEntries, planEvents, possibleIds } from './plan.js';
 
 // A date that the partner has hidden is still here, and must not be written over. Only its status is used.
@@ -15,7 +16,7 @@ const seeingSurprises = ({ db, kinds }) => ({
  */
 export const importEvents = (context, asker, { batches, ...read }, { preview, pick, who, today }) =>
   previewOrStore(context, asker, preview, async ({ reader, member, store }) => {
-    refuseStrangers(member, 'who', [who]);
+    refuseStranger(member, 'who', who);
     const answer = { added: 0, unchanged: 0, ...read, ...(preview && { events: [] }) };
     let first = 0;
     for await (const entries of batches()) {
