@@ -1,6 +1,6 @@
 /**
  * How a sheet slides and follows a drag in a browser. CSS moves it off the main thread, and spares
- * the first sheet a megabyte of animation and gesture code.
+ * the first sheet a megabyte of animation and gesture code. The keyframes are in public/index.html.
  */
 import { createContext, use, useMemo, useState } from 'react';
 import { PanResponder, StyleSheet, View } from 'react-native';
@@ -22,7 +22,7 @@ export function SheetLayer({ style, ...props }) {
 /** Fades in, and out once `leaving`. */
 export function Fade({ leaving, style, children }) {
   return (
-    <View dataSet={MOVES} style={[style, styles.moves, styles.fadeIn, leaving && styles.fadeOut]}>
+    <View dataSet={{ moves: 'fade' }} style={[style, styles.moves, leaving && styles.fadeOut]}>
       {children}
     </View>
   );
@@ -49,8 +49,8 @@ export function Slide({ leaving, onDragAway, style, children }) {
   const held = dragged > 0 && { transform: `translateY(${dragged}px)`, transitionDuration: '0s' };
   return (
     <View
-      dataSet={MOVES}
-      style={[style, styles.moves, styles.slideIn, leaving ? styles.slideOut : held]}
+      dataSet={{ moves: 'slide' }}
+      style={[style, styles.moves, leaving ? styles.slideOut : held]}
     >
       <DragContext value={handlers}>{children}</DragContext>
     </View>
@@ -66,7 +66,6 @@ export function DragHandle({ children }) {
   );
 }
 
-const MOVES = { moves: true };
 const EASE_OUT = 'cubic-bezier(0.33, 1, 0.68, 1)';
 const LEAVE = { transitionDuration: `${SHEET_LEAVE_MS}ms`, transitionTimingFunction: 'ease-in' };
 
@@ -80,9 +79,7 @@ const styles = StyleSheet.create({
     transitionDuration: `${SHEET_ENTER_MS}ms`,
     transitionTimingFunction: EASE_OUT,
   },
-  fadeIn: { animationKeyframes: [{ from: { opacity: 0 } }] },
   fadeOut: { ...LEAVE, opacity: 0 },
-  slideIn: { animationKeyframes: [{ from: { transform: 'translateY(100%)' } }] },
   slideOut: { ...LEAVE, transform: 'translateY(100%)' },
   handle: { touchAction: 'none', userSelect: 'none' },
 });

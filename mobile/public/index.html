@@ -52,6 +52,24 @@
         outline: none;
       }
 
+      /* Keyframes that arrived with the first sheet would have the whole page styled again. */
+      [data-moves='fade'] {
+        animation-name: fade-in;
+      }
+      [data-moves='slide'] {
+        animation-name: slide-in;
+      }
+      @keyframes fade-in {
+        from {
+          opacity: 0;
+        }
+      }
+      @keyframes slide-in {
+        from {
+          transform: translateY(100%);
+        }
+      }
+
       @media (prefers-reduced-motion: reduce) {
         * {
           transition: none !important;

@@ -30,7 +30,10 @@ export function keepWalletMemory(changes) {
 }
 
 /** Ends a look: what it showed is no longer marked. */
-export const endLook = () => useWalletMemory.setState(({ seenAt }) => ({ markedAfter: seenAt }));
+export function endLook() {
+  const { seenAt, markedAfter } = useWalletMemory.getState();
+  if (markedAfter !== seenAt) useWalletMemory.setState({ markedAfter: seenAt });
+}
 
 appStore.onWipe(() => {
   useWalletMemory.setState({ ...BLANK, markedAfter: null });

@@ -5,7 +5,7 @@ import { closeAllSheets, openSheet } from '@/hooks/sheets';
 import { clearToasts } from '@/hooks/toasts';
 import { setLanguage } from '@/locales';
 import { Frame } from '@/screens/shell/Frame';
-import { LAZY_SHEETS, Toasts } from '@/screens/shell/views';
+import { LAZY_SHEETS } from '@/screens/shell/views';
 import { signInOffline, startSignedOut } from '@/store/testing/signInOffline';
 
 export const COUPLE_ID = 'c0000000-0000-4000-8000-000000000000';
@@ -34,7 +34,6 @@ export const AS_BEN = { user: BEN, partner: AKI, couple };
  */
 export async function renderScreen(screen, { me = AS_AKI, language = 'en', ...held } = {}) {
   await (me ? signInOffline({ me, ...held }) : startSignedOut());
-  await Toasts.preload();
   closeAllSheets();
   clearToasts();
   setLanguage(language);

@@ -28,5 +28,8 @@ jest.mock(
   () => ({}),
 );
 
+// Jest's frames are timers, which a test would race.
+jest.mock('@/components/AfterFirstFrame', () => ({ AfterFirstFrame: ({ children }) => children }));
+
 // A toast that slides would go on rendering after its test has ended.
 require('react-native').AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);

@@ -4,6 +4,7 @@ import { FLOWS, OVULATION_TESTS, SYMPTOMS } from '@couple-wallet/core/cycle/defa
 import { continuesPeriod, nearbyStart } from '@couple-wallet/core/cycle/periods';
 import { hasTemperature } from '@couple-wallet/core/cycle/temperature';
 import { addDays } from '@couple-wallet/core/days';
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { IconButton } from '@/components/Button';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { Field } from '@/components/Field';
@@ -109,6 +110,7 @@ export function LogEditor({ view, day, log, draft, title, close }) {
     <Sheet
       title={title}
       form={form}
+      full
       action={
         log && (
           <IconButton
@@ -122,45 +124,49 @@ export function LogEditor({ view, day, log, draft, title, close }) {
     >
       <LogAudience audiences={form.audiences} values={values} hasOwnSigns={signs.length > 0} />
       <TemperatureField view={view} day={day} form={form} />
-      <MoodField {...form.field('mood')} label={t('health.fields.mood')} />
-      <Segmented
-        {...form.periodField}
-        label={t('health.fields.period')}
-        hideLabel={false}
-        hint={(lacksStart && t('health.form.lacksStart')) || (mayGoOn && t('health.form.mayGoOn'))}
-        options={options('flags', ['none', 'start', 'ongoing'])}
-      />
-      <Segmented
-        {...form.flowField}
-        label={t('health.fields.flow')}
-        hideLabel={false}
-        options={options('flows', FLOWS)}
-      />
-      <ChipGroup
-        {...form.field('symptoms')}
-        multiple
-        label={t('health.fields.symptoms')}
-        options={options('signs', SYMPTOMS)}
-      />
-      <OwnSignsField {...form.field('signs')} signs={signs} saved={form.opened?.signs} />
-      <ChipGroup
-        {...form.field('ovulationTest')}
-        optional
-        label={t('health.fields.test')}
-        options={options('tests', OVULATION_TESTS)}
-      />
-      <Field {...form.field('note')} multiline label={t('health.fields.note')} />
-      {Boolean(sharing.coupleId) && tracking.shareNotes && (
-        <Toggle {...form.field('notePrivate')} label={t('health.form.notePrivate')} />
-      )}
-      {form.shareable.length > 0 && (
-        <Toggle
-          label={t('health.form.shareDay', { name: partner.displayName })}
-          hint={t('health.form.shareDayHint')}
-          value={form.sharesDay}
-          onChange={form.setSharesDay}
+      <AfterFirstFrame>
+        <MoodField {...form.field('mood')} label={t('health.fields.mood')} />
+        <Segmented
+          {...form.periodField}
+          label={t('health.fields.period')}
+          hideLabel={false}
+          hint={
+            (lacksStart && t('health.form.lacksStart')) || (mayGoOn && t('health.form.mayGoOn'))
+          }
+          options={options('flags', ['none', 'start', 'ongoing'])}
         />
-      )}
+        <Segmented
+          {...form.flowField}
+          label={t('health.fields.flow')}
+          hideLabel={false}
+          options={options('flows', FLOWS)}
+        />
+        <ChipGroup
+          {...form.field('symptoms')}
+          multiple
+          label={t('health.fields.symptoms')}
+          options={options('signs', SYMPTOMS)}
+        />
+        <OwnSignsField {...form.field('signs')} signs={signs} saved={form.opened?.signs} />
+        <ChipGroup
+          {...form.field('ovulationTest')}
+          optional
+          label={t('health.fields.test')}
+          options={options('tests', OVULATION_TESTS)}
+        />
+        <Field {...form.field('note')} multiline label={t('health.fields.note')} />
+        {Boolean(sharing.coupleId) && tracking.shareNotes && (
+          <Toggle {...form.field('notePrivate')} label={t('health.form.notePrivate')} />
+        )}
+        {form.shareable.length > 0 && (
+          <Toggle
+            label={t('health.form.shareDay', { name: partner.displayName })}
+            hint={t('health.form.shareDayHint')}
+            value={form.sharesDay}
+            onChange={form.setSharesDay}
+          />
+        )}
+      </AfterFirstFrame>
     </Sheet>
   );
 }

@@ -15,7 +15,7 @@ import { useToasts } from '@/hooks/toasts';
 import { useText } from '@/locales';
 import { LockGate } from '../lock/LockGate';
 import { SheetStack } from './SheetStack';
-import { Toasts } from './views';
+import { Toasts } from './Toasts';
 import { applyWindowTheme } from './window';
 
 // These see every touch and key on its way to a control, and take none.

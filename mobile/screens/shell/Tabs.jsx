@@ -9,19 +9,20 @@ import HomeScreen from '../home/HomeScreen';
 import { Column } from './Column';
 import { Scene } from './Scene';
 import { TabBar } from './TabBar';
-import { useTabsDrawnAhead } from './preload';
+import { TabsAhead, useNoteDrawn } from './tabsAhead';
 import { TAB_VIEWS } from './views';
 
 const Tab = createBottomTabNavigator();
 
-function TabScene({ children }) {
+function TabScene({ name, children }) {
   const focused = useIsFocused();
   // A tab that is drawn ahead of its first visit renders in slices, which any tap interrupts.
-  const drawn = useDeferredValue(true, focused);
-  return <Scene shown={focused}>{(drawn || focused) && children}</Scene>;
+  const drawn = useDeferredValue(true, focused) || focused;
+  useNoteDrawn(name, drawn);
+  return <Scene shown={focused}>{drawn && children}</Scene>;
 }
 
-const inScene = ({ children }) => <TabScene>{children}</TabScene>;
+const inScene = ({ route, children }) => <TabScene name={route.name}>{children}</TabScene>;
 const tabBar = (props) => <TabBar {...props} />;
 
 function showRequestedTab() {
@@ -31,7 +32,6 @@ function showRequestedTab() {
 
 export function Tabs() {
   const { colors } = useTheme();
-  useTabsDrawnAhead();
   useShortcuts();
   return (
     <Column>
@@ -51,6 +51,7 @@ export function Tabs() {
           ))}
         </Tab.Navigator>
       </NavigationContainer>
+      <TabsAhead />
     </Column>
   );
 }

@@ -13,6 +13,8 @@ import { useText } from '@/locales';
 
 const ICONS = { success: 'checkmark-circle', error: 'alert-circle', info: 'information-circle' };
 
+// A longer text takes the toast's whole width, with the action under it.
+const LONGEST_BESIDE_ACTION = 40;
 const SLIDE_MS = 180;
 const SHORT_MS = 2500;
 const LONG_MS = 8000;
@@ -23,6 +25,7 @@ function ToastCard({ toast }) {
   const { text, tone, action } = toast;
   const styles = useStyles();
   const { t } = useText();
+  const isLong = text.length > LONGEST_BESIDE_ACTION;
   const hide = () => dismissToast(toast);
   const act = () => {
     hide();
@@ -31,12 +34,21 @@ function ToastCard({ toast }) {
   return (
     <View role="alert" style={[styles.toast, !needsAnswer(toast) && styles.passive]}>
       <Icon name={ICONS[tone]} size={20} tone="onInverse" />
-      <Text variant="small" tone="onInverse" style={styles.text}>
-        {text}
-      </Text>
-      {action && (
-        <Button label={action.label} variant="text" tone="inverseLink" small onPress={act} />
-      )}
+      <View style={[styles.message, !isLong && styles.inLine]}>
+        <Text variant="small" tone="onInverse" style={styles.text}>
+          {text}
+        </Text>
+        {action && (
+          <Button
+            label={action.label}
+            variant="text"
+            tone="inverseLink"
+            small
+            onPress={act}
+            style={isLong && styles.under}
+          />
+        )}
+      </View>
       {needsAnswer(toast) && (
         <IconButton
           label={t('common.dismiss')}
@@ -90,7 +102,7 @@ function useExpiry(toasts) {
  * Toasts keep clear of the banners and the add button. Over a sheet only the newest shows, at the
  * top, and `onRoom` gets the height that the sheet must leave it.
  */
-export default function Toasts({ toasts, overSheet, onRoom }) {
+export function Toasts({ toasts, overSheet, onRoom }) {
   const { top, bottom } = useSafeAreaInsets();
   const newest = toasts.at(-1);
   useExpiry(toasts);
@@ -135,6 +147,9 @@ const useStyles = makeStyles((colors) => ({
     boxShadow: `0 6px 16px ${colors.shadow}`,
   },
   passive: { width: 'auto', maxWidth: '92%', pointerEvents: 'none' },
+  message: { flexGrow: 1, flexShrink: 1 },
+  inLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  under: { alignSelf: 'flex-end', marginTop: -SPACE.md },
   text: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.md },
   dismiss: { marginLeft: -SPACE.sm, marginRight: -SPACE.md },
 }));

@@ -1,4 +1,4 @@
-/** The sheets, tabs and toasts as components. The code of most loads after the first screen. */
+/** The sheets and tabs as components. The code of most loads after the first screen. */
 import { lazyView } from '@/components/lazyView';
 import LogSheet from '../health/LogSheet';
 import { SHEETS } from '../sheets';
@@ -23,5 +23,3 @@ export const TAB_VIEWS = {
   Health: lazyView(() => import('../health/HealthScreen')),
   Settings: lazyView(() => import('../settings/SettingsScreen')),
 };
-
-export const Toasts = lazyView(() => import('./Toasts'), null);

@@ -4,7 +4,7 @@ import { formatYen } from '@couple-wallet/core/money';
 import { isImportedHistory } from '@couple-wallet/core/transfer/importedEntries';
 import { pairedRepaymentId } from '@couple-wallet/core/wallet/settling';
 import { useState } from 'react';
-import { BelowFold } from '@/components/BelowFold';
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { DayField } from '@/components/DayField';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
@@ -53,6 +53,7 @@ export default function EntrySheet({ kind: firstKind = 'expenses', id, draft, cl
   const form = useEntryForm({ kind: firstKind, id, draft, onSaved });
   const sort = sortOf(form.values);
   const isExpense = sort === 'expenses';
+  const isFiled = takesCategory(form.values);
 
   function onSaved(record) {
     const amount = formatYen(record.amount);
@@ -71,20 +72,25 @@ export default function EntrySheet({ kind: firstKind = 'expenses', id, draft, cl
   );
   const hints = { refunds: 'wallet.refunds.hint', correcting: `wallet.correcting.${firstKind}` };
   return (
-    <Sheet title={t(`wallet.${sort}.${form.isNew ? 'add' : 'edit'}`)} form={form} action={remove}>
+    <Sheet
+      title={t(`wallet.${sort}.${form.isNew ? 'add' : 'edit'}`)}
+      form={form}
+      action={remove}
+      full={isFiled}
+    >
       <AmountField form={form} autoFocus={form.isNew} hint={hints[sort] && t(hints[sort])} />
       {isPaired && <Notice text={t('wallet.owed.paired')} />}
       {stored && <EntryTrace entry={stored} />}
       {stored && <EntryExtras kind={firstKind} entry={stored} form={form} close={close} />}
-      {isExpense && form.isNew && <ShopChips form={form} />}
-      {takesCategory(form.values) && <CategoryField form={form} />}
-      <BelowFold>
+      <AfterFirstFrame>
+        {isExpense && form.isNew && <ShopChips form={form} />}
+        {isFiled && <CategoryField form={form} />}
         {isExpense && <DateOffers form={form} />}
         {isExpense && <SurpriseLinkNotice dateEventId={form.values.dateEventId} />}
         <NoteField form={form} placeholder={isExpense ? t('wallet.notePlaceholder') : undefined} />
         <DayField label={t('wallet.day')} max={addMonthsToDay(today, 12)} {...form.field('on')} />
         <RarerFields form={form} stored={stored} />
-      </BelowFold>
+      </AfterFirstFrame>
     </Sheet>
   );
 }
