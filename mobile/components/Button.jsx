@@ -26,6 +26,7 @@ export function Button({
   icon,
   small,
   busy,
+  maxFontSizeMultiplier,
   onPress,
   style,
   ...props
@@ -42,7 +43,13 @@ export function Button({
     >
       {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
       {icon && !busy && <Icon name={icon} size={small ? 18 : 20} tone={tone} />}
-      <Text variant={small ? 'label' : 'strong'} tone={tone} center style={styles.label}>
+      <Text
+        variant={small ? 'label' : 'strong'}
+        tone={tone}
+        center
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {required(label)}
       </Text>
     </Tappable>

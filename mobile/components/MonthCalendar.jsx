@@ -121,6 +121,7 @@ export function MonthCalendar({
           label={t('common.today')}
           variant="text"
           small
+          maxFontSizeMultiplier={1.4}
           tone={atToday ? 'muted' : 'link'}
           onPress={() => {
             show(monthOf(today));

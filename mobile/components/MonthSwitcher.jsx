@@ -25,7 +25,13 @@ export function MonthSwitcher({ month, onChange, onPressTitle, style }) {
     <View style={[styles.row, style]}>
       {arrow(-1, t('common.previousMonth'), 'chevron-back', month <= MONTHS.min)}
       <Tappable onPress={onPressTitle} style={styles.title}>
-        <Text variant="heading" center aria-live="polite" style={styles.name}>
+        <Text
+          variant="heading"
+          center
+          aria-live="polite"
+          maxFontSizeMultiplier={1.4}
+          style={styles.name}
+        >
           {formatMonth(month)}
         </Text>
         <Icon name="caret-down" size={14} tone="muted" />

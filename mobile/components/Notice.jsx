@@ -30,8 +30,12 @@ export function Notice({ tone = 'info', title, text, actions, onDismiss, childre
       style={[styles.notice, { backgroundColor: colors.tints[tint] }, look.style]}
     >
       <Icon name={look.icon ?? TONES[tone].icon} size={20} color={colors.inks[tint]} />
-      <View style={styles.words}>
-        {Boolean(title) && <Text variant="label">{title}</Text>}
+      <View style={[styles.words, onDismiss && !title && styles.besideDismiss]}>
+        {Boolean(title) && (
+          <Text variant="label" style={onDismiss && styles.besideDismiss}>
+            {title}
+          </Text>
+        )}
         {Boolean(text) && <Message text={text} />}
         {children}
         {actions?.length > 0 && (
@@ -71,5 +75,7 @@ const useStyles = makeStyles(() => ({
     marginLeft: -SPACE.sm - 1,
     marginBottom: -SPACE.sm,
   },
-  dismiss: { margin: -SPACE.md, marginLeft: -SPACE.sm },
+  // Only the title makes room for the button, so that the text under it has the whole width.
+  dismiss: { position: 'absolute', top: 0, right: 0 },
+  besideDismiss: { marginRight: SPACE.xxl },
 }));

@@ -7,17 +7,28 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useRevealFor } from './reveal';
 
-/** `children` stand inside the box, after the icon. */
-export function PickerBox({ label, shown, placeholder, icon, error, open, onPress, children }) {
+/** `children` stand inside the box, after the icon. With `needsRoom`, opening scrolls it to the top. */
+export function PickerBox({
+  label,
+  shown,
+  placeholder,
+  icon,
+  error,
+  open,
+  needsRoom,
+  onPress,
+  children,
+}) {
   const shared = useInputStyles();
   // On iOS a picker opens under the box, which may be the last thing in view.
-  const box = useRevealFor(open && Platform.OS === 'ios');
+  const box = useRevealFor(open && (needsRoom || Platform.OS === 'ios'));
   return (
     <View ref={box} style={[shared.box, Boolean(error) && shared.invalid]}>
       <Tappable
         label={label}
         accessibilityValue={{ text: shown ?? placeholder }}
         aria-expanded={open}
+        singleTap={needsRoom && !open}
         style={styles.value}
         onPress={() => {
           Keyboard.dismiss();

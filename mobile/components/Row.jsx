@@ -1,13 +1,13 @@
 /** A list row: a title over a note at the left, a value over a detail at the right. */
-import { PixelRatio, View } from 'react-native';
+import { Dimensions, PixelRatio, View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { makeStyles, useTheme } from './theme';
 
-// From this text size on, a long word needs the room that a row's picture takes.
-const LARGE_TEXT = PixelRatio.getFontScale() >= 1.6;
+// With text this large for the screen, a long word needs the room that a row's picture takes.
+const IS_CRAMPED = Dimensions.get('window').width / PixelRatio.getFontScale() < 280;
 
 /**
  * @param tint the name of one of the palette's tints; grey if left out
@@ -40,7 +40,7 @@ export function Row({
   const Body = onPress ? Tappable : View;
   const ground = !plain && { backgroundColor: colors.tints[tint] ?? colors.card };
   // In a row that is a choice, the icon is its tick.
-  const pictured = Boolean(icon || emoji) && (!LARGE_TEXT || 'aria-checked' in props);
+  const pictured = Boolean(icon || emoji) && (!IS_CRAMPED || 'aria-checked' in props);
   return (
     <View style={[styles.row, ground, style]}>
       <Body style={[styles.body, plain && styles.plain]} {...(onPress && { onPress })} {...props}>

@@ -1,5 +1,5 @@
 /** Days, times and months in a reader's language. Intl formatters are slow to make, so each is kept. */
-import { dayToDate, firstDayOf, yearOf } from '@couple-wallet/core/days';
+import { dayToDate, firstDayOf, monthOf, yearOf } from '@couple-wallet/core/days';
 import { cached } from '@couple-wallet/core/values';
 
 const DAY_STYLES = {
@@ -8,6 +8,7 @@ const DAY_STYLES = {
   weekday: { weekday: 'short', month: 'short', day: 'numeric' }, // Fri, Mar 26
   weekdayYear: { weekday: 'short', year: 'numeric', month: 'short', day: 'numeric' },
   spoken: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
+  weekdayInMonth: { weekday: 'short', day: 'numeric' }, // 26日(金)
   numeric: { month: 'numeric', day: 'numeric' }, // 3/26
 };
 const WITH_YEAR = { short: 'year', weekday: 'weekdayYear' };
@@ -33,12 +34,19 @@ export function formatsFor(language) {
     return cached(formatters, style, make).format(ms);
   };
   const formatDay = (day, style = 'short') => format(DAY_STYLES[style], Date.parse(day));
+  const nameDay = (day, today, style = 'short') =>
+    formatDay(day, yearOf(day) === yearOf(today) ? style : WITH_YEAR[style]);
   return {
     /** `style` is short, year, weekday, weekdayYear, spoken or numeric. */
     formatDay,
     /** A day in the short or weekday style, with its year unless that is today's. */
-    nameDay: (day, today, style = 'short') =>
-      formatDay(day, yearOf(day) === yearOf(today) ? style : WITH_YEAR[style]),
+    nameDay,
+    /** The end of a range, with its weekday. Japanese does not repeat the first day's month. */
+    nameLastDay: (last, first, today) =>
+      language === 'ja' && monthOf(last) === monthOf(first)
+        ? // A word joiner keeps the weekday on its day's line.
+          formatDay(last, 'weekdayInMonth').replace('(', '\u2060(')
+        : nameDay(last, today, 'weekday'),
     /** 'Mar 7–13', 'Mar 28 – Apr 2', '3月7日〜13日' */
     formatDayRange(from, to) {
       const [start, end] = [from, to].map(dayToDate);

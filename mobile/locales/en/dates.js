@@ -21,7 +21,7 @@ export default {
     agenda: { title: 'Nothing coming up', text: 'Dates that either of you plans show here.' },
     ideas: {
       title: 'No ideas yet',
-      text: 'Keep things to do some day here, and give them a day when the time is right.',
+      text: 'Note what you would like to do together, and pick a day when the time is right.',
     },
     past: { title: 'No past dates yet', text: 'Once a date is over, it shows here with its cost.' },
     search: { title: 'Find a date', text: 'Search past and coming dates, and ideas.' },
@@ -148,7 +148,8 @@ export default {
     tag: 'Surprise',
     hint: '{{name}} sees only “A surprise” and its time, until you reveal it or it is over.',
     hidden: 'Hidden from {{name}}',
-    hiddenUntil: '{{name}} sees only “A surprise” and its time. It is revealed on {{when}}.',
+    hiddenUntil:
+      '{{name}} sees only “A surprise” and its time. It is revealed on {{when}} at {{time}}.',
     hiddenThrough: '{{name}} sees only “A surprise” and its time. It is revealed after {{when}}.',
     hiddenIdea: '{{name}} sees only “A surprise” until you reveal it.',
     withTrip: '{{name}} can’t see this, as it is part of a surprise trip.',
@@ -176,6 +177,8 @@ export default {
   planned: '“{{title}}” is planned for {{day}}',
   moved: '“{{title}}” moved to {{day}}',
   deleted: '“{{title}}” deleted',
+  wasCancelled: '“{{title}}” cancelled',
+  isOnAgain: '“{{title}}” is on again',
   gone: 'This date is no longer in the calendar.',
   addedBy: 'Added by {{name}}',
   actions: {

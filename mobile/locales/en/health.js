@@ -37,7 +37,6 @@ export default {
     fertile: 'Fertile window',
     ovulation: 'Around ovulation',
     luteal: 'Luteal phase',
-    past: 'Past the estimate',
   },
   periodToday: 'Period, day {{day}}',
   refined: {

@@ -13,7 +13,7 @@ export default {
   },
   periodNotice: {
     name: 'Period notice',
-    when: "Three days before your partner's estimated period",
+    when: 'Three days before your partner’s estimated period',
     title: "{{name}}'s period may start soon",
     body: 'Around {{day}}. Estimate only.',
     discreet: 'A note about the coming days',

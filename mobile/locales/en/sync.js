@@ -9,6 +9,7 @@ export default {
   showMore: 'Show more',
   putBack: 'Put it back',
   reopen: 'Reopen',
+  dismiss: 'Dismiss',
   dismissed: 'Dismissed',
   refused: '{{record}} was not saved. {{reason}}',
   refusedDelete: '{{record}} was not deleted. {{reason}}',

@@ -93,6 +93,7 @@ export default {
       about: 'From {{name}} to the wallet. The balance stays as it is.',
       done: '{{name}} returned {{amount}}',
     },
+    nothing: 'Nothing is left to settle with {{name}}',
     asMyPayIn: 'Count as my pay-in',
     asPayIn: 'Count as {{name}}’s pay-in',
     counted: '{{amount}} counted as {{name}}’s pay-in',

@@ -147,7 +147,8 @@ export default {
     tag: 'サプライズ',
     hint: '公開するか予定が終わるまで、{{name}}さんには「サプライズ」と日時だけが見えます。',
     hidden: '{{name}}さんには内緒です',
-    hiddenUntil: '{{name}}さんに見えるのは「サプライズ」と日時だけです。{{when}}に公開されます。',
+    hiddenUntil:
+      '{{name}}さんに見えるのは「サプライズ」と日時だけです。{{when}}の{{time}}に公開されます。',
     hiddenThrough:
       '{{name}}さんに見えるのは「サプライズ」と日時だけです。{{when}}が終わると公開されます。',
     hiddenIdea: '公開するまで、{{name}}さんには「サプライズ」とだけ表示されます。',
@@ -176,6 +177,8 @@ export default {
   planned: '「{{title}}」を{{day}}に入れました',
   moved: '「{{title}}」を{{day}}に移しました',
   deleted: '「{{title}}」を削除しました',
+  wasCancelled: '「{{title}}」を中止にしました',
+  isOnAgain: '「{{title}}」の中止を取り消しました',
   gone: 'この予定はもうカレンダーにありません。',
   addedBy: '{{name}}さんが追加',
   actions: {
@@ -205,7 +208,7 @@ export default {
   leftAfterSum: '今の残高{{balance}} − 予算の残り{{planned}}',
 
   next: '次のデート',
-  nothingPlanned: 'まだ予定はありません',
+  nothingPlanned: 'まだ決まっていません',
   howWas: '「{{title}}」はどうでしたか？',
   howWasHint: '忘れないうちに、かかったお金と感想を残しましょう。',
   addMemory: '思い出を残す',

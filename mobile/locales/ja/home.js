@@ -1,6 +1,6 @@
 /** The Home tab. */
 export default {
-  greeting: '{{name}}さん、こんにちは',
+  greeting: '{{name}}さん',
   couple: '{{first}}と{{second}}',
   balance: 'ふたりの残高',
   deposits: '今月の入金',

@@ -9,6 +9,7 @@ export default {
   showMore: 'さらに表示',
   putBack: 'この内容に戻す',
   reopen: '開き直す',
+  dismiss: '一覧から外す',
   dismissed: '一覧から外しました',
   refused: '{{record}}を保存できませんでした。{{reason}}',
   refusedDelete: '{{record}}を削除できませんでした。{{reason}}',
@@ -17,7 +18,7 @@ export default {
     notDeleted: '削除できませんでした。{{reason}}',
     savedOtherwise: '{{reason}}',
     overwritten: 'あなたの入力が届く前に、別の端末で変更または削除されました。',
-    draft: 'ログインやペアの状態が変わったときに入力中だった内容です。',
+    draft: 'ログインや連携の状態が変わったときに入力中だった内容です。',
   },
   recordNames: {
     categories: 'カテゴリ「{{name}}」',
@@ -47,9 +48,9 @@ export default {
   notSyncing: '変更はこの端末に保管されています。',
   lost: {
     title: 'この端末にしか残っていない記録があります',
-    text: 'サーバーが、ペアになる前のバックアップに戻りました。財布とデートの記録はこの端末に残っています。ログアウトする前に書き出してください。',
+    text: 'サーバーが、連携する前のバックアップに戻りました。財布とデートの記録はこの端末に残っています。ログアウトする前に書き出してください。',
     export: '書き出す',
-    exportText: 'もう一度ペアになったあと、財布とデートの記録を取り込めます。',
+    exportText: 'もう一度連携したあと、財布とデートの記録を取り込めます。',
     files: {
       wallet: '財布（CSV）',
       dates: 'デート（.ics）',

@@ -93,6 +93,7 @@ export default {
       about: '{{name}}さんから財布へ。残高は変わりません。',
       done: '{{name}}さんが{{amount}}を戻しました',
     },
+    nothing: '{{name}}さんの精算は済んでいます',
     asMyPayIn: '自分の入金にする',
     asPayIn: '{{name}}さんの入金にする',
     counted: '{{amount}}を{{name}}さんの入金にしました',

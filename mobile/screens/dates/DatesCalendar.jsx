@@ -14,17 +14,16 @@ import { useCycleHints } from '@/hooks/dates/cycle';
 import { usePeople } from '@/hooks/people';
 import { useCoupleSettings, usePreferences } from '@/hooks/records';
 import { useText } from '@/locales';
-import { DayNumber, DayPlans, EstimateRing } from './DayMarks';
+import { DayNumber, DayPlans, EstimateRing, LEAST_DOTTED_HEIGHT } from './DayMarks';
 import { grouped, titleOf } from './wording';
 
-const PICKER_DAY_HEIGHT = 54;
 const NO_MARKS = { dates: [], dots: [], bars: [] };
 
 function Key({ mark, label }) {
   return (
     <View style={styles.key}>
       {mark}
-      <Text variant="caption" tone="muted" style={styles.keyLabel}>
+      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.5} style={styles.keyLabel}>
         {label}
       </Text>
     </View>
@@ -63,7 +62,7 @@ const stacked = (grid, legend) => (
  */
 export function DatesCalendar({
   range,
-  dayHeight = PICKER_DAY_HEIGHT,
+  dayHeight = LEAST_DOTTED_HEIGHT,
   hasTitles,
   arrange = stacked,
   ...calendar

@@ -1,7 +1,7 @@
 /** What one day of the dates calendar shows: its number, the bars of trips, and its plans. */
 import { fitDay } from '@couple-wallet/core/calendar/monthMarks';
 import { dateOf } from '@couple-wallet/core/days';
-import { Text as NativeText, Platform, View } from 'react-native';
+import { Text as NativeText, PixelRatio, Platform, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { PersonMark } from '@/components/PersonMark';
 import { Text } from '@/components/Text';
@@ -13,6 +13,9 @@ const MOST_DOTS = 3;
 const MOST_LINES = 3;
 const NUMBER_SIZE = 22;
 const MARK_SIZE = 6;
+const EMOJI_SIZE = 9;
+// Three dots still fit across a day.
+const LARGEST_DOT_SCALE = 1.3;
 const TEXT_HEIGHT = 12;
 const LINE_HEIGHT = TEXT_HEIGHT + 3;
 const LINES_TOP = NUMBER_SIZE + 4;
@@ -21,6 +24,9 @@ const ONE_WORD = /^[!-~]+$/;
 
 /** The height of a day with room for two titles and "+2". */
 export const LEAST_TITLED_HEIGHT = LINES_TOP + 2 * LINE_HEIGHT + TEXT_HEIGHT;
+
+/** The same for a trip's bar over a line of dots. */
+export const LEAST_DOTTED_HEIGHT = LINES_TOP + 2 * LINE_HEIGHT;
 
 /** What fits in a day of this height, as fitDay takes it. */
 function roomIn(height) {
@@ -63,11 +69,13 @@ function Bar({ plan, days, begins, ends, lane }) {
   );
 }
 
-function Mark({ plan, size, style }) {
+/** `scale` enlarges it. */
+function Mark({ plan, size, scale = 1, style }) {
   const styles = useStyles();
-  if (!plan.emoji) return <PersonMark person={plan} size={size} style={style} />;
+  if (!plan.emoji) return <PersonMark person={plan} size={size * scale} style={style} />;
+  const larger = scale > 1 && { fontSize: EMOJI_SIZE * scale, lineHeight: TEXT_HEIGHT * scale };
   return (
-    <NativeText allowFontScaling={false} style={styles.emoji}>
+    <NativeText allowFontScaling={false} style={[styles.emoji, larger]}>
       {plan.emoji}
     </NativeText>
   );
@@ -112,10 +120,11 @@ function Titles({ marks, height, occasion, planOf }) {
 
 function Dots({ marks, planOf }) {
   const styles = useStyles();
+  const scale = Math.min(PixelRatio.getFontScale(), LARGEST_DOT_SCALE);
   return (
     <View style={styles.dots}>
       {marks.dots.slice(0, MOST_DOTS).map((date) => (
-        <Mark key={date.id} plan={planOf(date)} size={MARK_SIZE + 2} />
+        <Mark key={date.id} plan={planOf(date)} size={MARK_SIZE + 2} scale={scale} />
       ))}
       {marks.dots.length > MOST_DOTS && <Icon name="add" size={10} tone="muted" />}
     </View>
@@ -242,7 +251,7 @@ const useStyles = makeStyles((colors) => ({
   twoLines: { maxHeight: 2 * TEXT_HEIGHT },
   occasion: { color: colors.danger, fontSize: 9, textAlign: 'center' },
   mark: { marginTop: (TEXT_HEIGHT - MARK_SIZE) / 2 },
-  emoji: { fontSize: 9, lineHeight: TEXT_HEIGHT, color: colors.text },
+  emoji: { fontSize: EMOJI_SIZE, lineHeight: TEXT_HEIGHT, color: colors.text },
   barTitle: { ...FONTS.bold, letterSpacing: 0, color: colors.background },
   more: {
     ...FONTS.bold,

@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native'
 import { useToday } from '@/hooks/clock';
 import { usePreferences } from '@/hooks/records';
 import { DatesCalendar } from './DatesCalendar';
-import { LEAST_TITLED_HEIGHT } from './DayMarks';
+import { LEAST_DOTTED_HEIGHT, LEAST_TITLED_HEIGHT } from './DayMarks';
 import { DayPanel } from './DayPanel';
 
 // Titles cannot grow with the system's text size, so from here on they give way to dots.
@@ -30,7 +30,8 @@ export function MonthView({ month, day, onShow, onAdd }) {
   const [from, to] = gridRange(month, usePreferences().firstWeekday);
   const weeks = (daysBetween(from, to) + 1) / 7;
   const hasTitles = screen.fontScale < LARGE_TEXT && screen.width >= NARROWEST_FOR_TITLES;
-  const dayHeight = Math.max(LEAST_TITLED_HEIGHT, Math.floor((room - legendHeight) / weeks));
+  const leastHeight = hasTitles ? LEAST_TITLED_HEIGHT : LEAST_DOTTED_HEIGHT;
+  const dayHeight = Math.max(leastHeight, Math.floor((room - legendHeight) / weeks));
 
   // The weeks keep their height while the list is open, and scroll to keep the chosen day in sight.
   const weekTop = Math.floor(daysBetween(from, day) / 7) * dayHeight;

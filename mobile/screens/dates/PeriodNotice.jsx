@@ -9,7 +9,7 @@ import { useAccount } from '@/hooks/account';
 import { usePeriodWindows } from '@/hooks/dates/cycle';
 import { useText } from '@/locales';
 
-/** `onMove` gets how many days to move by. */
+/** `onMove` gets how many days to move by. Without it, no weekend is offered. */
 export function PeriodNotice({ date, view, onMove }) {
   const { t, formatDayRange } = useText();
   const { prediction, windows } = usePeriodWindows();
@@ -21,7 +21,7 @@ export function PeriodNotice({ date, view, onMove }) {
   const span = spanOf(date, view.zone);
   const window = windowOver(windows, span);
   if (!window) return null;
-  const clear = nearestClearWeekend(view.events, date, { ...view, prediction });
+  const clear = onMove && nearestClearWeekend(view.events, date, { ...view, prediction });
   const likely = t('dates.periodNotice', { days: formatDayRange(window.from, window.to) });
   const weekend = clear && formatDayRange(clear.saturday, addDays(clear.saturday, 1));
   const move = clear && {

@@ -24,7 +24,7 @@ function whatIsHidden(date, { today, zone }, { nameDay, formatTime }) {
   const { day, time } = wallClock(date.revealAt, zone);
   if (time === '00:00')
     return ['hiddenThrough', { when: nameDay(addDays(day, -1), today, 'weekday') }];
-  return ['hiddenUntil', { when: `${nameDay(day, today, 'weekday')} ${formatTime(time)}` }];
+  return ['hiddenUntil', { when: nameDay(day, today, 'weekday'), time: formatTime(time) }];
 }
 
 /** For a date's page. It draws nothing for a date that both can see. */

@@ -36,14 +36,14 @@ export function hoursText({ startsAt, endsAt }, zone, { t, formatTime }) {
 export function whenText(date, { today, zone }, text) {
   if (isIdea(date)) return text.t('dates.someDay');
   const { first, last } = spanOf(date, zone);
-  const name = (day) => text.nameDay(day, today, 'weekday');
-  if (first === last) return joined(name(first), hoursText(date, zone, text));
-  const edge = (day, at) =>
-    [name(day), at && hoursText({ startsAt: at }, zone, text)].filter(Boolean).join(' ');
+  const firstName = text.nameDay(first, today, 'weekday');
+  if (first === last) return joined(firstName, hoursText(date, zone, text));
+  const edge = (name, at) =>
+    [name, at && hoursText({ startsAt: at }, zone, text)].filter(Boolean).join(' ');
   const endsOnLast = date.endsAt && wallClock(date.endsAt, zone).day === last;
   return text.t('dates.range', {
-    from: edge(first, date.startsAt),
-    to: edge(last, endsOnLast && date.endsAt),
+    from: edge(firstName, date.startsAt),
+    to: edge(text.nameLastDay(last, first, today), endsOnLast && date.endsAt),
   });
 }
 

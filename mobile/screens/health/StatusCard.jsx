@@ -47,6 +47,8 @@ function leadOf(words, view, status, longCycles) {
   if (periodDay) return [t('health.periodToday', { day: periodDay })];
   if (longCycles) return [t('health.long.title'), t('health.long.day', { day: cycleDay })];
   if (isStaleGuess(view, status)) return [t('health.unreliable')];
+  // The headline says that the estimate has passed.
+  if (phase === 'past') return [headline(words, daysLeft), t('health.long.day', { day: cycleDay })];
   const line = phase && t('health.status', { day: cycleDay, phase: t(`health.phases.${phase}`) });
   return [headline(words, daysLeft), line];
 }

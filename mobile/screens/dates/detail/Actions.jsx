@@ -42,9 +42,13 @@ export function Actions({ date, view, close }) {
     if (await openSheet('date', { draft })) close();
   }
 
-  const remove = () =>
-    tellOutcome(askAndDelete(date, close), t('dates.deleted', { title: titleOf(date, text) }));
-  const setCancelled = (cancelled) => tellOutcome(editOne(date, { cancelled }));
+  const title = titleOf(date, text);
+  const remove = () => tellOutcome(askAndDelete(date, close), t('dates.deleted', { title }));
+  const setCancelled = (cancelled) =>
+    tellOutcome(
+      editOne(date, { cancelled }),
+      t(cancelled ? 'dates.wasCancelled' : 'dates.isOnAgain', { title }),
+    );
   const action = (name, icon, onPress, titleTone) => (
     <Row plain title={t(`dates.actions.${name}`)} {...{ icon, onPress, titleTone }} />
   );

@@ -1,6 +1,6 @@
 /** A day field that opens the couple's own calendar under it, so that a free day is easy to find. */
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Labelled } from '@/components/Labelled';
 import { PickerBox } from '@/components/PickerBox';
@@ -8,11 +8,15 @@ import { useToday } from '@/hooks/clock';
 import { useText } from '@/locales';
 import { DayChooser } from '../DayChooser';
 
+// On a shorter screen, the month's last weeks would open out of sight.
+const SHORT_SCREEN = 760;
+
 /** With `optional` it can be cleared, and `onChange` then gets null. */
 export function DayPicker({ label, placeholder, value, error, onChange, range, optional, opened }) {
   const text = useText();
   const today = useToday();
   const [open, setOpen] = useState(Boolean(opened));
+  const needsRoom = useWindowDimensions().height < SHORT_SCREEN;
   const shown = value ? text.nameDay(value, today, 'weekday') : undefined;
   const choose = (day) => {
     setOpen(false);
@@ -21,7 +25,7 @@ export function DayPicker({ label, placeholder, value, error, onChange, range, o
   return (
     <Labelled label={label} error={error}>
       <PickerBox
-        {...{ shown, placeholder, error, open }}
+        {...{ shown, placeholder, error, open, needsRoom }}
         // Browsers read no value from a button, so there it is part of the name.
         label={Platform.OS === 'web' ? `${label}: ${shown ?? placeholder}` : label}
         icon={open ? 'chevron-up' : 'calendar-outline'}

@@ -35,10 +35,12 @@ function isWorthChecking(date, { today, zone }) {
 /** `planned` is the date as the form now has it; `children` are its further fields of time. */
 export function WhenFields({ form, extras, planned, view, children }) {
   const { t } = useText();
-  const { day, lastDay, startTime } = form.values;
+  const { day, lastDay, startTime, repeat } = form.values;
   const range = day && { first: day, last: lastDay ?? day };
   const severalDays = extras.shows('lastDay');
   const moveTo = (newDay) => form.set(movedTo(newDay, form.values));
+  // Not for a repeat: one period is no reason to move every week of it.
+  const moveBy = repeat.kind === 'none' ? (days) => moveTo(addDays(day, days)) : undefined;
   // A last day picked before the first means the same days, chosen the other way round.
   const endOn = (last) =>
     form.set(last && last < day ? { day: last, lastDay: day } : { lastDay: last });
@@ -85,7 +87,7 @@ export function WhenFields({ form, extras, planned, view, children }) {
       {isWorthChecking(planned, view) && (
         <>
           <OverlapNotice date={planned} view={view} />
-          <PeriodNotice date={planned} view={view} onMove={(days) => moveTo(addDays(day, days))} />
+          <PeriodNotice date={planned} view={view} onMove={moveBy} />
         </>
       )}
     </>
