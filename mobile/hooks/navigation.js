@@ -15,6 +15,10 @@ export function goToTab(tab) {
   else requestedTab = tab;
 }
 
+/** The name of the tab that is showing, if the tabs are up. */
+export const readCurrentTab = () =>
+  navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined;
+
 /** The tab that was asked for before the tabs were up, if any. It is given only once. */
 export function takeRequestedTab() {
   const tab = requestedTab;

@@ -1,13 +1,15 @@
 /** What a reminder says, in the app and on a lock screen, and where it leads. */
+import { cached } from '@couple-wallet/core/values';
 import { readAccount } from '@/hooks/account';
 import { goToTab } from '@/hooks/navigation';
 import { openSheet } from '@/hooks/sheets';
 import { getText } from '@/locales';
 import { joined } from '@/locales/formats';
 
+const MOST_WORDINGS = 500;
 const CYCLE_KINDS = ['periodNotice', 'periodStarted', 'ownPeriodNotice'];
 
-function wordFully({ kind, about }, { t, formatDay, formatTime }) {
+function askWording({ kind, about }, { t, formatDay, formatTime }) {
   const day = formatDay(about.day, 'weekday');
   const details = [about.time ? `${day} ${formatTime(about.time)}` : day, about.place];
   const title = about.withheld ? t('dates.aSurprise') : about.title;
@@ -16,6 +18,14 @@ function wordFully({ kind, about }, { t, formatDay, formatTime }) {
     title: t(`reminders.${kind}.title`, { replace }),
     body: t(`reminders.${kind}.body`, { replace }),
   };
+}
+
+// The plan is made again each minute, and wording it is most of that work.
+const wordings = new Map();
+
+function wordFully(reminder, text) {
+  const key = JSON.stringify([text.language, reminder.kind, reminder.about]);
+  return cached(wordings, key, () => askWording(reminder, text), MOST_WORDINGS);
 }
 
 // The words are fixed, so they name no period, title or place.

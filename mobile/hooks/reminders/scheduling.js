@@ -4,6 +4,7 @@ import { shallow } from 'zustand/shallow';
 import { callServer, readAccount } from '@/hooks/account';
 import { readDeviceZone, watchClock } from '@/hooks/clock';
 import { readOwnPrediction } from '@/hooks/health/prediction';
+import { readCurrentTab } from '@/hooks/navigation';
 import {
   readCoupleSettings,
   readPreferences,
@@ -67,6 +68,8 @@ const scheduler = createScheduler({
   wordsFor,
   onPlan: (plan) => showReminders(plan ?? NO_REMINDERS),
   onNotice(notice) {
+    // Home shows it as a card, which a toast would repeat and cover.
+    if (readCurrentTab() === 'Home') return;
     const action = { label: t('reminders.open'), onPress: () => openAndDismiss(notice) };
     showToast(notice.title, { tone: 'info', action });
   },
