@@ -91,6 +91,8 @@ export function wayBack(kept) {
   if (!KINDS[kind] || (KINDS[kind].owner === 'couple' && !readAccount().linked)) return null;
   // Only a log's form says who will see the note.
   if (reason === 'overwritten' && kind !== 'logs') return 'atOnce';
+  // No form makes a pay-in with its repayment. Home offers that again while anything is owed.
+  if (changeOf(kept)?.args?.way === 'asPayIn') return null;
   const isTyped = Object.keys(fields).length > 0 && (kind !== 'logs' || fields.day);
   if ((FORMS[kind]?.sheet && isTyped) || DECIDED_AGAIN[changeOf(kept)?.name]) return 'form';
   // What was meant for a former couple must not go to a new one unseen.

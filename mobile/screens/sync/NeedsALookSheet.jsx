@@ -51,7 +51,7 @@ function Entry({ kept }) {
       text={t(`sync.reasons.${reason}`, { reason: kept.problem && problemText(kept.problem) })}
       actions={[
         ...(way ? [action(LABELS[way], restoring)] : []),
-        action('common.dismiss', dismissing),
+        action('sync.dismiss', dismissing),
       ]}
     >
       {typedTexts(kept).map(({ field, text }, place) => (

@@ -4,18 +4,29 @@ import { formatYen } from '@couple-wallet/core/money';
 import { DayField } from '@/components/DayField';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
 import { useAccount } from '@/hooks/account';
 import { useRecordForm } from '@/hooks/recordForm';
 import { useRecord } from '@/hooks/records';
 import { typedAmount } from '@/hooks/wallet/amounts';
 import { useMemberName } from '@/hooks/wallet/members';
 import { useWalletToday } from '@/hooks/wallet/months';
+import { useDebt } from '@/hooks/wallet/owed';
 import { announceSaved, readPassedLimits } from '@/hooks/wallet/savedNotice';
 import { useText } from '@/locales';
 import { AmountField } from '../form/AmountField';
 import { DeleteButton } from '../form/DeleteButton';
 import { EntryTrace } from '../form/EntryTrace';
 import { NoteField } from '../form/fields';
+
+/** What is owed by now, so that the same money is not settled twice. */
+function OwedNow({ payeeId, name }) {
+  const { t } = useText();
+  const { owed } = useDebt(payeeId);
+  const key = owed === 0 ? 'nothing' : `${owed > 0 ? 'payBack' : 'toWallet'}.status`;
+  const amount = formatYen(Math.abs(owed));
+  return <Text variant="strong">{t(`wallet.owed.${key}`, { name, amount })}</Text>;
+}
 
 export default function RepaymentSheet({ id, draft, close }) {
   const { t } = useText();
@@ -49,6 +60,7 @@ export default function RepaymentSheet({ id, draft, close }) {
   );
   return (
     <Sheet title={t(`wallet.sorts.${way}`)} form={form} action={remove}>
+      {!id && <OwedNow payeeId={form.values.payeeId} name={name} />}
       <AmountField form={form} hint={t(`wallet.owed.${way}.about`, { name })} />
       {Boolean(stored?.payInId) && <Notice text={t('wallet.owed.paired')} />}
       {stored && <EntryTrace entry={stored} />}
