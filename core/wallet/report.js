@@ -112,7 +112,8 @@ export function reportOf(period, entries) {
 
 /**
  * `{change, from, to, underWay}`: spending against the days `from` to `to` of the period before.
- * A period that is under way counts up to today, and is compared with the same days.
+ * A period that is under way counts up to today, and is compared with the same days. It is null if
+ * nothing was spent in those days, as when they came before the couple's first entry.
  */
 export function headlineOf(period, entries, today) {
   const underWay = today.startsWith(period);
@@ -121,8 +122,9 @@ export function headlineOf(period, entries, today) {
     own.to = today;
     before.to = addMonthsToDay(today, isYear(period) ? -12 : -1);
   }
-  const change = spentIn(between(entries, own)) - spentIn(between(entries, before));
-  return { change, ...before, underWay };
+  const spentBefore = spentIn(between(entries, before));
+  if (spentBefore === 0) return null;
+  return { change: spentIn(between(entries, own)) - spentBefore, ...before, underWay };
 }
 
 /** `{from, to, amount}` for each week of a month. The first and last are cut at its ends. */

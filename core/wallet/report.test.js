@@ -116,6 +116,14 @@ test('the headline of a period under way compares the same days of the one befor
   assert.equal(change('2027', '2027-03-10'), 11_100 - 1);
 });
 
+test('the headline makes no comparison with days in which nothing was spent', () => {
+  const entries = { expenses: ['2027-02-20', '2027-03-05'].map((on) => spend(on, 'food', 500)) };
+  assert.equal(headlineOf('2027-02', entries, '2027-03-10'), null);
+  assert.equal(headlineOf('2027-03', entries, '2027-03-19'), null);
+  assert.equal(headlineOf('2027', entries, '2027-03-20'), null);
+  assert.equal(headlineOf('2027-03', entries, '2027-03-20').change, 0);
+});
+
 test("weeks start on the reader's first weekday, and are cut at the month's ends", () => {
   const starts = (firstWeekday) =>
     spendingByWeek('2027-05', {}, firstWeekday).map(({ from }) => Number(from.slice(8)));

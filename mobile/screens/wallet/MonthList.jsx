@@ -37,7 +37,7 @@ function DayRow({ kind, entry, daySpent, highlighted }) {
       {daySpent !== undefined && (
         <View accessible style={styles.day}>
           <Text variant="label">{formatDay(entry.on, 'weekday')}</Text>
-          {daySpent !== 0 && (
+          {daySpent > 0 && (
             <Text variant="small" tone="muted">
               {t('wallet.daySpent', { amount: formatYen(daySpent) })}
             </Text>

@@ -33,7 +33,7 @@ function Payer({ displayName, share, paid, coming, done }) {
 export function PayInCard() {
   const { t, formatDay } = useText();
   const { closing, payers } = usePayingIn();
-  const [user] = payers;
+  const [user, partner] = payers;
   const amount = formatYen(user?.rest ?? 0);
   const pay = useTask(async () => {
     const { undo } = await user.payRest();
@@ -42,14 +42,13 @@ export function PayInCard() {
   return (
     <Card>
       <Text variant="strong">{t('wallet.payingIn.heading', { day: formatDay(closing) })}</Text>
-      {payers.map((payer) => (
-        <Payer key={payer.id} {...payer} />
-      ))}
+      {user && <Payer {...user} />}
       {user?.rest > 0 && (
         <Stack row>
           <Button label={t('wallet.payingIn.payRest', { amount })} small onPress={pay.run} />
         </Stack>
       )}
+      {partner && <Payer {...partner} />}
     </Card>
   );
 }

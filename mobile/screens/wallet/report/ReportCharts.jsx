@@ -53,11 +53,12 @@ export function SpendingLine({ trend }) {
     trend.map(({ month, amount }) => `${formatMonth(month)} ${formatYen(amount)}`),
   );
   const { background, text, typography } = frame.theme;
-  const widest = Math.max(...trend.map(({ amount }) => formatYen(amount).length)) * CHARACTER;
+  const widths = trend.map(({ amount }) => formatYen(amount).length * CHARACTER);
+  const step = frame.width / (trend.length + 0.5);
   // Where neighbours would touch, the amounts go above the plot, on two lines in turn.
-  const crowded = widest * (trend.length + 0.5) > frame.width;
+  const crowded = widths.slice(1).some((width, before) => (widths[before] + width) / 2 > step);
   function renderDot({ x, y, color, value, dataIndex }) {
-    const half = (formatYen(value).length * CHARACTER) / 2;
+    const half = widths[dataIndex] / 2;
     const label = {
       x: Math.min(Math.max(x, half), frame.width - half),
       y: crowded ? 12 + (dataIndex % 2) * 14 : y - 9,

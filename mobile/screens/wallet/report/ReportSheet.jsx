@@ -38,13 +38,22 @@ const wordsFor = (period) => `wallet.report.${isYear(period) ? 'year' : 'month'}
 const nameOf = (period, { t, formatMonth }, style) =>
   isYear(period) ? t('dates.year', { year: period }) : formatMonth(period, style);
 
-function Headline({ period, entries, total }) {
+function Comparison({ period, change, from, to, underWay }) {
   const text = useText();
   const { t, formatDayRange } = text;
-  const { change, from, to, underWay } = headlineOf(period, entries, useWalletToday());
   const days = formatDayRange(from, to);
   const before = nameOf(periodBefore(period), text, 'long');
   const key = underWay ? `${wordsFor(period)}.soFar` : 'wallet.report.against';
+  return (
+    <Text variant="small" center>
+      {t(key, { change: formatYen(change, { signed: true }), days, period: before })}
+    </Text>
+  );
+}
+
+function Headline({ period, entries, total }) {
+  const { t } = useText();
+  const comparison = headlineOf(period, entries, useWalletToday());
   return (
     <Card tint="summary" accessible style={styles.total}>
       <Text variant="small" center>
@@ -53,9 +62,7 @@ function Headline({ period, entries, total }) {
       <Text variant="figure" center>
         {formatYen(total)}
       </Text>
-      <Text variant="small" center>
-        {t(key, { change: formatYen(change, { signed: true }), days, period: before })}
-      </Text>
+      {comparison && <Comparison period={period} {...comparison} />}
     </Card>
   );
 }
