@@ -1,23 +1,23 @@
 /** What the device keeps, how little it rewrites, and how it recovers from full or damaged storage. */
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { addDays } from '@couple-wallet/core/days';
 import { startServer } from '../../backend/testing/startServer.js';
-import { NOW, TODAY, assertMatchesServer, syncPhones, twoPhones } from './testing/twoPhones.js';
+import {
+  NOW,
+  TODAY,
+  assertMatchesServer,
+  dailyExpenses,
+  syncPhones,
+  twoPhones,
+} from './testing/twoPhones.js';
 import { VirtualPhone } from './testing/virtualPhone.js';
 
 const server = await startServer({ now: NOW });
 after(server.close);
 
-const spread = (count, expense) =>
-  Array.from({ length: count }, (_, index) => ({
-    kind: 'expenses',
-    fields: expense({ amount: 10, on: addDays(TODAY, -index) }),
-  }));
-
 async function withHistory(t) {
   const couple = await twoPhones(t, server);
-  await server.seed(couple.a, spread(900, couple.expense));
+  await server.seed(couple.a, dailyExpenses(900, couple.expense));
   await couple.phoneA.sync();
   return couple;
 }
@@ -81,7 +81,7 @@ test('an idle poll changes no state and writes nothing', async (t) => {
 
 test('a new device shows progress, and never a partial balance', async (t) => {
   const { a, expense } = await twoPhones(t, server);
-  await server.seed(a, spread(4500, expense));
+  await server.seed(a, dailyExpenses(4500, expense));
   const phone = await new VirtualPhone({ server: server.url, now: server.clock.now }).start();
   t.after(() => phone.kill());
   await phone.signIn(a);
@@ -92,7 +92,7 @@ test('a new device shows progress, and never a partial balance', async (t) => {
 
 test('a long catch-up shows all at once', async (t) => {
   const { phoneB, a, expense } = await twoPhones(t, server);
-  await server.seed(a, spread(4500, expense));
+  await server.seed(a, dailyExpenses(4500, expense));
   phoneB.states = [];
   await phoneB.sync();
   assert.deepEqual([...new Set(phoneB.states.map(({ balance }) => balance))], [-45_000]);

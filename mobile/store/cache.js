@@ -33,28 +33,45 @@ function parseChunk(json) {
   }
 }
 
+/** Those of the chunks `names` that may hold one of some `{kind, id}`. It parses none of them. */
+export async function chunksHolding(disk, names, records) {
+  const kinds = new Set(records.map(({ kind }) => kind));
+  const ids = new Set(records.map(({ id }) => `"id":"${id}"`));
+  async function ifHolding(name) {
+    const text = (await disk.read([name])).get(name);
+    const found = text?.match(/"id":"[^"]+"/g);
+    // A chunk with no ids is damaged, and reading it will show that.
+    return !found || found.some((id) => ids.has(id)) ? [name] : [];
+  }
+  const ofThoseKinds = names.filter((name) => kinds.has(kindOfChunk(name)));
+  return (await Promise.all(ofThoseKinds.map(ifHolding))).flat();
+}
+
 /** Format 1 kept a tombstone without its stamp or its owner, and a restore needs both. */
-const wholeTombstone = (kind, tombstone, { user }) => ({
-  ...(KINDS[kind]?.owner === 'user' && { userId: user.id }),
+const wholeTombstone = (kind, tombstone, userId) => ({
+  ...(KINDS[kind]?.owner === 'user' && { userId }),
   updatedAt: tombstone.deletedAt,
   ...tombstone,
 });
 
 /**
- * Adds the `texts` of chunks to a replica: `{whole, erased}`, whether none was damaged, and whether any
- * tombstone has lost its content here, as it has on the server.
+ * Adds the `texts` of unread chunks to a replica: `{whole, erased}`, whether none was damaged,
+ * and whether any tombstone has lost its content here, as it has on the server.
  */
-export function takeChunks(replica, manifest, names, texts, now) {
+export function takeChunks({ replica, userId }, names, texts, now) {
   const expired = new Date(now - RETENTION_MS).toISOString();
   const outcome = { whole: true, erased: false };
   for (const name of names) {
+    const summary = replica.unread.get(name);
+    // Another read took it meanwhile, and its records may have changed since.
+    if (!summary) continue;
     const kind = kindOfChunk(name);
     const records = parseChunk(texts.get(name));
     replica.unread.delete(name);
     const revisions = records.reduce((sum, { revision = 0 }) => sum + revision, 0);
-    outcome.whole &&= sameSummary([records.length, revisions], manifest.chunks[name]);
+    outcome.whole &&= sameSummary([records.length, revisions], summary);
     for (const each of records) {
-      const record = each.deletedAt ? wholeTombstone(kind, each, manifest.position.me) : each;
+      const record = each.deletedAt ? wholeTombstone(kind, each, userId) : each;
       const isDue = record.deletedAt < expired && !isErased(record);
       outcome.erased ||= isDue;
       replica.confirm(kind, record.id, isDue ? erased(KINDS[kind] ?? {}, record) : record);

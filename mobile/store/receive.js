@@ -56,6 +56,29 @@ async function trackDownload(workspace, call, { changes, remaining }) {
 }
 
 /**
+ * Shows what changed while the app was closed, without the seconds that reading old months takes.
+ * A restore, a changed account, many pages or unsent changes are left to the first full round.
+ */
+export async function receiveAtLaunch({ workspace, call }) {
+  const canTake = () =>
+    !workspace.isLoaded &&
+    !workspace.closed &&
+    workspace.position.cursor !== null &&
+    workspace.queue.changes().length === 0;
+  if (!canTake()) return;
+  const page = await call({ url: '/changes', params: { since: workspace.position.cursor } });
+  const { changes, reset, more } = page;
+  if (changes.length === 0 || reset || more || changes.some(({ kind }) => kind === 'me')) return;
+  // An earlier version that stayed on disk would be counted beside the new one.
+  await workspace.loadRecords(changes);
+  if (!canTake()) return;
+  takeRecords(workspace.replica, changes, workspace.userId);
+  advance(workspace, changes, page);
+  await workspace.loaded;
+  await workspace.save();
+}
+
+/**
  * One round of reading; resolves to whether it brought anything.
  * The first download shows page by page. Later rounds show only when complete, so that no
  * balance is ever made of half a catch-up.

@@ -2,7 +2,7 @@
 import { Problem } from '@couple-wallet/core/problem';
 import { cached } from '@couple-wallet/core/values';
 import { nextBatch } from './batches.js';
-import { receiveChanges, takeRecords } from './receive.js';
+import { receiveAtLaunch, receiveChanges, takeRecords } from './receive.js';
 import { sendBackWhatIsMissing } from './restore.js';
 
 const POLL_SECONDS = 3;
@@ -173,6 +173,13 @@ export function createSync({ workspace, services, link, onTrouble, onRefusal, on
     endNap();
   }
 
+  async function readAtLaunch() {
+    await services.whenIdle();
+    // The first round meets the same failure, and reports it.
+    if (services.device.isActive()) await receiveAtLaunch({ workspace, call }).catch(() => {});
+  }
+
+  readAtLaunch();
   poll();
 
   return {

@@ -2,7 +2,7 @@
 import { addMonths, dateToDay, monthOf } from '@couple-wallet/core/days';
 import { FORMAT } from '@couple-wallet/core/records/format';
 import { sameValue } from '@couple-wallet/core/values';
-import { readManifest, saveCache, takeChunks } from './cache.js';
+import { chunksHolding, readManifest, saveCache, takeChunks } from './cache.js';
 import { reachesMonth } from './chunks.js';
 import { createQueue } from './queue.js';
 import { Replica } from './replica.js';
@@ -74,6 +74,13 @@ export class Workspace {
     return this.loaded;
   }
 
+  /** Resolves once none of some `{kind, id}` is only on disk. */
+  async loadRecords(records) {
+    const { replica } = this;
+    const missing = records.filter(({ kind, id }) => !replica.confirmed(kind, id));
+    await this.#read(await chunksHolding(this.#disk, [...replica.unread.keys()], missing));
+  }
+
   /** Resolves when Home can be shown. With `compareAll`, all is then compared with the server. */
   async open({ compareAll }) {
     const [manifest] = await Promise.all([
@@ -90,11 +97,11 @@ export class Workspace {
     const lastMonth = addMonths(monthOf(dateToDay(new Date())), -1);
     const [since] = [lastMonth, ...this.queue.changes().map((change) => change.since)].sort();
     const recent = [...this.replica.unread.keys()].filter((name) => reachesMonth(name, since));
-    await this.#read(manifest, recent);
+    await this.#read(recent);
     const early = isCurrent && !compareAll && this.position.whole;
     if (early) this.publish();
     this.#pace = early ? 'idle' : 'beforeHome';
-    this.loaded = this.#loadRest(manifest, compareAll);
+    this.loaded = this.#loadRest(compareAll);
     if (!early) await this.loaded;
   }
 
@@ -104,17 +111,17 @@ export class Workspace {
     if (this.queue.changes().length > 0) await this.rules().catch(console.error);
   }
 
-  async #read(manifest, names) {
+  async #read(names) {
     if (names.length === 0) return;
     // A chunk that cannot be read counts as damaged.
     const texts = await this.#disk.read(names).catch(() => new Map());
-    const { whole, erased } = takeChunks(this.replica, manifest, names, texts, this.#now());
+    const { whole, erased } = takeChunks(this, names, texts, this.#now());
     this.#afresh ||= erased || !whole;
     // Damage clears the cursor, so all is fetched again.
     if (!whole) this.position = { ...this.position, cursor: null, whole: false };
   }
 
-  async #loadRest(manifest, compareAll) {
+  async #loadRest(compareAll) {
     const { unread } = this.replica;
     while (unread.size > 0 && !this.closed) {
       if (this.#pace === 'idle') await this.#whenIdle();
@@ -125,7 +132,7 @@ export class Workspace {
         room -= count;
         if (room <= 0) break;
       }
-      await this.#read(manifest, slice);
+      await this.#read(slice);
     }
     this.isLoaded = true;
     this.publish();

@@ -1,5 +1,6 @@
 /** A linked couple with a virtual phone each, and the check that all three copies agree. */
 import assert from 'node:assert/strict';
+import { addDays } from '@couple-wallet/core/days';
 import { KINDS } from '@couple-wallet/core/records/kinds';
 import { VirtualPhone } from './virtualPhone.js';
 
@@ -29,6 +30,13 @@ export async function twoPhones(t, server, options) {
     }),
   };
 }
+
+/** Writes for `server.seed`: an expense of ¥10 on each of the last `count` days. */
+export const dailyExpenses = (count, expense) =>
+  Array.from({ length: count }, (_, index) => ({
+    kind: 'expenses',
+    fields: expense({ amount: 10, on: addDays(TODAY, -index) }),
+  }));
 
 /** Puts the phones online, and syncs until each has the others' writes. */
 export async function syncPhones(...phones) {

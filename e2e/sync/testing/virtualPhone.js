@@ -38,6 +38,7 @@ export class VirtualPhone {
   roundTripMs = 0;
   /** Runs between a reply's arrival and its reading, where a phone may fall asleep. */
   onArrival = () => {};
+  whenIdle = () => new Promise((resolve) => setTimeout(resolve));
   refusals = [];
   calls = [];
   /** The body of every reply that reached the phone. */
@@ -83,7 +84,7 @@ export class VirtualPhone {
       newId: () => this.newId(),
       now: () => this.now() + this.clockError,
       uptime: () => performance.now(),
-      whenIdle: () => new Promise((resolve) => setTimeout(resolve)),
+      whenIdle: () => this.whenIdle(),
       device: { isActive: () => this.polling, watch: (listeners) => (this.device = listeners) },
       defaultServer: this.server,
     });
