@@ -4,6 +4,7 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
+import { FORMAT } from '@couple-wallet/core/records/format';
 import { seedSampleCouple } from '../../backend/demo/seedCouple.js';
 import { SIZES } from '../../backend/demo/sampleRecords.js';
 import { startServer } from '../../backend/testing/startServer.js';
@@ -27,6 +28,9 @@ async function addDeposit({ page }, amount) {
   await page.getByLabel('Amount').fill(amount);
   await page.getByRole('button', { name: 'Save', exact: true }).click();
 }
+
+const loadUpdate = ({ page }) =>
+  Promise.all([page.waitForEvent('load'), page.getByRole('button', { name: 'Load it' }).click()]);
 
 test('hashed files are compressed and kept for good, and the rest is asked for anew', async () => {
   const get = (file) => world.stranger.call('GET', file, undefined, { 'Accept-Encoding': 'br' });
@@ -106,7 +110,8 @@ test('it contacts no other host, and its content policy would stop it', async (t
   phone.faults.length = 0;
 });
 
-test('a new release waits for the next opening, breaks no open page, and loses no write', async (t) => {
+/** A server of its own, whose `webDir` takes new releases, and a phone with the first installed. */
+async function installFirstRelease(t) {
   const webDir = mkdtempSync(path.join(tmpdir(), 'wallet-release-'));
   t.after(() => rmSync(webDir, { recursive: true }));
   await publishRelease(webDir, 'first');
@@ -115,8 +120,13 @@ test('a new release waits for the next opening, breaks no open page, and loses n
   const { a } = await server.linkCouple();
   const phone = await openPhone(world.browser, server.url, { user: a, installed: true });
   t.after(() => phone.close());
+  const release = () => phone.page.locator('[data-release]').getAttribute('data-release');
+  return { webDir, server, a, phone, release };
+}
+
+test('a new release waits for the next opening, breaks no open page, and loses no write', async (t) => {
+  const { webDir, server, a, phone, release } = await installFirstRelease(t);
   const { page, context } = phone;
-  const release = () => page.locator('[data-release]').getAttribute('data-release');
   const kept = () => page.evaluate(() => caches.keys());
   // The browser also looks for releases by itself, and may find one before the app does.
   const watchForWorkers = () =>
@@ -169,4 +179,26 @@ test('a new release waits for the next opening, breaks no open page, and loses n
   await publishRelease(webDir, 'third');
   assert.equal(await resume(), 'activated');
   assert.deepEqual((await kept()).slice(0, -1), [second]);
+  await loadUpdate(phone);
+  assert.equal(await release(), (await kept()).at(-1));
+});
+
+test('"Load it" fetches the release of a newer server, and keeps an unsent write', async (t) => {
+  const { webDir, a, phone, release } = await installFirstRelease(t);
+  await phone.context.route('**/changes*', (route) =>
+    route.fulfill({
+      status: 503,
+      headers: { 'Server-Time': String(Date.now()), 'Server-Format': String(FORMAT + 1) },
+    }),
+  );
+  await addDeposit(phone, '4500');
+  await phone.sees('An update is ready.');
+
+  await publishRelease(webDir, 'second');
+  await loadUpdate(phone);
+  assert.ok(readFileSync(path.join(webDir, 'index.html'), 'utf8').includes(await release()));
+  await phone.sees('¥4,500');
+  assert.equal((await a.get('/balance')).balance, 0);
+  await phone.context.unrouteAll();
+  await until(async () => (await a.get('/balance')).balance === 4500);
 });
